@@ -1,0 +1,58 @@
+const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
+const mobile = '^apps/mobile/src/';
+const server = '^apps/server/src/';
+
+module.exports = {
+  forbidden: [
+    forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbid('apps-are-separate', { path: '^apps/([^/]+)/' }, { path: '^apps/', pathNot: '^apps/$1/' }),
+    forbid(
+      'core-is-pure',
+      { path: '^packages/core/' },
+      { pathNot: '^packages/core/|node_modules/(zod|dayjs)/' },
+    ),
+    forbid(
+      'adapters-stay-behind-ports',
+      { path: server, pathNot: `${server}(adapters/|sandbox/|providers\\.ts)` },
+      { path: `${server}adapters/` },
+    ),
+    forbid(
+      'adapters-know-no-features',
+      { path: `${server}adapters/` },
+      { path: `${server}(features|checkout|http)/` },
+    ),
+    forbid(
+      'routes-call-use-cases',
+      { path: `${server}features/.*routes\\.ts$` },
+      { path: 'node_modules/drizzle-orm/|/db/', dependencyTypesNot: ['type-only'] },
+    ),
+    forbid(
+      'app-features-are-separate',
+      { path: `${mobile}features/([^/]+)/` },
+      { path: `${mobile}(features|shell)/`, pathNot: `${mobile}features/$1/` },
+    ),
+    forbid(
+      'kit-knows-no-store',
+      { path: `${mobile}kit/` },
+      { path: `${mobile}(data|parts|features|shell)/|redux` },
+    ),
+    forbid(
+      'shared-layers-know-no-screens',
+      { path: `${mobile}(data|device|parts)/` },
+      { path: `${mobile}(features|shell)/` },
+    ),
+    forbid(
+      'only-device-differs',
+      { path: '\\.(web|ios|android|native)\\.tsx?$', pathNot: `${mobile}device/` },
+      {},
+    ),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'node', 'default'],
+    },
+  },
+};

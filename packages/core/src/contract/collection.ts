@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import { cents, clockTime, id, opaque, optionalText, plainDate, zipCode } from './fields';
+import type { RouteGroup } from './route';
+
+export const pickupSpot = z.enum(['front_door', 'front_desk', 'side_door', 'mail_room']);
+export type PickupSpot = z.infer<typeof pickupSpot>;
+
+const days = z.array(z.object({ date: plainDate }));
+
+export const collectionOptionsSchema = z.object({
+  timeZone: z.string().describe('Of the address; days and times are its own'),
+  today: plainDate,
+  days: days.describe('Pickup days'),
+  dropoffDays: days,
+  holidays: z
+    .array(z.object({ date: plainDate, name: z.string() }))
+    .describe('Weekdays skipped in these days'),
+  window: z.object({ earliest: clockTime, latest: clockTime, stepMinutes: z.int(), minMinutes: z.int() }),
+  pickupFeeCents: cents.describe('Once a trip, fuel included'),
+});
+export type CollectionOptions = z.infer<typeof collectionOptionsSchema>;
+
+export const dropoffLocationSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  kind: z.enum(['staffed', 'partner']),
+  addressLine: z.string(),
+  city: z.string(),
+  state: z.string(),
+  zip: z.string(),
+  latitude: z.number(),
+  longitude: z.number(),
+  hours: z
+    .array(z.object({ opens: clockTime, closes: clockTime, lastDropoff: clockTime }).nullable())
+    .describe('Seven days from Sunday; null when closed'),
+  limits: z
+    .object({ weightLb: z.number(), sideIn: z.number(), declaredValueCents: cents })
+    .nullable()
+    .describe('null when it takes any parcel'),
+  printsLabels: z.boolean(),
+});
+export type DropoffLocation = z.infer<typeof dropoffLocationSchema>;
+
+export const pickupChoice = z.object({
+  collection: z.literal('pickup'),
+  pickupDate: plainDate,
+  readyTime: clockTime,
+  closeTime: clockTime,
+  pickupSpot: pickupSpot.nullish(),
+  driverNote: optionalText(LIMITS.driverNoteLength),
+});
+
+export const dropoffChoice = z.object({
+  collection: z.literal('dropoff'),
+  shipDate: plainDate,
+  location: z
+    .object({ id: opaque, zip: zipCode })
+    .nullish()
+    .describe('Advice only: the labels work anywhere'),
+  noPrinter: z.boolean().optional(),
+});
+
+export const collectionBody = z.discriminatedUnion(
+  'collection',
+  [pickupChoice, dropoffChoice],
+  'Choose pickup or drop-off',
+);
+export type CollectionInput = z.output<typeof collectionBody>;
+
+export const collectionRoutes = {
+  getCollectionOptions: {
+    method: 'GET',
+    path: '/pickup-options',
+    summary: 'Pickup and drop-off days, hours and the pickup fee for an address',
+    access: 'user',
+    query: z.object({ addressId: id }),
+    response: collectionOptionsSchema,
+  },
+  listLocations: {
+    method: 'GET',
+    path: '/locations',
+    summary: 'Drop-off locations near a ZIP code, nearest first',
+    access: 'user',
+    query: z.object({ zip: zipCode }),
+    response: z.object({ items: z.array(dropoffLocationSchema), notice: z.string().nullable() }),
+  },
+} as const satisfies RouteGroup;

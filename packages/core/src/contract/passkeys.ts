@@ -1,0 +1,3 @@
+import type { RouteGroup } from './route';
+
+export const passkeyRoutes = {} as const satisfies RouteGroup;

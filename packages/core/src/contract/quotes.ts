@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import { LIMITS } from '../rules/limits';
+import { dropoffChoice, pickupChoice } from './collection';
+import { cents, clockTime, id, instant, opaque, plainDate, requiredText } from './fields';
+import { packaging, parcelBody } from './parcel-input';
+import type { RouteGroup } from './route';
+
+const BAG_COUNT = `A trip takes 1 to ${LIMITS.parcelsPerTrip} bags`;
+
+export const holdForSchema = z.object({
+  guestName: requiredText(LIMITS.addressLineLength, 'Enter the guest’s name'),
+  arrivalDate: plainDate,
+});
+export type HoldFor = z.output<typeof holdForSchema>;
+
+const everyQuote = {
+  tripId: id.optional().describe('Re-quotes this unpaid trip, which ends its earlier quotes'),
+  fromAddressId: id,
+  toAddressId: id,
+  parcels: z.array(parcelBody, BAG_COUNT).min(1, BAG_COUNT).max(LIMITS.parcelsPerTrip, BAG_COUNT),
+  needBy: plainDate.nullish(),
+  holdFor: holdForSchema.nullish(),
+};
+
+export const quoteBody = z.discriminatedUnion(
+  'collection',
+  [pickupChoice.extend(everyQuote), dropoffChoice.extend(everyQuote)],
+  'Choose pickup or drop-off',
+);
+export type QuoteInput = z.output<typeof quoteBody>;
+
+const adviceSchema = z.object({
+  action: z.string().describe('Starts a sentence: "3 lb lighter", "Boxing this case"'),
+  avoids: z.string().nullable().describe('"the large-parcel fee"'),
+  change: z
+    .object({
+      weightLb: z.number(),
+      lengthIn: z.number(),
+      widthIn: z.number(),
+      heightIn: z.number(),
+      packaging,
+    })
+    .partial()
+    .describe('Re-quoting with these values saves savingCents'),
+  savingCents: cents,
+});
+export type SavingAdvice = z.infer<typeof adviceSchema>;
+
+const chargeSchema = z.object({ label: z.string(), cents });
+export type Charge = z.infer<typeof chargeSchema>;
+
+const quotedParcelSchema = z.object({
+  rateCents: cents.describe('The sum of its charges'),
+  coverageCents: cents,
+  charges: z.array(chargeSchema),
+  weightNote: z.string().nullable().describe('"Billed as 56 lb because of its size"'),
+  advice: z.array(adviceSchema),
+});
+
+export const quoteSchema = z.object({
+  id: z.string(),
+  serviceCode: z.string(),
+  serviceName: z.string(),
+  estDeliveryDate: plainDate,
+  dueBy: clockTime.nullable().describe('null means end of day'),
+  spareBusinessDays: z.int().nullable().describe('Before needBy: negative when late, null without a needBy'),
+  expiresAt: instant,
+  parcels: z.array(quotedParcelSchema),
+  pickupCents: cents,
+  subtotalCents: cents.describe('Every parcel’s rate and the pickup'),
+  coverageCents: cents,
+  taxCents: cents,
+  totalCents: cents.describe('All-in and final'),
+});
+export type Quote = z.infer<typeof quoteSchema>;
+
+export const quotedTripSchema = z.object({
+  tripId: id,
+  quotedAt: instant.describe('The server’s time, for counting down to expiresAt on any device clock'),
+  quotes: z.array(quoteSchema),
+  unavailable: z.array(z.object({ serviceCode: z.string(), serviceName: z.string(), reason: z.string() })),
+  recommendedQuoteId: z
+    .string()
+    .nullable()
+    .describe('With a needBy: the cheapest with a business day to spare'),
+  earlierShipping: z
+    .object({
+      shipDate: plainDate,
+      serviceCode: z.string(),
+      serviceName: z.string(),
+      savingCents: cents.nullable(),
+    })
+    .nullable()
+    .describe('An earlier ship date on which a cheaper service is in time; no saving if none is in time now'),
+});
+export type QuotedTrip = z.infer<typeof quotedTripSchema>;
+
+export const promoCodeText = requiredText(40, 'Enter a promo code').transform((code) => code.toUpperCase());
+
+/** A blank code means none. */
+export const optionalPromoCode = z
+  .string()
+  .trim()
+  .nullish()
+  .transform((code) => code || null)
+  .pipe(promoCodeText.nullable());
+
+export const quoteRoutes = {
+  quoteTrip: {
+    method: 'POST',
+    path: '/trips/quote',
+    summary: 'Price a trip at every speed',
+    access: 'user',
+    body: quoteBody,
+    response: quotedTripSchema,
+  },
+  tryPromo: {
+    method: 'POST',
+    path: '/promo/validate',
+    summary: 'Price a quote with a promo code, using none of its uses',
+    access: 'user',
+    body: z.object({ code: promoCodeText, quoteId: opaque }),
+    response: z.object({ code: z.string(), discountCents: cents, taxCents: cents, totalCents: cents }),
+  },
+} as const satisfies RouteGroup;

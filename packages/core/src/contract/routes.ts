@@ -1,0 +1,32 @@
+import { accountRoutes } from './account';
+import { addressRoutes } from './addresses';
+import { adminRoutes } from './admin';
+import { authRoutes } from './auth';
+import { bagRoutes } from './bags';
+import { collectionRoutes } from './collection';
+import { labelRoutes } from './labels';
+import { passkeyRoutes } from './passkeys';
+import { quoteRoutes } from './quotes';
+import { reschedulingRoutes } from './rescheduling';
+import { shopRoutes } from './shop';
+import { trackingRoutes } from './tracking';
+import { tripRoutes } from './trips';
+
+/** Every call that the app can make. */
+export const routes = {
+  ...authRoutes,
+  ...passkeyRoutes,
+  ...accountRoutes,
+  ...addressRoutes,
+  ...bagRoutes,
+  ...collectionRoutes,
+  ...quoteRoutes,
+  ...tripRoutes,
+  ...reschedulingRoutes,
+  ...labelRoutes,
+  ...trackingRoutes,
+  ...shopRoutes,
+  ...adminRoutes,
+} as const;
+
+export type Routes = typeof routes;

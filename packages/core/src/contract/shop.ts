@@ -1,0 +1,3 @@
+import type { RouteGroup } from './route';
+
+export const shopRoutes = {} as const satisfies RouteGroup;

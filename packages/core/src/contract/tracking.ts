@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { idParams, instant, nothing } from './fields';
+import type { RouteGroup } from './route';
+import { parcelStatus, trackingEventSchema, tripSchema } from './trips';
+
+export const parcelTrackingSchema = z.object({
+  status: parcelStatus,
+  events: z.array(trackingEventSchema).describe('Oldest first'),
+  checkedAt: instant.nullable(),
+});
+export type ParcelTracking = z.infer<typeof parcelTrackingSchema>;
+
+export const trackingRoutes = {
+  trackParcel: {
+    method: 'GET',
+    path: '/parcels/:id/tracking',
+    summary: 'A parcel’s timeline. Asks the carrier at most once in 5 minutes',
+    access: 'user',
+    params: idParams,
+    response: parcelTrackingSchema,
+  },
+  trackTrip: {
+    method: 'POST',
+    path: '/trips/:id/track',
+    summary: 'The trip, after asking the carrier at most once in 5 minutes',
+    access: 'user',
+    params: idParams,
+    body: nothing,
+    response: tripSchema,
+  },
+} as const satisfies RouteGroup;

@@ -1,0 +1,178 @@
+import { z } from 'zod';
+import { postalAddressSchema } from './addresses';
+import { dropoffLocationSchema, pickupSpot } from './collection';
+import {
+  cents,
+  clockTime,
+  id,
+  idParams,
+  instant,
+  nothing,
+  opaque,
+  pageOf,
+  pageQuery,
+  plainDate,
+  problemSchema,
+} from './fields';
+import { bagSchema } from './parcel-input';
+import { optionalPromoCode } from './quotes';
+import type { RouteGroup } from './route';
+
+export const tripStatus = z.enum([
+  'draft',
+  'quoted',
+  'paid',
+  'labeled',
+  'in_transit',
+  'delivered',
+  'cancelled',
+  'exception',
+]);
+export type TripStatus = z.infer<typeof tripStatus>;
+
+export const parcelStatus = z.enum([
+  'labeled',
+  'in_transit',
+  'out_for_delivery',
+  'delivered',
+  'exception',
+  'voided',
+]);
+export type ParcelStatus = z.infer<typeof parcelStatus>;
+
+export const paymentStep = z.enum(['authorize', 'labels', 'pickup', 'capture']);
+export type PaymentStep = z.infer<typeof paymentStep>;
+
+export const trackingEventSchema = z.object({
+  occurredAt: instant,
+  city: z.string().nullable(),
+  state: z.string().nullable(),
+  code: z.string().describe('The carrier’s own'),
+  kind: z.enum(['label_created', 'in_transit', 'out_for_delivery', 'delivered', 'exception', 'other']),
+  description: z.string(),
+});
+export type TrackingEvent = z.infer<typeof trackingEventSchema>;
+
+export const parcelSchema = bagSchema.extend({
+  id,
+  position: z.int().describe('From 1'),
+  status: parcelStatus.nullable().describe('null until the trip is paid, like the fields below'),
+  rateCents: cents.nullable(),
+  shareCents: cents.nullable().describe('Its part of the total, after discount, coverage and tax'),
+  trackingNumber: z.string().nullable(),
+  labelUrl: z.string().nullable().describe('null again once voided'),
+  lastEventAt: instant.nullable(),
+  lastEvent: trackingEventSchema.nullable(),
+});
+export type Parcel = z.infer<typeof parcelSchema>;
+
+export const refundSchema = z.object({
+  amountCents: cents,
+  state: z.enum(['pending', 'refunded']).describe('refunded only once the processor has confirmed all of it'),
+});
+export type Refund = z.infer<typeof refundSchema>;
+
+export const tripSchema = z.object({
+  id,
+  reference: z.string().nullable().describe('Given when payment opens'),
+  status: tripStatus,
+  activity: z.enum(['paying', 'rescheduling', 'cancelling']).nullable().describe('Work still running on it'),
+  paymentStep: paymentStep.nullable().describe('How far a running payment has come'),
+  failure: problemSchema.nullable().describe('Why its last payment, change or cancellation failed'),
+  fromAddressId: id,
+  toAddressId: id,
+  from: postalAddressSchema,
+  to: postalAddressSchema,
+  timeZone: z.string().describe('Of the From address'),
+  holdFor: z.object({ guestName: z.string(), arrivalDate: plainDate }).nullable(),
+  needBy: plainDate.nullable(),
+  collection: z.enum(['pickup', 'dropoff']),
+  shipDate: plainDate,
+  pickupDate: plainDate.nullable(),
+  readyTime: clockTime.nullable(),
+  closeTime: clockTime.nullable(),
+  pickupSpot: pickupSpot.nullable(),
+  driverNote: z.string().nullable(),
+  pickupConfirmation: z.string().nullable(),
+  pickupMissed: z.boolean().describe('The window closed with nothing scanned'),
+  dropoffLocation: dropoffLocationSchema.nullable(),
+  noPrinter: z.boolean(),
+  carrierName: z.string(),
+  carrierNotice: z.string().nullable().describe('Shown wherever a label is, while the carrier is a stand-in'),
+  serviceCode: z.string().nullable(),
+  serviceName: z.string().nullable(),
+  estDeliveryDate: plainDate.nullable(),
+  dueBy: clockTime.nullable(),
+  subtotalCents: cents.describe('Shipping, pickupCents included'),
+  pickupCents: cents,
+  coverageCents: cents,
+  discountCents: cents,
+  taxCents: cents,
+  totalCents: cents,
+  promoCode: z.string().nullable(),
+  paymentId: id.nullable(),
+  refund: refundSchema.nullable(),
+  refundableCents: cents.describe('What cancelling now would return'),
+  labelMail: z
+    .object({
+      state: z.enum(['sending', 'sent', 'failed']),
+      to: z.string(),
+      sentAt: instant.nullable(),
+      resendAt: instant.nullable().describe('When a resend is next allowed; null if it is now'),
+    })
+    .nullable(),
+  checkedAt: instant.nullable().describe('When the carrier was last asked for tracking'),
+  asOf: instant.describe('The server’s time'),
+  createdAt: instant,
+  parcels: z.array(parcelSchema),
+});
+export type Trip = z.infer<typeof tripSchema>;
+
+/** What every paying call carries. */
+export const paymentFields = { paymentMethodRef: opaque, expectedTotalCents: cents };
+
+export const payBody = z.object({
+  quoteId: opaque,
+  ...paymentFields,
+  acceptedTerms: z.literal(true, 'Confirm that your bags hold no prohibited items'),
+  promoCode: optionalPromoCode,
+});
+export type PayInput = z.output<typeof payBody>;
+
+export const tripRoutes = {
+  listTrips: {
+    method: 'GET',
+    path: '/trips',
+    summary: 'List booked trips, newest first',
+    access: 'user',
+    query: pageQuery.extend({ scope: z.enum(['active', 'past']).optional() }),
+    response: pageOf(tripSchema),
+  },
+  getTrip: {
+    method: 'GET',
+    path: '/trips/:id',
+    summary: 'One trip with its parcels',
+    access: 'user',
+    params: idParams,
+    response: tripSchema,
+  },
+  payForTrip: {
+    method: 'POST',
+    path: '/trips/:id/pay',
+    summary: 'Pay for a quote and buy its labels. Repeat the call with the same key to learn how it ended',
+    access: 'user',
+    keyed: true,
+    params: idParams,
+    body: payBody,
+    response: tripSchema,
+  },
+  cancelTrip: {
+    method: 'POST',
+    path: '/trips/:id/cancel',
+    summary: 'Void the labels, cancel the pickup and refund. Answers 202 while the work goes on',
+    access: 'user',
+    params: idParams,
+    body: nothing,
+    response: tripSchema,
+  },
+} as const satisfies RouteGroup;

@@ -1,0 +1,63 @@
+import type { CollectionOptions, PickupSpot } from '../contract/collection';
+import { formatDay, formatTime } from './date-words';
+import { minutesOfDay } from './dates';
+import { counted } from './words';
+
+export const PICKUP_SPOT_NAMES: Record<PickupSpot, string> = {
+  front_door: 'Front door',
+  front_desk: 'Front desk',
+  side_door: 'Side door',
+  mail_room: 'Mail room',
+};
+
+export type CollectionChoice =
+  | { collection: 'pickup'; pickupDate: string; readyTime: string; closeTime: string }
+  | { collection: 'dropoff'; shipDate: string };
+
+export function shipDateOf(choice: CollectionChoice): string {
+  return choice.collection === 'pickup' ? choice.pickupDate : choice.shipDate;
+}
+
+function dayProblem(
+  date: string,
+  open: CollectionOptions['days'],
+  options: CollectionOptions,
+): string | null {
+  if (open.some((day) => day.date === date)) return null;
+  const holiday = options.holidays.find((day) => day.date === date);
+  if (holiday) return `The carrier is closed on ${formatDay(date)} for ${holiday.name}`;
+  const [first, last] = [open[0], open.at(-1)];
+  if (!first || !last) return 'The carrier offers no days at this address';
+  return `Choose a business day from ${formatDay(first.date)} to ${formatDay(last.date)}`;
+}
+
+function timeProblem(
+  time: string,
+  { earliest, latest, stepMinutes }: CollectionOptions['window'],
+): string | null {
+  if (time < earliest || time > latest)
+    return `Drivers collect from ${formatTime(earliest)} to ${formatTime(latest)}`;
+  return minutesOfDay(time) % stepMinutes === 0 ? null : `Choose a time in steps of ${stepMinutes} minutes`;
+}
+
+/** Messages by field name; empty when the choice fits what the carrier offers. */
+export function collectionProblems(
+  choice: CollectionChoice,
+  options: CollectionOptions,
+): Record<string, string> {
+  const found: Record<string, string | null> = {};
+  if (choice.collection === 'dropoff') {
+    found.shipDate = dayProblem(choice.shipDate, options.dropoffDays, options);
+  } else {
+    const { window } = options;
+    const tooShort = minutesOfDay(choice.closeTime) - minutesOfDay(choice.readyTime) < window.minMinutes;
+    found.pickupDate = dayProblem(choice.pickupDate, options.days, options);
+    found.readyTime = timeProblem(choice.readyTime, window);
+    found.closeTime =
+      timeProblem(choice.closeTime, window) ??
+      (tooShort ? `Give the driver at least ${counted(window.minMinutes / 60, 'hour')}` : null);
+  }
+  return Object.fromEntries(
+    Object.entries(found).filter((entry): entry is [string, string] => entry[1] !== null),
+  );
+}

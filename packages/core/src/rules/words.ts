@@ -1,0 +1,9 @@
+/** "1 bag", "3 bags" */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
+}
+
+/** What a traveller calls a parcel: its nickname, or else its place in the trip. */
+export function bagName(bag: { nickname?: string | null }, position: number): string {
+  return bag.nickname ?? `Bag ${position}`;
+}
