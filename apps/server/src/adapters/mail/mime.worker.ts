@@ -1,0 +1,18 @@
+import MailComposer from 'nodemailer/lib/mail-composer';
+import type { OutgoingMail } from '../../ports/mail';
+
+/** The whole message as it goes on the wire. */
+export default function encode({ mail, from }: { mail: OutgoingMail; from: string }): Promise<Uint8Array> {
+  const { id, attachments = [], ...content } = mail;
+  const domain = /@([\w.-]+)>?\s*$/.exec(from)?.[1] ?? 'localhost';
+  return new MailComposer({
+    ...content,
+    from,
+    messageId: `<${id}@${domain}>`,
+    attachments: attachments.map((file) => ({ ...file, content: Buffer.from(file.content) })),
+    headers: { 'Auto-Submitted': 'auto-generated' },
+    newline: 'windows',
+  })
+    .compile()
+    .build();
+}
