@@ -32,7 +32,7 @@ function typefaceOf(fonts: Typeface['fonts'], printable: Typeface['printable']):
 }
 
 function oneLine(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ');
+  return text.replace(/\p{Default_Ignorable_Code_Point}/gu, '').replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ');
 }
 
 /**
@@ -40,7 +40,7 @@ function oneLine(text: string): string {
  * will be printed. Otherwise Noto Sans, with other scripts transliterated.
  */
 export async function typefaceFor(document: PDFDocument, content: object): Promise<Typeface> {
-  if (!BEYOND_WIN_ANSI.test(JSON.stringify(content).replaceAll('\\ud', '\ud800'))) {
+  if (!BEYOND_WIN_ANSI.test(JSON.stringify(content))) {
     const regular = document.embedStandardFont(StandardFonts.Helvetica);
     const bold = document.embedStandardFont(StandardFonts.HelveticaBold);
     return typefaceOf({ regular, bold }, oneLine);
@@ -52,9 +52,6 @@ export async function typefaceFor(document: PDFDocument, content: object): Promi
       : anyAscii(letter);
   return typefaceOf(
     { regular: await embedNoto(document, 'regular'), bold: await embedNoto(document, 'bold') },
-    (text) =>
-      oneLine(text.normalize())
-        .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
-        .replace(/[^\x20-\x7e]/gu, spell),
+    (text) => oneLine(text.normalize()).replace(/[^\x20-\x7e]/gu, spell),
   );
 }

@@ -1,4 +1,4 @@
-import bwip from 'bwip-js';
+import bwip from 'bwip-js/node';
 import { sum } from '@luggage/core';
 import { INCH, type Box, type Canvas } from '../../../printing/canvas';
 
