@@ -32,7 +32,7 @@ const MOST_CONDENSED = 0.7;
 const SHARE_OF_SLACK = { left: 0, center: 0.5, right: 1 };
 
 function numbers(...values: number[]): string {
-  return values.map((value) => Math.round(value * 10_000) / 10_000).join(' ');
+  return values.map((value) => Math.round(value * 100_000) / 100_000).join(' ');
 }
 
 /**
@@ -55,7 +55,7 @@ export class Canvas {
     const height = size * Math.min(1, fit / MOST_CONDENSED);
     const left = x + (width - natural * fit) * SHARE_OF_SLACK[align ?? 'left'];
     const matrix = numbers((size * fit) / height, 0, 0, 1, left, this.size.height - y);
-    const glyphs = this.typeface.fonts[weight].encodeText(line).toString();
+    const glyphs = this.typeface.encode(line, weight);
     const shown = `BT /${weight} ${numbers(height)} Tf ${matrix} Tm ${glyphs} Tj ET`;
     this.operators.push(white ? `1 g ${shown} 0 g` : shown);
   }
@@ -76,9 +76,10 @@ export class Canvas {
     const widthOf = (part: string): number =>
       this.typeface.widthOf(part, place.weight ?? 'regular') * place.size;
     const lines: string[] = [];
+    const space = widthOf(' ');
     let used = Infinity;
     for (const word of this.typeface.printable(text).split(' ')) {
-      used += widthOf(` ${word}`);
+      used += space + widthOf(word);
       if (used <= place.width) {
         lines.push(`${lines.pop()} ${word}`);
       } else {

@@ -7,32 +7,59 @@ export interface Typeface {
   printable(text: string): string;
   /** Of printable text at size 1. */
   widthOf(text: string, weight: Weight): number;
+  /** Printable text as a PDF string. */
+  encode(text: string, weight: Weight): string;
 }
 
 const BEYOND_WIN_ANSI = /[^\x20-\x7e\xa0-\xff€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]/u;
 const PRINTED_AS_TYPED = /[\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}\p{sc=Inherited}]/u;
 
-const advances = new Map<string, Map<string, number>>();
+/** By font name, then by UTF-16 code. */
+const advances = new Map<string, number[]>();
 
 function widthIn(font: PDFFont, text: string): number {
-  const known = advances.get(font.name) ?? new Map<string, number>();
+  const known = advances.get(font.name) ?? [];
   advances.set(font.name, known);
   // Letter by letter, because pdf-lib measures a line with kerning that is not drawn.
   let width = 0;
-  for (const letter of text) {
-    const advance = known.get(letter) ?? font.widthOfTextAtSize(letter, 1);
-    known.set(letter, advance);
-    width += advance;
+  for (let at = 0; at < text.length; at++) {
+    width += known[text.charCodeAt(at)] ??= font.widthOfTextAtSize(text.charAt(at), 1);
   }
   return width;
 }
 
-function typefaceOf(fonts: Typeface['fonts'], printable: Typeface['printable']): Typeface {
-  return { fonts, printable, widthOf: (text, weight) => widthIn(fonts[weight], text) };
-}
-
 function oneLine(text: string): string {
   return text.replace(/\p{Default_Ignorable_Code_Point}/gu, '').replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ');
+}
+
+function helvetica(document: PDFDocument): Typeface {
+  const fonts = {
+    regular: document.embedStandardFont(StandardFonts.Helvetica),
+    bold: document.embedStandardFont(StandardFonts.HelveticaBold),
+  };
+  const escaped = (letter: string): string =>
+    `\\${fonts.regular.encodeText(letter).asBytes()[0]?.toString(8).padStart(3, '0')}`;
+  return {
+    fonts,
+    printable: oneLine,
+    widthOf: (text, weight) => widthIn(fonts[weight], text),
+    encode: (text) => `(${text.replace(/[()\\]|[^\x20-\x7e]/g, escaped)})`,
+  };
+}
+
+async function notoSans(document: PDFDocument): Promise<Typeface> {
+  const [{ default: anyAscii }, glyphs] = await Promise.all([import('any-ascii'), noto('regular')]);
+  const fonts = { regular: await embedNoto(document, 'regular'), bold: await embedNoto(document, 'bold') };
+  const spell = (letter: string): string =>
+    letter.length === 1 && PRINTED_AS_TYPED.test(letter) && glyphs.hasGlyphForCodePoint(letter.charCodeAt(0))
+      ? letter
+      : anyAscii(letter);
+  return {
+    fonts,
+    printable: (text) => oneLine(text.normalize()).replace(/[^\x20-\x7e]/gu, spell),
+    widthOf: (text, weight) => widthIn(fonts[weight], text),
+    encode: (text, weight) => fonts[weight].encodeText(text).toString(),
+  };
 }
 
 /**
@@ -40,18 +67,5 @@ function oneLine(text: string): string {
  * will be printed. Otherwise Noto Sans, with other scripts transliterated.
  */
 export async function typefaceFor(document: PDFDocument, content: object): Promise<Typeface> {
-  if (!BEYOND_WIN_ANSI.test(JSON.stringify(content))) {
-    const regular = document.embedStandardFont(StandardFonts.Helvetica);
-    const bold = document.embedStandardFont(StandardFonts.HelveticaBold);
-    return typefaceOf({ regular, bold }, oneLine);
-  }
-  const [{ default: anyAscii }, font] = await Promise.all([import('any-ascii'), noto('regular')]);
-  const spell = (letter: string): string =>
-    PRINTED_AS_TYPED.test(letter) && font.hasGlyphForCodePoint(letter.codePointAt(0) ?? 0)
-      ? letter
-      : anyAscii(letter);
-  return typefaceOf(
-    { regular: await embedNoto(document, 'regular'), bold: await embedNoto(document, 'bold') },
-    (text) => oneLine(text.normalize()).replace(/[^\x20-\x7e]/gu, spell),
-  );
+  return BEYOND_WIN_ANSI.test(JSON.stringify(content)) ? notoSans(document) : helvetica(document);
 }

@@ -1,17 +1,23 @@
 import MailComposer from 'nodemailer/lib/mail-composer';
 import type { OutgoingMail } from '../../ports/mail';
 
+function withCrlf(text: string): string {
+  return text.replace(/\r\n?|\n/g, '\r\n');
+}
+
 /** The whole message as it goes on the wire. */
 export default function encode({ mail, from }: { mail: OutgoingMail; from: string }): Promise<Uint8Array> {
   const { id, attachments = [], ...content } = mail;
   const domain = /@([\w.-]+)>?\s*$/.exec(from)?.[1] ?? 'localhost';
   return new MailComposer({
     ...content,
+    text: withCrlf(content.text),
+    html: withCrlf(content.html),
     from,
     messageId: `<${id}@${domain}>`,
     attachments: attachments.map((file) => ({ ...file, content: Buffer.from(file.content) })),
     headers: { 'Auto-Submitted': 'auto-generated' },
-    newline: 'windows',
+    textEncoding: 'quoted-printable',
   })
     .compile()
     .build();

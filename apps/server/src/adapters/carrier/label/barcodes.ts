@@ -31,10 +31,9 @@ export function drawDataMatrix(canvas: Canvas, text: string, box: Box): void {
     { pixs: number[]; pixx: number },
   ];
   const runs: [number, number, number][] = [];
-  for (const [at, isDark] of dark.entries()) {
-    const [column, last] = [at % side, runs.at(-1)];
-    if (isDark && last && column > 0 && dark[at - 1]) last[2] += 1;
-    else if (isDark) runs.push([column, Math.floor(at / side), 1]);
+  for (let row = 0; row < side; row++) {
+    const cells = dark.slice(row * side, (row + 1) * side).join('');
+    for (const run of cells.matchAll(/1+/g)) runs.push([run.index, row, run[0].length]);
   }
   const module = Math.floor(box.width / side / DOT) * DOT;
   canvas.fillRuns({ x: onDot(box.x), y: onDot(box.y), width: module, height: module }, runs);

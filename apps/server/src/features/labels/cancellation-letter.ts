@@ -1,0 +1,43 @@
+import { counted, formatCents, formatTown, type Parcel, type Refund, type Trip } from '@luggage/core';
+import type { Block, Letter } from '../mail/layout';
+import { bagTitle } from './bag-words';
+
+function listed(parcels: Parcel[]): Block {
+  return { kind: 'facts', rows: parcels.map((parcel) => [bagTitle(parcel), parcel.trackingNumber]) };
+}
+
+function refundWords(refund: Refund | null): string {
+  if (!refund?.amountCents) return 'There is nothing to pay back.';
+  const amount = formatCents(refund.amountCents);
+  return refund.state === 'refunded'
+    ? `We have refunded ${amount} to the payment method you used.`
+    : `Your refund of ${amount} is under way, to the payment method you used. The app shows when it is complete.`;
+}
+
+/** For a cancelled trip, and for one where the carrier would void only some labels. */
+export function cancellationLetter(trip: Trip): Letter {
+  const voided = trip.parcels.filter((parcel) => parcel.status === 'voided');
+  const kept = trip.parcels.filter((parcel) => parcel.status !== 'voided');
+  const partly = kept.length > 0;
+  const route = `from ${formatTown(trip.from)} to ${formatTown(trip.to)}`;
+  const opening = partly
+    ? `We cancelled ${voided.length} of your ${counted(trip.parcels.length, 'bag')} ${route}. The carrier would not cancel the rest, so our staff are looking into it.`
+    : `Your ${counted(voided.length, 'bag')} ${route} will not be shipped.${trip.collection === 'pickup' ? ' You don’t need to wait for the driver.' : ''}`;
+  return {
+    subject: `Trip ${trip.reference} is ${partly ? 'partly ' : ''}cancelled`,
+    title: partly ? 'Part of your trip is cancelled' : 'Your trip is cancelled',
+    blocks: [
+      { kind: 'paragraph', text: opening },
+      {
+        kind: 'notice',
+        text: 'Please destroy the void labels: take them off your bags, tear up any printouts and delete the PDF.',
+      },
+      { kind: 'heading', text: 'Void labels' },
+      listed(voided),
+      partly && { kind: 'heading', text: 'Still booked' },
+      partly && listed(kept),
+      { kind: 'heading', text: 'Your money' },
+      { kind: 'paragraph', text: refundWords(trip.refund) },
+    ],
+  };
+}

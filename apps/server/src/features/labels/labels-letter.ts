@@ -1,0 +1,126 @@
+import {
+  counted,
+  formatAddress,
+  formatDay,
+  formatDelivery,
+  formatTime,
+  formatTown,
+  formatWindow,
+  PICKUP_SPOT_NAMES,
+  type PostalAddress,
+  type Trip,
+} from '@luggage/core';
+import { holdForLine, streetLines, townLine } from '../../printing/address-lines';
+import type { Block, Letter } from '../mail/layout';
+import { bagTitle } from './bag-words';
+
+type Facts = Extract<Block, { kind: 'facts' }>['rows'];
+
+function stacked(lines: (string | null)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
+function addressBlock(address: PostalAddress): string {
+  return stacked([address.name, ...streetLines(address), townLine(address)]);
+}
+
+function pickupFacts(trip: Trip): Facts {
+  const window =
+    trip.readyTime && trip.closeTime && `${formatWindow(trip.readyTime, trip.closeTime)}, local time`;
+  return [
+    ['When', stacked([formatDay(trip.shipDate), window])],
+    ['Where', stacked([formatAddress(trip.from), trip.pickupSpot && PICKUP_SPOT_NAMES[trip.pickupSpot]])],
+    ['Driver note', trip.driverNote],
+    ['Confirmation', trip.pickupConfirmation],
+  ];
+}
+
+function dropoffFacts({ shipDate, dropoffLocation: place, carrierName }: Trip): Facts {
+  const hours = place?.hours[new Date(shipDate).getUTCDay()];
+  const anywhere = `Any ${carrierName} location that takes your bags`;
+  return [
+    ['When', stacked([formatDay(shipDate), hours ? `Last drop-off ${formatTime(hours.lastDropoff)}` : null])],
+    [
+      'Where',
+      place ? stacked([place.name, place.addressLine, `${formatTown(place)} ${place.zip}`]) : anywhere,
+    ],
+    ['Or', place && anywhere],
+  ];
+}
+
+function nextSteps(trip: Trip): string[] {
+  const day = formatDay(trip.shipDate);
+  if (trip.noPrinter) {
+    return [
+      'Put a note with your name, phone number and destination inside each bag, and take off old tags.',
+      `On ${day}, take your bags to a location that prints labels.`,
+      'Open this trip in the app and show each bag’s code. The counter prints the label and attaches it.',
+    ];
+  }
+  return [
+    'Print the attached PDF at actual size (100%), single-sided. There is a page for each bag.',
+    'Cut out each label and its slip. The slip goes inside the bag.',
+    'Take off old tags, then attach the label with its barcodes flat.',
+    trip.readyTime
+      ? `Have your bags ready by ${formatTime(trip.readyTime)} on ${day}.`
+      : `Drop your bags off on ${day}, and keep the counter’s receipt.`,
+  ];
+}
+
+function receipt(trip: Trip): Block {
+  const whenCharged = [
+    { label: 'Pickup', cents: trip.pickupCents },
+    { label: 'Declared value coverage', cents: trip.coverageCents },
+    { label: `Promo code ${trip.promoCode}`, cents: -trip.discountCents },
+  ];
+  return {
+    kind: 'amounts',
+    lines: [
+      ...trip.parcels.map((parcel) => ({ label: bagTitle(parcel), cents: parcel.rateCents ?? 0 })),
+      ...whenCharged.filter((line) => line.cents !== 0),
+      { label: 'Tax', cents: trip.taxCents },
+    ],
+    totalLabel: 'Total paid',
+  };
+}
+
+/** The booking's one e-mail, which a resend repeats. Voided labels are not listed. */
+export function labelsLetter(trip: Trip): Letter {
+  const live = trip.parcels.filter((parcel) => parcel.status !== 'voided');
+  const isPickup = trip.collection === 'pickup';
+  const arrival = trip.estDeliveryDate && formatDelivery(trip.estDeliveryDate, trip.dueBy);
+  const labels = live.length === 1 ? 'label' : 'labels';
+  return {
+    subject: `Your luggage ${labels} for ${formatTown(trip.to)} (trip ${trip.reference})`,
+    title: live.length === 1 ? 'Your label is ready' : 'Your labels are ready',
+    blocks: [
+      {
+        kind: 'paragraph',
+        text: `You’re booked: ${counted(live.length, 'bag')} from ${formatTown(trip.from)} to ${formatTown(trip.to)}. The attached PDF has everything to print.`,
+      },
+      trip.carrierNotice !== null && { kind: 'notice', text: trip.carrierNotice },
+      { kind: 'heading', text: 'What to do next' },
+      { kind: 'steps', steps: nextSteps(trip) },
+      { kind: 'heading', text: isPickup ? 'Pickup' : 'Drop-off' },
+      { kind: 'facts', rows: isPickup ? pickupFacts(trip) : dropoffFacts(trip) },
+      { kind: 'heading', text: 'Delivery' },
+      {
+        kind: 'facts',
+        rows: [
+          ['Expected', arrival],
+          ['To', stacked([addressBlock(trip.to), trip.holdFor && holdForLine(trip.holdFor)])],
+          ['Service', stacked([trip.serviceName, trip.carrierName])],
+          ['Trip', trip.reference],
+        ],
+      },
+      { kind: 'heading', text: 'Tracking numbers' },
+      { kind: 'facts', rows: live.map((parcel) => [bagTitle(parcel), parcel.trackingNumber]) },
+      { kind: 'heading', text: 'Receipt' },
+      receipt(trip),
+      {
+        kind: 'paragraph',
+        text: 'This price is final. In the app you can follow each bag, get 4 × 6 in labels for a label printer, or cancel for a full refund until a bag is scanned.',
+      },
+    ],
+  };
+}
