@@ -1,0 +1,48 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../kit/Button';
+import { Stack } from '../../kit/Stack';
+import { Text } from '../../kit/Text';
+import { color, corner, space, typeScale } from '../../kit/tokens';
+import { HeroArt } from './HeroArt';
+
+export function Hero({ onPress }: { onPress: () => void }): ReactElement {
+  return (
+    <View style={styles.hero}>
+      <View aria-hidden style={styles.art}>
+        <HeroArt />
+      </View>
+      <Stack gap="xs" style={styles.words}>
+        <Text variant="overline" color={color.onDarkSecondary}>
+          Door to door
+        </Text>
+        <Text color={color.onDark} style={typeScale.title}>
+          Send your bags ahead of you
+        </Text>
+      </Stack>
+      <Button
+        label="Ship luggage"
+        icon={ArrowRight}
+        onPress={onPress}
+        testID="ship-luggage"
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    minHeight: 200,
+    justifyContent: 'space-between',
+    gap: space.lg,
+    padding: 20,
+    borderRadius: corner.tile,
+    backgroundColor: color.text,
+    overflow: 'hidden',
+  },
+  art: { position: 'absolute', right: 0, bottom: 0, width: '50%', maxWidth: 200, aspectRatio: 0.9 },
+  words: { maxWidth: 210 },
+  button: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,72 @@
+import Luggage from 'lucide-react-native/icons/luggage';
+import { type ReactElement, useState } from 'react';
+import { useUser } from '../../data/auth';
+import { useAppNavigation } from '../../data/navigation';
+import type { TripScope } from '../../data/saved';
+import { useTrips } from '../../data/trips';
+import { NothingHere } from '../../kit/NothingHere';
+import { Selector } from '../../kit/Selector';
+import { Stack } from '../../kit/Stack';
+import { Text } from '../../kit/Text';
+import { space } from '../../kit/tokens';
+import { LoadedList } from '../../parts/LoadedList';
+import { RefreshButton } from '../../parts/RefreshButton';
+import { Screen } from '../../parts/Screen';
+import { TripCard } from '../../parts/TripCard';
+import { Hero } from './Hero';
+import { OpenCallNotice } from './OpenCallNotice';
+
+const SCOPES = [
+  { value: 'active', label: 'Active' },
+  { value: 'past', label: 'Past' },
+] as const;
+
+const EMPTY = {
+  never: { title: 'No trips yet', message: 'Tap Ship luggage to see prices for your first trip.' },
+  active: { title: 'Nothing on its way', message: 'Your delivered and cancelled trips are under Past.' },
+  past: { title: 'No past trips', message: 'Trips move here once they are delivered or cancelled.' },
+};
+
+export function HomeScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const firstName = useUser()?.name.split(' ')[0] ?? '';
+  const [scope, setScope] = useState<TripScope>('active');
+  const active = useTrips('active');
+  const past = useTrips('past');
+  const trips = scope === 'active' ? active : past;
+  const empty = EMPTY[scope === 'active' && !past.data?.length ? 'never' : scope];
+  return (
+    <Screen
+      title={`Hello, ${firstName}`}
+      subtitle="Where are your bags headed?"
+      right={<RefreshButton onRefresh={trips.refetch} />}
+      scroll={false}
+      testID="home-screen"
+    >
+      <LoadedList
+        query={trips}
+        what="your trips"
+        header={
+          <>
+            <OpenCallNotice />
+            <Hero onPress={() => navigation.navigate('Booking')} />
+            <Stack style={{ marginTop: space.sm }}>
+              <Text variant="section">Your trips</Text>
+              <Selector
+                label="Trips to show"
+                options={SCOPES}
+                value={scope}
+                onChange={setScope}
+                testID="trip-scope"
+              />
+            </Stack>
+          </>
+        }
+        empty={<NothingHere icon={Luggage} {...empty} testID="no-trips" />}
+        renderItem={(trip) => (
+          <TripCard trip={trip} onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })} />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { signInBody } from '@luggage/core';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSignIn } from '../../data/auth';
+import { beginSession } from '../../data/client';
+import { useAppNavigation } from '../../data/navigation';
+import { BrandMark } from '../../kit/BrandMark';
+import { Button } from '../../kit/Button';
+import { Stack } from '../../kit/Stack';
+import { Text } from '../../kit/Text';
+import { TextLink } from '../../kit/TextLink';
+import { color, space } from '../../kit/tokens';
+import { FailureNotice } from '../../parts/FailureNotice';
+import { useZodForm } from '../../parts/form';
+import { FormField } from '../../parts/FormField';
+import { EMAIL_INPUT, PASSWORD_INPUT } from '../../parts/input-kinds';
+import { Screen } from '../../parts/Screen';
+
+export function SignInScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const signIn = useSignIn();
+  const form = useZodForm(signInBody, { email: '', password: '' }, async (body) => {
+    const outcome = await signIn.run({ body });
+    return outcome.ok ? beginSession(outcome.data) : outcome;
+  });
+  return (
+    <Screen testID="sign-in-screen">
+      <Stack gap="lg" style={styles.page}>
+        <Stack style={styles.brand}>
+          <BrandMark />
+          <Text variant="heading" centred style={styles.name}>
+            Luggage Shipping
+          </Text>
+        </Stack>
+        <Stack gap="xs">
+          <Text variant="display">Travel hands-free</Text>
+          <Text muted>Sign in to send your bags ahead, door to door.</Text>
+        </Stack>
+        <FormField
+          form={form}
+          name="email"
+          next="password"
+          label="E-mail"
+          {...EMAIL_INPUT}
+          testID="sign-in-email"
+        />
+        <FormField
+          form={form}
+          name="password"
+          label="Password"
+          {...PASSWORD_INPUT}
+          testID="sign-in-password"
+        />
+        <FailureNotice failure={form.failure} />
+        <Stack style={styles.buttons}>
+          <Button label="Sign in" busy={form.busy} onPress={form.submit} testID="sign-in-submit" />
+        </Stack>
+        <Stack row spread wrap>
+          <TextLink
+            label="Create account"
+            onPress={() => navigation.navigate('SignUp')}
+            testID="to-sign-up"
+          />
+          <TextLink
+            label="Forgot password?"
+            color={color.secondary}
+            onPress={() => navigation.navigate('ResetPassword')}
+            testID="to-reset-password"
+          />
+        </Stack>
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingHorizontal: space.sm },
+  brand: { alignItems: 'center', paddingTop: space.xxl, paddingBottom: space.xl },
+  name: { textTransform: 'uppercase', fontWeight: '700', letterSpacing: 1.6 },
+  buttons: { marginTop: space.sm },
+});

@@ -1,0 +1,57 @@
+import { signUpBody } from '@luggage/core';
+import type { ReactElement } from 'react';
+import { useSignUp } from '../../data/auth';
+import { beginSession } from '../../data/client';
+import { Button } from '../../kit/Button';
+import { Text } from '../../kit/Text';
+import { FailureNotice } from '../../parts/FailureNotice';
+import { useZodForm } from '../../parts/form';
+import { FormField } from '../../parts/FormField';
+import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from '../../parts/input-kinds';
+import { Screen } from '../../parts/Screen';
+
+export function SignUpScreen(): ReactElement {
+  const signUp = useSignUp();
+  const form = useZodForm(signUpBody, { name: '', email: '', password: '' }, async (body) => {
+    const outcome = await signUp.run({ body });
+    return outcome.ok ? beginSession(outcome.data) : outcome;
+  });
+  return (
+    <Screen
+      title="Create account"
+      testID="sign-up-screen"
+      footer={
+        <>
+          <FailureNotice failure={form.failure} />
+          <Button label="Create account" busy={form.busy} onPress={form.submit} testID="sign-up-submit" />
+        </>
+      }
+    >
+      <Text muted>Ship luggage anywhere in the continental US, at a price that is final when you book.</Text>
+      <FormField
+        form={form}
+        name="name"
+        next="email"
+        label="Full name"
+        {...NAME_INPUT}
+        testID="sign-up-name"
+      />
+      <FormField
+        form={form}
+        name="email"
+        next="password"
+        label="E-mail"
+        hint="Your shipping labels are sent here"
+        {...EMAIL_INPUT}
+        testID="sign-up-email"
+      />
+      <FormField
+        form={form}
+        name="password"
+        label="Password"
+        {...NEW_PASSWORD_INPUT}
+        testID="sign-up-password"
+      />
+    </Screen>
+  );
+}

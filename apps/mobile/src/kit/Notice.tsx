@@ -1,0 +1,73 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from './announce';
+import type { Icon } from './icon';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+import { corner, space, tones } from './tokens';
+
+const KINDS = {
+  info: { ...tones.moving, icon: Info },
+  good: { ...tones.good, icon: CircleCheck },
+  warning: { ...tones.waiting, icon: TriangleAlert },
+  trouble: { ...tones.trouble, icon: CircleAlert },
+};
+
+interface Props {
+  kind: keyof typeof KINDS;
+  message: string;
+  title?: string;
+  icon?: Icon;
+  /** Its test id is `<testID>-action`. */
+  action?: { label: string; onPress: () => void };
+  testID?: string;
+  children?: ReactNode;
+}
+
+export function Notice({
+  kind,
+  title,
+  message,
+  icon,
+  action,
+  testID = 'notice',
+  children,
+}: Props): ReactElement {
+  const look = KINDS[kind];
+  const Glyph = icon ?? look.icon;
+  useAnnouncement(title ? `${title}. ${message}` : message);
+  return (
+    <View
+      role={kind === 'trouble' ? 'alert' : 'status'}
+      aria-live={kind === 'trouble' ? 'assertive' : 'polite'}
+      testID={testID}
+      style={[styles.notice, { backgroundColor: look.fill }]}
+    >
+      <Glyph size={20} color={look.text} />
+      <View style={styles.words}>
+        {title && (
+          <Text variant="strong" color={look.text}>
+            {title}
+          </Text>
+        )}
+        <Text color={look.text}>{message}</Text>
+        {children}
+        {action && (
+          <View style={styles.action}>
+            <TextLink {...action} color={look.text} testID={`${testID}-action`} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: corner.card },
+  words: { flex: 1, gap: 2 },
+  action: { alignItems: 'flex-start', marginTop: -space.xs, marginBottom: -space.md },
+});

@@ -1,0 +1,27 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useAppNavigation } from '../data/navigation';
+import { Dialog } from '../kit/Dialog';
+
+/** Asks before the screen is left with unsaved text. For a form: `when={form.formState.isDirty && !form.busy}`. */
+export function LeaveGuard({ when }: { when: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  return (
+    <Dialog
+      visible={leaving !== undefined}
+      title="Discard your changes?"
+      message="What you typed here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      destructive
+      onConfirm={() => {
+        setLeaving(undefined);
+        if (leaving) navigation.dispatch(leaving);
+      }}
+      onClose={() => setLeaving(undefined)}
+      testID="leave"
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import { persistor, store } from '../data/store';
+import { keepDataFresh } from '../data/watch';
+import { GestureRoot } from '../device/GestureRoot';
+import { ToastHost } from '../kit/ToastHost';
+import { ErrorBoundary } from './ErrorBoundary';
+import { Navigation } from './Navigation';
+import { Splash } from './Splash';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App(): ReactElement {
+  useEffect(() => keepDataFresh(), []);
+  return (
+    <GestureRoot style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <StatusBar style="dark" />
+        <Provider store={store}>
+          <PersistGate persistor={persistor} loading={<Splash />} onBeforeLift={SplashScreen.hide}>
+            <ErrorBoundary>
+              <Navigation />
+            </ErrorBoundary>
+          </PersistGate>
+        </Provider>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}

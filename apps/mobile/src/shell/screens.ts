@@ -1,0 +1,41 @@
+import { type ScreenSpec, SIGNED_OUT_SCREENS, TABS, WIZARD_STEPS } from '../data/navigation';
+import { accountScreens } from '../features/account/screens';
+import { addressScreens } from '../features/addresses/screens';
+import { adminScreens } from '../features/admin/screens';
+import { bagScreens } from '../features/bags/screens';
+import { bookingScreens } from '../features/booking/screens';
+import { homeScreens } from '../features/home/screens';
+import { labelScreens } from '../features/labels/screens';
+import { orderScreens } from '../features/orders/screens';
+import { rescheduleScreens } from '../features/reschedule/screens';
+import { shopScreens } from '../features/shop/screens';
+import { signInScreens } from '../features/sign-in/screens';
+import { tripScreens } from '../features/trips/screens';
+
+const screens = [
+  ...signInScreens,
+  ...homeScreens,
+  ...bookingScreens,
+  ...tripScreens,
+  ...labelScreens,
+  ...rescheduleScreens,
+  ...shopScreens,
+  ...orderScreens,
+  ...adminScreens,
+  ...accountScreens,
+  ...addressScreens,
+  ...bagScreens,
+];
+
+function named<Name extends ScreenSpec['name']>(names: readonly Name[]): (ScreenSpec & { name: Name })[] {
+  return names.flatMap((name) =>
+    screens.filter((screen) => screen.name === name).map((screen) => ({ ...screen, name })),
+  );
+}
+
+export const signedOutScreens = named(SIGNED_OUT_SCREENS);
+export const tabScreens = named(TABS);
+export const wizardScreens = named(WIZARD_STEPS);
+
+const placed = new Set<string>([...SIGNED_OUT_SCREENS, ...TABS, ...WIZARD_STEPS]);
+export const stackScreens = screens.filter((screen) => !placed.has(screen.name));
