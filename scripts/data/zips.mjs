@@ -1,5 +1,6 @@
 // Writes the ZIP table that packages/core/src/zips reads. See docs/data-sources.md.
 import { readFileSync, writeFileSync } from 'node:fs';
+import { isContinental } from '@luggage/core';
 import { find as timeZonesAt } from 'geo-tz/now';
 import { codes } from 'zipcodes/lib/codes.js';
 
@@ -16,8 +17,9 @@ function mergeSources() {
   return [...rows.values()].sort((one, other) => one.zip - other.zip);
 }
 
+/** Military rows often have zeros, and one New York row has lost its longitude's sign. */
 function hasPosition(row) {
-  return Boolean(row.latitude && row.longitude);
+  return Boolean(row.latitude && row.longitude) && !(isContinental(row.state) && row.longitude > 0);
 }
 
 /** A row without a position takes that of the closest ZIP, by number, in its state. */
