@@ -1,0 +1,104 @@
+import { collectionProblems, type CollectionOptions, type Ledger, type PostalAddress } from '@luggage/core';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Clock } from '../../clock';
+import type { Database } from '../../db/database';
+import type { CarrierCalls, PickupRequest } from '../../ports/carrier';
+import { done, refused, UNKNOWN, type Outcome } from '../../ports/outcome';
+import { collectionDays } from './collection-days';
+import { newConfirmation } from './numbers';
+import type { Pricing } from './pricing';
+import { NOT_SERVED, servedPlace } from './route';
+import { carrierPickups as pickups } from './tables';
+
+interface PickupDesk extends Pick<CarrierCalls, 'pickupOptions' | 'schedulePickup' | 'cancelPickup'> {
+  missPickup: (confirmation: string) => Promise<boolean>;
+  ledger: () => Promise<Ledger['pickups']>;
+}
+
+function refusalOf({ date, readyTime, closeTime }: PickupRequest, options: CollectionOptions): string | null {
+  const choice = { collection: 'pickup', pickupDate: date, readyTime, closeTime } as const;
+  return Object.values(collectionProblems(choice, options))[0] ?? null;
+}
+
+/** A pickup's handle is the reference that it was scheduled under. */
+export function createPickupDesk({ orm }: Database, clock: Clock, pricing: Pricing): PickupDesk {
+  const accepted = isNull(pickups.refusal);
+  const insert = orm
+    .insert(pickups)
+    .values({
+      reference: sql.placeholder('reference'),
+      confirmation: sql.placeholder('confirmation'),
+      refusal: sql.placeholder('refusal'),
+      labelReferences: sql.placeholder('labelReferences'),
+      date: sql.placeholder('date'),
+      readyTime: sql.placeholder('readyTime'),
+      spot: sql.placeholder('spot'),
+      note: sql.placeholder('note'),
+      createdAt: sql.placeholder('createdAt'),
+    })
+    .onConflictDoUpdate({ target: pickups.reference, set: { reference: sql`excluded.reference` } })
+    .returning({ confirmation: pickups.confirmation, refusal: pickups.refusal })
+    .prepare('carrier_schedule_pickup');
+
+  function optionsAt(address: PostalAddress): Outcome<CollectionOptions> {
+    const place = servedPlace(address.zip);
+    if (!place) return NOT_SERVED;
+    return done({
+      pickupFeeCents: pricing.pickupCents(address),
+      ...collectionDays(clock.now(), place.timeZone),
+    });
+  }
+
+  return {
+    pickupOptions: ({ address }) => Promise.resolve(optionsAt(address)),
+
+    async schedulePickup(request) {
+      const options = optionsAt(request.address);
+      if (options.state !== 'done') return options;
+      const [first] = await insert.execute({
+        ...request,
+        confirmation: newConfirmation(),
+        refusal: refusalOf(request, options.value),
+        createdAt: clock.now(),
+      });
+      if (!first) return UNKNOWN;
+      if (first.refusal) return refused(first.refusal);
+      return done({ handle: request.reference, confirmation: first.confirmation });
+    },
+
+    async cancelPickup({ handle, dropoffDate }) {
+      const found = await orm
+        .update(pickups)
+        .set({
+          cancelledAt: sql`coalesce(${pickups.cancelledAt}, ${clock.now().toISOString()})`,
+          dropoffDate: sql`coalesce(${pickups.dropoffDate}, ${dropoffDate})`,
+        })
+        .where(and(eq(pickups.reference, handle), accepted))
+        .returning({ reference: pickups.reference });
+      return found.length > 0 ? done(null) : refused('The carrier has no such pickup');
+    },
+
+    async missPickup(confirmation) {
+      const found = await orm
+        .update(pickups)
+        .set({ missed: true })
+        .where(and(eq(pickups.confirmation, confirmation), accepted))
+        .returning({ reference: pickups.reference });
+      return found.length > 0;
+    },
+
+    ledger: () =>
+      orm
+        .select({
+          reference: pickups.reference,
+          confirmation: pickups.confirmation,
+          cancelled: sql<boolean>`${pickups.cancelledAt} is not null`,
+          date: pickups.date,
+          spot: pickups.spot,
+          note: pickups.note,
+        })
+        .from(pickups)
+        .where(accepted)
+        .orderBy(pickups.sequence),
+  };
+}
