@@ -18,7 +18,8 @@ export function serviceAreaProblem(state: string, zipState: string | undefined):
   return { code: 'zip_state_mismatch', field: 'zip', message };
 }
 
-const PO_BOX = /\b(p\.? ?o\.? ?(box|bx|b\b|drawer)|post(al| office)? box|pobox)|^(box|p\.? ?o\.?) ?#? ?\d+$/i;
+const PO_BOX =
+  /\b(p[./ ]*o[. -]*(box|bx|b|drawer)|post(al| office)? box)(?![a-z])|^(box|p\.? ?o\.?) ?#? ?\d+$/i;
 
 export function isPoBox(line: string): boolean {
   return PO_BOX.test(line);
