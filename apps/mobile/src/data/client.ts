@@ -99,6 +99,6 @@ export async function call<Name extends RouteName>(
   const isPublic = route.access === 'public';
   if (!isPublic && !store.getState().user) return failed('dropped');
   const started = generation;
-  const outcome = await (isPublic ? send : sendSignedIn)(route, input as CallInput);
+  const outcome = await (isPublic ? send : sendSignedIn)(route, input);
   return started === generation ? (outcome as Outcome<OutputOf<Name>>) : failed('dropped');
 }

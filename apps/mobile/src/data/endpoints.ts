@@ -55,7 +55,7 @@ function callForPage(
   return call(name, {
     ...given,
     query: { ...given.query, cursor: cursor ?? undefined },
-  } as InputOf<PagedName>);
+  });
 }
 
 /** Makes a hook that reads a route. Give the hook `null` to hold off. */

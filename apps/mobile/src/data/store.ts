@@ -52,7 +52,7 @@ function readableParts(stored: PersistedState): Promise<PersistedState> {
 }
 
 export const store = configureStore({
-  reducer: persistReducer(
+  reducer: persistReducer<AppState, UnknownAction>(
     {
       key: 'account',
       version: STORAGE_VERSION,

@@ -1,9 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import type { TabParams } from '../data/navigation';
 import { screenLayout } from './screen-layout';
 import { tabScreens } from './screens';
 import { TabBar } from './TabBar';
+
+// Off by default on the web, where the keyboard could then reach the controls of hidden tabs.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -11,7 +15,6 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="history"
-      // Hides the other tabs from a browser's keyboard too, as on a phone.
       detachInactiveScreens
       screenOptions={{ headerShown: false }}
       screenLayout={screenLayout}
