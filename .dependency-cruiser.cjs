@@ -23,7 +23,7 @@ module.exports = {
     ),
     forbid(
       'routes-call-use-cases',
-      { path: `${server}features/.*routes\\.ts$` },
+      { path: `${server}features/[^/]+/index\\.ts$` },
       { path: 'node_modules/drizzle-orm/|/db/', dependencyTypesNot: ['type-only'] },
     ),
     forbid(

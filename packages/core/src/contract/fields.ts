@@ -52,7 +52,9 @@ export const zipCode = z
   .overwrite((text) => text.trim().replace(/^(\d{5})[\s–-]*(\d{4})$/, '$1-$2'))
   .regex(/^\d{5}(-\d{4})?$/, 'Enter a ZIP code of 5 or 9 digits');
 
-export const pageQuery = z.object({ cursor: z.string().max(200).optional() });
+export const pageQuery = z.object({
+  cursor: z.union([id, z.literal('')], 'Pass the nextCursor of the page before').optional(),
+});
 
 export interface Page<Item> {
   items: Item[];

@@ -21,4 +21,5 @@ export const LIMITS = {
   bodyBytes: 65_536,
   bodyDepth: 10,
   requestsPerMinute: 1_200,
+  requestsInHand: 1_000,
 } as const;

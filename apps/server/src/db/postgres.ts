@@ -1,0 +1,81 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { SetupProblem } from '../errors';
+import { MIGRATIONS_FOLDER } from '../paths';
+import { DatabaseDown, type Driver, type Route } from './driver';
+
+const START_UP_LOCK = 7_420_001;
+
+/** Lost connections, shutdowns, exhausted resources and deadlocks: all pass, so the caller should try again. */
+function rethrow(error: unknown): never {
+  const passing = !(error instanceof pg.DatabaseError) || /^(08|40|53|57)/.test(error.code ?? '');
+  throw passing ? new DatabaseDown('The database did not answer', { cause: error }) : error;
+}
+
+export function openPostgres(
+  url: string,
+  poolSize: number,
+  current: Route<pg.PoolClient>,
+): Driver<pg.PoolClient> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: 5_000,
+    idleTimeoutMillis: 60_000,
+    keepAlive: true,
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  // A dropped connection fails its own query. Unheard, the event would also end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  const query = (config: pg.QueryConfig | string, values?: unknown[]): Promise<pg.QueryResult> =>
+    (current() ?? pool).query(config, values).catch(rethrow);
+
+  // pg-boss has a handful of long statements; naming them saves planning each one every time.
+  const statementNames = new Map<string, string>();
+  function nameOf(text: string): string {
+    if (!statementNames.has(text)) statementNames.set(text, `job_${statementNames.size}`);
+    return statementNames.get(text) ?? '';
+  }
+
+  return {
+    orm: drizzle({ client: { query } as unknown as pg.Pool, casing: 'snake_case' }),
+    runSql: (text, values) => (values?.length ? query({ text, name: nameOf(text) }, values) : query(text)),
+
+    async inTransaction(work) {
+      const client = await pool.connect().catch(rethrow);
+      let broken = false;
+      try {
+        await client.query('begin').catch(rethrow);
+        const result = await work(client);
+        await client.query('commit').catch(rethrow);
+        return result;
+      } catch (error) {
+        await client.query('rollback').catch(() => (broken = true));
+        throw error;
+      } finally {
+        client.release(broken);
+      }
+    },
+
+    async migrate(setUp) {
+      const client = await pool.connect().catch((error: Error & { code?: string }) => {
+        throw new SetupProblem(
+          `Could not connect to the database in DATABASE_URL: ${error.message || error.code}`,
+        );
+      });
+      try {
+        await client.query('select pg_advisory_lock($1)', [START_UP_LOCK]);
+        await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_FOLDER });
+        await setUp();
+      } finally {
+        // Ending the connection frees the lock.
+        client.release(true);
+      }
+    },
+
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,188 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  LIMITS,
+  serviceAreaProblem,
+  type Address,
+  type AddressInput,
+  type Page,
+  type PostalAddress,
+} from '@luggage/core';
+import { zipState } from '@luggage/core/zips';
+import { and, desc, eq, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
+import { given, givenColumns, statement } from '../../db/statement';
+import { conflict, invalid, notFound } from '../../errors';
+import { newId } from '../../ids';
+import type { Services } from '../../services';
+import { users } from '../auth/tables';
+import { isActive, trips } from '../trips/tables';
+import { addresses, type AddressRow } from './tables';
+
+function toAddress({ id, postal, isDefault, pickupSpot, driverNote }: AddressRow): Address {
+  return { id, ...postal, isDefault, pickupSpot, driverNote };
+}
+
+const owned = and(eq(addresses.id, given('id')), eq(addresses.userId, given('userId')));
+const findOwned = statement((orm) => orm.select().from(addresses).where(owned));
+const lockOwned = statement((orm) => orm.select().from(addresses).where(owned).for('update'));
+
+const findPage = statement((orm) =>
+  orm
+    .select()
+    .from(addresses)
+    .where(and(eq(addresses.userId, given('userId')), lt(addresses.id, given('below'))))
+    .orderBy(desc(addresses.id))
+    .limit(PAGE_PROBE),
+);
+
+const storePickupHabits = statement((orm) =>
+  orm
+    .update(addresses)
+    .set(givenColumns(addresses, ['pickupSpot', 'driverNote']))
+    .where(
+      and(
+        eq(addresses.id, given('id')),
+        sql`(pickup_spot, driver_note) is distinct from (${given('pickupSpot')}::text, ${given('driverNote')}::text)`,
+      ),
+    ),
+);
+
+export async function ownedAddress({ db }: Services, userId: string, id: string): Promise<AddressRow> {
+  const [address] = await findOwned(db, { id, userId });
+  if (!address) throw notFound('address');
+  return address;
+}
+
+export async function listAddresses(
+  { db }: Services,
+  userId: string,
+  cursor?: string,
+): Promise<Page<Address>> {
+  return toPage((await findPage(db, { userId, below: idsBelow(cursor) })).map(toAddress));
+}
+
+export async function rememberPickupHabits(
+  { db }: Services,
+  id: string,
+  habits: Pick<AddressRow, 'pickupSpot' | 'driverNote'>,
+): Promise<void> {
+  await storePickupHabits(db, { ...habits, id });
+}
+
+function checkServiceArea({ state, zip }: PostalAddress): void {
+  const problem = serviceAreaProblem(state, zipState(zip));
+  if (problem) throw invalid({ [problem.field]: problem.message }, problem.code);
+}
+
+/** One change at a time for each user, so that the count and the single default both hold. */
+function changingAddresses<Result>(
+  { db }: Services,
+  userId: string,
+  change: () => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async () => {
+    await db.orm.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+    return change();
+  });
+}
+
+async function dropOtherDefault({ db }: Services, userId: string, id: string): Promise<void> {
+  await db.orm
+    .update(addresses)
+    .set({ isDefault: false })
+    .where(and(eq(addresses.userId, userId), sql`is_default`, ne(addresses.id, id)));
+}
+
+async function lockAddress({ db }: Services, userId: string, id: string): Promise<AddressRow> {
+  const [address] = await lockOwned(db, { id, userId });
+  if (!address) throw notFound('address');
+  return address;
+}
+
+async function refuseIfUsed(
+  { db }: Services,
+  address: AddressRow,
+  inUse: SQL | undefined,
+  message: string,
+): Promise<void> {
+  const usesIt = or(eq(trips.fromAddressId, address.id), eq(trips.toAddressId, address.id));
+  const [trip] = await db.orm
+    .select({ id: trips.id })
+    .from(trips)
+    .where(and(eq(trips.userId, address.userId), inUse, usesIt))
+    .limit(1);
+  if (trip) throw conflict('address_in_use', message);
+}
+
+const beingPaid = sql`(status = 'quoted' and activity is not null)`;
+
+export function addAddress(
+  services: Services,
+  userId: string,
+  { isDefault, ...postal }: AddressInput,
+): Promise<Address> {
+  const { orm } = services.db;
+  checkServiceArea(postal);
+  return changingAddresses(services, userId, async () => {
+    const count = await orm.$count(addresses, eq(addresses.userId, userId));
+    if (count >= LIMITS.addressesPerUser) {
+      throw conflict(
+        'too_many_addresses',
+        `You can save at most ${LIMITS.addressesPerUser} addresses. Delete one first`,
+      );
+    }
+    const address = {
+      id: newId(),
+      userId,
+      postal,
+      version: 1,
+      isDefault: isDefault ?? count === 0,
+      pickupSpot: null,
+      driverNote: null,
+    };
+    if (address.isDefault) await dropOtherDefault(services, userId, address.id);
+    await orm.insert(addresses).values(address);
+    return toAddress(address);
+  });
+}
+
+export function editAddress(
+  services: Services,
+  userId: string,
+  id: string,
+  { isDefault, ...postal }: AddressInput,
+): Promise<Address> {
+  checkServiceArea(postal);
+  return changingAddresses(services, userId, async () => {
+    const before = await lockAddress(services, userId, id);
+    const changed = !isDeepStrictEqual(postal, before.postal);
+    if (changed)
+      await refuseIfUsed(
+        services,
+        before,
+        beingPaid,
+        'A payment for a trip with this address is going through. Try again in a moment',
+      );
+    if (isDefault) await dropOtherDefault(services, userId, id);
+    // A gate code belongs to the old door.
+    const moved = postal.line1 !== before.postal.line1 || postal.zip !== before.postal.zip;
+    const changes = {
+      postal,
+      version: before.version + (changed ? 1 : 0),
+      isDefault: isDefault ?? before.isDefault,
+      ...(moved && { pickupSpot: null, driverNote: null }),
+    };
+    await services.db.orm.update(addresses).set(changes).where(eq(addresses.id, id));
+    return toAddress({ ...before, ...changes });
+  });
+}
+
+export function removeAddress(services: Services, userId: string, id: string): Promise<void> {
+  return changingAddresses(services, userId, async () => {
+    const address = await lockAddress(services, userId, id);
+    const message =
+      'An active trip uses this address. You can delete it once that trip is delivered or cancelled';
+    await refuseIfUsed(services, address, or(isActive, beingPaid), message);
+    await services.db.orm.delete(addresses).where(eq(addresses.id, id));
+  });
+}

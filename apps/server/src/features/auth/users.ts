@@ -1,0 +1,23 @@
+import type { User } from '@luggage/core';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { notFound } from '../../errors';
+import type { Services } from '../../services';
+import { users, type UserRow } from './tables';
+
+export function toUser({ id, email, name, role, createdAt }: UserRow): User {
+  return { id, email, name, role, createdAt: createdAt.toISOString() };
+}
+
+function hasEmail(email: string): SQL | undefined {
+  return and(eq(users.email, email), isNull(users.deletedAt));
+}
+
+export async function findUserByEmail({ db }: Services, email: string): Promise<UserRow | undefined> {
+  const [user] = await db.orm.select().from(users).where(hasEmail(email));
+  return user;
+}
+
+export async function setRole({ db }: Services, email: string, role: User['role']): Promise<void> {
+  const changed = await db.orm.update(users).set({ role }).where(hasEmail(email)).returning({ id: users.id });
+  if (changed.length === 0) throw notFound('account');
+}

@@ -1,0 +1,38 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { given, statement } from '../../db/statement';
+import { notFound } from '../../errors';
+import type { Services } from '../../services';
+import { parcels, trips, type ParcelRow, type TripRow } from './tables';
+
+const findOwned = statement((orm) =>
+  orm
+    .select()
+    .from(trips)
+    .where(and(eq(trips.id, given('id')), eq(trips.userId, given('userId')))),
+);
+
+const findParcels = statement((orm) =>
+  orm
+    .select()
+    .from(parcels)
+    .where(sql`${parcels.tripId} = any(${given('tripIds')}::uuid[])`)
+    .orderBy(parcels.position),
+);
+
+export async function ownedTrip({ db }: Services, userId: string, id: string): Promise<TripRow> {
+  const [trip] = await findOwned(db, { id, userId });
+  if (!trip) throw notFound('trip');
+  return trip;
+}
+
+/** Inside a transaction. Everything that changes a trip or its parcels takes this lock first. */
+export async function lockTrip({ db }: Services, id: string): Promise<TripRow> {
+  const [trip] = await db.orm.select().from(trips).where(eq(trips.id, id)).for('no key update');
+  if (!trip) throw notFound('trip');
+  return trip;
+}
+
+/** In order of position. */
+export function parcelsOf({ db }: Services, tripIds: readonly string[]): Promise<ParcelRow[]> {
+  return findParcels(db, { tripIds });
+}

@@ -1,0 +1,28 @@
+import { hash, timingSafeEqual } from 'node:crypto';
+import type { RouteSpec } from '@luggage/core';
+import type { FastifyRequest } from 'fastify';
+import { Refusal, signedOut } from '../errors';
+import { callerOf, type Caller } from '../features/auth/sign-ins';
+import type { Services } from '../services';
+
+function isSameText(one: string, other: string): boolean {
+  return timingSafeEqual(hash('sha256', one, 'buffer'), hash('sha256', other, 'buffer'));
+}
+
+export async function admit(
+  services: Services,
+  route: RouteSpec,
+  request: FastifyRequest,
+): Promise<Caller | null> {
+  if (route.access === 'public') return null;
+  const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw signedOut();
+  if (route.access === 'sandbox') {
+    if (isSameText(token, services.settings.sandboxToken ?? '')) return null;
+    throw new Refusal(401, 'wrong_sandbox_token', 'Send SANDBOX_TOKEN as the Bearer token');
+  }
+  const caller = await callerOf(services, token);
+  if (route.access === 'staff' && caller.role !== 'staff')
+    throw new Refusal(403, 'staff_only', 'This is for staff only');
+  return caller;
+}

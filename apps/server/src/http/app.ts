@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@luggage/core';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import { SetupProblem } from '../errors';
+import type { Services } from '../services';
+import { admit } from './access';
+import type { Endpoint } from './endpoint';
+import { acceptJsonOnly, readInput } from './input';
+import { sendProblem } from './problems';
+import { addSecurityHeaders, limitRequestRate, shedLoad } from './protections';
+import { withServiceRoutes } from './service-routes';
+import { serveWebApp } from './web';
+
+function addEndpoints(api: FastifyInstance, services: Services, endpoints: Endpoint[]): void {
+  const unlessOverloaded = shedLoad<[FastifyRequest, FastifyReply]>();
+  for (const endpoint of endpoints) {
+    const { route } = endpoint;
+    api.route({
+      method: route.method,
+      url: route.path,
+      handler: unlessOverloaded(async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        const user = await admit(services, route, request);
+        const answer = await endpoint.handle(services, {
+          ...readInput(route, request),
+          user,
+          request,
+          reply,
+        });
+        if (typeof route.response === 'string') reply.type(route.response);
+        return answer;
+      }),
+    });
+  }
+}
+
+function createFastify({ settings, log }: Services): FastifyInstance {
+  try {
+    return Fastify({
+      loggerInstance: log as FastifyBaseLogger,
+      disableRequestLogging: true,
+      genReqId: () => randomUUID(),
+      bodyLimit: LIMITS.bodyBytes,
+      requestTimeout: 30_000,
+      trustProxy: settings.trustedProxies ?? false,
+      // Requests that arrive on open connections during shutdown are served, not refused.
+      return503OnClosing: false,
+      frameworkErrors: sendProblem,
+    });
+  } catch (error) {
+    throw new SetupProblem(
+      `TRUST_PROXY must list addresses or ranges, like 10.0.0.0/8: ${(error as Error).message}`,
+    );
+  }
+}
+
+export async function createApp(services: Services, endpoints: Endpoint[]): Promise<FastifyInstance> {
+  const { settings } = services;
+  const app = createFastify(services);
+  app.setErrorHandler(sendProblem);
+  acceptJsonOnly(app);
+  await addSecurityHeaders(app, settings);
+
+  let closing = false;
+  app.addHook('preClose', (done) => ((closing = true), done()));
+  app.addHook('onSend', (request, reply, _payload, done) => {
+    reply.header('x-request-id', request.id);
+    // An idle keep-alive connection would hold the shutdown up.
+    if (closing) reply.header('connection', 'close');
+    done();
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    // The route's pattern, since a URL may hold a search for someone's e-mail address.
+    const line = { method: request.method, route: request.routeOptions.url, status: reply.statusCode };
+    request.log[settings.production ? 'info' : 'debug'](
+      { ...line, ms: Math.round(reply.elapsedTime) },
+      'Request',
+    );
+    done();
+  });
+
+  await app.register(
+    async (api) => {
+      if (settings.rateLimits) await limitRequestRate(api);
+      addEndpoints(api, services, withServiceRoutes(endpoints));
+    },
+    { prefix: '/api' },
+  );
+  await serveWebApp(app);
+  return app;
+}

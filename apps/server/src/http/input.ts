@@ -1,0 +1,51 @@
+import { LIMITS, opaque, type RouteSpec } from '@luggage/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import { invalid, Refusal } from '../errors';
+
+const MOST_FIELDS_REPORTED = 50;
+
+/** Checks and tidies a value, or refuses it with a message for each field at fault. */
+export function parsed<Output>(schema: z.ZodType<Output>, value: unknown, name = 'body'): Output {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const fields: Record<string, string> = {};
+  for (const issue of result.error.issues.slice(0, MOST_FIELDS_REPORTED)) {
+    fields[issue.path.join('.') || name] ??= issue.message;
+  }
+  throw invalid(fields);
+}
+
+function readKey(request: FastifyRequest): string {
+  const key = opaque.safeParse(request.headers['idempotency-key']);
+  if (key.success) return key.data;
+  const message = 'Send an Idempotency-Key header of up to 255 characters, without spaces';
+  throw new Refusal(400, 'idempotency_key_required', message);
+}
+
+export function readInput(route: RouteSpec, request: FastifyRequest): object {
+  return {
+    params: route.params && parsed(route.params, request.params),
+    query: route.query && parsed(route.query, request.query),
+    body: route.body && parsed(route.body, request.body ?? {}),
+    idempotencyKey: route.keyed && readKey(request),
+  };
+}
+
+function isTooDeep(value: unknown, levelsLeft: number): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return levelsLeft === 0 || Object.values(value).some((inner) => isTooDeep(inner, levelsLeft - 1));
+}
+
+/** JSON only, so that no other site's form can post to us. An empty body counts as `{}`. */
+export function acceptJsonOnly(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
+    void parseJson(request, text || '{}', (error, body: unknown) => {
+      if (error) return done(new Refusal(400, 'invalid_json', 'The request body is not valid JSON'));
+      if (!isTooDeep(body, LIMITS.bodyDepth)) return done(null, body);
+      done(new Refusal(400, 'too_deep', `The request body may nest at most ${LIMITS.bodyDepth} levels deep`));
+    });
+  });
+}

@@ -1,0 +1,56 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { LIMITS } from '@luggage/core';
+import type { FastifyInstance } from 'fastify';
+import { Refusal } from '../errors';
+import type { Settings } from '../settings';
+
+export async function addSecurityHeaders(app: FastifyInstance, { production }: Settings): Promise<void> {
+  await app.register(helmet, {
+    strictTransportSecurity: production,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // Labels are fetched with a token, and then shown and printed from memory.
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        frameSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        objectSrc: ['blob:'],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'self'"],
+      },
+    },
+  });
+}
+
+/** Counted in each process's memory: it guards that process. Sign-in and mail limits are in the database. */
+export async function limitRequestRate(api: FastifyInstance): Promise<void> {
+  const message = `Too many requests: the limit is ${LIMITS.requestsPerMinute} a minute. Try again shortly`;
+  await api.register(rateLimit, {
+    max: LIMITS.requestsPerMinute,
+    timeWindow: 60_000,
+    allowList: (request) => request.routeOptions.url?.startsWith('/api/sandbox/') ?? false,
+    errorResponseBuilder: () => new Refusal(429, 'rate_limited', message),
+  });
+}
+
+/** Turns work away while too much is in hand, so that what was accepted still finishes in time. */
+export function shedLoad<Args extends unknown[]>(): (
+  handler: (...args: Args) => Promise<unknown>,
+) => (...args: Args) => Promise<unknown> {
+  let inHand = 0;
+  return (handler) =>
+    async (...args) => {
+      if (inHand >= LIMITS.requestsInHand)
+        throw new Refusal(503, 'overloaded', 'We’re very busy. Try again in a moment');
+      inHand++;
+      try {
+        return await handler(...args);
+      } finally {
+        inHand--;
+      }
+    };
+}

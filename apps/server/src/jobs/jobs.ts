@@ -1,0 +1,136 @@
+import PgBoss from 'pg-boss';
+import type { Database } from '../db/database';
+import type { Background } from './background';
+
+/** Backing off doubles the wait from 1 s up to about a day, so 22 retries span more than a week. */
+const QUEUES = {
+  'resume-attempt': { concurrency: 16, retryLimit: 1e9, retryBackoff: false, expireInSeconds: 5 },
+  reverse: { concurrency: 16, retryLimit: 1e9, retryBackoff: true, expireInSeconds: 45 },
+  'send-mail': { concurrency: 24, retryLimit: 22, retryBackoff: true, expireInSeconds: 30 },
+};
+const POLL_MS = 500;
+const EXPIRY_CHECK_MS = 2_000;
+
+export type QueueName = keyof typeof QUEUES;
+
+export interface Job {
+  /** The id of the row that it works on. A job holds nothing else. */
+  id: string;
+  /** From 1. */
+  tries: number;
+  lastTry: boolean;
+}
+
+/** Jobs are delivered at least once, so a handler must be repeatable. Any error retries it. */
+export type JobHandler = (job: Job) => Promise<void>;
+
+/** Retries a job without logging a failure. */
+export class TryAgain extends Error {}
+
+interface Worker {
+  wake(): void;
+  drain(): Promise<void>;
+}
+
+export class Jobs {
+  private readonly boss: PgBoss;
+  private readonly workers = new Map<QueueName, Worker>();
+
+  constructor(
+    private readonly db: Database,
+    private readonly background: Background,
+  ) {
+    // Finished jobs are deleted at once, so expiry is the only upkeep left, and `start` runs it.
+    this.boss = new PgBoss({ db: { executeSql: db.runSql }, supervise: false, schedule: false });
+  }
+
+  async install(): Promise<void> {
+    await this.boss.start();
+    for (const name of Object.keys(QUEUES)) await this.boss.createQueue(name);
+  }
+
+  /** Joins the caller's transaction. A job already queued under this id stays as it is. */
+  async enqueue(queue: QueueName, id: string, delaySeconds = 0): Promise<void> {
+    const { concurrency, ...retries } = QUEUES[queue];
+    await this.boss.send(queue, {}, { ...retries, retryDelay: 1, id, startAfter: delaySeconds });
+    if (delaySeconds === 0) this.db.afterCommit(() => this.workers.get(queue)?.wake());
+  }
+
+  async drop(queue: QueueName, ids: string | string[]): Promise<void> {
+    if (ids.length > 0) await this.boss.deleteJob(queue, [ids].flat());
+  }
+
+  async start(handlers: Record<QueueName, JobHandler>): Promise<void> {
+    // No other process can hold a job of the embedded database, so what looks active was cut off by a crash.
+    if (this.db.embedded)
+      await this.db.runSql(`update pgboss.job set state = 'retry' where state = 'active'`);
+    this.background.repeat('Job expiry', EXPIRY_CHECK_MS, () => this.boss.expire());
+    for (const queue of Object.keys(QUEUES) as QueueName[]) {
+      const worker = this.createWorker(queue, handlers[queue]);
+      this.workers.set(queue, worker);
+      this.background.repeat(`Polling ${queue}`, POLL_MS, () => Promise.resolve(worker.wake()));
+    }
+  }
+
+  /** For the sandbox clock: runs every waiting job once, whatever its back-off. */
+  async runWaiting(): Promise<void> {
+    await this.db.runSql(
+      `update pgboss.job set start_after = now() - interval '1 second' where state < 'active'`,
+    );
+    for (const worker of this.workers.values()) await worker.drain();
+  }
+
+  async stop(): Promise<void> {
+    await this.boss.stop({ graceful: false });
+  }
+
+  // pg-boss's own workers pause between batches and fail a batch as one. This one keeps its slots full.
+  private createWorker(queue: QueueName, handle: JobHandler): Worker {
+    const { boss, background } = this;
+    const active = new Set<Promise<unknown>>();
+    let fetching: Promise<unknown> | null = null;
+    let moreWaiting = false;
+
+    async function perform({ id, retryCount, retryLimit }: PgBoss.JobWithMetadata): Promise<void> {
+      try {
+        await handle({ id, tries: retryCount + 1, lastTry: retryCount >= retryLimit });
+      } catch (error) {
+        await boss.fail(queue, id);
+        if (error instanceof TryAgain) return;
+        throw error;
+      }
+      await boss.deleteJob(queue, id);
+    }
+
+    async function fillSlots(): Promise<void> {
+      const batchSize = QUEUES[queue].concurrency - active.size;
+      const jobs = await boss.fetch<object>(queue, { batchSize, includeMetadata: true, priority: false });
+      moreWaiting ||= jobs.length === batchSize;
+      for (const job of jobs) {
+        const task = background
+          .run(`Job ${queue}`, () => perform(job))
+          .then(() => (active.delete(task), pump()));
+        active.add(task);
+      }
+    }
+
+    function pump(): void {
+      if (!moreWaiting || fetching || background.stopping || active.size >= QUEUES[queue].concurrency) return;
+      moreWaiting = false;
+      fetching = background.run(`Fetching ${queue}`, fillSlots).then(() => ((fetching = null), pump()));
+    }
+
+    function wake(): void {
+      moreWaiting = true;
+      pump();
+    }
+
+    return {
+      wake,
+      async drain() {
+        wake();
+        while (fetching || active.size > 0) await Promise.all([fetching, ...active]);
+      },
+    };
+  }
+}

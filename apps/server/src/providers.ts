@@ -1,0 +1,45 @@
+import { createCarrier } from './adapters/carrier';
+import { createMailer } from './adapters/mail';
+import { createPayments } from './adapters/payments';
+import type { Endpoint } from './http/endpoint';
+import { guard, type Guarded } from './ports/guard';
+import { sandboxEndpoints } from './sandbox/routes';
+import { withFaults } from './sandbox/faults';
+import { SandboxState } from './sandbox/state';
+import type { Providers, Services } from './services';
+
+export interface OpenProviders extends Providers {
+  /** With `SANDBOX_TOKEN` only. */
+  sandbox: { state: SandboxState; endpoints: Endpoint[] } | null;
+  close(): void;
+}
+
+/** The one place that chooses the carrier, the payment processor and the way mail leaves. */
+export function openProviders({
+  settings,
+  db,
+  clock,
+  log,
+  background,
+}: Omit<Services, keyof Providers>): OpenProviders {
+  const carrier = createCarrier({ db, clock, markupPercent: settings.markupPercent });
+  const payments = createPayments({ db });
+  const mailer = createMailer({
+    smtpUrl: settings.smtpUrl,
+    folder: settings.mailFolder,
+    from: settings.mailFrom,
+    log,
+  });
+
+  const state = settings.sandboxToken ? new SandboxState(db, clock, background) : null;
+  const prepare = <Calls extends object>(calls: Calls): Guarded<Calls> =>
+    guard(state ? withFaults(calls, { db, state, background }) : calls, db, log);
+
+  return {
+    carrier: { ...prepare(carrier.calls), identity: carrier.identity },
+    payments: prepare(payments.calls),
+    mailer: { ...prepare(mailer.calls), forget: (ids) => mailer.forget(ids) },
+    sandbox: state && { state, endpoints: sandboxEndpoints(state, carrier.sandbox, payments.sandbox) },
+    close: () => mailer.close(),
+  };
+}

@@ -1,0 +1,27 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Database } from './db/database';
+import type { Background } from './jobs/background';
+import type { Jobs } from './jobs/jobs';
+import type { CarrierCalls, CarrierIdentity } from './ports/carrier';
+import type { MailCalls } from './ports/mail';
+import type { Guarded } from './ports/guard';
+import type { PaymentCalls } from './ports/payments';
+import type { Settings } from './settings';
+
+export interface Providers {
+  carrier: Guarded<CarrierCalls> & { identity: CarrierIdentity };
+  payments: Guarded<PaymentCalls>;
+  mailer: Guarded<MailCalls> & { forget(ids: readonly string[]): Promise<void> };
+}
+
+/** What use cases work with. Each takes it as its first argument. */
+export interface Services extends Providers {
+  settings: Settings;
+  secret: string;
+  db: Database;
+  clock: Clock;
+  log: Logger;
+  jobs: Jobs;
+  background: Background;
+}

@@ -1,0 +1,7 @@
+import { buildServer } from '../../../../scripts/lib/steps.mjs';
+import { prepareTemplate } from './databases';
+
+export default async function setUp() {
+  await buildServer();
+  await prepareTemplate();
+}
