@@ -48,7 +48,7 @@ export async function resumeAttempt(
   if (abandoned) {
     const procedure = procedures.find(({ name }) => name === abandoned.procedure);
     if (!procedure) throw new Error(`No procedure is named ${abandoned.procedure}`);
-    void runLeased(services, procedure, abandoned as Attempt<never>);
+    void runLeased(services, procedure, { ...abandoned, plan: abandoned.plan as never });
   }
   if (abandoned || (await orm.$count(attempts, running)) > 0) throw new TryAgain();
 }

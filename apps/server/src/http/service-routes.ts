@@ -28,7 +28,7 @@ export function withServiceRoutes(endpoints: Endpoint[]): Endpoint[] {
     ...implement(serviceRoutes, {
       async getHealth({ db }) {
         await db.orm.execute('select 1');
-        return { status: 'ok' };
+        return { status: 'ok' as const };
       },
       getOpenApi: () => Promise.resolve((description ??= describeApi(all))),
     }),

@@ -11,7 +11,6 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     wildcard: false,
     preCompressed: true,
     globIgnore: ['**/*.{br,gz}'],
-    suppressWarning: true,
     cacheControl: false,
     setHeaders(response, path) {
       const namedByContent = /[.-][\da-f]{32}\./.test(path);

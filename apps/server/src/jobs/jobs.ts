@@ -107,7 +107,7 @@ export class Jobs {
       const jobs = await boss.fetch<object>(queue, { batchSize, includeMetadata: true, priority: false });
       moreWaiting ||= jobs.length === batchSize;
       for (const job of jobs) {
-        const task = background
+        const task: Promise<void> = background
           .run(`Job ${queue}`, () => perform(job))
           .then(() => (active.delete(task), pump()));
         active.add(task);

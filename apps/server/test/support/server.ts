@@ -1,17 +1,9 @@
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
-import { clientOf, SANDBOX_TOKEN } from './client';
+import { controlsOf, TEST_SETTINGS } from './controls';
 import { createStorage } from './databases';
-import { mailsTo } from './mailbox';
-import { newTraveller, TODAY } from './travellers';
-
-export const TEST_SETTINGS = {
-  PORT: '0',
-  SANDBOX_TOKEN,
-  RATE_LIMITS: 'off',
-  LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
-};
+import { TODAY } from './travellers';
 
 /** A real server in this process, on a database of its own, with its clock at `TODAY`. */
 export async function startTestServer(env = {}) {
@@ -19,22 +11,9 @@ export async function startTestServer(env = {}) {
   const { url, services, stop } = await startServer(
     readSettings({ ...TEST_SETTINGS, ...storage.env, ...env }),
   );
-  const sandbox = clientOf(url, SANDBOX_TOKEN);
-  const setClock = (now: string) => sandbox.call('setClock', { body: { now } });
-  await setClock(TODAY);
-  return {
-    url,
-    services,
-    sandbox,
-    setClock,
-    dataDir: storage.env.DATA_DIR,
-    anonymous: clientOf(url),
-    traveller: (options?) => newTraveller(url, options),
-    fault: (fault) => sandbox.call('addFault', { body: fault }),
-    ledger: () => sandbox.call('getLedger'),
-    mailsTo: (address: string) => mailsTo(storage.env.DATA_DIR, address),
-    stop: () => stop().then(storage.remove),
-  };
+  const controls = controlsOf(url, storage.env.DATA_DIR);
+  await controls.setClock(TODAY);
+  return { ...controls, services, stop: () => stop().then(storage.remove) };
 }
 
 /** One server for a test file. Each test starts with no faults and the clock within the hour after `TODAY`. */
