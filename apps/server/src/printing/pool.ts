@@ -14,7 +14,7 @@ async function startPool(): Promise<Piscina> {
     concurrentTasksPerWorker: 4,
     atomics: 'disabled',
     recordTiming: false,
-    resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 160 },
+    resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 96 },
   });
 }
 

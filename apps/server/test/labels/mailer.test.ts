@@ -1,0 +1,119 @@
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { simpleParser } from 'mailparser';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { createMailer } from '../../src/adapters/mail';
+import { layOut } from '../../src/features/mail/layout';
+import { startMailServer } from './mail-server';
+
+const HARD = '<b>Zoë</b> "林" &amp;\r\nBcc: other@example.com\n.\nend';
+const mail = {
+  id: 'first',
+  to: 'maya@example.com',
+  subject: HARD,
+  text: HARD,
+  html: '<p>Hello</p>',
+  attachments: [
+    { filename: 'a"b\r\nX: y.pdf', contentType: 'application/pdf', content: Uint8Array.of(0, 10, 255) },
+  ],
+};
+
+async function mailerFor(smtpUrl) {
+  const root = await mkdtemp(join(tmpdir(), 'mail-'));
+  const folder = join(root, 'mail');
+  const logged = [];
+  const record = (...line) => logged.push(line);
+  const from = 'Luggage Shipping <labels@luggage.example>';
+  const mailer = createMailer({ smtpUrl, folder, from, log: { info: record, warn: record } });
+  onTestFinished(() => {
+    mailer.close();
+    return rm(root, { recursive: true });
+  });
+  return { mailer, folder, logged, send: () => mailer.calls.sendMail(mail, Date.now() + 10_000) };
+}
+
+async function mailServer() {
+  const server = await startMailServer();
+  onTestFinished(server.stop);
+  return server;
+}
+
+test('without a mail server, a message is one file however often it is sent, until it is forgotten', async () => {
+  const { mailer, folder, logged, send } = await mailerFor(undefined);
+  expect(await Promise.all([send(), send()])).toMatchObject([{ state: 'done' }, { state: 'done' }]);
+  expect(await readdir(folder)).toEqual(['first.eml']);
+  const file = await readFile(join(folder, 'first.eml'), 'latin1');
+  expect(file).not.toMatch(/[^\r]\n/);
+  expect((await simpleParser(file)).messageId).toBe('<first@luggage.example>');
+  expect(logged).toHaveLength(2);
+  expect(JSON.stringify(logged)).not.toMatch(/maya|Zoë/);
+
+  await mailer.forget(['first', 'never-sent']);
+  expect(await readdir(folder)).toEqual([]);
+});
+
+describe('over SMTP', () => {
+  test('text stays text in the subject, the body and a file name', async () => {
+    const server = await mailServer();
+    expect(await (await mailerFor(server.url)).send()).toMatchObject({ state: 'done' });
+    const [got] = server.received;
+    expect(got.recipients).toEqual(['maya@example.com']);
+    expect(got.headers.has('bcc')).toBe(false);
+    expect(got.subject).toContain('<b>Zoë</b> "林"');
+    expect(got.text).toBe(HARD.replace('\r', ''));
+    expect(got.attachments[0].headers.has('x')).toBe(false);
+    expect([...got.attachments[0].content]).toEqual([0, 10, 255]);
+  });
+
+  test.each([
+    ['recipient', 550, true],
+    ['message', 554, true],
+    ['recipient', 452, false],
+    ['recipient', 530, false],
+    ['sender', 553, false],
+    ['signIn', 535, false],
+  ])('a refusal of the %s with %i is final: %s', async (step, code, final) => {
+    const server = await mailServer();
+    server.refuse[step] = code;
+    const { send, logged } = await mailerFor(server.url);
+    expect(await send()).toEqual({ state: 'refused', final, reason: expect.stringContaining(`${code}`) });
+    expect(JSON.stringify(logged)).not.toMatch(/maya|secret/);
+  });
+});
+
+describe('the layout', () => {
+  const text = '<img src="x">&lt;';
+
+  test('escapes every kind of block, and loads nothing', () => {
+    const laid = layOut({
+      subject: 'Two\r\nlines',
+      title: text,
+      blocks: [
+        ...['heading', 'paragraph', 'code', 'notice'].map((kind) => ({ kind, text })),
+        { kind: 'facts', rows: [[text, text]] },
+        { kind: 'steps', steps: [text] },
+        { kind: 'amounts', lines: [{ label: text, cents: 1 }], totalLabel: text },
+      ],
+    });
+    expect(laid.subject).toBe('Two lines');
+    expect(laid.html.split('&lt;img src=&quot;x&quot;&gt;&amp;lt;')).toHaveLength(12);
+    expect(laid.html).not.toMatch(/<img|<link|url\(|https?:/);
+    expect(laid.text).toContain(`1. ${text}`);
+  });
+
+  test('leaves out what is missing, and adds up amounts', () => {
+    const lines = [
+      { label: 'Bag', cents: 123_456 },
+      { label: 'Promo', cents: -500 },
+    ];
+    const blocks = [
+      null,
+      { kind: 'facts', rows: [['Note', null]] },
+      { kind: 'amounts', lines, totalLabel: 'Total' },
+    ];
+    const laid = layOut({ subject: 'Receipt', title: 'Receipt', blocks });
+    expect(laid.text).toContain('Bag: $1,234.56\nPromo: -$5.00\nTotal: $1,229.56');
+    expect(laid.html + laid.text).not.toContain('Note');
+  });
+});
