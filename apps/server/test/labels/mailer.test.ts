@@ -24,13 +24,18 @@ async function mailerFor(smtpUrl) {
   const folder = join(root, 'mail');
   const logged = [];
   const record = (...line) => logged.push(line);
-  const from = 'Luggage Shipping <labels@luggage.example>';
+  const from = 'labels@luggage.example';
   const mailer = createMailer({ smtpUrl, folder, from, log: { info: record, warn: record } });
   onTestFinished(() => {
     mailer.close();
     return rm(root, { recursive: true });
   });
-  return { mailer, folder, logged, send: () => mailer.calls.sendMail(mail, Date.now() + 10_000) };
+  return {
+    mailer,
+    folder,
+    logged,
+    send: (waitMs = 60_000) => mailer.calls.sendMail(mail, Date.now() + waitMs),
+  };
 }
 
 async function mailServer() {
@@ -66,6 +71,14 @@ describe('over SMTP', () => {
     expect([...got.attachments[0].content]).toEqual([0, 10, 255]);
   });
 
+  test('a message whose deadline has passed stays unsent, and the next goes through', async () => {
+    const server = await mailServer();
+    const { send } = await mailerFor(server.url);
+    expect(await send(-1)).toEqual({ state: 'unknown' });
+    expect(await send()).toMatchObject({ state: 'done' });
+    expect(server.received).toHaveLength(1);
+  });
+
   test.each([
     ['recipient', 550, true],
     ['message', 554, true],
@@ -73,7 +86,7 @@ describe('over SMTP', () => {
     ['recipient', 530, false],
     ['sender', 553, false],
     ['signIn', 535, false],
-  ])('a refusal of the %s with %i is final: %s', async (step, code, final) => {
+  ])('%s refused with %i: final is %s', async (step, code, final) => {
     const server = await mailServer();
     server.refuse[step] = code;
     const { send, logged } = await mailerFor(server.url);

@@ -9,6 +9,7 @@ export interface MailSettings {
   /** Without it, messages are written to `folder`. */
   smtpUrl: string | undefined;
   folder: string;
+  /** A bare address. */
   from: string;
   log: Pick<Logger, 'info' | 'warn'>;
 }

@@ -8,13 +8,12 @@ function withCrlf(text: string): string {
 /** The whole message as it goes on the wire. */
 export default function encode({ mail, from }: { mail: OutgoingMail; from: string }): Promise<Uint8Array> {
   const { id, attachments = [], ...content } = mail;
-  const domain = /@([\w.-]+)>?\s*$/.exec(from)?.[1] ?? 'localhost';
   return new MailComposer({
     ...content,
     text: withCrlf(content.text),
     html: withCrlf(content.html),
-    from,
-    messageId: `<${id}@${domain}>`,
+    from: { name: 'Luggage Shipping', address: from },
+    messageId: `<${id}@${from.split('@').at(-1)}>`,
     attachments: attachments.map((file) => ({ ...file, content: Buffer.from(file.content) })),
     headers: { 'Auto-Submitted': 'auto-generated' },
     textEncoding: 'quoted-printable',

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { Transporter } from 'nodemailer';
 import type { Logger } from 'pino';
 import type { Mailer, OutgoingMail } from '../../ports/mail';
@@ -18,9 +19,9 @@ interface SmtpFailure {
 
 const TIMEOUTS_MS = {
   dnsTimeout: 3_000,
-  connectionTimeout: 3_000,
-  greetingTimeout: 4_000,
-  socketTimeout: 8_000,
+  connectionTimeout: 5_000,
+  greetingTimeout: 10_000,
+  socketTimeout: 15_000,
 };
 /** These ask for a sign-in or encryption. Like any refusal of our sender, they say nothing of the message. */
 const OUR_SETTINGS_AT_FAULT = [530, 534, 535, 538];
@@ -36,6 +37,17 @@ function outcomeOf({ command = '', responseCode }: SmtpFailure): Outcome<never> 
   );
 }
 
+/** A message that waited too long for a connection is being retried already, and must not go out twice. */
+function readableUntil(deadline: number, message: Uint8Array): Readable {
+  return new Readable({
+    read() {
+      if (Date.now() > deadline) return void this.destroy(new Error('The deadline has passed'));
+      this.push(message);
+      this.push(null);
+    },
+  });
+}
+
 async function connect(url: string): Promise<Transporter> {
   const { createTransport } = await import('nodemailer');
   // The job queue does the retrying.
@@ -46,11 +58,11 @@ export function smtpMailer({ smtpUrl, from, encode, log }: Parts): Mailer {
   let transport: Promise<Transporter> | undefined;
   return {
     calls: {
-      async sendMail(mail) {
+      async sendMail(mail, deadline) {
         transport ??= connect(smtpUrl);
         const [server, message] = await Promise.all([transport, encode(mail)]);
         try {
-          await server.sendMail({ envelope: { from, to: mail.to }, raw: Buffer.from(message) });
+          await server.sendMail({ envelope: { from, to: mail.to }, raw: readableUntil(deadline, message) });
           return done(null);
         } catch (error) {
           const { code, command, responseCode } = error as SmtpFailure;

@@ -2,22 +2,28 @@ import { counted, formatCents, formatTown, type Parcel, type Refund, type Trip }
 import type { Block, Letter } from '../mail/layout';
 import { bagTitle } from './bag-words';
 
+export interface Cancellation {
+  refundCents: number;
+  /** Fewer than all when the carrier would not void the rest. */
+  voidedPositions: number[];
+}
+
 function listed(parcels: Parcel[]): Block {
   return { kind: 'facts', rows: parcels.map((parcel) => [bagTitle(parcel), parcel.trackingNumber]) };
 }
 
-function refundWords(refund: Refund | null): string {
-  if (!refund?.amountCents) return 'There is nothing to pay back.';
-  const amount = formatCents(refund.amountCents);
-  return refund.state === 'refunded'
+function refundWords(cents: number, refund: Refund | null): string {
+  if (cents === 0) return 'There is nothing to pay back.';
+  const amount = formatCents(cents);
+  return refund?.state === 'refunded'
     ? `We have refunded ${amount} to the payment method you used.`
     : `Your refund of ${amount} is under way, to the payment method you used. The app shows when it is complete.`;
 }
 
 /** For a cancelled trip, and for one where the carrier would void only some labels. */
-export function cancellationLetter(trip: Trip): Letter {
-  const voided = trip.parcels.filter((parcel) => parcel.status === 'voided');
-  const kept = trip.parcels.filter((parcel) => parcel.status !== 'voided');
+export function cancellationLetter(trip: Trip, { refundCents, voidedPositions }: Cancellation): Letter {
+  const voided = trip.parcels.filter((parcel) => voidedPositions.includes(parcel.position));
+  const kept = trip.parcels.filter((parcel) => !voided.includes(parcel));
   const partly = kept.length > 0;
   const route = `from ${formatTown(trip.from)} to ${formatTown(trip.to)}`;
   const opening = partly
@@ -37,7 +43,7 @@ export function cancellationLetter(trip: Trip): Letter {
       partly && { kind: 'heading', text: 'Still booked' },
       partly && listed(kept),
       { kind: 'heading', text: 'Your money' },
-      { kind: 'paragraph', text: refundWords(trip.refund) },
+      { kind: 'paragraph', text: refundWords(refundCents, trip.refund) },
     ],
   };
 }

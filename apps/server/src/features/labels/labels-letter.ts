@@ -1,6 +1,7 @@
 import {
   counted,
   formatAddress,
+  formatCents,
   formatDay,
   formatDelivery,
   formatTime,
@@ -8,6 +9,7 @@ import {
   formatWindow,
   PICKUP_SPOT_NAMES,
   type PostalAddress,
+  type Refund,
   type Trip,
 } from '@luggage/core';
 import { holdForLine, streetLines, townLine } from '../../printing/address-lines';
@@ -84,11 +86,17 @@ function receipt(trip: Trip): Block {
   };
 }
 
+function refundNote({ amountCents, state }: Refund): string {
+  return `Of this, ${formatCents(amountCents)} ${state === 'refunded' ? 'has been refunded' : 'is on its way back to you'}.`;
+}
+
 /** The booking's one e-mail, which a resend repeats. Voided labels are not listed. */
 export function labelsLetter(trip: Trip): Letter {
   const live = trip.parcels.filter((parcel) => parcel.status !== 'voided');
   const isPickup = trip.collection === 'pickup';
   const arrival = trip.estDeliveryDate && formatDelivery(trip.estDeliveryDate, trip.dueBy);
+  const canCancel =
+    trip.status === 'labeled' ? ' You can cancel for a full refund until a bag is scanned.' : '';
   const labels = live.length === 1 ? 'label' : 'labels';
   return {
     subject: `Your luggage ${labels} for ${formatTown(trip.to)} (trip ${trip.reference})`,
@@ -117,9 +125,10 @@ export function labelsLetter(trip: Trip): Letter {
       { kind: 'facts', rows: live.map((parcel) => [bagTitle(parcel), parcel.trackingNumber]) },
       { kind: 'heading', text: 'Receipt' },
       receipt(trip),
+      trip.refund && { kind: 'paragraph', text: refundNote(trip.refund) },
       {
         kind: 'paragraph',
-        text: 'This price is final. In the app you can follow each bag, get 4 × 6 in labels for a label printer, or cancel for a full refund until a bag is scanned.',
+        text: `This price is final. In the app you can follow each bag and get 4 × 6 in labels for a label printer.${canCancel}`,
       },
     ],
   };

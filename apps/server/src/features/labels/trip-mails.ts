@@ -1,19 +1,34 @@
+import { TryAgain } from '../../jobs/jobs';
+import { layOut } from '../mail/layout';
 import type { MailKind } from '../mail/outbox';
+import { getTrip } from '../trips/view';
+import { cancellationLetter, type Cancellation } from './cancellation-letter';
+import { labelsFileName, liveLabels, printLabels } from './label-files';
+import { labelsLetter } from './labels-letter';
+import { pickupCalendarEntry } from './pickup-calendar';
 
 export const labelsMail: MailKind<null> = {
   name: 'labels',
   subjectKind: 'trip',
-  compose: () => Promise.resolve(null),
-};
+  async compose(services, { userId, subjectId }) {
+    // The files are read first: a label voided after that shows in the trip.
+    const stored = await liveLabels(services, subjectId);
+    const trip = await getTrip(services, userId, subjectId);
+    if (trip.activity === 'cancelling') throw new TryAgain();
+    const files = stored.filter(({ position }) => trip.parcels[position - 1]?.status !== 'voided');
+    if (files.length === 0) return null;
 
-export interface Cancellation {
-  refundCents: number;
-  /** Fewer than all when the carrier would not void the rest. */
-  voidedPositions: number[];
-}
+    const content = await printLabels(trip, files, 'letter');
+    const pdf = { filename: labelsFileName(trip), contentType: 'application/pdf', content };
+    const calendarEntry = await pickupCalendarEntry(trip);
+    return { ...layOut(labelsLetter(trip)), attachments: calendarEntry ? [pdf, calendarEntry] : [pdf] };
+  },
+};
 
 export const cancellationMail: MailKind<Cancellation> = {
   name: 'cancellation',
   subjectKind: 'trip',
-  compose: () => Promise.resolve(null),
+  async compose(services, { userId, subjectId, data }) {
+    return layOut(cancellationLetter(await getTrip(services, userId, subjectId), data));
+  },
 };

@@ -5,7 +5,7 @@ import type { Block, Letter } from './blocks';
 export type { Block, Letter };
 
 const BRAND = 'Luggage Shipping';
-const FOOTER = 'Need a hand? Open Account, then Support, in the app, and a person will answer.';
+const FOOTER = 'Need a hand? Reply to this e-mail, and a person will answer.';
 
 const MUTED = 'color:#5b6270';
 const RULE = 'border-top:1px solid #e5e7eb';
