@@ -91,8 +91,7 @@ describe('the label e-mail', () => {
   });
 
   test('names the drop-off place, and has no calendar entry', async () => {
-    const [place] = (await (await server.traveller()).call('listLocations', { query: { zip: '02108' } }))
-      .items;
+    const [place] = (await server.services.carrier.findLocations({ zip: '02108' })).value;
     const { mail } = await booked({ ...DROPOFF, location: { id: place.id, zip: '02108' } });
     expect(mail.text).toContain(place.name);
     expect(mail.text).toContain('Drop your bags off on Thu, Mar 11');

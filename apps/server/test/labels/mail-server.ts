@@ -22,7 +22,9 @@ export async function startMailServer() {
       onRcptTo: (_, __, answer) => answer(refusal(refuse.recipient)),
       async onData(stream, { envelope }, answer) {
         const recipients = envelope.rcptTo.map(({ address }) => address);
-        const mail = await simpleParser(stream);
+        const mail = await simpleParser(stream).catch(() => null);
+        // The sender hung up part-way.
+        if (!mail) return;
         if (!refuse.message) received.push({ ...mail, recipients });
         answer(refusal(refuse.message));
       },
