@@ -1,6 +1,6 @@
 import { formatDay, formatTown, type HoldFor, type PostalAddress } from '@luggage/core';
 
-export function townLine(address: PostalAddress): string {
+export function townLine(address: Pick<PostalAddress, 'city' | 'state' | 'zip'>): string {
   return `${formatTown(address)} ${address.zip}`;
 }
 

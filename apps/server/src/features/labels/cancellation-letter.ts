@@ -1,15 +1,11 @@
-import { counted, formatCents, formatTown, type Parcel, type Refund, type Trip } from '@luggage/core';
-import type { Block, Letter } from '../mail/layout';
-import { bagTitle } from './bag-words';
+import { counted, formatCents, formatTown, type Refund, type Trip } from '@luggage/core';
+import type { Letter } from '../mail/layout';
+import { trackingNumbers } from './letter-parts';
 
 export interface Cancellation {
   refundCents: number;
   /** Fewer than all when the carrier would not void the rest. */
   voidedPositions: number[];
-}
-
-function listed(parcels: Parcel[]): Block {
-  return { kind: 'facts', rows: parcels.map((parcel) => [bagTitle(parcel), parcel.trackingNumber]) };
 }
 
 function refundWords(cents: number, refund: Refund | null): string {
@@ -39,9 +35,9 @@ export function cancellationLetter(trip: Trip, { refundCents, voidedPositions }:
         text: 'Please destroy the void labels: take them off your bags, tear up any printouts and delete the PDF.',
       },
       { kind: 'heading', text: 'Void labels' },
-      listed(voided),
+      trackingNumbers(voided),
       partly && { kind: 'heading', text: 'Still booked' },
-      partly && listed(kept),
+      partly && trackingNumbers(kept),
       { kind: 'heading', text: 'Your money' },
       { kind: 'paragraph', text: refundWords(refundCents, trip.refund) },
     ],

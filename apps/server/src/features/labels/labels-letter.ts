@@ -1,9 +1,9 @@
 import {
   counted,
-  formatAddress,
   formatCents,
   formatDay,
   formatDelivery,
+  formatStreet,
   formatTime,
   formatTown,
   formatWindow,
@@ -14,13 +14,9 @@ import {
 } from '@luggage/core';
 import { holdForLine, streetLines, townLine } from '../../printing/address-lines';
 import type { Block, Letter } from '../mail/layout';
-import { bagTitle } from './bag-words';
+import { bagTitle, stacked, trackingNumbers } from './letter-parts';
 
 type Facts = Extract<Block, { kind: 'facts' }>['rows'];
-
-function stacked(lines: (string | null)[]): string {
-  return lines.filter(Boolean).join('\n');
-}
 
 function addressBlock(address: PostalAddress): string {
   return stacked([address.name, ...streetLines(address), townLine(address)]);
@@ -31,21 +27,25 @@ function pickupFacts(trip: Trip): Facts {
     trip.readyTime && trip.closeTime && `${formatWindow(trip.readyTime, trip.closeTime)}, local time`;
   return [
     ['When', stacked([formatDay(trip.shipDate), window])],
-    ['Where', stacked([formatAddress(trip.from), trip.pickupSpot && PICKUP_SPOT_NAMES[trip.pickupSpot]])],
+    [
+      'Where',
+      stacked([
+        formatStreet(trip.from),
+        townLine(trip.from),
+        trip.pickupSpot && PICKUP_SPOT_NAMES[trip.pickupSpot],
+      ]),
+    ],
     ['Driver note', trip.driverNote],
     ['Confirmation', trip.pickupConfirmation],
   ];
 }
 
-function dropoffFacts({ shipDate, dropoffLocation: place, carrierName }: Trip): Facts {
+function dropoffFacts({ shipDate, dropoffLocation: place, carrierName, noPrinter }: Trip): Facts {
   const hours = place?.hours[new Date(shipDate).getUTCDay()];
-  const anywhere = `Any ${carrierName} location that takes your bags`;
+  const anywhere = `Any ${carrierName} location that ${noPrinter ? 'prints labels and ' : ''}takes your bags`;
   return [
     ['When', stacked([formatDay(shipDate), hours ? `Last drop-off ${formatTime(hours.lastDropoff)}` : null])],
-    [
-      'Where',
-      place ? stacked([place.name, place.addressLine, `${formatTown(place)} ${place.zip}`]) : anywhere,
-    ],
+    ['Where', place ? stacked([place.name, place.addressLine, townLine(place)]) : anywhere],
     ['Or', place && anywhere],
   ];
 }
@@ -64,7 +64,7 @@ function nextSteps(trip: Trip): string[] {
     'Cut out each label and its slip. The slip goes inside the bag.',
     'Take off old tags, then attach the label with its barcodes flat.',
     trip.readyTime
-      ? `Have your bags ready by ${formatTime(trip.readyTime)} on ${day}.`
+      ? `On ${day}, have your bags ready by ${formatTime(trip.readyTime)}.`
       : `Drop your bags off on ${day}, and keep the counter’s receipt.`,
   ];
 }
@@ -104,7 +104,7 @@ export function labelsLetter(trip: Trip): Letter {
     blocks: [
       {
         kind: 'paragraph',
-        text: `You’re booked: ${counted(live.length, 'bag')} from ${formatTown(trip.from)} to ${formatTown(trip.to)}. The attached PDF has everything to print.`,
+        text: `You’re booked: ${counted(live.length, 'bag')} from ${formatTown(trip.from)} to ${formatTown(trip.to)}.${trip.noPrinter ? '' : ' The attached PDF has everything to print.'}`,
       },
       trip.carrierNotice !== null && { kind: 'notice', text: trip.carrierNotice },
       { kind: 'heading', text: 'What to do next' },
@@ -122,7 +122,7 @@ export function labelsLetter(trip: Trip): Letter {
         ],
       },
       { kind: 'heading', text: 'Tracking numbers' },
-      { kind: 'facts', rows: live.map((parcel) => [bagTitle(parcel), parcel.trackingNumber]) },
+      trackingNumbers(live),
       { kind: 'heading', text: 'Receipt' },
       receipt(trip),
       trip.refund && { kind: 'paragraph', text: refundNote(trip.refund) },
