@@ -1,0 +1,54 @@
+import { dropoffLocationSchema, pickupSpot, type CollectionInput } from '@luggage/core';
+import { z } from 'zod';
+
+/** How the bags reach the carrier. Both ways keep their answers, so switching between them loses nothing. */
+export const collectionDraftSchema = z.object({
+  method: z.enum(['pickup', 'dropoff']),
+  date: z.string().nullable(),
+  readyTime: z.string(),
+  closeTime: z.string(),
+  spot: pickupSpot.nullable(),
+  note: z.string(),
+  location: dropoffLocationSchema.nullable(),
+  noPrinter: z.boolean(),
+  /** The From address that the spot, note and location belong to. */
+  addressId: z.string().nullable(),
+});
+export type CollectionDraft = z.infer<typeof collectionDraftSchema>;
+
+export const EMPTY_COLLECTION: CollectionDraft = {
+  method: 'pickup',
+  date: null,
+  readyTime: '09:00',
+  closeTime: '17:00',
+  spot: null,
+  note: '',
+  location: null,
+  noPrinter: false,
+  addressId: null,
+};
+
+/** The collection fields of a quote or a reschedule; null until a day is chosen. */
+export function toCollectionInput(draft: CollectionDraft): CollectionInput | null {
+  if (draft.date === null) return null;
+  if (draft.method === 'dropoff') {
+    return {
+      collection: 'dropoff',
+      shipDate: draft.date,
+      location: draft.location && { id: draft.location.id, zip: draft.location.zip },
+      noPrinter: draft.noPrinter,
+    };
+  }
+  return {
+    collection: 'pickup',
+    pickupDate: draft.date,
+    readyTime: draft.readyTime,
+    closeTime: draft.closeTime,
+    pickupSpot: draft.spot,
+    driverNote: draft.note.trim() || null,
+  };
+}
+
+export function withShipDate(draft: CollectionDraft, date: string): CollectionDraft {
+  return { ...draft, date };
+}
