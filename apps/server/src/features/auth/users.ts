@@ -1,6 +1,6 @@
 import type { User } from '@luggage/core';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import { notFound } from '../../errors';
+import { notFound, signedOut } from '../../errors';
 import type { Services } from '../../services';
 import { users, type UserRow } from './tables';
 
@@ -14,6 +14,16 @@ function hasEmail(email: string): SQL | undefined {
 
 export async function findUserByEmail({ db }: Services, email: string): Promise<UserRow | undefined> {
   const [user] = await db.orm.select().from(users).where(hasEmail(email));
+  return user;
+}
+
+export function isLiveUser(id: string): SQL | undefined {
+  return and(eq(users.id, id), isNull(users.deletedAt));
+}
+
+export async function getUser({ db }: Services, id: string): Promise<UserRow> {
+  const [user] = await db.orm.select().from(users).where(isLiveUser(id));
+  if (!user) throw signedOut();
   return user;
 }
 
