@@ -1,13 +1,18 @@
 import type { ScreenSpec } from '../../data/navigation';
-import { titleOnly } from '../../parts/title-only';
+import { lazyScreen } from '../../parts/lazy-screen';
 
 export const addressScreens: ScreenSpec[] = [
-  { name: 'Addresses', path: 'addresses', title: 'Addresses', component: titleOnly('Addresses') },
+  {
+    name: 'Addresses',
+    path: 'addresses',
+    title: 'Addresses',
+    component: lazyScreen(async () => (await import('./AddressesScreen')).AddressesScreen),
+  },
   {
     name: 'AddressForm',
     path: 'address',
     title: 'Address',
-    component: titleOnly('Address'),
+    component: lazyScreen(async () => (await import('./AddressFormScreen')).AddressFormScreen),
     options: { presentation: 'fullScreenModal' },
   },
 ];

@@ -1,7 +1,17 @@
 import type { ScreenSpec } from '../../data/navigation';
-import { titleOnly } from '../../parts/title-only';
+import { lazyScreen } from '../../parts/lazy-screen';
 
 export const bagScreens: ScreenSpec[] = [
-  { name: 'MyBags', path: 'my-bags', title: 'My bags', component: titleOnly('My bags') },
-  { name: 'AddBag', path: 'my-bags/add', title: 'Add a bag', component: titleOnly('Add a bag') },
+  {
+    name: 'MyBags',
+    path: 'my-bags',
+    title: 'My bags',
+    component: lazyScreen(async () => (await import('./MyBagsScreen')).MyBagsScreen),
+  },
+  {
+    name: 'AddBag',
+    path: 'my-bags/add',
+    title: 'Add a bag',
+    component: lazyScreen(async () => (await import('./AddBagScreen')).AddBagScreen),
+  },
 ];

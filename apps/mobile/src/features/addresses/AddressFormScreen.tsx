@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useAddresses } from '../../data/addresses';
+import { useParams } from '../../data/navigation';
+import { Notice } from '../../kit/Notice';
+import { Loaded } from '../../parts/Loaded';
+import { Screen } from '../../parts/Screen';
+import { AddressEditor } from './AddressEditor';
+
+export function AddressFormScreen(): ReactElement {
+  const { addressId, pickFor } = useParams('AddressForm') ?? {};
+  const addresses = useAddresses();
+  const address = addresses.data?.find(({ id }) => id === addressId);
+  if (address || !addressId) return <AddressEditor key={addressId} address={address} pickFor={pickFor} />;
+  return (
+    <Screen title="Edit address" testID="address-form-screen">
+      <Loaded
+        query={addresses.isFetching ? { ...addresses, data: undefined } : addresses}
+        what="this address"
+      >
+        {() => <Notice kind="info" message="This address is no longer saved." testID="address-missing" />}
+      </Loaded>
+    </Screen>
+  );
+}

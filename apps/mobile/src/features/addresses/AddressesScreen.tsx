@@ -1,0 +1,117 @@
+import { type Address, formatAddress } from '@luggage/core';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useState } from 'react';
+import { useAddresses, useEditAddress, useRemoveAddress } from '../../data/addresses';
+import { useOnline } from '../../data/connection';
+import { useAppNavigation } from '../../data/navigation';
+import { Button } from '../../kit/Button';
+import { Field } from '../../kit/Field';
+import { NothingHere } from '../../kit/NothingHere';
+import { showToast } from '../../kit/toast';
+import { ActionDialog } from '../../parts/ActionDialog';
+import { FailureNotice } from '../../parts/FailureNotice';
+import { LoadedList } from '../../parts/LoadedList';
+import { Screen } from '../../parts/Screen';
+import { AddressCard } from './AddressCard';
+
+const SEARCH_FROM = 8;
+
+function matching(addresses: Address[], search: string): Address[] {
+  const words = search.toLowerCase().split(/[\s,]+/);
+  return addresses
+    .filter((address) => {
+      const text = [address.label, address.name, address.company, formatAddress(address)]
+        .join(' ')
+        .toLowerCase();
+      return words.every((word) => text.includes(word));
+    })
+    .sort((one, other) => Number(other.isDefault) - Number(one.isDefault));
+}
+
+export function AddressesScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const addresses = useAddresses();
+  const edit = useEditAddress();
+  const remove = useRemoveAddress();
+  const [search, setSearch] = useState('');
+  const [deleting, setDeleting] = useState<Address>();
+  const count = addresses.data?.length ?? 0;
+
+  async function makeDefault(address: Address): Promise<void> {
+    const outcome = await edit.run({ params: { id: address.id }, body: { ...address, isDefault: true } });
+    if (outcome.ok) showToast(`${address.label} is now your default address`);
+  }
+
+  return (
+    <Screen
+      title="Addresses"
+      scroll={false}
+      testID="addresses-screen"
+      footer={
+        <>
+          <FailureNotice failure={edit.failure} />
+          <Button
+            label="Add an address"
+            icon={Plus}
+            disabled={!online}
+            onPress={() => navigation.navigate('AddressForm')}
+            testID="address-add"
+          />
+        </>
+      }
+    >
+      <LoadedList
+        query={{ ...addresses, data: addresses.data && matching(addresses.data, search) }}
+        what="your addresses"
+        header={
+          (count >= SEARCH_FROM || search !== '') && (
+            <Field
+              label="Search"
+              placeholder="Name, street, city or ZIP"
+              inputMode="search"
+              autoCorrect={false}
+              value={search}
+              onChangeText={setSearch}
+              testID="address-search"
+            />
+          )
+        }
+        empty={
+          count === 0 ? (
+            <NothingHere
+              icon={MapPin}
+              title="No addresses yet"
+              message="Save an address once, and use it on every trip."
+              testID="addresses-empty"
+            />
+          ) : (
+            <NothingHere icon={Search} title="No address matches" message="Try fewer words." />
+          )
+        }
+        renderItem={(address) => (
+          <AddressCard
+            address={address}
+            onEdit={() => navigation.navigate('AddressForm', { addressId: address.id })}
+            onMakeDefault={() => void makeDefault(address)}
+            onDelete={() => setDeleting(address)}
+          />
+        )}
+      />
+      {deleting && (
+        <ActionDialog
+          title={`Delete ${deleting.label}?`}
+          message={`${formatAddress(deleting)}. Past trips and orders keep their own copy.`}
+          confirmLabel="Delete"
+          destructive
+          action={() => remove.run({ params: { id: deleting.id } })}
+          done="Address deleted"
+          onClose={() => setDeleting(undefined)}
+          testID="address-delete-dialog"
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import type { OwnedBag } from '@luggage/core';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { useOwnedBags, useRemoveOwnedBag } from '../../data/bags';
+import { useOnline } from '../../data/connection';
+import { useAppNavigation } from '../../data/navigation';
+import { Button } from '../../kit/Button';
+import { Card } from '../../kit/Card';
+import { IconWell } from '../../kit/IconWell';
+import { NothingHere } from '../../kit/NothingHere';
+import { RoundButton } from '../../kit/RoundButton';
+import { Stack } from '../../kit/Stack';
+import { Text } from '../../kit/Text';
+import { ActionDialog } from '../../parts/ActionDialog';
+import { LoadedList } from '../../parts/LoadedList';
+import { Screen } from '../../parts/Screen';
+import { modelNote } from './model-words';
+
+export function MyBagsScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const bags = useOwnedBags();
+  const remove = useRemoveOwnedBag();
+  const [removing, setRemoving] = useState<OwnedBag>();
+  return (
+    <Screen
+      title="My bags"
+      scroll={false}
+      testID="my-bags-screen"
+      footer={
+        <Button
+          label="Add a bag"
+          icon={Plus}
+          disabled={!online}
+          onPress={() => navigation.navigate('AddBag')}
+          testID="my-bags-add"
+        />
+      }
+    >
+      <LoadedList
+        query={bags}
+        what="your bags"
+        empty={
+          <NothingHere
+            icon={Luggage}
+            title="No bags yet"
+            message="Own one of our bags? Add it here, and its size is filled in on every trip."
+            testID="my-bags-empty"
+          />
+        }
+        renderItem={(bag) => (
+          <Card testID="owned-bag">
+            <Stack row>
+              <IconWell icon={Luggage} />
+              <Stack grow gap="none">
+                <Text variant="heading">{bag.model.name}</Text>
+                <Text variant="note">{modelNote(bag.model)}</Text>
+                <Text variant="label">{`Quantity: ${bag.quantity}`}</Text>
+              </Stack>
+              <RoundButton
+                icon={Trash}
+                label={`Remove ${bag.model.name}`}
+                disabled={!online}
+                onPress={() => setRemoving(bag)}
+                testID="owned-bag-remove"
+              />
+            </Stack>
+          </Card>
+        )}
+      />
+      {removing && (
+        <ActionDialog
+          title={`Remove ${removing.model.name}?`}
+          message="It will no longer be offered for new trips. Booked trips stay as they are."
+          confirmLabel={removing.quantity > 1 ? `Remove all ${removing.quantity}` : 'Remove'}
+          destructive
+          action={() => remove.run({ params: { id: removing.id } })}
+          done="Removed from My bags"
+          onClose={() => setRemoving(undefined)}
+          testID="owned-bag-dialog"
+        />
+      )}
+    </Screen>
+  );
+}
