@@ -14,7 +14,7 @@ async function startPool(): Promise<Piscina> {
     concurrentTasksPerWorker: 4,
     atomics: 'disabled',
     recordTiming: false,
-    resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 96 },
+    resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 96 },
   });
 }
 
