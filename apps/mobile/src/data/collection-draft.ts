@@ -1,4 +1,4 @@
-import { dropoffLocationSchema, pickupSpot, type CollectionInput } from '@luggage/core';
+import { dropoffLocationSchema, pickupSpot, type Address, type CollectionInput, type Trip } from '@luggage/core';
 import { z } from 'zod';
 
 /** How the bags reach the carrier. Both ways keep their answers, so switching between them loses nothing. */
@@ -51,4 +51,25 @@ export function toCollectionInput(draft: CollectionDraft): CollectionInput | nul
 
 export function withShipDate(draft: CollectionDraft, date: string): CollectionDraft {
   return { ...draft, date };
+}
+
+/** Another From address brings its own spot and note: a gate code must never follow the traveller elsewhere. */
+export function withFromAddress(draft: CollectionDraft, address: Address): CollectionDraft {
+  if (draft.addressId === address.id) return draft;
+  const { id: addressId, pickupSpot: spot, driverNote } = address;
+  return { ...draft, addressId, spot, note: driverNote ?? '', location: null };
+}
+
+export function collectionOfTrip(trip: Trip): CollectionDraft {
+  return {
+    method: trip.collection,
+    date: trip.shipDate,
+    readyTime: trip.readyTime ?? EMPTY_COLLECTION.readyTime,
+    closeTime: trip.closeTime ?? EMPTY_COLLECTION.closeTime,
+    spot: trip.pickupSpot,
+    note: trip.driverNote ?? '',
+    location: trip.dropoffLocation,
+    noPrinter: trip.noPrinter,
+    addressId: trip.fromAddressId,
+  };
 }

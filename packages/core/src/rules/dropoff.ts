@@ -1,1 +1,80 @@
-export {};
+import type { DropoffLocation } from '../contract/collection';
+import { formatDay, formatTime, formatWindow } from './date-words';
+import { milesBetween, type Position } from './distance';
+import { formatCents } from './money';
+import { longestFirst, type Sides } from './parcel-size';
+import { bagName } from './words';
+
+export interface DropoffBag extends Sides {
+  nickname?: string | null;
+  weightLb: number;
+  declaredValueCents: number;
+}
+
+/** What a location must do for a traveller. */
+export interface DropoffNeeds {
+  date: string;
+  bags: readonly DropoffBag[];
+  noPrinter: boolean;
+}
+
+export interface RankedLocation {
+  location: DropoffLocation;
+  /** From 1, shared by its row and its pin. */
+  number: number;
+  miles: number | null;
+  refusal: string | null;
+}
+
+function hoursOn(location: DropoffLocation, date: string): DropoffLocation['hours'][number] {
+  return location.hours[new Date(date).getUTCDay()] ?? null;
+}
+
+/** "Open 9 AM to 6 PM · Last drop-off 4 PM" */
+export function formatOpening(location: DropoffLocation, date: string): string {
+  const hours = hoursOn(location, date);
+  return hours
+    ? `Open ${formatWindow(hours.opens, hours.closes)} · Last drop-off ${formatTime(hours.lastDropoff)}`
+    : `Closed on ${formatDay(date)}`;
+}
+
+export function formatMiles(miles: number): string {
+  return `${miles < 9.95 ? Math.max(miles, 0.1).toFixed(1) : Math.round(miles)} mi`;
+}
+
+function limitPassed(bag: DropoffBag, limits: NonNullable<DropoffLocation['limits']>): string | null {
+  if (longestFirst(bag)[0] > limits.sideIn) return `${limits.sideIn} in`;
+  if (bag.weightLb > limits.weightLb) return `${limits.weightLb} lb`;
+  if (bag.declaredValueCents <= limits.declaredValueCents) return null;
+  return `${formatCents(limits.declaredValueCents)} value`;
+}
+
+/** Why a location will not do, or null if it will. */
+export function refusalAt(location: DropoffLocation, { date, bags, noPrinter }: DropoffNeeds): string | null {
+  if (!hoursOn(location, date)) return 'This location is closed that day';
+  for (const [index, bag] of bags.entries()) {
+    const limit = location.limits && limitPassed(bag, location.limits);
+    // A nickname may be singular or plural, so the sentence gives it no verb.
+    if (limit) return `${bagName(bag, index + 1)}: over this counter’s ${limit} limit`;
+  }
+  return noPrinter && !location.printsLabels ? 'This location doesn’t print labels' : null;
+}
+
+/** Those that will do come first, each group nearest first. Without an origin the given order stands. */
+export function rankLocations(
+  locations: readonly DropoffLocation[],
+  origin: Position | null,
+  needs: DropoffNeeds,
+): RankedLocation[] {
+  return locations
+    .filter((location) => location.printsLabels || !needs.noPrinter)
+    .map((location) => ({
+      location,
+      miles: origin && milesBetween(origin, location),
+      refusal: refusalAt(location, needs),
+    }))
+    .sort((one, other) => Number(!!one.refusal) - Number(!!other.refusal) || (one.miles ?? 0) - (other.miles ?? 0))
+    .map((ranked, index) => ({ ...ranked, number: index + 1 }));
+}
+
+export * from './bearing-map';

@@ -1,0 +1,40 @@
+import type { DropoffBag } from '@luggage/core';
+import type { ReactElement } from 'react';
+import { withShipDate } from '../../data/collection-draft';
+import { SwitchRow } from '../../kit/SwitchRow';
+import { DayStrip } from './DayStrip';
+import type { CollectionFieldsProps } from './fields-props';
+import { LocationFinder } from './LocationFinder';
+
+export function DropoffFields(props: CollectionFieldsProps & { bags: readonly DropoffBag[] }): ReactElement {
+  const { draft, onChange, options, from, check, bags } = props;
+  const date = draft.date ?? options.dropoffDays[0]?.date ?? options.today;
+  return (
+    <>
+      <DayStrip
+        {...check.field('date')}
+        label="Drop-off day"
+        days={options.dropoffDays}
+        options={options}
+        value={draft.date}
+        onChange={(day) => onChange(withShipDate(draft, day))}
+        testID="dropoff-day"
+      />
+      <SwitchRow
+        label="I have no printer"
+        note="Show a code at the counter, and they print the labels."
+        value={draft.noPrinter}
+        onChange={(noPrinter) => onChange({ ...draft, noPrinter })}
+        testID="no-printer"
+      />
+      <LocationFinder
+        {...check.field('location')}
+        key={from.zip}
+        startZip={from.zip}
+        needs={{ date, bags, noPrinter: draft.noPrinter }}
+        chosen={draft.location}
+        onChoose={(location) => onChange({ ...draft, location })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { DropoffLocation, RankedLocation } from '@luggage/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StreetMap } from '../../device/StreetMap';
+import { Text } from '../../kit/Text';
+import { color, outlined, space } from '../../kit/tokens';
+import { MapPin } from './MapPin';
+import { RingMap } from './RingMap';
+import type { SearchArea } from './search-area';
+
+interface Props {
+  area: SearchArea;
+  locations: RankedLocation[];
+  chosen: DropoffLocation | null;
+  onChoose: (location: DropoffLocation) => void;
+}
+
+export function LocationMap({ area, locations, chosen, onChoose }: Props): ReactElement {
+  const pins = locations.map((ranked) => {
+    const { location } = ranked;
+    const isChosen = location.id === chosen?.id;
+    const view = <MapPin ranked={ranked} chosen={isChosen} onPress={() => onChoose(location)} />;
+    return { id: location.id, position: location, chosen: isChosen, view };
+  });
+  const waiting = (
+    <Text variant="note" centred>
+      The map isn’t ready. You can choose from the list.
+    </Text>
+  );
+  return (
+    <View style={styles.card}>
+      <View role="radiogroup" aria-label="Map of locations" style={styles.map}>
+        <StreetMap pins={pins} fallback={area.origin ? <RingMap origin={area.origin} pins={pins} /> : waiting} />
+      </View>
+      <View aria-live="polite" testID="map-caption" style={styles.caption}>
+        <Text variant="strong">{chosen ? chosen.name : 'Tap a pin or a row to choose'}</Text>
+        <Text variant="small">Straight-line miles from {area.name}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...outlined, overflow: 'hidden' },
+  map: { height: 300, justifyContent: 'center', backgroundColor: color.fill },
+  caption: { padding: space.md, borderTopWidth: 1, borderColor: color.outline },
+});

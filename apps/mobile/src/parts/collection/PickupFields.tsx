@@ -1,0 +1,81 @@
+import { counted, formatTown, LIMITS, PICKUP_SPOT_NAMES, pickupSpot } from '@luggage/core';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { withShipDate } from '../../data/collection-draft';
+import { TimeField } from '../../device/TimeField';
+import { Field } from '../../kit/Field';
+import { FieldFrame } from '../../kit/FieldFrame';
+import { FilterChips } from '../../kit/FilterChips';
+import { Stack } from '../../kit/Stack';
+import { Text } from '../../kit/Text';
+import { DayStrip } from './DayStrip';
+import type { CollectionFieldsProps } from './fields-props';
+
+const SPOTS = pickupSpot.options.map((value) => ({ value, label: PICKUP_SPOT_NAMES[value] }));
+const SPOT_QUESTION = 'Where will the bags be? (optional)';
+
+export function PickupFields({ draft, onChange, options, from, check }: CollectionFieldsProps): ReactElement {
+  return (
+    <>
+      <DayStrip
+        {...check.field('date')}
+        label="Pickup day"
+        days={options.days}
+        options={options}
+        value={draft.date}
+        onChange={(date) => onChange(withShipDate(draft, date))}
+        testID="pickup-day"
+      />
+      <Stack gap="sm">
+        <Stack row wrap style={styles.times}>
+          <TimeField
+            {...check.field('readyTime')}
+            label="Ready from"
+            window={options.window}
+            value={draft.readyTime}
+            onChange={(readyTime) => onChange({ ...draft, readyTime })}
+            testID="ready-time"
+            style={styles.time}
+          />
+          <TimeField
+            {...check.field('closeTime')}
+            label="Collect by"
+            window={options.window}
+            value={draft.closeTime}
+            onChange={(closeTime) => onChange({ ...draft, closeTime })}
+            testID="close-time"
+            style={styles.time}
+          />
+        </Stack>
+        <Text variant="small">
+          Local time in {formatTown(from)}. The window can be as short as {counted(options.window.minMinutes / 60, 'hour')}.
+        </Text>
+      </Stack>
+      <FieldFrame label={SPOT_QUESTION} testID="pickup-spot">
+        <FilterChips
+          label={SPOT_QUESTION}
+          options={SPOTS}
+          value={draft.spot}
+          onChange={(spot) => onChange({ ...draft, spot: spot === draft.spot ? null : spot })}
+          testID="pickup-spot"
+        />
+      </FieldFrame>
+      <Field
+        label="Note for the driver (optional)"
+        placeholder="Gate code, buzzer or floor"
+        hint={`Up to ${LIMITS.driverNoteLength} characters. We remember it for this address.`}
+        maxLength={LIMITS.driverNoteLength}
+        autoComplete="off"
+        enterKeyHint="done"
+        value={draft.note}
+        onChangeText={(note) => onChange({ ...draft, note })}
+        testID="driver-note"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { alignItems: 'flex-start' },
+  time: { flexGrow: 1, flexBasis: 130 },
+});

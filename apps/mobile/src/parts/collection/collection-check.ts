@@ -1,0 +1,56 @@
+import { type CollectionOptions, collectionProblems, type DropoffBag, formatDay, refusalAt } from '@luggage/core';
+import { type RefCallback, useRef } from 'react';
+import { type CollectionDraft, toCollectionInput } from '../../data/collection-draft';
+import type { Focusable } from '../../kit/reveal';
+
+const FIELDS = ['date', 'readyTime', 'closeTime', 'location'] as const;
+type FieldName = (typeof FIELDS)[number];
+type Problems = Partial<Record<FieldName, string>>;
+
+export interface CollectionCheck {
+  /** Ties an input to its message, and lets `passes` scroll to it. */
+  field: (name: FieldName) => { error: string | undefined; ref: RefCallback<Focusable> };
+  /** Whether the carrier offers the chosen day and times. */
+  offered: boolean;
+  /** Goes to the first input at fault, if there is one. */
+  passes: () => boolean;
+}
+
+function problemsOf(draft: CollectionDraft, options: CollectionOptions, bags: readonly DropoffBag[]): Problems {
+  const { date, method, location, noPrinter } = draft;
+  const input = toCollectionInput(draft);
+  if (!input || !date) return { date: 'Choose a day' };
+  const { pickupDate, shipDate, readyTime, closeTime } = collectionProblems(input, options);
+  const day = pickupDate ?? shipDate;
+  const refusal = method === 'dropoff' && location && refusalAt(location, { date, bags, noPrinter });
+  return {
+    date: day && `${formatDay(date)} isn’t available. ${day}`,
+    readyTime,
+    closeTime,
+    location: refusal ? `${refusal}. Choose another location` : undefined,
+  };
+}
+
+/** The server's own rules, applied as the traveller chooses. Nothing passes until the options have loaded. */
+export function useCollectionCheck(
+  draft: CollectionDraft,
+  options: CollectionOptions | undefined,
+  bags: readonly DropoffBag[],
+): CollectionCheck {
+  const inputs = useRef<Partial<Record<FieldName, Focusable | null>>>({});
+  const problems = options && problemsOf(draft, options, bags);
+  const atFault = FIELDS.find((name) => problems?.[name]);
+  return {
+    field: (name) => ({
+      error: problems?.[name],
+      ref(input): void {
+        inputs.current[name] = input;
+      },
+    }),
+    offered: !!problems && (!atFault || atFault === 'location'),
+    passes(): boolean {
+      if (atFault) inputs.current[atFault]?.focus();
+      return !!problems && !atFault;
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import type { CollectionOptions, PostalAddress } from '@luggage/core';
+import type { CollectionDraft } from '../../data/collection-draft';
+import type { CollectionCheck } from './collection-check';
+
+/** What the pickup and drop-off inputs need, in the wizard and after booking alike. */
+export interface CollectionFieldsProps {
+  draft: CollectionDraft;
+  onChange: (draft: CollectionDraft) => void;
+  options: CollectionOptions;
+  from: PostalAddress;
+  check: CollectionCheck;
+}
