@@ -1,3 +1,150 @@
+import { z } from 'zod';
+import { CART_LIMITS } from '../rules/orders';
+import { postalAddressSchema } from './addresses';
+import { productSchema } from './bags';
+import { cents, id, idParams, instant, nothing, pageOf, pageQuery, plainDate } from './fields';
+import { optionalPromoCode } from './quotes';
 import type { RouteGroup } from './route';
+import { paymentFields, refundSchema } from './trips';
 
-export const shopRoutes = {} as const satisfies RouteGroup;
+export const orderStatus = z.enum([
+  'pending_payment',
+  'paid',
+  'deposit_paid',
+  'balance_due',
+  'balance_paid',
+  'shipped',
+  'cancelled',
+  'refunded',
+]);
+export type OrderStatus = z.infer<typeof orderStatus>;
+
+/** The product as it was when ordered. */
+const orderLineSchema = productSchema
+  .pick({ sku: true, series: true, name: true, estShipDate: true })
+  .extend({
+    bagModelId: id,
+    qty: z.int(),
+    unitCents: cents,
+    preorder: z.boolean(),
+    unitDepositCents: cents.nullable(),
+  });
+export type OrderLine = z.infer<typeof orderLineSchema>;
+
+const sums = { subtotalCents: cents, discountCents: cents, taxCents: cents, totalCents: cents };
+
+const orderAmountsSchema = z.object({
+  preorder: z.boolean(),
+  lines: z.array(orderLineSchema),
+  estShipDate: plainDate.nullable().describe('Of a pre-order: the latest of its lines'),
+  ...sums,
+  depositCents: cents.describe('What a pre-order costs at checkout; 0 for goods in stock'),
+  balanceCents: cents.describe('The rest of a pre-order, its tax included; 0 for goods in stock'),
+});
+export type OrderAmounts = z.infer<typeof orderAmountsSchema>;
+
+const cartPriceSchema = z.object({
+  orders: z.array(orderAmountsSchema).describe('Goods in stock, then pre-orders'),
+  ...sums,
+  dueNowCents: cents,
+  dueLaterCents: cents,
+});
+export type CartPrice = z.infer<typeof cartPriceSchema>;
+
+export const orderSchema = orderAmountsSchema.extend({
+  id,
+  reference: z.string(),
+  status: orderStatus.describe(
+    'cancelled becomes refunded once the processor has confirmed all of the refund',
+  ),
+  activity: z.literal('paying').nullable().describe('Set while a payment for it is running'),
+  shipToAddressId: id,
+  shipTo: postalAddressSchema.nullable().describe('null once its account has been erased'),
+  promoCode: z.string().nullable(),
+  paidCents: cents.describe('Charged so far, which is what cancelling returns'),
+  refund: refundSchema.nullable(),
+  createdAt: instant,
+  shippedAt: instant.nullable(),
+});
+export type Order = z.infer<typeof orderSchema>;
+
+const QUANTITY = `Choose a quantity from 1 to ${CART_LIMITS.qtyPerLine}`;
+const cartLines = z
+  .array(
+    z.object({ bagModelId: id, qty: z.int(QUANTITY).min(1, QUANTITY).max(CART_LIMITS.qtyPerLine, QUANTITY) }),
+    'List what you want to buy',
+  )
+  .min(1, 'Your cart is empty')
+  .max(CART_LIMITS.lines, `An order holds at most ${CART_LIMITS.lines} different products`);
+
+const cartBody = z.object({
+  lines: cartLines,
+  shipToAddressId: id.optional().describe('Without it, tax is left out'),
+  promoCode: optionalPromoCode,
+});
+export type CartInput = z.output<typeof cartBody>;
+
+const checkoutBody = cartBody.extend({
+  shipToAddressId: id,
+  ...paymentFields,
+  expectedLaterCents: cents.optional().describe('The balance that the buyer was shown'),
+});
+export type CheckoutInput = z.output<typeof checkoutBody>;
+
+const balanceBody = z.object(paymentFields);
+export type BalanceInput = z.output<typeof balanceBody>;
+
+export const shopRoutes = {
+  previewOrder: {
+    method: 'POST',
+    path: '/orders/preview',
+    summary: 'Price a cart with its promo code and tax. Nothing is stored',
+    access: 'user',
+    body: cartBody,
+    response: cartPriceSchema,
+  },
+  placeOrder: {
+    method: 'POST',
+    path: '/orders',
+    summary: 'Pay what is due now for a cart. Goods in stock and pre-orders become separate orders',
+    access: 'user',
+    keyed: true,
+    body: checkoutBody,
+    response: z.object({ orders: z.array(orderSchema) }),
+  },
+  listOrders: {
+    method: 'GET',
+    path: '/orders',
+    summary: 'List shop orders, newest first',
+    access: 'user',
+    query: pageQuery,
+    response: pageOf(orderSchema),
+  },
+  getOrder: {
+    method: 'GET',
+    path: '/orders/:id',
+    summary: 'One shop order',
+    access: 'user',
+    params: idParams,
+    response: orderSchema,
+  },
+  payBalance: {
+    method: 'POST',
+    path: '/orders/:id/pay-balance',
+    summary: 'Pay the balance of a pre-order, once staff have requested it',
+    access: 'user',
+    keyed: true,
+    params: idParams,
+    body: balanceBody,
+    response: orderSchema,
+  },
+  cancelOrder: {
+    method: 'POST',
+    path: '/orders/:id/cancel',
+    summary: 'Cancel an order that has not shipped, and refund all that was paid for it',
+    access: 'user',
+    params: idParams,
+    body: nothing,
+    response: orderSchema,
+  },
+} as const satisfies RouteGroup;

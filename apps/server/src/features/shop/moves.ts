@@ -1,0 +1,52 @@
+import { statusAfter, type OrderEvent, type OrderStatus } from '@luggage/core';
+import { eq } from 'drizzle-orm';
+import { conflict, notFound } from '../../errors';
+import type { Services } from '../../services';
+import { orders, type OrderRow } from './tables';
+
+/** Why an order in this state cannot make the move that was asked of it. */
+const STANDING: Record<OrderStatus, string> = {
+  pending_payment: 'This order hasn’t been paid for',
+  paid: 'This order was paid in full at checkout, so it has no balance',
+  deposit_paid: 'Only the deposit is paid, and the balance hasn’t been requested yet',
+  balance_due: 'The balance has been requested, and hasn’t been paid yet',
+  balance_paid: 'The balance has already been paid',
+  shipped: 'This order has already shipped',
+  cancelled: 'This order was cancelled',
+  refunded: 'This order was cancelled and refunded',
+};
+
+/** The status that a move leads to. Throws the reason if the order cannot make it. */
+export function checkMove({ status }: OrderRow, event: OrderEvent): OrderStatus {
+  const next = statusAfter(status, event);
+  if (!next) throw conflict(`order_${status}`, STANDING[status]);
+  return next;
+}
+
+export async function lockOrder({ db }: Services, id: string): Promise<OrderRow> {
+  const [order] = await db.orm.select().from(orders).where(eq(orders.id, id)).for('update');
+  if (!order) throw notFound('order');
+  return order;
+}
+
+/** A checkout's orders, always locked in the same sequence. */
+export function lockCheckout({ db }: Services, checkoutId: string): Promise<OrderRow[]> {
+  return db.orm
+    .select()
+    .from(orders)
+    .where(eq(orders.checkoutId, checkoutId))
+    .orderBy(orders.id)
+    .for('update');
+}
+
+/** The only writer of an order's status. The caller holds the order's lock. */
+export async function moveOrder(
+  { db }: Services,
+  order: OrderRow,
+  event: OrderEvent,
+  also: Partial<OrderRow> = {},
+): Promise<OrderRow> {
+  const changes = { ...also, status: checkMove(order, event) };
+  await db.orm.update(orders).set(changes).where(eq(orders.id, order.id));
+  return { ...order, ...changes };
+}

@@ -1,0 +1,98 @@
+import { formatCents, type CheckoutInput, type Order } from '@luggage/core';
+import { eq } from 'drizzle-orm';
+import { carryOut, Raced, type Opening } from '../../checkout/attempts';
+import { chargeOf, checkExpectedTotal } from '../../checkout/charge';
+import { purchaseProcedure, type PurchasePlan } from '../../checkout/runner';
+import { conflict } from '../../errors';
+import { newId, newReference } from '../../ids';
+import type { Services } from '../../services';
+import { ownedAddress } from '../addresses/addresses';
+import { queueMail } from '../mail/outbox';
+import { takePromoUse } from '../promos/promos';
+import { receiptMail } from './mails';
+import { lockCheckout, moveOrder } from './moves';
+import { priceOf } from './pricing';
+import { orders } from './tables';
+import { ordersOfCheckout } from './view';
+
+export const shopPurchase = purchaseProcedure<null>({
+  name: 'place-order',
+  subjectKind: 'order',
+
+  async succeed(services, { userId, subjectId }, { paymentId }) {
+    for (const order of await lockCheckout(services, subjectId))
+      await moveOrder(services, order, order.preorder ? 'pay_deposit' : 'pay', { activity: null, paymentId });
+    await queueMail(services, receiptMail, { userId, subjectId, data: null });
+  },
+
+  async fail({ db }, { subjectId }) {
+    await db.orm.update(orders).set({ activity: null, shipTo: null }).where(eq(orders.checkoutId, subjectId));
+  },
+});
+
+async function prepareCheckout(
+  services: Services,
+  userId: string,
+  input: CheckoutInput,
+  attemptId: string,
+): Promise<Opening<PurchasePlan<null>>> {
+  const { shipToAddressId, promoCode, expectedLaterCents } = input;
+  const { postal: shipTo } = await ownedAddress(services, userId, shipToAddressId);
+  const price = await priceOf(services, input, shipTo);
+  checkExpectedTotal(price.dueNowCents, input.expectedTotalCents);
+  if (expectedLaterCents !== undefined && expectedLaterCents !== price.dueLaterCents) {
+    const change = `${formatCents(price.dueLaterCents)}, not ${formatCents(expectedLaterCents)}`;
+    throw conflict('total_changed', `The balance due later is ${change}. Check it and pay again`);
+  }
+
+  const checkoutId = newId();
+  const rows = price.orders.map((amounts, at) => ({
+    ...amounts,
+    id: at === 0 ? checkoutId : newId(),
+    userId,
+    checkoutId,
+    reference: newReference('OR'),
+    activity: 'paying' as const,
+    shipToAddressId,
+    shipTo,
+    promoCode,
+    createdAt: services.clock.now(),
+  }));
+  const purpose = rows.every((order) => order.preorder) ? 'deposit' : 'shop';
+  return {
+    subjectId: checkoutId,
+    plan: {
+      charge: chargeOf(attemptId, purpose, price.dueNowCents, input.paymentMethodRef),
+      labels: [],
+      pickup: null,
+      promoCode,
+      detail: null,
+    },
+    async claim() {
+      const inserted = await services.db.orm
+        .insert(orders)
+        .values(rows)
+        .onConflictDoNothing({ target: orders.reference })
+        .returning({ id: orders.id });
+      if (inserted.length < rows.length) throw new Raced();
+      await takePromoUse(services, promoCode);
+    },
+  };
+}
+
+export async function placeOrder(
+  services: Services,
+  userId: string,
+  key: string,
+  input: CheckoutInput,
+): Promise<{ orders: Order[]; running: boolean }> {
+  const { subjectId, running } = await carryOut(services, {
+    procedure: shopPurchase,
+    userId,
+    key,
+    input,
+    subjectId: null,
+    prepare: (attemptId) => prepareCheckout(services, userId, input, attemptId),
+  });
+  return { orders: subjectId ? await ordersOfCheckout(services, subjectId) : [], running };
+}

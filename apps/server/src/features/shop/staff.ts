@@ -1,0 +1,26 @@
+import type { Order } from '@luggage/core';
+import type { Services } from '../../services';
+import { queueMail } from '../mail/outbox';
+import { balanceNoticeMail, orderShippedMail } from './mails';
+import { lockOrder, moveOrder } from './moves';
+import { toOrder } from './view';
+
+// Both join the caller's transaction. Doing either twice is refused, so that two people don't pack one order.
+
+export function markShipped(services: Services, orderId: string): Promise<Order> {
+  return services.db.transaction(async () => {
+    const order = await lockOrder(services, orderId);
+    const shipped = await moveOrder(services, order, 'ship', { shippedAt: services.clock.now() });
+    await queueMail(services, orderShippedMail, { userId: order.userId, subjectId: orderId, data: null });
+    return toOrder(shipped);
+  });
+}
+
+/** Nobody is asked to pay $0: such a balance counts as paid at once. */
+export function requestBalance(services: Services, orderId: string): Promise<Order> {
+  return services.db.transaction(async () => {
+    const due = await moveOrder(services, await lockOrder(services, orderId), 'request_balance');
+    await queueMail(services, balanceNoticeMail, { userId: due.userId, subjectId: orderId, data: null });
+    return toOrder(due.balanceCents === 0 ? await moveOrder(services, due, 'pay_balance') : due);
+  });
+}

@@ -1,0 +1,53 @@
+import type { OrderLine, OrderStatus, PostalAddress } from '@luggage/core';
+import { sql } from 'drizzle-orm';
+import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { document, moment } from '../../db/columns';
+import { users } from '../auth/tables';
+
+/** Leaves out checkouts that are still running or have failed. Written out so that it matches its index. */
+export const isPlaced = sql.raw(`orders.status <> 'pending_payment'`);
+
+/** A failed checkout's rows stay unlisted in `pending_payment`, since its payment and any stuck hold point at them. */
+export const orders = pgTable(
+  'orders',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** The id of the checkout's first order. A mixed cart's two orders share it, a payment and a promo use. */
+    checkoutId: uuid().notNull(),
+    reference: text().notNull(),
+    status: text().$type<OrderStatus>().notNull().default('pending_payment'),
+    /** Set while an attempt runs. Whatever else would change the order is refused meanwhile. */
+    activity: text().$type<'paying'>(),
+    shipToAddressId: uuid().notNull(),
+    shipTo: document<PostalAddress>(),
+    preorder: boolean().notNull(),
+    lines: document<OrderLine[]>().notNull(),
+    estShipDate: date(),
+
+    subtotalCents: integer().notNull(),
+    discountCents: integer().notNull(),
+    taxCents: integer().notNull(),
+    totalCents: integer().notNull(),
+    depositCents: integer().notNull(),
+    balanceCents: integer().notNull(),
+    promoCode: text(),
+    /** Each is `null` until paid, and stays so when there was nothing to charge. */
+    paymentId: uuid(),
+    balancePaymentId: uuid(),
+    /** What the processor has confirmed of a cancelled order's refund. */
+    refundedCents: integer().notNull().default(0),
+
+    createdAt: moment().notNull(),
+    shippedAt: moment(),
+  },
+  (table) => [
+    index('orders_user').on(table.userId, table.id),
+    index('orders_checkout').on(table.checkoutId),
+    index('orders_all_placed').on(table.id).where(isPlaced),
+    uniqueIndex('orders_reference').on(table.reference),
+  ],
+);
+export type OrderRow = typeof orders.$inferSelect;
