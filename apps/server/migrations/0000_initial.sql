@@ -180,6 +180,32 @@ CREATE TABLE "promo_codes" (
 	"used_count" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"reference" text NOT NULL,
+	"status" text DEFAULT 'pending_payment' NOT NULL,
+	"activity" text,
+	"ship_to_address_id" uuid NOT NULL,
+	"ship_to" json,
+	"preorder" boolean NOT NULL,
+	"lines" json NOT NULL,
+	"est_ship_date" date,
+	"subtotal_cents" integer NOT NULL,
+	"discount_cents" integer NOT NULL,
+	"tax_cents" integer NOT NULL,
+	"total_cents" integer NOT NULL,
+	"deposit_cents" integer NOT NULL,
+	"balance_cents" integer NOT NULL,
+	"promo_code" text,
+	"payment_id" uuid,
+	"balance_payment_id" uuid,
+	"refunded_cents" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"shipped_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "tax_rates" (
 	"state" text PRIMARY KEY NOT NULL,
 	"shipping_ppm" integer DEFAULT 0 NOT NULL,
@@ -274,6 +300,7 @@ ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "owned_bags" ADD CONSTRAINT "owned_bags_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "owned_bags" ADD CONSTRAINT "owned_bags_bag_model_id_bag_models_id_fk" FOREIGN KEY ("bag_model_id") REFERENCES "public"."bag_models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "label_files" ADD CONSTRAINT "label_files_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parcels" ADD CONSTRAINT "parcels_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -293,6 +320,10 @@ CREATE UNIQUE INDEX "owned_bags_model" ON "owned_bags" USING btree ("user_id","b
 CREATE UNIQUE INDEX "staff_flags_open_source" ON "staff_flags" USING btree ("source_id") WHERE "staff_flags"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "staff_flags_open" ON "staff_flags" USING btree ("id") WHERE "staff_flags"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "mails_user" ON "mails" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "orders_user" ON "orders" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "orders_checkout" ON "orders" USING btree ("checkout_id");--> statement-breakpoint
+CREATE INDEX "orders_all_placed" ON "orders" USING btree ("id") WHERE orders.status <> 'pending_payment';--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_reference" ON "orders" USING btree ("reference");--> statement-breakpoint
 CREATE UNIQUE INDEX "parcels_trip" ON "parcels" USING btree ("trip_id","position");--> statement-breakpoint
 CREATE INDEX "parcels_tracking" ON "parcels" USING btree ("tracking_number");--> statement-breakpoint
 CREATE INDEX "trips_unpaid" ON "trips" USING btree ("user_id") WHERE trips.status = 'quoted';--> statement-breakpoint
