@@ -1,4 +1,11 @@
-import { dropoffLocationSchema, pickupSpot, type Address, type CollectionInput, type Trip } from '@luggage/core';
+import {
+  dropoffLocationSchema,
+  pickupSpot,
+  type Address,
+  type CollectionInput,
+  type CollectionOptions,
+  type Trip,
+} from '@luggage/core';
 import { z } from 'zod';
 
 /** How the bags reach the carrier. Both ways keep their answers, so switching between them loses nothing. */
@@ -72,4 +79,11 @@ export function collectionOfTrip(trip: Trip): CollectionDraft {
     noPrinter: trip.noPrinter,
     addressId: trip.fromAddressId,
   };
+}
+
+export function offeredDays(
+  method: CollectionDraft['method'],
+  options: CollectionOptions,
+): CollectionOptions['days'] {
+  return method === 'pickup' ? options.days : options.dropoffDays;
 }

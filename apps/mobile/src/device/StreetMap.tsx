@@ -48,7 +48,12 @@ export function StreetMap({ pins, fallback }: StreetMapProps): ReactElement {
     >
       <mapbox.Camera defaultSettings={stop} maxZoomLevel={16} />
       {pins.map(({ id, position, chosen, view }) => (
-        <mapbox.MarkerView key={id} coordinate={[position.longitude, position.latitude]} isSelected={chosen} allowOverlap>
+        <mapbox.MarkerView
+          key={id}
+          coordinate={[position.longitude, position.latitude]}
+          isSelected={chosen}
+          allowOverlap
+        >
           {view}
         </mapbox.MarkerView>
       ))}

@@ -73,7 +73,10 @@ export function rankLocations(
       miles: origin && milesBetween(origin, location),
       refusal: refusalAt(location, needs),
     }))
-    .sort((one, other) => Number(!!one.refusal) - Number(!!other.refusal) || (one.miles ?? 0) - (other.miles ?? 0))
+    .sort(
+      (one, other) =>
+        Number(!!one.refusal) - Number(!!other.refusal) || (one.miles ?? 0) - (other.miles ?? 0),
+    )
     .map((ranked, index) => ({ ...ranked, number: index + 1 }));
 }
 

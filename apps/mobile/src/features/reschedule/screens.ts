@@ -1,17 +1,17 @@
 import type { ScreenSpec } from '../../data/navigation';
-import { titleOnly } from '../../parts/title-only';
+import { lazyScreen } from '../../parts/lazy-screen';
 
 export const rescheduleScreens: ScreenSpec[] = [
   {
     name: 'Reschedule',
     path: 'trips/:tripId/collection/:to',
     title: 'Change collection',
-    component: titleOnly('Change collection'),
+    component: lazyScreen(async () => (await import('./RescheduleScreen')).RescheduleScreen),
   },
   {
     name: 'DropoffLocations',
     path: 'trips/:tripId/locations',
     title: 'Drop-off locations',
-    component: titleOnly('Drop-off locations'),
+    component: lazyScreen(async () => (await import('./DropoffLocationsScreen')).DropoffLocationsScreen),
   },
 ];

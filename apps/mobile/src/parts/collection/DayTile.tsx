@@ -28,7 +28,9 @@ export function DayTile({ date, today, closedFor, chosen, ...control }: Props): 
       {...control}
       role="radio"
       aria-checked={chosen}
-      aria-label={[nearName, formatFullDay(date), closedFor && `closed for ${closedFor}`].filter(Boolean).join(', ')}
+      aria-label={[nearName, formatFullDay(date), closedFor && `closed for ${closedFor}`]
+        .filter(Boolean)
+        .join(', ')}
       disabled={!!closedFor}
       style={[styles.tile, chosen && styles.chosen, !!closedFor && styles.closed]}
     >

@@ -26,7 +26,10 @@ export function LocationFinder({ startZip, needs, chosen, onChoose, ...frame }: 
   const found = useLocations({ query: { zip: area.zip } });
   const ranked = rankLocations(found.data?.items ?? [], area.origin, needs);
   const groups = [
-    { title: needs.bags.length === 1 ? 'Can take your bag' : 'Can take all your bags', rows: ranked.filter(({ refusal }) => !refusal) },
+    {
+      title: needs.bags.length === 1 ? 'Can take your bag' : 'Can take all your bags',
+      rows: ranked.filter(({ refusal }) => !refusal),
+    },
     { title: 'Not for this trip', rows: ranked.filter(({ refusal }) => refusal) },
   ].filter(({ rows }) => rows.length > 0);
 

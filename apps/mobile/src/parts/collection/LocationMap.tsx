@@ -30,7 +30,10 @@ export function LocationMap({ area, locations, chosen, onChoose }: Props): React
   return (
     <View style={styles.card}>
       <View role="radiogroup" aria-label="Map of locations" style={styles.map}>
-        <StreetMap pins={pins} fallback={area.origin ? <RingMap origin={area.origin} pins={pins} /> : waiting} />
+        <StreetMap
+          pins={pins}
+          fallback={area.origin ? <RingMap origin={area.origin} pins={pins} /> : waiting}
+        />
       </View>
       <View aria-live="polite" testID="map-caption" style={styles.caption}>
         <Text variant="strong">{chosen ? chosen.name : 'Tap a pin or a row to choose'}</Text>

@@ -17,7 +17,9 @@ export function MapPin({ ranked, chosen, onPress }: Props): ReactElement {
     <Tappable
       role="radio"
       aria-checked={chosen}
-      aria-label={[`Pin ${number}`, location.name, miles !== null && formatMiles(miles), refusal].filter(Boolean).join(', ')}
+      aria-label={[`Pin ${number}`, location.name, miles !== null && formatMiles(miles), refusal]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
       testID={`pin-${location.id}`}
       style={styles.target}

@@ -48,7 +48,8 @@ export function PickupFields({ draft, onChange, options, from, check }: Collecti
           />
         </Stack>
         <Text variant="small">
-          Local time in {formatTown(from)}. The window can be as short as {counted(options.window.minMinutes / 60, 'hour')}.
+          Local time in {formatTown(from)}. The window can be as short as{' '}
+          {counted(options.window.minMinutes / 60, 'hour')}.
         </Text>
       </Stack>
       <FieldFrame label={SPOT_QUESTION} testID="pickup-spot">

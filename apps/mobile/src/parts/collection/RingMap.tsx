@@ -30,7 +30,14 @@ export function RingMap({ origin, pins }: Props): ReactElement {
               ))}
               <Path d={`M${-x} 0H${x}M0 ${-y}V${y}`} stroke={color.outline} />
               {layout.rings.map(({ miles, radius }) => (
-                <Circle key={miles} r={radius} fill="none" stroke={color.faint} strokeOpacity={0.6} strokeDasharray="3 4" />
+                <Circle
+                  key={miles}
+                  r={radius}
+                  fill="none"
+                  stroke={color.faint}
+                  strokeOpacity={0.6}
+                  strokeDasharray="3 4"
+                />
               ))}
               <Path d={`M${x - 16} ${8 - y}l5 13l-5 -3l-5 3z`} fill={color.secondary} />
               <Circle r={11} fill={tones.moving.fill} />
@@ -54,14 +61,20 @@ export function RingMap({ origin, pins }: Props): ReactElement {
                 variant="small"
                 centred
                 allowFontScaling={false}
-                style={[styles.label, { left: x + label.x - LABEL.width / 2, top: y + label.y - LABEL.height / 2 }]}
+                style={[
+                  styles.label,
+                  { left: x + label.x - LABEL.width / 2, top: y + label.y - LABEL.height / 2 },
+                ]}
               >
                 {miles} mi
               </Text>
             ))}
           </View>
           {layout.marks.map(({ pin }, index) => (
-            <View key={pins[index]?.id} style={[styles.pin, { left: x + pin.x - size.target / 2, top: y + pin.y - size.target / 2 }]}>
+            <View
+              key={pins[index]?.id}
+              style={[styles.pin, { left: x + pin.x - size.target / 2, top: y + pin.y - size.target / 2 }]}
+            >
               {pins[index]?.view}
             </View>
           ))}
@@ -74,6 +87,12 @@ export function RingMap({ origin, pins }: Props): ReactElement {
 const styles = StyleSheet.create({
   map: { flex: 1 },
   north: { position: 'absolute', top: 22, right: 8, width: 16 },
-  label: { ...LABEL, position: 'absolute', fontSize: 11, borderRadius: corner.round, backgroundColor: color.page },
+  label: {
+    ...LABEL,
+    position: 'absolute',
+    fontSize: 11,
+    borderRadius: corner.round,
+    backgroundColor: color.page,
+  },
   pin: { position: 'absolute', pointerEvents: 'box-none' },
 });

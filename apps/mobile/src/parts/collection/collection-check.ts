@@ -1,4 +1,10 @@
-import { type CollectionOptions, collectionProblems, type DropoffBag, formatDay, refusalAt } from '@luggage/core';
+import {
+  type CollectionOptions,
+  collectionProblems,
+  type DropoffBag,
+  formatDay,
+  refusalAt,
+} from '@luggage/core';
 import { type RefCallback, useRef } from 'react';
 import { type CollectionDraft, toCollectionInput } from '../../data/collection-draft';
 import type { Focusable } from '../../kit/reveal';
@@ -16,7 +22,11 @@ export interface CollectionCheck {
   passes: () => boolean;
 }
 
-function problemsOf(draft: CollectionDraft, options: CollectionOptions, bags: readonly DropoffBag[]): Problems {
+function problemsOf(
+  draft: CollectionDraft,
+  options: CollectionOptions,
+  bags: readonly DropoffBag[],
+): Problems {
   const { date, method, location, noPrinter } = draft;
   const input = toCollectionInput(draft);
   if (!input || !date) return { date: 'Choose a day' };

@@ -55,7 +55,9 @@ async function areaOfDevice(): Promise<SearchArea | string> {
   if (typeof origin === 'string') return SETBACKS[origin];
   const place = (await loadZips())?.nearestZip(origin);
   if (!place) return SETBACKS.unavailable;
-  return milesBetween(origin, place) > ABROAD_MILES ? SETBACKS.abroad : { zip: place.zip, origin, name: 'you' };
+  return milesBetween(origin, place) > ABROAD_MILES
+    ? SETBACKS.abroad
+    : { zip: place.zip, origin, name: 'you' };
 }
 
 /** Where to look for locations. A search that fails leaves the last area in place. */
@@ -70,7 +72,8 @@ export function useAreaSearch(startZip: string): AreaSearch {
 
   useEffect(() => {
     void areaOfZip(firstZip).then((found) => {
-      if (typeof found !== 'string') setArea((shown) => (shown.origin || shown.zip !== firstZip ? shown : found));
+      if (typeof found !== 'string')
+        setArea((shown) => (shown.origin || shown.zip !== firstZip ? shown : found));
     });
   }, [firstZip]);
 
@@ -84,7 +87,10 @@ export function useAreaSearch(startZip: string): AreaSearch {
     return () => clearTimeout(timer);
   }, [locating]);
 
-  async function search(finding: Promise<SearchArea | string>, onProblem: (reason: string) => void): Promise<SearchArea | null> {
+  async function search(
+    finding: Promise<SearchArea | string>,
+    onProblem: (reason: string) => void,
+  ): Promise<SearchArea | null> {
     const turn = ++latestSearch.current;
     const found = await finding;
     if (turn !== latestSearch.current) return null;

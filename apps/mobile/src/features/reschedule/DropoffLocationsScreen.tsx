@@ -1,0 +1,33 @@
+import { type DropoffLocation, formatDay } from '@luggage/core';
+import { type ReactElement, useState } from 'react';
+import { useParams } from '../../data/navigation';
+import { useTrip } from '../../data/trips';
+import { Text } from '../../kit/Text';
+import { LocationFinder } from '../../parts/collection/LocationFinder';
+import { Loaded } from '../../parts/Loaded';
+import { Screen } from '../../parts/Screen';
+
+export function DropoffLocationsScreen(): ReactElement {
+  const loaded = useTrip(useParams('DropoffLocations').tripId);
+  const [shown, setShown] = useState<DropoffLocation>();
+  return (
+    <Screen title="Drop-off locations" testID="locations-screen">
+      <Loaded query={loaded} what="this trip">
+        {({ shipDate, parcels, noPrinter, from, dropoffLocation }) => (
+          <>
+            <Text muted>
+              Your labels work at any location that takes your bags, and you don’t need to tell us which.
+              Hours are for {formatDay(shipDate)}.
+            </Text>
+            <LocationFinder
+              startZip={from.zip}
+              needs={{ date: shipDate, bags: parcels, noPrinter }}
+              chosen={shown ?? dropoffLocation}
+              onChoose={setShown}
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

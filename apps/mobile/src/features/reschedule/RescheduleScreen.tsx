@@ -1,0 +1,79 @@
+import { formatDay, type Trip } from '@luggage/core';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import { type ReactElement, useState } from 'react';
+import type { Failure } from '../../data/failure';
+import { useKeyedCall } from '../../data/keyed-call';
+import { useAppNavigation, useParams } from '../../data/navigation';
+import { tripSeen } from '../../data/saved';
+import { useAppDispatch } from '../../data/store';
+import { useTrip } from '../../data/trips';
+import { Button } from '../../kit/Button';
+import { NothingHere } from '../../kit/NothingHere';
+import { showToast } from '../../kit/toast';
+import { awaitsCollection } from '../../parts/collection/awaits-collection';
+import { Loaded } from '../../parts/Loaded';
+import { Screen } from '../../parts/Screen';
+import { RescheduleForm } from './RescheduleForm';
+
+function whyFixed(trip: Trip): string | null {
+  if (trip.status === 'cancelled' || trip.activity === 'cancelling') return 'This trip is cancelled.';
+  if (trip.collection !== 'pickup') return 'This trip is a drop-off.';
+  return awaitsCollection(trip) ? null : 'The carrier already has at least one of these bags.';
+}
+
+export function RescheduleScreen(): ReactElement {
+  const { tripId, to } = useParams('Reschedule');
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const loaded = useTrip(tripId);
+  const [refusal, setRefusal] = useState<Failure>();
+  const backToTrip = (): void => navigation.popTo('TripDetail', { tripId });
+  // It lives here rather than in the form, so that an open call is settled whatever state the trip is in.
+  const change = useKeyedCall('reschedule', {
+    scope: tripId,
+    tags: ['Trips', 'Addresses'],
+    onRefused: setRefusal,
+    onDone(changed) {
+      dispatch(tripSeen(changed));
+      showToast(
+        changed.collection === 'pickup'
+          ? `Pickup booked for ${formatDay(changed.shipDate)}`
+          : 'Switched to drop-off',
+      );
+      backToTrip();
+    },
+  });
+
+  const trip = loaded.data;
+  if (trip && (!whyFixed(trip) || change.phase !== 'idle')) {
+    return (
+      <RescheduleForm
+        trip={trip}
+        method={to === 'dropoff' ? 'dropoff' : 'pickup'}
+        phase={change.phase}
+        refusal={refusal}
+        onEdit={() => setRefusal(undefined)}
+        onConfirm={(body) => {
+          setRefusal(undefined);
+          change.start({ params: { id: tripId }, body });
+        }}
+      />
+    );
+  }
+  return (
+    <Screen title="Change collection" testID="reschedule-screen">
+      <Loaded query={loaded} what="this trip">
+        {(fixed) => (
+          <NothingHere
+            icon={PackageCheck}
+            title="No pickup to change"
+            message={whyFixed(fixed) ?? ''}
+            testID="no-pickup"
+          >
+            <Button kind="outlined" label="Back to the trip" onPress={backToTrip} testID="back-to-trip" />
+          </NothingHere>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import {
+  formatDay,
+  formatStreet,
+  formatTime,
+  formatTown,
+  formatWindow,
+  PICKUP_SPOT_NAMES,
+  type Trip,
+} from '@luggage/core';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOnline } from '../../data/connection';
+import { useAppNavigation } from '../../data/navigation';
+import { AmountLine } from '../../kit/AmountLine';
+import { Button } from '../../kit/Button';
+import { Card } from '../../kit/Card';
+import { Notice } from '../../kit/Notice';
+import { Rule } from '../../kit/Rule';
+import { Stack } from '../../kit/Stack';
+import { Text } from '../../kit/Text';
+import { awaitsCollection } from './awaits-collection';
+import { Checklist } from './Checklist';
+import { Fact } from './Fact';
+
+export function PickupCard({ trip }: { trip: Trip }): ReactElement {
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const { id: tripId, from, readyTime, closeTime, pickupSpot, driverNote, pickupConfirmation } = trip;
+  const waiting = awaitsCollection(trip);
+  const missed = waiting && trip.pickupMissed;
+  const hours = readyTime && closeTime && formatWindow(readyTime, closeTime);
+  const action = { disabled: !online, style: styles.action };
+  return (
+    <Card testID="collection-card">
+      <Text variant="overline">Pickup</Text>
+      {missed && (
+        <Notice
+          kind="trouble"
+          title="Not collected"
+          message="The window closed and no bag was scanned. Your labels still work: book another pickup for free, or drop the bags off."
+          testID="not-collected"
+        />
+      )}
+      <Fact
+        icon={Truck}
+        title={[formatDay(trip.shipDate), hours].filter(Boolean).join(', ')}
+        notes={[`${formatStreet(from)}, ${formatTown(from)}`]}
+        testID="pickup-when"
+      />
+      <Stack gap="xs">
+        {pickupConfirmation && (
+          <AmountLine label="Confirmation" value={pickupConfirmation} testID="pickup-confirmation" />
+        )}
+        {pickupSpot && <AmountLine label="Bags at" value={PICKUP_SPOT_NAMES[pickupSpot]} />}
+        {driverNote && <AmountLine label="Driver note" value={driverNote} />}
+      </Stack>
+      {waiting && !missed && (
+        <>
+          <Rule />
+          <Checklist
+            title="Before the driver comes"
+            items={[
+              'Take off old labels and airline tags',
+              'Fix each bag’s own label to it',
+              `Have the bags ready${readyTime ? ` by ${formatTime(readyTime)}` : ''}`,
+            ]}
+          />
+        </>
+      )}
+      {waiting && (
+        <Stack row wrap gap="sm">
+          <Button
+            {...action}
+            kind={missed ? 'filled' : 'outlined'}
+            label={missed ? 'Book another pickup' : 'Move pickup'}
+            onPress={() => navigation.navigate('Reschedule', { tripId, to: 'pickup' })}
+            testID="move-pickup"
+          />
+          <Button
+            {...action}
+            kind="outlined"
+            label="Switch to drop-off"
+            onPress={() => navigation.navigate('Reschedule', { tripId, to: 'dropoff' })}
+            testID="switch-to-dropoff"
+          />
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });
