@@ -32,6 +32,8 @@ export interface AttemptRequest<Plan> {
   input: unknown;
   /** The trip or order, if it exists already. A second device follows the attempt that is running on it. */
   subjectId: string | null;
+  /** Set where a second request may want something else, so that the first one's answer would mislead it. */
+  followOnlyRepeats?: true;
   /** Checks the request and freezes the plan, with no transaction open. `null` if it is already done. */
   prepare(attemptId: string): Promise<Opening<Plan> | null>;
 }
@@ -123,7 +125,10 @@ async function findToFollow(
     );
   }
   const found = repeated ?? related[0];
-  if (found && found.procedure !== request.procedure.name) throw stillWorking();
+  const differs = request.followOnlyRepeats
+    ? found?.fingerprint !== print
+    : found?.procedure !== request.procedure.name;
+  if (found && differs) throw stillWorking();
   return found;
 }
 

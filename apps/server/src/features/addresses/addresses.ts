@@ -13,6 +13,7 @@ import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
 import { given, givenColumns, statement } from '../../db/statement';
 import { conflict, invalid, notFound } from '../../errors';
 import { newId } from '../../ids';
+import type { PickupRequest } from '../../ports/carrier';
 import type { Services } from '../../services';
 import { users } from '../auth/tables';
 import { isActive, trips } from '../trips/tables';
@@ -64,9 +65,9 @@ export async function listAddresses(
 export async function rememberPickupHabits(
   { db }: Services,
   id: string,
-  habits: Pick<AddressRow, 'pickupSpot' | 'driverNote'>,
+  { spot, note }: Pick<PickupRequest, 'spot' | 'note'>,
 ): Promise<void> {
-  await storePickupHabits(db, { ...habits, id });
+  await storePickupHabits(db, { id, pickupSpot: spot, driverNote: note });
 }
 
 function checkServiceArea({ state, zip }: PostalAddress): void {

@@ -67,7 +67,7 @@ export function pickupRequestOf(
 
 /** When to remind the traveller of a pickup, and when to see whether it happened. */
 export function pickupAlarms(
-  pickup: PickupRequest | null,
+  pickup: Pick<PickupRequest, 'date' | 'closeTime'> | null,
   timeZone: string,
   now: Date,
 ): Pick<TripRow, 'remindAt' | 'missCheckAt'> {

@@ -1,3 +1,18 @@
+import { trackingRoutes } from '@luggage/core';
+import { implement } from '../../http/endpoint';
 import type { Feature } from '../feature';
+import { getTrip } from '../trips/view';
+import { deliveredMail, exceptionMail } from './mails';
+import { pollActiveTrips, refreshTracking, trackParcel } from './tracking';
 
-export const trackingFeature: Feature = {};
+export const trackingFeature: Feature = {
+  endpoints: implement(trackingRoutes, {
+    trackParcel: (services, { user, params }) => trackParcel(services, user.id, params.id),
+    async trackTrip(services, { user, params }) {
+      await refreshTracking(services, user.id, params.id);
+      return getTrip(services, user.id, params.id);
+    },
+  }),
+  mails: [deliveredMail, exceptionMail],
+  sweeps: [pollActiveTrips],
+};

@@ -6,6 +6,7 @@ import { rememberPickupHabits } from '../addresses/addresses';
 import { pickupAlarms } from '../collection/choice';
 import { labelsMail } from '../labels/trip-mails';
 import { queueMail } from '../mail/outbox';
+import { endActivity } from './queries';
 import { labelFiles, parcels, trips } from './tables';
 import { parcelId } from './view';
 
@@ -66,11 +67,7 @@ export const booking = purchaseProcedure<BookingDetail>({
     const { db, clock } = services;
     const { quote, totals, shares, fromAddressId, timeZone } = plan.detail;
     const now = clock.now();
-    if (plan.pickup)
-      await rememberPickupHabits(services, fromAddressId, {
-        pickupSpot: plan.pickup.spot,
-        driverNote: plan.pickup.note,
-      });
+    if (plan.pickup) await rememberPickupHabits(services, fromAddressId, plan.pickup);
     await markLabeled(db, {
       ...totals,
       ...pickupAlarms(plan.pickup, timeZone, now),
@@ -104,10 +101,5 @@ export const booking = purchaseProcedure<BookingDetail>({
     );
   },
 
-  async fail({ db }, { subjectId }, reason) {
-    await db.orm
-      .update(trips)
-      .set({ activity: null, failure: reason.problem })
-      .where(eq(trips.id, subjectId));
-  },
+  fail: endActivity,
 });

@@ -1,4 +1,4 @@
-import { isUnscanned, sum, tripStatusOf } from '@luggage/core';
+import { sum, tripStatusOf } from '@luggage/core';
 import { eq } from 'drizzle-orm';
 import { carryOut, Raced, type AttemptAnswer, type Opening } from '../../checkout/attempts';
 import { insist, referenceFor, settle, type Attempt, type Procedure } from '../../checkout/procedure';
@@ -7,14 +7,13 @@ import type { ReversalRow } from '../../checkout/tables';
 import type { Undo } from '../../checkout/undo';
 import { conflict, type Refusal } from '../../errors';
 import { newId } from '../../ids';
-import { carrierUnavailable } from '../../ports/guard';
 import { UNKNOWN } from '../../ports/outcome';
 import type { Services } from '../../services';
 import { flagForStaff } from '../flags/flags';
 import { cancellationMail } from '../labels/trip-mails';
 import { queueMail } from '../mail/outbox';
 import { returnPromoUse } from '../promos/promos';
-import { askCarrier } from '../tracking/ask-carrier';
+import { confirmUnscanned } from '../tracking/unscanned';
 import { lockTrip, ownedTrip, parcelsOf } from './queries';
 import { labelFiles, parcels, trips, type ParcelRow } from './tables';
 
@@ -121,19 +120,6 @@ export const cancellation: Procedure<object> = {
     );
   },
 };
-
-/** Stored tracking can be two hours old, so the carrier is asked afresh. Shared with changing the collection. */
-export async function confirmUnscanned(
-  services: Services,
-  tripId: string,
-  refusal: Refusal,
-): Promise<ParcelRow[]> {
-  const answered = await askCarrier(services, [tripId]);
-  const current = await parcelsOf(services, [tripId]);
-  if (!isUnscanned(current)) throw refusal;
-  if (!answered.has(tripId)) throw carrierUnavailable();
-  return current;
-}
 
 async function prepareCancellation(
   services: Services,

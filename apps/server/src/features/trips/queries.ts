@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { given, statement } from '../../db/statement';
-import { notFound } from '../../errors';
+import { notFound, type Refusal } from '../../errors';
 import type { Services } from '../../services';
 import { parcels, trips, type ParcelRow, type TripRow } from './tables';
 
@@ -35,4 +35,16 @@ export async function lockTrip({ db }: Services, id: string): Promise<TripRow> {
 /** In order of position. */
 export function parcelsOf({ db }: Services, tripIds: readonly string[]): Promise<ParcelRow[]> {
   return findParcels(db, { tripIds });
+}
+
+/** Frees a trip whose attempt failed, and keeps the reason for an app that lost the answer. */
+export async function endActivity(
+  { db }: Services,
+  attempt: { subjectId: string },
+  reason: Refusal,
+): Promise<void> {
+  await db.orm
+    .update(trips)
+    .set({ activity: null, failure: reason.problem })
+    .where(eq(trips.id, attempt.subjectId));
 }

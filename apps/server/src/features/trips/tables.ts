@@ -93,7 +93,9 @@ export const trips = pgTable(
     labelMailId: uuid(),
     resentAt: moment(),
 
+    /** When the carrier last answered, and when the traveller last had us ask. */
     checkedAt: moment(),
+    refreshedAt: moment(),
     nextPollAt: moment(),
   },
   (table) => [

@@ -1,0 +1,23 @@
+import { serviceAreaProblem, type CollectionOptions, type DropoffLocation } from '@luggage/core';
+import { zipState } from '@luggage/core/zips';
+import { invalid } from '../../errors';
+import { needed } from '../../ports/guard';
+import type { Services } from '../../services';
+import { ownedAddress } from '../addresses/addresses';
+
+export async function collectionOptionsAt(
+  services: Services,
+  userId: string,
+  addressId: string,
+): Promise<CollectionOptions> {
+  const { postal } = await ownedAddress(services, userId, addressId);
+  return needed(await services.carrier.pickupOptions({ address: postal }));
+}
+
+export async function locationsNear({ carrier }: Services, zip: string): Promise<DropoffLocation[]> {
+  const state = zipState(zip);
+  // There is no typed state to compare with, so only the ZIP can be at fault.
+  const problem = serviceAreaProblem(state ?? 'DC', state);
+  if (problem) throw invalid({ zip: problem.message }, problem.code);
+  return needed(await carrier.findLocations({ zip }));
+}

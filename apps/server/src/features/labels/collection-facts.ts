@@ -1,0 +1,45 @@
+import {
+  formatAddress,
+  formatDay,
+  formatTime,
+  formatTown,
+  formatWindow,
+  PICKUP_SPOT_NAMES,
+  type Trip,
+} from '@luggage/core';
+import type { Block } from '../mail/layout';
+
+type Facts = Extract<Block, { kind: 'facts' }>['rows'];
+
+export function stacked(lines: (string | null)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
+function pickupFacts(trip: Trip): Facts {
+  const window =
+    trip.readyTime && trip.closeTime && `${formatWindow(trip.readyTime, trip.closeTime)}, local time`;
+  return [
+    ['When', stacked([formatDay(trip.shipDate), window])],
+    ['Where', stacked([formatAddress(trip.from), trip.pickupSpot && PICKUP_SPOT_NAMES[trip.pickupSpot]])],
+    ['Driver note', trip.driverNote],
+    ['Confirmation', trip.pickupConfirmation],
+  ];
+}
+
+function dropoffFacts({ shipDate, dropoffLocation: place, carrierName }: Trip): Facts {
+  const hours = place?.hours[new Date(shipDate).getUTCDay()];
+  const anywhere = `Any ${carrierName} location that takes your bags`;
+  return [
+    ['When', stacked([formatDay(shipDate), hours ? `Last drop-off ${formatTime(hours.lastDropoff)}` : null])],
+    [
+      'Where',
+      place ? stacked([place.name, place.addressLine, `${formatTown(place)} ${place.zip}`]) : anywhere,
+    ],
+    ['Or', place && anywhere],
+  ];
+}
+
+/** When and where the bags change hands. */
+export function collectionFacts(trip: Trip): Block {
+  return { kind: 'facts', rows: trip.collection === 'pickup' ? pickupFacts(trip) : dropoffFacts(trip) };
+}
