@@ -212,6 +212,17 @@ CREATE TABLE "tax_rates" (
 	"goods_ppm" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "tracking_events" (
+	"parcel_id" uuid NOT NULL,
+	"occurred_at" timestamp with time zone NOT NULL,
+	"code" text NOT NULL,
+	"kind" text NOT NULL,
+	"city" text,
+	"state" text,
+	"description" text NOT NULL,
+	CONSTRAINT "tracking_events_parcel_id_occurred_at_code_pk" PRIMARY KEY("parcel_id","occurred_at","code")
+);
+--> statement-breakpoint
 CREATE TABLE "label_files" (
 	"parcel_id" uuid PRIMARY KEY NOT NULL,
 	"pdf" "bytea" NOT NULL
@@ -272,6 +283,7 @@ CREATE TABLE "trips" (
 	"label_mail_id" uuid,
 	"resent_at" timestamp with time zone,
 	"checked_at" timestamp with time zone,
+	"refreshed_at" timestamp with time zone,
 	"next_poll_at" timestamp with time zone
 );
 --> statement-breakpoint
@@ -301,6 +313,7 @@ ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "owned_bags" ADD CONSTRAINT "owned_bags_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "owned_bags" ADD CONSTRAINT "owned_bags_bag_model_id_bag_models_id_fk" FOREIGN KEY ("bag_model_id") REFERENCES "public"."bag_models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracking_events" ADD CONSTRAINT "tracking_events_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "label_files" ADD CONSTRAINT "label_files_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parcels" ADD CONSTRAINT "parcels_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
