@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { NativeModules, StyleSheet } from 'react-native';
 import type { StreetMapProps } from './street-map-props';
 
-const TOKEN = process.env.EXPO_PUBLIC_MAPBOX_TOKEN as string | undefined;
+const TOKEN = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 const PADDING = { paddingTop: 40, paddingRight: 40, paddingBottom: 56, paddingLeft: 40 };
 
 let loading: Promise<typeof Mapbox> | undefined;
