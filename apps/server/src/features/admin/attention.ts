@@ -1,0 +1,135 @@
+import type { FlagAction, Page, StaffFlag } from '@luggage/core';
+import { and, desc, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { completeReversal } from '../../checkout/reversals';
+import { attempts } from '../../checkout/tables';
+import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
+import { conflict, notFound } from '../../errors';
+import type { QueueName } from '../../jobs/jobs';
+import type { Services } from '../../services';
+import { clearFlag } from '../flags/flags';
+import { staffFlags, type FlagRow } from '../flags/tables';
+import { mails } from '../mail/tables';
+import { historiesOf, recordAction } from './history';
+import { peopleOf, referencesOf } from './names';
+
+type Standing = Pick<StaffFlag, 'retrying' | 'actions'>;
+
+async function standingsOf({ db }: Services, flags: FlagRow[]): Promise<(flag: FlagRow) => Standing> {
+  const ids = flags.map(({ sourceId }) => sourceId);
+  const queued = await db.runSql(
+    `select id from pgboss.job where name = 'reverse' and id = any($1) and state <= 'active'`,
+    [ids],
+  );
+  const running = await db.orm
+    .select({ id: attempts.id })
+    .from(attempts)
+    .where(and(inArray(attempts.id, ids), eq(attempts.status, 'running')));
+  const failedMails = await db.orm
+    .select({ id: mails.id })
+    .from(mails)
+    .where(and(inArray(mails.id, ids), eq(mails.status, 'failed')));
+  const retried = new Set([...(queued.rows as { id: string }[]), ...running].map(({ id }) => id));
+
+  return ({ kind, sourceId }) => {
+    const retrying = retried.has(sourceId);
+    // Retries are stopped before a reversal is done by hand, so that the two can never both refund.
+    if (kind === 'reversal') return { retrying, actions: ['retry', retrying ? 'stop' : 'resolve'] };
+    // A running attempt is repeated every few seconds, and would raise its flag again.
+    if (retrying) return { retrying, actions: [] };
+    return {
+      retrying,
+      actions: failedMails.some(({ id }) => id === sourceId) ? ['retry', 'resolve'] : ['resolve'],
+    };
+  };
+}
+
+export async function listFlags(services: Services, cursor?: string): Promise<Page<StaffFlag>> {
+  const flags = await services.db.orm
+    .select()
+    .from(staffFlags)
+    .where(and(isNull(staffFlags.resolvedAt), lt(staffFlags.id, idsBelow(cursor))))
+    .orderBy(desc(staffFlags.id))
+    .limit(PAGE_PROBE);
+  const subjectIds = flags.map(({ subjectId }) => subjectId);
+  const [person, reference, history, standing] = await Promise.all([
+    peopleOf(
+      services,
+      flags.map(({ userId }) => userId),
+    ),
+    referencesOf(services, subjectIds),
+    historiesOf(services, subjectIds),
+    standingsOf(services, flags),
+  ]);
+  return toPage(
+    flags.map((flag) => ({
+      id: flag.id,
+      traveller: person(flag.userId),
+      history: history(flag.id),
+      subjectKind: flag.subjectKind,
+      reference: reference(flag.subjectId),
+      reason: flag.reason,
+      createdAt: flag.createdAt.toISOString(),
+      isReversal: flag.kind === 'reversal',
+      ...standing(flag),
+    })),
+  );
+}
+
+/** No worker can take a locked job, and one that has it now may be in the middle of a call. */
+async function dropIdleJob({ db, jobs }: Services, queue: QueueName, id: string): Promise<void> {
+  const { rows } = await db.runSql('select state from pgboss.job where name = $1 and id = $2 for update', [
+    queue,
+    id,
+  ]);
+  if ((rows as { state: string }[]).some(({ state }) => state === 'active'))
+    throw conflict('retry_running', 'A try is under way right now. Wait a moment to see how it ends');
+  await jobs.drop(queue, id);
+}
+
+const REMEDIES: Record<FlagAction, (services: Services, flag: FlagRow, staffId: string) => Promise<void>> = {
+  async retry(services, { kind, sourceId }, staffId) {
+    const queue = kind === 'mail' ? 'send-mail' : 'reverse';
+    await dropIdleJob(services, queue, sourceId);
+    await services.jobs.enqueue(queue, sourceId);
+    if (kind !== 'mail') return;
+    await services.db.orm.update(mails).set({ status: 'sending' }).where(eq(mails.id, sourceId));
+    // Sending clears no flag, and another failure raises a new one.
+    await clearFlag(services, sourceId, staffId);
+  },
+  stop: (services, { sourceId }) => dropIdleJob(services, 'reverse', sourceId),
+  async resolve(services, { kind, sourceId }, staffId) {
+    await clearFlag(services, sourceId, staffId);
+    if (kind === 'reversal') await completeReversal(services, sourceId);
+  },
+};
+
+const NOT_NOW: Record<FlagAction, string> = {
+  retry: 'There is nothing here for you to retry',
+  stop: 'There are no retries here that can be stopped',
+  resolve: 'This is still being retried automatically, so it can’t be marked resolved',
+};
+
+export function actOnFlag(
+  services: Services,
+  staffId: string,
+  flagId: string,
+  action: FlagAction,
+): Promise<void> {
+  const { db } = services;
+  return db.transaction(async () => {
+    const [flag] = await db.orm.select().from(staffFlags).where(eq(staffFlags.id, flagId)).for('update');
+    if (!flag) throw notFound('item');
+    if (flag.resolvedAt)
+      throw conflict('already_resolved', 'This has already been put right, so there is nothing more to do');
+    const standing = await standingsOf(services, [flag]);
+    if (!standing(flag).actions.includes(action)) throw conflict(`cannot_${action}`, NOT_NOW[action]);
+    await REMEDIES[action](services, flag, staffId);
+    await recordAction(services, {
+      staffId,
+      action,
+      subjectKind: flag.subjectKind,
+      subjectId: flag.subjectId,
+      flagId,
+    });
+  });
+}

@@ -1,0 +1,20 @@
+import type { StaffAction } from '@luggage/core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment } from '../../db/columns';
+import type { SubjectKind } from '../flags/tables';
+
+/** Who did what. Ids only, so that deleting an account leaves nothing to erase here. */
+export const staffActions = pgTable(
+  'staff_actions',
+  {
+    id: uuid().primaryKey(),
+    staffId: uuid().notNull(),
+    action: text().$type<StaffAction['action']>().notNull(),
+    subjectKind: text().$type<SubjectKind>().notNull(),
+    subjectId: uuid().notNull(),
+    flagId: uuid(),
+    at: moment().notNull(),
+  },
+  (table) => [index('staff_actions_subject').on(table.subjectId)],
+);
+export type StaffActionRow = typeof staffActions.$inferSelect;
