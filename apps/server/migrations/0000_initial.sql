@@ -94,6 +94,16 @@ CREATE TABLE "addresses" (
 	"driver_note" text
 );
 --> statement-breakpoint
+CREATE TABLE "staff_actions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"subject_kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"flag_id" uuid,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_counts" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -325,6 +335,7 @@ CREATE INDEX "payments_ref" ON "payments" USING btree ("ref_id");--> statement-b
 CREATE INDEX "reversals_user" ON "reversals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "addresses_user" ON "addresses" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "addresses_one_default" ON "addresses" USING btree ("user_id") WHERE is_default;--> statement-breakpoint
+CREATE INDEX "staff_actions_subject" ON "staff_actions" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "rate_counts_expiry" ON "rate_counts" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_age" ON "sign_ins" USING btree ("rotated_at");--> statement-breakpoint
