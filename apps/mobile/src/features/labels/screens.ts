@@ -1,6 +1,14 @@
+import { keepLabelsSaved } from '../../data/label-store';
 import type { ScreenSpec } from '../../data/navigation';
-import { titleOnly } from '../../parts/title-only';
+import { lazyScreen } from '../../parts/lazy-screen';
+
+keepLabelsSaved();
 
 export const labelScreens: ScreenSpec[] = [
-  { name: 'LabelViewer', path: 'trips/:tripId/labels', title: 'Labels', component: titleOnly('Labels') },
+  {
+    name: 'LabelViewer',
+    path: 'trips/:tripId/labels',
+    title: 'Labels',
+    component: lazyScreen(async () => (await import('./LabelViewerScreen')).LabelViewerScreen),
+  },
 ];

@@ -1,12 +1,17 @@
 import type { ScreenSpec } from '../../data/navigation';
-import { titleOnly } from '../../parts/title-only';
+import { lazyScreen } from '../../parts/lazy-screen';
 
 export const tripScreens: ScreenSpec[] = [
-  { name: 'TripDetail', path: 'trips/:tripId', title: 'Trip', component: titleOnly('Trip') },
+  {
+    name: 'TripDetail',
+    path: 'trips/:tripId',
+    title: 'Trip',
+    component: lazyScreen(async () => (await import('./TripDetailScreen')).TripDetailScreen),
+  },
   {
     name: 'ParcelTracking',
     path: 'trips/:tripId/parcels/:parcelId',
     title: 'Tracking',
-    component: titleOnly('Tracking'),
+    component: lazyScreen(async () => (await import('./ParcelTrackingScreen')).ParcelTrackingScreen),
   },
 ];

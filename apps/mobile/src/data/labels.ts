@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useOnline } from './connection';
+import { mutation } from './endpoints';
+import type { Outcome } from './failure';
+import type { LabelFile } from './label-files';
+import { openLabelFile } from './label-store';
+import type { Loadable } from './loadable';
+import { tripSeen } from './saved';
+
+export const useResendLabels = mutation('resendLabels', { tags: ['Trips'], keep: tripSeen });
+
+/** The URI of a file on this device. One that could not be fetched is tried again when the connection returns. */
+export function useLabelFile(file: LabelFile): Loadable<string> {
+  const online = useOnline();
+  const [opened, setOpened] = useState<Record<string, Outcome<string> | undefined>>({});
+  const outcome = opened[file.key];
+  const open = (): Promise<void> =>
+    openLabelFile(file).then((result) => setOpened((others) => ({ ...others, [file.key]: result })));
+  const openNow = useEffectEvent(open);
+  useEffect(() => void openNow(), [file.key, online]);
+  return {
+    data: outcome?.ok ? outcome.data : undefined,
+    failure: outcome?.ok ? undefined : outcome?.failure,
+    isFetching: !outcome,
+    refetch(): Promise<void> {
+      setOpened({});
+      return open();
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { bagName, type Parcel, type ParcelStatus } from '@luggage/core';
+import type { ReactElement } from 'react';
+import { Stack } from '../../kit/Stack';
+import { StateChip } from '../../kit/StateChip';
+import { Text } from '../../kit/Text';
+import { PARCEL_CHIPS } from '../../parts/trip-words';
+
+export function ParcelHeading({
+  parcel,
+  status,
+}: {
+  parcel: Parcel;
+  status: ParcelStatus | null;
+}): ReactElement {
+  return (
+    <Stack row spread wrap gap="sm">
+      <Text variant="heading" style={{ flexShrink: 1 }}>
+        {parcel.nickname && `Bag ${parcel.position} · `}
+        {bagName(parcel, parcel.position)}
+      </Text>
+      {status && <StateChip {...PARCEL_CHIPS[status]} testID="parcel-status" />}
+    </Stack>
+  );
+}

@@ -1,0 +1,79 @@
+import { formatDelivery, formatSides, type Parcel, type ParcelTracking } from '@luggage/core';
+import PackageSearch from 'lucide-react-native/icons/package-search';
+import type { ReactElement } from 'react';
+import { useParams } from '../../data/navigation';
+import { useParcelTracking } from '../../data/tracking';
+import { useTrip } from '../../data/trips';
+import { Card } from '../../kit/Card';
+import { NothingHere } from '../../kit/NothingHere';
+import { Stack } from '../../kit/Stack';
+import { Text } from '../../kit/Text';
+import { Loaded } from '../../parts/Loaded';
+import { RefreshButton } from '../../parts/RefreshButton';
+import { Screen } from '../../parts/Screen';
+import { tripRoute } from '../../parts/trip-words';
+import { CheckedAt } from './CheckedAt';
+import { ParcelHeading } from './ParcelHeading';
+import { Timeline } from './Timeline';
+
+const NO_SCANS = { title: 'No scans yet', message: 'The first one appears when the carrier has the bag.' };
+const VOIDED = { title: 'Nothing to track', message: 'This label was voided before it was used.' };
+
+/** The trip holds each parcel's last event, which is what can be shown offline. */
+function lastKnown(parcel: Parcel | undefined): ParcelTracking | undefined {
+  return parcel?.status && parcel.lastEvent
+    ? { status: parcel.status, events: [parcel.lastEvent], checkedAt: null }
+    : undefined;
+}
+
+export function ParcelTrackingScreen(): ReactElement {
+  const { tripId, parcelId } = useParams('ParcelTracking');
+  const trip = useTrip(tripId).data;
+  const tracking = useParcelTracking({ params: { id: parcelId } });
+  const parcel = trip?.parcels.find(({ id }) => id === parcelId);
+  const standIn = !tracking.data && tracking.failure ? lastKnown(parcel) : undefined;
+  const status = tracking.data?.status ?? parcel?.status ?? null;
+  return (
+    <Screen
+      title="Tracking"
+      subtitle={trip && tripRoute(trip)}
+      right={<RefreshButton onRefresh={tracking.refetch} />}
+      onRefresh={tracking.refetch}
+      testID="tracking-screen"
+    >
+      {trip && parcel && (
+        <Card>
+          <ParcelHeading parcel={parcel} status={status} />
+          <Stack gap="none">
+            <Text selectable>{parcel.trackingNumber}</Text>
+            <Text variant="note">
+              {formatSides(parcel)} · {parcel.weightLb} lb
+            </Text>
+          </Stack>
+          {trip.estDeliveryDate && status !== 'delivered' && status !== 'voided' && (
+            <Text variant="strong">Expected {formatDelivery(trip.estDeliveryDate, trip.dueBy)}</Text>
+          )}
+          <CheckedAt instant={tracking.data?.checkedAt ?? trip.checkedAt} />
+        </Card>
+      )}
+      <Loaded query={{ ...tracking, data: tracking.data ?? standIn }} what="the tracking">
+        {({ events }) =>
+          events.length === 0 ? (
+            <NothingHere
+              icon={PackageSearch}
+              {...(status === 'voided' ? VOIDED : NO_SCANS)}
+              testID="no-events"
+            />
+          ) : (
+            <Stack gap="none">
+              <Timeline events={events} />
+              <Text variant="small">
+                {standIn && 'Only the latest event is saved on this device. '}Times are in your time zone.
+              </Text>
+            </Stack>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { counted, type Trip } from '@luggage/core';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../../data/connection';
+import { useResendLabels } from '../../data/labels';
+import { TextLink } from '../../kit/TextLink';
+import { showToast } from '../../kit/toast';
+import { color, space } from '../../kit/tokens';
+import { FailureNotice } from '../../parts/FailureNotice';
+import { useSecondsLeft } from './seconds-left';
+
+/** One e-mail holds every label of the trip, so all its parcels share one wait. */
+export function ResendLink({ trip, testID }: { trip: Trip; testID: string }): ReactElement {
+  const online = useOnline();
+  const { run, busy, failure } = useResendLabels();
+  const wait = useSecondsLeft(trip.labelMail?.resendAt, trip.asOf);
+  const clock = `${Math.floor(wait / 60)}:${String(wait % 60).padStart(2, '0')}`;
+
+  async function resend(): Promise<void> {
+    const outcome = await run({ params: { id: trip.id }, body: {} });
+    if (outcome.ok) showToast('Sending the label e-mail again');
+  }
+
+  return (
+    <>
+      <TextLink
+        label={wait > 0 ? `Resend in ${clock}` : 'Resend label e-mail'}
+        spokenLabel={wait > 0 ? `Resend in ${counted(Math.ceil(wait / 60), 'minute')}` : undefined}
+        icon={Mail}
+        color={color.text}
+        disabled={!online || busy || wait > 0}
+        onPress={() => void resend()}
+        testID={testID}
+      />
+      {/* A countdown says all that is needed: an e-mail has just gone. */}
+      {failure && failure.code !== 'resend_too_soon' && wait === 0 && (
+        <View style={styles.failure}>
+          <FailureNotice failure={failure} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ failure: { width: '100%', paddingBottom: space.md } });
