@@ -98,12 +98,10 @@ describe('collection', () => {
     const bodies = [LATER, DROPOFF, { ...LATER, pickupDate: '2027-03-17' }, DROPOFF, LATER, DROPOFF];
     await Promise.all(bodies.map((body) => traveller.try('reschedule', { params, body })));
     const isPickup = (await now()).collection === 'pickup';
-    await expect
-      .poll(books)
-      .toEqual({
-        ...oneBooking(trip.totalCents - (isPickup ? 0 : trip.pickupCents)),
-        livePickups: isPickup ? 1 : 0,
-      });
+    await expect.poll(books).toEqual({
+      ...oneBooking(trip.totalCents - (isPickup ? 0 : trip.pickupCents)),
+      livePickups: isPickup ? 1 : 0,
+    });
   });
 
   test('switching to drop-off refunds the fee, and cancelling then refunds the rest', async () => {

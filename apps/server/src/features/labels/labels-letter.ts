@@ -6,8 +6,6 @@ import {
   formatStreet,
   formatTime,
   formatTown,
-  formatWindow,
-  PICKUP_SPOT_NAMES,
   type PostalAddress,
   type Refund,
   type Trip,
@@ -16,38 +14,8 @@ import { holdForLine, streetLines, townLine } from '../../printing/address-lines
 import type { Block, Letter } from '../mail/layout';
 import { bagTitle, stacked, trackingNumbers } from './letter-parts';
 
-type Facts = Extract<Block, { kind: 'facts' }>['rows'];
-
 function addressBlock(address: PostalAddress): string {
   return stacked([address.name, ...streetLines(address), townLine(address)]);
-}
-
-function pickupFacts(trip: Trip): Facts {
-  const window =
-    trip.readyTime && trip.closeTime && `${formatWindow(trip.readyTime, trip.closeTime)}, local time`;
-  return [
-    ['When', stacked([formatDay(trip.shipDate), window])],
-    [
-      'Where',
-      stacked([
-        formatStreet(trip.from),
-        townLine(trip.from),
-        trip.pickupSpot && PICKUP_SPOT_NAMES[trip.pickupSpot],
-      ]),
-    ],
-    ['Driver note', trip.driverNote],
-    ['Confirmation', trip.pickupConfirmation],
-  ];
-}
-
-function dropoffFacts({ shipDate, dropoffLocation: place, carrierName, noPrinter }: Trip): Facts {
-  const hours = place?.hours[new Date(shipDate).getUTCDay()];
-  const anywhere = `Any ${carrierName} location that ${noPrinter ? 'prints labels and ' : ''}takes your bags`;
-  return [
-    ['When', stacked([formatDay(shipDate), hours ? `Last drop-off ${formatTime(hours.lastDropoff)}` : null])],
-    ['Where', place ? stacked([place.name, place.addressLine, townLine(place)]) : anywhere],
-    ['Or', place && anywhere],
-  ];
 }
 
 function nextSteps(trip: Trip): string[] {
@@ -110,7 +78,7 @@ export function labelsLetter(trip: Trip): Letter {
       { kind: 'heading', text: 'What to do next' },
       { kind: 'steps', steps: nextSteps(trip) },
       { kind: 'heading', text: isPickup ? 'Pickup' : 'Drop-off' },
-      { kind: 'facts', rows: isPickup ? pickupFacts(trip) : dropoffFacts(trip) },
+      collectionFacts(trip),
       { kind: 'heading', text: 'Delivery' },
       {
         kind: 'facts',

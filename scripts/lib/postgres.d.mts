@@ -1,0 +1,2 @@
+export function findPostgres(): string | undefined;
+export function startPostgres(options?: { fsync?: boolean }): Promise<{ url: string; stop(): void }>;
