@@ -18,7 +18,12 @@ export function requiredText(maxLength: number, ask: string): z.ZodType<string, 
 }
 
 /** Missing and blank both give `null`. */
-export function optionalText(maxLength: number): z.ZodType<string | null, string | null | undefined> {
+export function optionalText(
+  maxLength: number,
+): z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodString>>,
+  z.ZodTransform<string | null, string | null | undefined>
+> {
   return line(maxLength)
     .nullish()
     .transform((text) => text || null);

@@ -1,40 +1,42 @@
 import {
-  formatAddress,
   formatDay,
+  formatStreet,
   formatTime,
   formatTown,
   formatWindow,
   PICKUP_SPOT_NAMES,
   type Trip,
 } from '@luggage/core';
+import { townLine } from '../../printing/address-lines';
 import type { Block } from '../mail/layout';
+import { stacked } from './letter-parts';
 
 type Facts = Extract<Block, { kind: 'facts' }>['rows'];
-
-export function stacked(lines: (string | null)[]): string {
-  return lines.filter(Boolean).join('\n');
-}
 
 function pickupFacts(trip: Trip): Facts {
   const window =
     trip.readyTime && trip.closeTime && `${formatWindow(trip.readyTime, trip.closeTime)}, local time`;
   return [
     ['When', stacked([formatDay(trip.shipDate), window])],
-    ['Where', stacked([formatAddress(trip.from), trip.pickupSpot && PICKUP_SPOT_NAMES[trip.pickupSpot]])],
+    [
+      'Where',
+      stacked([
+        formatStreet(trip.from),
+        townLine(trip.from),
+        trip.pickupSpot && PICKUP_SPOT_NAMES[trip.pickupSpot],
+      ]),
+    ],
     ['Driver note', trip.driverNote],
     ['Confirmation', trip.pickupConfirmation],
   ];
 }
 
-function dropoffFacts({ shipDate, dropoffLocation: place, carrierName }: Trip): Facts {
+function dropoffFacts({ shipDate, dropoffLocation: place, carrierName, noPrinter }: Trip): Facts {
   const hours = place?.hours[new Date(shipDate).getUTCDay()];
-  const anywhere = `Any ${carrierName} location that takes your bags`;
+  const anywhere = `Any ${carrierName} location that ${noPrinter ? 'prints labels and ' : ''}takes your bags`;
   return [
     ['When', stacked([formatDay(shipDate), hours ? `Last drop-off ${formatTime(hours.lastDropoff)}` : null])],
-    [
-      'Where',
-      place ? stacked([place.name, place.addressLine, `${formatTown(place)} ${place.zip}`]) : anywhere,
-    ],
+    ['Where', place ? stacked([place.name, place.addressLine, townLine(place)]) : anywhere],
     ['Or', place && anywhere],
   ];
 }

@@ -3,7 +3,6 @@ import {
   formatCents,
   formatDay,
   formatDelivery,
-  formatStreet,
   formatTime,
   formatTown,
   type PostalAddress,
@@ -12,6 +11,7 @@ import {
 } from '@luggage/core';
 import { holdForLine, streetLines, townLine } from '../../printing/address-lines';
 import type { Block, Letter } from '../mail/layout';
+import { collectionFacts } from './collection-facts';
 import { bagTitle, stacked, trackingNumbers } from './letter-parts';
 
 function addressBlock(address: PostalAddress): string {

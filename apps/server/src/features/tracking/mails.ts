@@ -1,5 +1,5 @@
 import { counted, formatMoment, formatTown, type Parcel, type Trip } from '@luggage/core';
-import { bagTitle } from '../labels/bag-words';
+import { bagTitle } from '../labels/letter-parts';
 import { layOut, type Block } from '../mail/layout';
 import type { MailKind } from '../mail/outbox';
 import { getTrip } from '../trips/view';
