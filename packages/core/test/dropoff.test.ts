@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { formatMiles, formatOpening, layOutBearingMap, milesBetween, rankLocations, refusalAt } from '../src';
+import { check } from './seeded';
 
 const ORIGIN = { latitude: 42.36, longitude: -71.06 };
 const OPEN = { opens: '09:00', closes: '18:00', lastDropoff: '16:30' };
@@ -104,7 +105,7 @@ describe('the bearing map', () => {
       maxLength: 12,
       size: 'max',
     });
-    fc.assert(
+    check(
       fc.property(crowd, (offsets) => {
         const places = offsets.map(([north, east, spread]) => ({
           latitude: ORIGIN.latitude + north * spread,
@@ -118,7 +119,7 @@ describe('the bearing map', () => {
           expect(Math.min(...gaps)).toBeGreaterThanOrEqual(44);
         }
       }),
-      { seed: 3, numRuns: 100 },
+      100,
     );
   });
 });
