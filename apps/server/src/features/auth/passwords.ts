@@ -5,10 +5,14 @@ import type { Services } from '../../services';
 import { forgive, spend, type RateLimit } from './rate-limits';
 import { beginSignIn, type Tokens } from './sign-ins';
 import { users } from './tables';
-import { findUserByEmail } from './users';
+import { emailTaken, findUserByEmail } from './users';
 
 export const ACCOUNT_TRIES: RateLimit = { what: 'sign-in attempts', most: 10, minutes: 15 };
-const NETWORK_TRIES: RateLimit = { what: 'sign-in attempts from this network', most: 300, minutes: 15 };
+export const NETWORK_TRIES: RateLimit = {
+  what: 'sign-in attempts from this network',
+  most: 300,
+  minutes: 15,
+};
 const NETWORK_SIGN_UPS: RateLimit = { what: 'new accounts from this network', most: 200, minutes: 60 };
 
 /** The library's defaults are Argon2id with 19 MiB and two passes. */
@@ -38,8 +42,7 @@ export async function signUp(
     .onConflictDoNothing()
     .returning();
   if (user) return beginSignIn(services, user);
-  const message = 'This e-mail address already has an account. Sign in instead';
-  throw new Refusal(409, 'email_taken', message, { email: message });
+  throw emailTaken('Sign in instead');
 }
 
 export async function signIn(

@@ -1,5 +1,5 @@
 import type { User } from '@luggage/core';
-import { isNull } from 'drizzle-orm';
+import { isNotNull, isNull } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../../db/columns';
 
@@ -15,8 +15,13 @@ export const users = pgTable(
     role: text().$type<User['role']>().notNull().default('traveller'),
     createdAt: moment().notNull(),
     deletedAt: moment(),
+    /** Set from deletion until erasure is done, in the database's own time. */
+    eraseAfter: moment(),
   },
-  (table) => [uniqueIndex('users_email').on(table.email).where(isNull(table.deletedAt))],
+  (table) => [
+    uniqueIndex('users_email').on(table.email).where(isNull(table.deletedAt)),
+    index('users_to_erase').on(table.eraseAfter).where(isNotNull(table.eraseAfter)),
+  ],
 );
 export type UserRow = typeof users.$inferSelect;
 

@@ -1,6 +1,6 @@
 import type { User } from '@luggage/core';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import { notFound, signedOut } from '../../errors';
+import { notFound, Refusal, signedOut } from '../../errors';
 import type { Services } from '../../services';
 import { users, type UserRow } from './tables';
 
@@ -25,6 +25,18 @@ export async function getUser({ db }: Services, id: string): Promise<UserRow> {
   const [user] = await db.orm.select().from(users).where(isLiveUser(id));
   if (!user) throw signedOut();
   return user;
+}
+
+/** Inside a transaction: keeps the account from changing, or being deleted, until it ends. */
+export async function lockUser({ db }: Services, id: string): Promise<UserRow> {
+  const [user] = await db.orm.select().from(users).where(isLiveUser(id)).for('update');
+  if (!user) throw signedOut();
+  return user;
+}
+
+export function emailTaken(advice: string): Refusal {
+  const message = `This e-mail address already has an account. ${advice}`;
+  return new Refusal(409, 'email_taken', message, { email: message });
 }
 
 export async function setRole({ db }: Services, email: string, role: User['role']): Promise<void> {

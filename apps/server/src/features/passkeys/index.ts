@@ -1,3 +1,39 @@
+import { passkeyRoutes } from '@luggage/core';
+import { acknowledged, implement } from '../../http/endpoint';
+import { handOver } from '../auth/token-transport';
 import type { Feature } from '../feature';
+import { ceremonyOptions, checkMadePasskey, checkUsedPasskey } from './ceremonies';
+import { dropExpiredHandoffs } from './handoffs';
+import {
+  addPasskey,
+  beginAddingPasskey,
+  beginPasskeySignIn,
+  listPasskeys,
+  passkeyAddedMail,
+  removePasskey,
+  signInWithPasskey,
+} from './passkeys';
+import { WINDOW_PAGE, windowScript } from './window';
 
-export const passkeysFeature: Feature = {};
+export const passkeysFeature: Feature = {
+  endpoints: implement(passkeyRoutes, {
+    listPasskeys: (services, { user }) => listPasskeys(services, user.id),
+    beginAddingPasskey: (services, { user, body }) =>
+      acknowledged(beginAddingPasskey(services, user.id, body)),
+    addPasskey: (services, { user, body }) => addPasskey(services, user.id, body),
+    removePasskey: (services, { user, params }) => acknowledged(removePasskey(services, user.id, params.id)),
+    beginPasskeySignIn: (services, { body, request }) =>
+      acknowledged(beginPasskeySignIn(services, body, request.ip)),
+    signInWithPasskey: async (services, call) =>
+      handOver(services, call, await signInWithPasskey(services, call.body)),
+
+    getPasskeyPage: () => Promise.resolve(WINDOW_PAGE),
+    getPasskeyScript: windowScript,
+    getPasskeyOptions: (services, { body }) => ceremonyOptions(services, body.codeChallenge),
+    checkMadePasskey: (services, { body, request }) =>
+      checkMadePasskey(services, body, request.headers['user-agent']),
+    checkUsedPasskey: (services, { body }) => checkUsedPasskey(services, body),
+  }),
+  mails: [passkeyAddedMail],
+  sweeps: [dropExpiredHandoffs],
+};

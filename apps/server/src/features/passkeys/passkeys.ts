@@ -1,0 +1,103 @@
+import type { HandoffProof, HandoffRequest, Passkey } from '@luggage/core';
+import { and, desc, eq } from 'drizzle-orm';
+import { conflict, notFound } from '../../errors';
+import { newId } from '../../ids';
+import type { Services } from '../../services';
+import { NETWORK_TRIES } from '../auth/passwords';
+import { spend, type RateLimit } from '../auth/rate-limits';
+import { beginSignIn, type Tokens } from '../auth/sign-ins';
+import { getUser, lockUser } from '../auth/users';
+import { layOut } from '../mail/layout';
+import { queueMail, type MailKind } from '../mail/outbox';
+import { handoffEnded, openHandoff, redeemCode } from './handoffs';
+import { passkeys, type PasskeyRow } from './tables';
+
+const MOST_PASSKEYS = 20;
+const ADDITIONS: RateLimit = { what: 'tries at adding a passkey', most: 20, minutes: 60 };
+
+export const passkeyAddedMail: MailKind<{ name: string }> = {
+  name: 'passkey added',
+  subjectKind: 'account',
+  compose: (_services, { data }) =>
+    Promise.resolve(
+      layOut({
+        subject: 'A passkey was added to your account',
+        title: 'You have a new passkey',
+        blocks: [
+          { kind: 'paragraph', text: `“${data.name}” can now sign in to your Luggage Shipping account.` },
+          {
+            kind: 'notice',
+            text: 'If you didn’t add it, remove it under Account, Passkeys. Then reset your password, which signs out every other device.',
+          },
+        ],
+      }),
+    ),
+};
+
+function toPasskey({ id, name, createdAt, lastUsedAt }: PasskeyRow): Passkey {
+  return { id, name, createdAt: createdAt.toISOString(), lastUsedAt: lastUsedAt?.toISOString() ?? null };
+}
+
+export async function listPasskeys({ db }: Services, userId: string): Promise<{ items: Passkey[] }> {
+  const rows = await db.orm
+    .select()
+    .from(passkeys)
+    .where(eq(passkeys.userId, userId))
+    .orderBy(desc(passkeys.id));
+  return { items: rows.map(toPasskey) };
+}
+
+async function checkRoom({ db }: Services, userId: string): Promise<void> {
+  if ((await db.orm.$count(passkeys, eq(passkeys.userId, userId))) >= MOST_PASSKEYS)
+    throw conflict('too_many_passkeys', `You can have at most ${MOST_PASSKEYS} passkeys. Remove one first`);
+}
+
+export async function beginAddingPasskey(
+  services: Services,
+  userId: string,
+  request: HandoffRequest,
+): Promise<void> {
+  await spend(services, ADDITIONS, userId);
+  await checkRoom(services, userId);
+  await openHandoff(services, { ...request, purpose: 'add', userId });
+}
+
+export function addPasskey(services: Services, userId: string, proof: HandoffProof): Promise<Passkey> {
+  const { db, clock } = services;
+  return db.transaction(async () => {
+    await lockUser(services, userId);
+    const handoff = await redeemCode(services, proof, 'add');
+    if (handoff.userId !== userId || !handoff.passkey) throw handoffEnded();
+    await checkRoom(services, userId);
+    const [added] = await db.orm
+      .insert(passkeys)
+      .values({ ...handoff.passkey, id: newId(), userId, createdAt: clock.now() })
+      .onConflictDoNothing()
+      .returning();
+    if (!added) throw conflict('passkey_exists', 'This passkey has already been added');
+    await queueMail(services, passkeyAddedMail, { userId, subjectId: userId, data: { name: added.name } });
+    return toPasskey(added);
+  });
+}
+
+export async function removePasskey({ db }: Services, userId: string, id: string): Promise<void> {
+  const removed = await db.orm
+    .delete(passkeys)
+    .where(and(eq(passkeys.id, id), eq(passkeys.userId, userId)))
+    .returning({ id: passkeys.id });
+  if (removed.length === 0) throw notFound('passkey');
+}
+
+export async function beginPasskeySignIn(
+  services: Services,
+  request: HandoffRequest,
+  network: string,
+): Promise<void> {
+  await spend(services, NETWORK_TRIES, network);
+  await openHandoff(services, { ...request, purpose: 'sign_in', userId: null });
+}
+
+export async function signInWithPasskey(services: Services, proof: HandoffProof): Promise<Tokens> {
+  const { userId } = await redeemCode(services, proof, 'sign_in');
+  return beginSignIn(services, await getUser(services, userId));
+}
