@@ -1,6 +1,10 @@
+import { dropSupportDraft } from '../../data/account-support';
+import { onSignOut } from '../../data/client';
 import type { ScreenSpec } from '../../data/navigation';
 import { lazyScreen } from '../../parts/lazy-screen';
-import { titleOnly } from '../../parts/title-only';
+
+// Here, since the screen that wrote the draft may not have been loaded by the time the user leaves.
+onSignOut(dropSupportDraft);
 
 export const accountScreens: ScreenSpec[] = [
   {
@@ -9,13 +13,28 @@ export const accountScreens: ScreenSpec[] = [
     title: 'Account',
     component: lazyScreen(async () => (await import('./AccountScreen')).AccountScreen),
   },
-  { name: 'Profile', path: 'account/profile', title: 'Profile', component: titleOnly('Profile') },
-  { name: 'Passkeys', path: 'account/passkeys', title: 'Passkeys', component: titleOnly('Passkeys') },
-  { name: 'Support', path: 'support', title: 'Support', component: titleOnly('Support') },
+  {
+    name: 'Profile',
+    path: 'account/profile',
+    title: 'Profile',
+    component: lazyScreen(async () => (await import('./ProfileScreen')).ProfileScreen),
+  },
+  {
+    name: 'Passkeys',
+    path: 'account/passkeys',
+    title: 'Passkeys',
+    component: lazyScreen(async () => (await import('./PasskeysScreen')).PasskeysScreen),
+  },
+  {
+    name: 'Support',
+    path: 'support',
+    title: 'Support',
+    component: lazyScreen(async () => (await import('./SupportScreen')).SupportScreen),
+  },
   {
     name: 'DeleteAccount',
     path: 'account/delete',
     title: 'Delete account',
-    component: titleOnly('Delete account'),
+    component: lazyScreen(async () => (await import('./DeleteAccountScreen')).DeleteAccountScreen),
   },
 ];

@@ -15,6 +15,7 @@ import { useZodForm } from '../../parts/form';
 import { FormField } from '../../parts/FormField';
 import { EMAIL_INPUT, PASSWORD_INPUT } from '../../parts/input-kinds';
 import { Screen } from '../../parts/Screen';
+import { PasskeySignIn } from './PasskeySignIn';
 
 export function SignInScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -54,6 +55,7 @@ export function SignInScreen(): ReactElement {
         <FailureNotice failure={form.failure} />
         <Stack style={styles.buttons}>
           <Button label="Sign in" busy={form.busy} onPress={form.submit} testID="sign-in-submit" />
+          <PasskeySignIn />
         </Stack>
         <Stack row spread wrap>
           <TextLink

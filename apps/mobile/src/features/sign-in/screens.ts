@@ -1,5 +1,5 @@
 import type { ScreenSpec } from '../../data/navigation';
-import { titleOnly } from '../../parts/title-only';
+import { lazyScreen } from '../../parts/lazy-screen';
 import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
 
@@ -10,6 +10,6 @@ export const signInScreens: ScreenSpec[] = [
     name: 'ResetPassword',
     path: 'reset-password',
     title: 'Reset password',
-    component: titleOnly('Reset password'),
+    component: lazyScreen(async () => (await import('./ResetPasswordScreen')).ResetPasswordScreen),
   },
 ];

@@ -1,0 +1,44 @@
+import { confirmEmailBody } from '@luggage/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useConfirmEmailChange } from '../../data/account';
+import { useOnline } from '../../data/connection';
+import { Button } from '../../kit/Button';
+import { Notice } from '../../kit/Notice';
+import { showToast } from '../../kit/toast';
+import { CODE_INPUT } from '../../parts/code-input';
+import { FailureNotice } from '../../parts/FailureNotice';
+import { useZodForm } from '../../parts/form';
+import { FormField } from '../../parts/FormField';
+
+interface Props {
+  email: string;
+  onDone: () => void;
+  /** Shown under the code. */
+  children: ReactNode;
+}
+
+export function ConfirmEmailForm({ email, onDone, children }: Props): ReactElement {
+  const online = useOnline();
+  const confirm = useConfirmEmailChange();
+  const form = useZodForm(confirmEmailBody, { code: '' }, async (body) => {
+    const outcome = await confirm.run({ body });
+    if (!outcome.ok) return outcome;
+    showToast('E-mail address changed');
+    return onDone();
+  });
+  return (
+    <>
+      <Notice kind="info" message={`We sent a code to ${email}.`} />
+      <FormField form={form} name="code" {...CODE_INPUT} testID="new-email-code" />
+      {children}
+      <FailureNotice failure={form.failure} />
+      <Button
+        label="Confirm new e-mail"
+        busy={form.busy}
+        disabled={!online}
+        onPress={form.submit}
+        testID="new-email-confirm"
+      />
+    </>
+  );
+}

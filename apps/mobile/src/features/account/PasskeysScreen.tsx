@@ -1,0 +1,81 @@
+import type { Passkey } from '@luggage/core';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { type ReactElement, useState } from 'react';
+import { useAddPasskey, usePasskeys, usePasskeyWindow, useRemovePasskey } from '../../data/account-passkeys';
+import { useOnline } from '../../data/connection';
+import { Button } from '../../kit/Button';
+import { Dialog } from '../../kit/Dialog';
+import { NothingHere } from '../../kit/NothingHere';
+import { showToast } from '../../kit/toast';
+import { FailureNotice } from '../../parts/FailureNotice';
+import { Loaded } from '../../parts/Loaded';
+import { Screen } from '../../parts/Screen';
+import { PasskeyCard } from './PasskeyCard';
+
+export function PasskeysScreen(): ReactElement {
+  const online = useOnline();
+  const passkeys = usePasskeys({});
+  const add = useAddPasskey();
+  const remove = useRemovePasskey();
+  const [removing, setRemoving] = useState<Passkey>();
+  const adding = usePasskeyWindow('add', async (body) => {
+    const outcome = await add.run({ body });
+    if (outcome.ok) showToast('Passkey added');
+    return outcome;
+  });
+
+  async function confirmRemoval(): Promise<void> {
+    if (!removing) return;
+    const outcome = await remove.run({ params: { id: removing.id } });
+    setRemoving(undefined);
+    if (outcome.ok) showToast('Passkey removed');
+  }
+
+  return (
+    <Screen
+      title="Passkeys"
+      testID="passkeys-screen"
+      onRefresh={passkeys.refetch}
+      footer={
+        <>
+          <FailureNotice failure={adding.failure} />
+          <Button
+            label="Add a passkey"
+            busy={adding.busy}
+            disabled={!online}
+            onPress={adding.start}
+            testID="passkey-add"
+          />
+        </>
+      }
+    >
+      <FailureNotice failure={remove.failure} />
+      <Loaded query={passkeys} what="your passkeys">
+        {({ items }) =>
+          items.length === 0 ? (
+            <NothingHere
+              icon={KeyRound}
+              title="No passkeys yet"
+              message="With a passkey, your face, fingerprint or screen lock signs you in. Your password keeps working too."
+            />
+          ) : (
+            items.map((passkey) => (
+              <PasskeyCard key={passkey.id} passkey={passkey} onRemove={() => setRemoving(passkey)} />
+            ))
+          )
+        }
+      </Loaded>
+      <Dialog
+        visible={removing !== undefined}
+        title="Remove this passkey?"
+        message="It will no longer sign you in. Your password still will."
+        confirmLabel="Remove"
+        destructive
+        busy={remove.busy}
+        onConfirm={() => void confirmRemoval()}
+        onClose={() => setRemoving(undefined)}
+        testID="passkey-removal"
+      />
+    </Screen>
+  );
+}

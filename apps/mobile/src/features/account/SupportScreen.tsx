@@ -1,0 +1,34 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactElement, useState } from 'react';
+import { useSupportDraft } from '../../data/account-support';
+import { useUser } from '../../data/auth';
+import { useParams } from '../../data/navigation';
+import { NothingHere } from '../../kit/NothingHere';
+import { Skeleton } from '../../kit/Skeleton';
+import { Screen } from '../../parts/Screen';
+import { SupportComposer } from './SupportComposer';
+
+export function SupportScreen(): ReactElement {
+  const user = useUser();
+  const tripId = useParams('Support')?.tripId;
+  const draft = useSupportDraft(user?.id);
+  const [sent, setSent] = useState(false);
+  if (user && draft && !sent)
+    return (
+      <SupportComposer draft={draft} replyTo={user.email} tripId={tripId} onSent={() => setSent(true)} />
+    );
+  return (
+    <Screen title="Support" testID="support-screen">
+      {user && sent ? (
+        <NothingHere
+          icon={CircleCheck}
+          title="Message sent"
+          message={`A person will read it and reply to ${user.email}.`}
+          testID="support-sent"
+        />
+      ) : (
+        <Skeleton label="Loading your message" />
+      )}
+    </Screen>
+  );
+}

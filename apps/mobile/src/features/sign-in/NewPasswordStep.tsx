@@ -1,0 +1,51 @@
+import { resetPasswordBody } from '@luggage/core';
+import type { ReactElement } from 'react';
+import { useAskForPasswordReset, useResetPassword } from '../../data/account';
+import { beginSession } from '../../data/client';
+import { Button } from '../../kit/Button';
+import { Notice } from '../../kit/Notice';
+import { Text } from '../../kit/Text';
+import { showToast } from '../../kit/toast';
+import { CODE_INPUT } from '../../parts/code-input';
+import { FailureNotice } from '../../parts/FailureNotice';
+import { useZodForm } from '../../parts/form';
+import { FormField } from '../../parts/FormField';
+import { NEW_PASSWORD_INPUT } from '../../parts/input-kinds';
+import { ResendCode } from '../../parts/ResendCode';
+import { Screen } from '../../parts/Screen';
+
+export function NewPasswordStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
+  const ask = useAskForPasswordReset();
+  const reset = useResetPassword();
+  const form = useZodForm(resetPasswordBody, { email, code: '', password: '' }, async (body) => {
+    const outcome = await reset.run({ body });
+    if (!outcome.ok) return outcome;
+    showToast('Password changed');
+    return beginSession(outcome.data);
+  });
+  return (
+    <Screen
+      title="Reset password"
+      testID="new-password-screen"
+      onBack={onBack}
+      footer={
+        <>
+          <FailureNotice failure={form.failure} />
+          <Button label="Save and sign in" busy={form.busy} onPress={form.submit} testID="reset-submit" />
+        </>
+      }
+    >
+      <Notice kind="info" message={`If ${email} has an account, a code is on its way there.`} />
+      <FormField form={form} name="code" next="password" {...CODE_INPUT} testID="reset-code" />
+      <FormField
+        form={form}
+        name="password"
+        label="New password"
+        {...NEW_PASSWORD_INPUT}
+        testID="reset-password"
+      />
+      <Text muted>Saving signs you out on every other device.</Text>
+      <ResendCode send={() => ask.run({ body: { email } })} busy={ask.busy} failure={ask.failure} />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactElement } from 'react';
+import { usePasskeySignIn, usePasskeyWindow } from '../../data/account-passkeys';
+import { beginSession } from '../../data/client';
+import { Button } from '../../kit/Button';
+import { FailureNotice } from '../../parts/FailureNotice';
+
+export function PasskeySignIn(): ReactElement {
+  const signIn = usePasskeySignIn();
+  const { start, busy, failure } = usePasskeyWindow('sign_in', async (body) => {
+    const outcome = await signIn.run({ body });
+    if (outcome.ok) await beginSession(outcome.data);
+    return outcome;
+  });
+  return (
+    <>
+      <Button
+        kind="outlined"
+        icon={KeyRound}
+        label="Use a passkey"
+        busy={busy}
+        onPress={start}
+        testID="sign-in-passkey"
+      />
+      <FailureNotice failure={failure} />
+    </>
+  );
+}
