@@ -84,6 +84,20 @@ CREATE TABLE "generated_settings" (
 	"value" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "mailed_codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"sent_to" text NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stray_mails" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"forget_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "addresses" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -125,7 +139,8 @@ CREATE TABLE "users" (
 	"password_hash" text NOT NULL,
 	"role" text DEFAULT 'traveller' NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"deleted_at" timestamp with time zone
+	"deleted_at" timestamp with time zone,
+	"erase_after" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "bag_models" (
@@ -178,6 +193,30 @@ CREATE TABLE "mails" (
 	"status" text DEFAULT 'sending' NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"sent_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "passkey_handoffs" (
+	"code_challenge" text PRIMARY KEY NOT NULL,
+	"purpose" text NOT NULL,
+	"user_id" uuid,
+	"state" text NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"challenge" text,
+	"code_hash" text,
+	"passkey" json,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passkeys" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"credential_id" text NOT NULL,
+	"public_key" text NOT NULL,
+	"counter" bigint NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_used_at" timestamp with time zone,
+	CONSTRAINT "passkeys_credential" UNIQUE("credential_id")
 );
 --> statement-breakpoint
 CREATE TABLE "promo_codes" (
@@ -318,10 +357,13 @@ CREATE TABLE "sandbox"."state" (
 );
 --> statement-breakpoint
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "owned_bags" ADD CONSTRAINT "owned_bags_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "owned_bags" ADD CONSTRAINT "owned_bags_bag_model_id_bag_models_id_fk" FOREIGN KEY ("bag_model_id") REFERENCES "public"."bag_models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passkey_handoffs" ADD CONSTRAINT "passkey_handoffs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracking_events" ADD CONSTRAINT "tracking_events_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "label_files" ADD CONSTRAINT "label_files_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -333,6 +375,9 @@ CREATE UNIQUE INDEX "attempts_key" ON "attempts" USING btree ("user_id","key");-
 CREATE UNIQUE INDEX "attempts_one_live" ON "attempts" USING btree ("subject_id") WHERE status = 'running';--> statement-breakpoint
 CREATE INDEX "payments_ref" ON "payments" USING btree ("ref_id");--> statement-breakpoint
 CREATE INDEX "reversals_user" ON "reversals" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "mailed_codes_user" ON "mailed_codes" USING btree ("user_id","purpose");--> statement-breakpoint
+CREATE INDEX "mailed_codes_expiry" ON "mailed_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "stray_mails_due" ON "stray_mails" USING btree ("forget_at");--> statement-breakpoint
 CREATE INDEX "addresses_user" ON "addresses" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "addresses_one_default" ON "addresses" USING btree ("user_id") WHERE is_default;--> statement-breakpoint
 CREATE INDEX "staff_actions_subject" ON "staff_actions" USING btree ("subject_id");--> statement-breakpoint
@@ -340,10 +385,14 @@ CREATE INDEX "rate_counts_expiry" ON "rate_counts" USING btree ("resets_at");-->
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_age" ON "sign_ins" USING btree ("rotated_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE "users"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "users_to_erase" ON "users" USING btree ("erase_after") WHERE "users"."erase_after" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "owned_bags_model" ON "owned_bags" USING btree ("user_id","bag_model_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_flags_open_source" ON "staff_flags" USING btree ("source_id") WHERE "staff_flags"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "staff_flags_open" ON "staff_flags" USING btree ("id") WHERE "staff_flags"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "mails_user" ON "mails" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "passkey_handoffs_expiry" ON "passkey_handoffs" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "passkey_handoffs_user" ON "passkey_handoffs" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "passkeys_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "orders_user" ON "orders" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "orders_checkout" ON "orders" USING btree ("checkout_id");--> statement-breakpoint
 CREATE INDEX "orders_all_placed" ON "orders" USING btree ("id") WHERE orders.status <> 'pending_payment';--> statement-breakpoint
