@@ -1,5 +1,7 @@
 import {
   type Bag,
+  bagName,
+  LIMITS,
   packaging,
   parcelBody,
   type ParcelInput,
@@ -49,6 +51,19 @@ export function bagValuesOf(bag: Bag): BagValues {
     declaredValueCents: (bag.declaredValueCents / 100).toFixed(2).replace('.00', ''),
     coverage: bag.coverage,
   };
+}
+
+/** Numbers a nickname that another bag has: "Medium box 2". */
+export function freeNickname(nickname: string, bags: BagDraft[]): string {
+  const taken = new Set(bags.map((bag) => bag.nickname));
+  const stem = nickname.replace(/ \d$/, '').slice(0, LIMITS.nicknameLength - ' 10'.length);
+  let free = nickname;
+  for (let number = 2; free && taken.has(free); number += 1) free = `${stem} ${number}`;
+  return free;
+}
+
+export function bagDraftName(bag: BagDraft | undefined, position: number): string {
+  return bagName({ nickname: bag?.nickname.trim() || null }, position);
 }
 
 /** The parcel that a quote takes, or else a message for each field at fault. */

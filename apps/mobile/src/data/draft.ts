@@ -1,7 +1,7 @@
-import { LIMITS, PAYMENT_METHODS, quotedTripSchema, type Trip } from '@luggage/core';
+import { LIMITS, PAYMENT_METHODS, quotedTripSchema, quoteRoutes, type Trip } from '@luggage/core';
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { type BagDraft, bagDraftSchema, type BagValues, bagValuesOf } from './bag-draft';
+import { type BagDraft, bagDraftSchema, type BagValues, bagValuesOf, freeNickname } from './bag-draft';
 import { type CollectionDraft, collectionDraftSchema, EMPTY_COLLECTION } from './collection-draft';
 import { WIZARD_STEPS } from './navigation';
 
@@ -18,7 +18,10 @@ export const draftSchema = z.object({
   serviceCode: z.string().nullable(),
   /** The delivery date that the traveller accepted although it is after `needBy`. */
   acceptedLateDate: z.string().nullable(),
-  promoCode: z.string().nullable(),
+  promoText: z.string(),
+  /** The applied code, and what it makes of one quote. */
+  promo: quoteRoutes.tryPromo.response.extend({ quoteId: z.string() }).nullable(),
+  acceptedTerms: z.boolean(),
   paymentMethodRef: z.string(),
   /** Why the server sent the traveller back to a step. */
   setback: z.object({ step: z.enum(WIZARD_STEPS), message: z.string() }).nullable(),
@@ -35,7 +38,9 @@ const initialState: Draft = {
   rates: null,
   serviceCode: null,
   acceptedLateDate: null,
-  promoCode: null,
+  promoText: '',
+  promo: null,
+  acceptedTerms: false,
   paymentMethodRef: PAYMENT_METHODS[0].ref,
   setback: null,
 };
@@ -62,7 +67,8 @@ export const draftSlice = createSlice({
     bagAdded: {
       prepare: (bag: BagValues) => ({ payload: { ...bag, key: nanoid() } }),
       reducer(draft, { payload }: PayloadAction<BagDraft>) {
-        if (draft.bags.length < LIMITS.parcelsPerTrip) draft.bags.push(payload);
+        if (draft.bags.length >= LIMITS.parcelsPerTrip) return;
+        draft.bags.push({ ...payload, nickname: freeNickname(payload.nickname, draft.bags) });
       },
     },
     bagChanged(draft, { payload }: PayloadAction<Partial<BagDraft> & { key: string }>) {

@@ -1,14 +1,20 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { WIZARD_STEPS, type WizardStep } from '../../data/navigation';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation, WIZARD_STEPS, type WizardStep } from '../../data/navigation';
+import { selectPaying } from '../../data/rates';
 import { useAppSelector } from '../../data/store';
 import { Button } from '../../kit/Button';
 import { ErrorText } from '../../kit/ErrorText';
 import { Notice } from '../../kit/Notice';
 import { ProgressLine } from '../../kit/ProgressLine';
+import { RoundButton } from '../../kit/RoundButton';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
+import { color, corner, space } from '../../kit/tokens';
 import { Screen } from '../../parts/Screen';
-import { STEP_TITLES } from './steps';
+import { Spotlight } from './Spotlight';
+import { STEP_TITLES, useStepGuard } from './steps';
 
 interface Props {
   step: WizardStep;
@@ -20,6 +26,8 @@ interface Props {
   continueLabel?: string;
   /** What is missing, shown above the button. */
   problem?: string;
+  /** Pinned above the button. */
+  summary?: ReactNode;
   disabled?: boolean;
   busy?: boolean;
   children: ReactNode;
@@ -27,19 +35,46 @@ interface Props {
 
 /** The frame of a step. Its test id is `step-<step>`, and its button's is `continue-<step>`. */
 export function WizardFrame(props: Props): ReactElement {
-  const { step, question, note, onContinue, continueLabel = 'Continue', problem, children } = props;
+  const { step, question, note, onContinue, continueLabel = 'Continue', problem, summary, children } = props;
+  const navigation = useAppNavigation();
   const setback = useAppSelector((state) => state.draft.setback);
+  const paying = useAppSelector(selectPaying);
+  useStepGuard(step);
   const position = WIZARD_STEPS.indexOf(step) + 1;
   const progress = `Step ${position} of ${WIZARD_STEPS.length}`;
   return (
     <Screen
       title={STEP_TITLES[step]}
-      subtitle={progress}
       closes={position === 1}
+      {...(paying && { onBack: undefined })}
+      right={
+        position > 1 &&
+        !paying && (
+          <RoundButton
+            bare
+            icon={X}
+            label="Close and finish later"
+            onPress={() => navigation.getParent()?.goBack()}
+            testID={`close-${step}`}
+          />
+        )
+      }
       testID={`step-${step}`}
-      top={<ProgressLine label={progress} done={position} of={WIZARD_STEPS.length} />}
+      top={
+        <Stack row>
+          <Stack grow>
+            <ProgressLine label={progress} done={position} of={WIZARD_STEPS.length} />
+          </Stack>
+          <View aria-hidden style={styles.chip}>
+            <Text variant="chip" muted maxFontSizeMultiplier={1.4}>
+              {progress}
+            </Text>
+          </View>
+        </Stack>
+      }
       footer={
         <>
+          {summary}
           <ErrorText message={problem} testID="step-problem" />
           <Button
             label={continueLabel}
@@ -55,8 +90,21 @@ export function WizardFrame(props: Props): ReactElement {
         <Text variant="section">{question}</Text>
         {note && <Text muted>{note}</Text>}
       </Stack>
-      {setback?.step === step && <Notice kind="warning" message={setback.message} testID="setback" />}
+      {setback?.step === step && (
+        <Spotlight>
+          <Notice kind="warning" message={setback.message} testID="setback" />
+        </Spotlight>
+      )}
       {children}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: corner.round,
+    backgroundColor: color.fill,
+  },
+});

@@ -1,6 +1,12 @@
-import { useAppNavigation, WIZARD_STEPS, type WizardStep } from '../../data/navigation';
+import { holdForSchema } from '@luggage/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { readBag } from '../../data/bag-draft';
+import { toCollectionInput } from '../../data/collection-draft';
 import { draftChanged } from '../../data/draft';
-import { useAppDispatch } from '../../data/store';
+import { useAppNavigation, WIZARD_STEPS, wizardAt, type WizardStep } from '../../data/navigation';
+import { selectChosenQuote, selectPaying, selectRates } from '../../data/rates';
+import { type AppState, useAppDispatch, useAppSelector } from '../../data/store';
 
 export const STEP_TITLES: Record<WizardStep, string> = {
   FromTo: 'From and to',
@@ -9,6 +15,34 @@ export const STEP_TITLES: Record<WizardStep, string> = {
   Rates: 'Rates',
   Review: 'Review & pay',
 };
+
+const IS_DONE: Record<WizardStep, (state: AppState) => boolean> = {
+  FromTo: ({ draft: { fromAddressId, toAddressId, holdFor } }) =>
+    !!fromAddressId && !!toAddressId && (!holdFor.wanted || holdForSchema.safeParse(holdFor).success),
+  Bags: ({ draft: { bags } }) => bags.length > 0 && bags.every((bag) => readBag(bag).parcel),
+  Collection: ({ draft }) => toCollectionInput(draft.collection) !== null,
+  Rates: (state) => !!selectRates(state) && !!selectChosenQuote(state),
+  Review: () => false,
+};
+
+/** Where the traveller must be instead of this step, if anywhere. */
+function detour(state: AppState, step: WizardStep): WizardStep | undefined {
+  if (selectPaying(state)) return step === 'Review' ? undefined : 'Review';
+  return WIZARD_STEPS.slice(0, WIZARD_STEPS.indexOf(step)).find(
+    (earlier) => state.draft.setback?.step === earlier || !IS_DONE[earlier](state),
+  );
+}
+
+/** However a step was reached, leads to an open payment or back to the first step that needs attention. */
+export function useStepGuard(step: WizardStep): void {
+  const navigation = useAppNavigation();
+  const focused = useIsFocused();
+  const target = useAppSelector((state) => (focused ? detour(state, step) : undefined));
+  useEffect(() => {
+    if (target === 'Review') navigation.reset(wizardAt(target).state);
+    else if (target) navigation.popTo(target);
+  }, [navigation, target]);
+}
 
 /** Gives the function that opens the step after this one. */
 export function useNextStep(step: WizardStep): () => void {

@@ -1,0 +1,78 @@
+import { type Address, holdForSchema, isLate, type Quote, type QuoteInput } from '@luggage/core';
+import { createSelector } from '@reduxjs/toolkit';
+import { readBag } from './bag-draft';
+import { call } from './client';
+import { toCollectionInput } from './collection-draft';
+import { type Draft, draftChanged } from './draft';
+import type { Failure } from './failure';
+import { type AppState, store } from './store';
+
+export type Rates = NonNullable<Draft['rates']>;
+
+interface QuoteRequest {
+  body: QuoteInput;
+  /** Equal for two requests that would be priced alike. */
+  signature: string;
+}
+
+function quoteRequestOf(draft: Draft, addresses: Address[] | undefined): QuoteRequest | null {
+  const { fromAddressId, toAddressId, needBy } = draft;
+  const collection = toCollectionInput(draft.collection);
+  const parcels = draft.bags.flatMap((bag) => readBag(bag).parcel ?? []);
+  const holdFor = draft.holdFor.wanted ? holdForSchema.safeParse(draft.holdFor).data : null;
+  if (!fromAddressId || !toAddressId || !collection || holdFor === undefined) return null;
+  if (parcels.length === 0 || parcels.length < draft.bags.length) return null;
+  const body = { fromAddressId, toAddressId, needBy, holdFor, parcels, ...collection };
+  const ends = [fromAddressId, toAddressId].map((id) => addresses?.find((address) => address.id === id));
+  return { body, signature: JSON.stringify([body, ends]) };
+}
+
+/** null while the draft is incomplete. */
+export const selectQuoteRequest = createSelector(
+  [(state: AppState) => state.draft, (state: AppState) => state.saved.addresses],
+  quoteRequestOf,
+);
+
+/** The stored rates, unless the draft was edited since. */
+export function selectRates(state: AppState): Rates | null {
+  const { rates } = state.draft;
+  return rates && rates.request === selectQuoteRequest(state)?.signature ? rates : null;
+}
+
+export function needsLateConsent(quote: Quote, draft: Pick<Draft, 'acceptedLateDate'>): boolean {
+  return isLate(quote) && quote.estDeliveryDate !== draft.acceptedLateDate;
+}
+
+/** The chosen service in the latest answer. One that has become too late is no longer chosen. */
+export function selectChosenQuote({ draft }: AppState): Quote | undefined {
+  const quote = draft.rates?.answer.quotes.find(({ serviceCode }) => serviceCode === draft.serviceCode);
+  return quote && !needsLateConsent(quote, draft) ? quote : undefined;
+}
+
+export function selectPaying(state: AppState): boolean {
+  return 'payForTrip:' in state.pending;
+}
+
+const TRIP_OVER = ['not_found', 'already_booked'];
+let requestsSent = 0;
+
+/** Prices the draft and stores the answer. A reply that a newer request or an edit has overtaken is dropped. */
+export async function requestRates(): Promise<Failure | undefined> {
+  const request = selectQuoteRequest(store.getState());
+  if (!request) return undefined;
+  const { body, signature } = request;
+  const tripId = store.getState().draft.rates?.answer.tripId;
+  const ticket = ++requestsSent;
+  const overtaken = (): boolean =>
+    ticket !== requestsSent || selectQuoteRequest(store.getState())?.signature !== signature;
+
+  let outcome = await call('quoteTrip', { body: { ...body, tripId } });
+  if (tripId && !outcome.ok && TRIP_OVER.includes(outcome.failure.code) && !overtaken())
+    outcome = await call('quoteTrip', { body });
+  if (overtaken()) return undefined;
+  if (!outcome.ok) return outcome.failure;
+  store.dispatch(
+    draftChanged({ rates: { request: signature, answer: outcome.data, receivedAt: Date.now() } }),
+  );
+  return undefined;
+}

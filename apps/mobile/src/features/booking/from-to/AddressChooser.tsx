@@ -1,0 +1,100 @@
+import type { Address } from '@luggage/core';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { usePickedAddress } from '../../../data/addresses';
+import { useOnline } from '../../../data/connection';
+import { useAppNavigation } from '../../../data/navigation';
+import { FieldFrame } from '../../../kit/FieldFrame';
+import type { Focusable } from '../../../kit/reveal';
+import { Stack } from '../../../kit/Stack';
+import { Text } from '../../../kit/Text';
+import { TextLink } from '../../../kit/TextLink';
+import { color } from '../../../kit/tokens';
+import { AddressCard } from './AddressCard';
+import { AddressSheet } from './AddressSheet';
+
+const SUGGESTIONS = 3;
+const TITLES = { from: 'From', to: 'To' };
+
+interface Props {
+  end: 'from' | 'to';
+  addresses: Address[];
+  chosen: Address | undefined;
+  /** The address at the trip's other end, which is not suggested here. */
+  otherId: string | null;
+  onChoose: (addressId: string) => void;
+  error: string | undefined;
+  /** Beside the heading. */
+  action?: ReactNode;
+  ref: Ref<Focusable>;
+}
+
+/** A few addresses to choose from, then the chosen one alone. The rest are a search away. */
+export function AddressChooser(props: Props): ReactElement {
+  const { end, addresses, chosen, otherId, onChoose, error, action, ref } = props;
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const [browsing, setBrowsing] = useState(false);
+  usePickedAddress(end, onChoose);
+  const title = TITLES[end];
+  const others = addresses.filter(({ id }) => id !== otherId);
+  const shown = chosen ? [chosen] : others.slice(0, SUGGESTIONS);
+  return (
+    <Stack gap="none" testID={`${end}-chooser`}>
+      <FieldFrame ref={ref} error={error} testID={end}>
+        <Stack row spread>
+          <Text variant="overline">{title}</Text>
+          {action}
+        </Stack>
+        {shown.length === 0 ? (
+          <Text muted>
+            {end === 'from' ? 'Add the place where your bags start.' : 'Add the place where you’ll meet them.'}
+          </Text>
+        ) : (
+          <Stack role="radiogroup" aria-label={title}>
+            {shown.map((address) => (
+              <AddressCard
+                key={address.id}
+                address={address}
+                chosen={address === chosen}
+                onPress={() => (chosen ? setBrowsing(true) : onChoose(address.id))}
+                testID={`${end}-${address.id}`}
+              />
+            ))}
+          </Stack>
+        )}
+      </FieldFrame>
+      <Stack row spread wrap gap="none">
+        <TextLink
+          icon={Plus}
+          label="Add an address"
+          spokenLabel={`Add an address to ship ${end}`}
+          disabled={!online}
+          onPress={() => navigation.navigate('AddressForm', { pickFor: end })}
+          testID={`${end}-add`}
+        />
+        {(chosen ? addresses : others).length > shown.length && (
+          <TextLink
+            label={chosen ? 'Change' : `See all ${addresses.length}`}
+            spokenLabel={chosen && `Change the ${title} address`}
+            color={color.text}
+            onPress={() => setBrowsing(true)}
+            testID={`${end}-change`}
+          />
+        )}
+      </Stack>
+      {browsing && (
+        <AddressSheet
+          title={`Ship ${end}`}
+          addresses={addresses}
+          chosenId={chosen?.id}
+          onChoose={(addressId) => {
+            setBrowsing(false);
+            onChoose(addressId);
+          }}
+          onClose={() => setBrowsing(false)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,98 @@
+import { formatFullDay } from '@luggage/core';
+import dayjs from 'dayjs';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RoundButton } from '../../../kit/RoundButton';
+import { Stack } from '../../../kit/Stack';
+import { Tappable } from '../../../kit/Tappable';
+import { Text } from '../../../kit/Text';
+import { color, corner, size } from '../../../kit/tokens';
+
+const WEEK = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+/** Every month gets six rows, so that the arrows stay under the thumb. */
+const ROWS = [0, 1, 2, 3, 4, 5];
+
+interface Props {
+  /** The earliest day on offer. */
+  first: string;
+  value: string | null;
+  onChange: (date: string) => void;
+}
+
+export function Calendar({ first, value, onChange }: Props): ReactElement {
+  const [month, setMonth] = useState(dayjs(value && value > first ? value : first).startOf('month'));
+
+  function cell(offset: number): ReactElement {
+    const day = month.add(offset - month.day(), 'day');
+    if (day.month() !== month.month()) return <View key={offset} style={styles.cell} />;
+    const date = day.format('YYYY-MM-DD');
+    return (
+      <Tappable
+        key={offset}
+        role="radio"
+        aria-checked={date === value}
+        aria-label={formatFullDay(date)}
+        disabled={date < first}
+        onPress={() => onChange(date)}
+        style={[styles.cell, date === value && styles.chosen]}
+        testID={`calendar-${date}`}
+      >
+        <Text variant="strong" maxFontSizeMultiplier={1.5} color={date === value ? color.onDark : color.text}>
+          {day.date()}
+        </Text>
+      </Tappable>
+    );
+  }
+
+  return (
+    <Stack gap="sm">
+      <Stack row spread>
+        <RoundButton
+          icon={ChevronLeft}
+          label="Previous month"
+          disabled={!month.isAfter(first)}
+          onPress={() => setMonth(month.subtract(1, 'month'))}
+          testID="calendar-previous"
+        />
+        <Text variant="heading" aria-live="polite" centred style={styles.share}>
+          {month.format('MMMM YYYY')}
+        </Text>
+        <RoundButton
+          icon={ChevronRight}
+          label="Next month"
+          onPress={() => setMonth(month.add(1, 'month'))}
+          testID="calendar-next"
+        />
+      </Stack>
+      <Stack row gap="none" aria-hidden>
+        {WEEK.map((name) => (
+          <Text key={name} variant="small" centred maxFontSizeMultiplier={1.3} style={styles.share}>
+            {name}
+          </Text>
+        ))}
+      </Stack>
+      <View role="radiogroup" aria-label={month.format('MMMM YYYY')}>
+        {ROWS.map((row) => (
+          <Stack key={row} row gap="none">
+            {WEEK.map((_name, weekday) => cell(row * WEEK.length + weekday))}
+          </Stack>
+        ))}
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  share: { flex: 1 },
+  cell: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.round,
+  },
+  chosen: { backgroundColor: color.text },
+});

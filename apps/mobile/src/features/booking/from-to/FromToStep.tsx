@@ -1,0 +1,100 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useAddresses } from '../../../data/addresses';
+import { useCollectionOptions } from '../../../data/collection';
+import { draftChanged } from '../../../data/draft';
+import { useAppDispatch, useAppSelector } from '../../../data/store';
+import { TextLink } from '../../../kit/TextLink';
+import { color } from '../../../kit/tokens';
+import { Loaded } from '../../../parts/Loaded';
+import { useFieldFocus } from '../field-focus';
+import { reportAddressGone } from '../quoting';
+import { useNextStep } from '../steps';
+import { WizardFrame } from '../WizardFrame';
+import { AddressChooser } from './AddressChooser';
+import { FROM_TO_FIELDS, type FromToField, fromToProblems } from './problems';
+import { StartOver } from './StartOver';
+import { TimingFields } from './TimingFields';
+
+export function FromToStep(): ReactElement {
+  const dispatch = useAppDispatch();
+  const next = useNextStep('FromTo');
+  const addresses = useAddresses();
+  const fromId = useAppSelector((state) => state.draft.fromAddressId);
+  const toId = useAppSelector((state) => state.draft.toAddressId);
+  const holdFor = useAppSelector((state) => state.draft.holdFor);
+  const needBy = useAppSelector((state) => state.draft.needBy);
+  const [from, to] = [fromId, toId].map((id) => addresses.data?.find((address) => address.id === id));
+  const clock = useCollectionOptions(from?.id ?? null);
+  const { refOf, focus } = useFieldFocus<FromToField>();
+  const [checked, setChecked] = useState(false);
+
+  const defaultId = addresses.data?.find((address) => address.isDefault && address.id !== toId)?.id;
+  useEffect(() => {
+    if (!fromId && defaultId) dispatch(draftChanged({ fromAddressId: defaultId }));
+  }, [dispatch, fromId, defaultId]);
+
+  // This step stays mounted behind the others, so it notices for all of them.
+  const upToDate = addresses.data && !addresses.isFetching && !addresses.failure;
+  const gone = Boolean(upToDate && ((fromId && !from) || (toId && !to)));
+  useEffect(() => {
+    if (gone) reportAddressGone();
+  }, [gone]);
+
+  const problems = fromToProblems({ from, to, holdFor, needBy }, clock.data?.today);
+  const shown = checked ? problems : {};
+
+  function setEnds(fromAddressId: string | null, toAddressId: string | null): void {
+    dispatch(draftChanged({ fromAddressId, toAddressId, setback: null }));
+  }
+
+  function onContinue(): void {
+    const first = FROM_TO_FIELDS.find((field) => problems[field]);
+    setChecked(first !== undefined);
+    if (first) focus(first);
+    else next();
+  }
+
+  return (
+    <WizardFrame step="FromTo" question="Where are your bags going?" onContinue={onContinue}>
+      <Loaded query={addresses} what="your addresses">
+        {(list) => (
+          <>
+            <AddressChooser
+              ref={refOf('from')}
+              end="from"
+              addresses={list}
+              chosen={from}
+              otherId={toId}
+              onChoose={(id) => setEnds(id, id === toId ? (from?.id ?? null) : toId)}
+              error={shown.from}
+            />
+            <AddressChooser
+              ref={refOf('to')}
+              end="to"
+              addresses={list}
+              chosen={to}
+              otherId={fromId}
+              onChoose={(id) => setEnds(id === fromId ? (to?.id ?? null) : fromId, id)}
+              error={shown.to}
+              action={
+                (from ?? to) && (
+                  <TextLink
+                    icon={ArrowUpDown}
+                    label="Swap"
+                    spokenLabel="Swap From and To"
+                    color={color.text}
+                    onPress={() => setEnds(to?.id ?? null, from?.id ?? null)}
+                    testID="swap"
+                  />
+                )
+              }
+            />
+            {from && <TimingFields clock={clock} contactName={to?.name ?? from.name} problems={shown} refOf={refOf} />}
+            <StartOver />
+          </>
+        )}
+      </Loaded>
+    </WizardFrame>
+  );
+}

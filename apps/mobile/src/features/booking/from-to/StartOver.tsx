@@ -1,0 +1,35 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactElement, useState } from 'react';
+import { draftCleared } from '../../../data/draft';
+import { useAppDispatch, useAppSelector } from '../../../data/store';
+import { Dialog } from '../../../kit/Dialog';
+import { Stack } from '../../../kit/Stack';
+import { Text } from '../../../kit/Text';
+import { TextLink } from '../../../kit/TextLink';
+
+export function StartOver(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const begun = useAppSelector(({ draft }) => draft.toAddressId !== null || draft.bags.length > 0);
+  const [asking, setAsking] = useState(false);
+  if (!begun) return null;
+  return (
+    <Stack row spread wrap gap="none">
+      <Text variant="note">This trip is saved as you go.</Text>
+      <TextLink icon={RotateCcw} label="Start over" onPress={() => setAsking(true)} testID="start-over" />
+      <Dialog
+        visible={asking}
+        title="Start over?"
+        message="This clears the bags, dates and choices of this trip. Your saved addresses stay."
+        confirmLabel="Start over"
+        cancelLabel="Keep this trip"
+        destructive
+        onConfirm={() => {
+          setAsking(false);
+          dispatch(draftCleared());
+        }}
+        onClose={() => setAsking(false)}
+        testID="start-over-dialog"
+      />
+    </Stack>
+  );
+}

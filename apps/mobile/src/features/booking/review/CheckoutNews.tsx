@@ -1,0 +1,31 @@
+import { formatCents } from '@luggage/core';
+import type { ReactElement } from 'react';
+import { Notice } from '../../../kit/Notice';
+import { FailureNotice } from '../../../parts/FailureNotice';
+import { Spotlight } from '../Spotlight';
+import type { Checkout } from './checkout';
+
+/** Why the last tap on Pay booked nothing. */
+export function CheckoutNews({ checkout }: { checkout: Checkout }): ReactElement | null {
+  const { failure, repricing, oldTotalCents, amounts, pay } = checkout;
+  if (repricing) return null;
+  if (failure) {
+    return (
+      <Spotlight>
+        <FailureNotice failure={failure} onRetry={pay} />
+      </Spotlight>
+    );
+  }
+  if (oldTotalCents === undefined) return null;
+  const [was, now] = [oldTotalCents, amounts.totalCents].map(formatCents);
+  return (
+    <Spotlight>
+      <Notice
+        kind="warning"
+        title="Your quote expired, so we got a new one"
+        message={`It was ${was} and is ${was === now ? 'still' : 'now'} ${now}. Nothing has been charged. Tap Pay to book at this price.`}
+        testID="requoted"
+      />
+    </Spotlight>
+  );
+}

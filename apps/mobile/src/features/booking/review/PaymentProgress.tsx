@@ -1,0 +1,40 @@
+import { type PaymentStep, paymentStep } from '@luggage/core';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useAnnouncement } from '../../../kit/announce';
+import { Card } from '../../../kit/Card';
+import { ProgressLine } from '../../../kit/ProgressLine';
+import { Stack } from '../../../kit/Stack';
+import { Text } from '../../../kit/Text';
+import { color } from '../../../kit/tokens';
+import type { Checkout } from './checkout';
+
+const STEP_WORDS: Record<PaymentStep, string> = {
+  authorize: 'Approving your payment',
+  labels: 'Making your labels',
+  pickup: 'Booking your pickup',
+  capture: 'Completing your payment',
+};
+
+export function PaymentProgress({ payment }: { payment: Checkout['payment'] }): ReactElement {
+  const step = payment.progress?.paymentStep;
+  const silent = payment.phase === 'sending' ? 'Paying and making your labels' : 'Waiting for the server’s answer';
+  const words = step ? STEP_WORDS[step] : silent;
+  useAnnouncement(words);
+  return (
+    <Card testID="payment-progress">
+      <Stack row role="status" aria-live="polite">
+        <ActivityIndicator aria-hidden color={color.red} />
+        <Text variant="heading" style={{ flex: 1 }}>
+          {words}
+        </Text>
+      </Stack>
+      {step && (
+        <ProgressLine label="Booking" done={paymentStep.options.indexOf(step) + 1} of={paymentStep.options.length + 1} />
+      )}
+      <Text muted>
+        You can’t be charged twice. If you lose signal or close the app, we’ll find out how it ended when you’re back.
+      </Text>
+    </Card>
+  );
+}

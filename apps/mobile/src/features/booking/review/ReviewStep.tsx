@@ -1,0 +1,85 @@
+import { formatCents, PROHIBITED_ITEMS } from '@luggage/core';
+import Mail from 'lucide-react-native/icons/mail';
+import { type ReactElement, useRef, useState } from 'react';
+import { useUser } from '../../../data/auth';
+import { useOnline } from '../../../data/connection';
+import { draftChanged } from '../../../data/draft';
+import { useAppDispatch, useAppSelector } from '../../../data/store';
+import { Checkbox } from '../../../kit/Checkbox';
+import { IconWell } from '../../../kit/IconWell';
+import type { Focusable } from '../../../kit/reveal';
+import { Stack } from '../../../kit/Stack';
+import { Text } from '../../../kit/Text';
+import { PaymentMethodChooser } from '../../../parts/PaymentMethodChooser';
+import { WizardFrame } from '../WizardFrame';
+import { useCheckout } from './checkout';
+import { CheckoutNews } from './CheckoutNews';
+import { PaymentProgress } from './PaymentProgress';
+import { PriceCard } from './PriceCard';
+import { PromoField } from './PromoField';
+import { TripSummary } from './TripSummary';
+
+const HEADINGS = { idle: 'Is everything right?', sending: 'Booking your trip', checking: 'Checking your payment' };
+
+export function ReviewStep(): ReactElement {
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const email = useUser()?.email;
+  const acceptedTerms = useAppSelector((state) => state.draft.acceptedTerms);
+  const method = useAppSelector((state) => state.draft.paymentMethodRef);
+  const checkout = useCheckout();
+  const { quote, amounts, payment, repricing } = checkout;
+  const terms = useRef<Focusable>(null);
+  const [checked, setChecked] = useState(false);
+  const paying = payment.phase !== 'idle';
+
+  function onPay(): void {
+    setChecked(true);
+    if (acceptedTerms) checkout.pay();
+    else terms.current?.focus();
+  }
+
+  const total = formatCents(amounts.totalCents);
+  const label = repricing ? 'Updating the price' : `Pay ${total}`;
+  return (
+    <WizardFrame
+      step="Review"
+      question={HEADINGS[payment.phase]}
+      continueLabel={paying ? `Paying ${total}` : label}
+      busy={paying || repricing}
+      disabled={!online}
+      onContinue={onPay}
+    >
+      {paying && <PaymentProgress payment={payment} />}
+      {!paying && quote && (
+        <>
+          <CheckoutNews checkout={checkout} />
+          <TripSummary quote={quote} />
+          <PriceCard quote={quote} amounts={amounts} />
+          <PromoField checkout={checkout} />
+          <PaymentMethodChooser
+            value={method}
+            onChange={(paymentMethodRef) => dispatch(draftChanged({ paymentMethodRef }))}
+          />
+          <Stack row>
+            <IconWell icon={Mail} size={36} />
+            <Stack grow gap="none">
+              <Text variant="note">Your labels go to</Text>
+              <Text variant="strong" testID="labels-email">
+                {email}
+              </Text>
+            </Stack>
+          </Stack>
+          <Checkbox
+            ref={terms}
+            label={`My bags hold no ${PROHIBITED_ITEMS}.`}
+            value={acceptedTerms}
+            onChange={(value) => dispatch(draftChanged({ acceptedTerms: value }))}
+            error={checked && !acceptedTerms ? 'Confirm that your bags hold no prohibited items' : undefined}
+            testID="accept-terms"
+          />
+        </>
+      )}
+    </WizardFrame>
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  counted,
+  formatAddress,
+  formatDay,
+  formatDelivery,
+  formatTown,
+  formatWindow,
+  isLate,
+  PICKUP_SPOT_NAMES,
+  type Quote,
+  spareWords,
+} from '@luggage/core';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Luggage from 'lucide-react-native/icons/luggage';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactElement } from 'react';
+import { measuredBags } from '../../../data/bag-draft';
+import { useAppSelector } from '../../../data/store';
+import { Card } from '../../../kit/Card';
+import { Text } from '../../../kit/Text';
+import { tones } from '../../../kit/tokens';
+import { SummaryRow } from './SummaryRow';
+
+export function TripSummary({ quote }: { quote: Quote }): ReactElement {
+  const { fromAddressId, toAddressId, holdFor, needBy, bags, collection } = useAppSelector((state) => state.draft);
+  const addresses = useAppSelector((state) => state.saved.addresses);
+  const [from, to] = [fromAddressId, toAddressId].map((id) => addresses?.find((address) => address.id === id));
+  const pickup = collection.method === 'pickup';
+  const pounds = measuredBags(bags).reduce((total, bag) => total + bag.weightLb, 0);
+  return (
+    <Card testID="trip-summary">
+      {from && to && (
+        <SummaryRow
+          step="FromTo"
+          icon={MapPin}
+          title={`${formatTown(from)} → ${formatTown(to)}`}
+          notes={[
+            `From ${formatAddress(from)}`,
+            `To ${to.company ? `${to.company}, ` : ''}${formatAddress(to)}`,
+            holdFor.wanted &&
+              holdFor.arrivalDate &&
+              `Hold for ${holdFor.guestName.trim()}, arriving ${formatDay(holdFor.arrivalDate)}`,
+          ]}
+        />
+      )}
+      <SummaryRow
+        step="Bags"
+        icon={Luggage}
+        title={counted(bags.length, 'bag')}
+        notes={[`${Number(pounds.toFixed(2))} lb in all`]}
+      />
+      {collection.date && (
+        <SummaryRow
+          step="Collection"
+          icon={Truck}
+          title={`${pickup ? 'Pickup' : 'Drop-off'} ${formatDay(collection.date)}`}
+          notes={
+            pickup
+              ? [
+                  formatWindow(collection.readyTime, collection.closeTime),
+                  collection.spot && PICKUP_SPOT_NAMES[collection.spot],
+                ]
+              : [collection.location?.name ?? 'At any location that takes your bags']
+          }
+        />
+      )}
+      <SummaryRow
+        step="Rates"
+        icon={CalendarCheck}
+        title={`Arrives ${formatDelivery(quote.estDeliveryDate, quote.dueBy)}`}
+        notes={[quote.serviceName]}
+      >
+        {needBy && (
+          <Text variant="note" color={isLate(quote) ? tones.trouble.text : undefined}>
+            {`Needed by ${formatDay(needBy)}: ${spareWords(quote, needBy).toLowerCase()}`}
+          </Text>
+        )}
+      </SummaryRow>
+    </Card>
+  );
+}
