@@ -1,4 +1,11 @@
-import { type Address, holdForSchema, isLate, type Quote, type QuoteInput } from '@luggage/core';
+import {
+  type Address,
+  formatAddress,
+  holdForSchema,
+  isLate,
+  type Quote,
+  type QuoteInput,
+} from '@luggage/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { readBag } from './bag-draft';
 import { call } from './client';
@@ -24,7 +31,8 @@ function quoteRequestOf(draft: Draft, addresses: Address[] | undefined): QuoteRe
   if (parcels.length === 0 || parcels.length < draft.bags.length) return null;
   const body = { fromAddressId, toAddressId, needBy, holdFor, parcels, ...collection };
   const ends = [fromAddressId, toAddressId].map((id) => addresses?.find((address) => address.id === id));
-  return { body, signature: JSON.stringify([body, ends]) };
+  const places = ends.map((end) => end && [formatAddress(end), end.kind]);
+  return { body, signature: JSON.stringify([body, places]) };
 }
 
 /** null while the draft is incomplete. */

@@ -14,7 +14,8 @@ import { Text } from '../../kit/Text';
 import { color, corner, space } from '../../kit/tokens';
 import { Screen } from '../../parts/Screen';
 import { Spotlight } from './Spotlight';
-import { STEP_TITLES, useStepGuard } from './steps';
+import { STEP_TITLES } from './step-titles';
+import { useStepGuard } from './steps';
 
 interface Props {
   step: WizardStep;

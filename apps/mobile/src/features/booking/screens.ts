@@ -1,10 +1,21 @@
-import type { ScreenSpec } from '../../data/navigation';
-import { titleOnly } from '../../parts/title-only';
+import { type ScreenSpec, WIZARD_STEPS, type WizardStep } from '../../data/navigation';
+import { lazyScreen } from '../../parts/lazy-screen';
+import { STEP_TITLES } from './step-titles';
 
-export const bookingScreens: ScreenSpec[] = [
-  { name: 'FromTo', path: 'book/addresses', title: 'From and to', component: titleOnly('From and to') },
-  { name: 'Bags', path: 'book/bags', title: 'Bags', component: titleOnly('Bags') },
-  { name: 'Collection', path: 'book/collection', title: 'Collection', component: titleOnly('Collection') },
-  { name: 'Rates', path: 'book/rates', title: 'Rates', component: titleOnly('Rates') },
-  { name: 'Review', path: 'book/review', title: 'Review & pay', component: titleOnly('Review & pay') },
-];
+const PATHS: Record<WizardStep, string> = {
+  FromTo: 'book/addresses',
+  Bags: 'book/bags',
+  Collection: 'book/collection',
+  Rates: 'book/rates',
+  Review: 'book/review',
+};
+
+// The steps load as one, so that moving between them never waits for code.
+const component = lazyScreen(async () => (await import('./CurrentStep')).CurrentStep);
+
+export const bookingScreens: ScreenSpec[] = WIZARD_STEPS.map((name) => ({
+  name,
+  path: PATHS[name],
+  title: STEP_TITLES[name],
+  component,
+}));

@@ -8,14 +8,6 @@ import { useAppNavigation, WIZARD_STEPS, wizardAt, type WizardStep } from '../..
 import { selectChosenQuote, selectPaying, selectRates } from '../../data/rates';
 import { type AppState, useAppDispatch, useAppSelector } from '../../data/store';
 
-export const STEP_TITLES: Record<WizardStep, string> = {
-  FromTo: 'From and to',
-  Bags: 'Bags',
-  Collection: 'Collection',
-  Rates: 'Rates',
-  Review: 'Review & pay',
-};
-
 const IS_DONE: Record<WizardStep, (state: AppState) => boolean> = {
   FromTo: ({ draft: { fromAddressId, toAddressId, holdFor } }) =>
     !!fromAddressId && !!toAddressId && (!holdFor.wanted || holdForSchema.safeParse(holdFor).success),

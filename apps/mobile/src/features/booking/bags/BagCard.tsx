@@ -46,7 +46,12 @@ export function BagCard(props: Props): ReactElement | null {
   const Chevron = focusOn ? ChevronUp : ChevronDown;
   return (
     <View style={outlined} testID={`bag-${position}`}>
-      <Tappable aria-expanded={!!focusOn} onPress={onToggle} style={styles.head} testID={`bag-${position}-toggle`}>
+      <Tappable
+        aria-expanded={!!focusOn}
+        onPress={onToggle}
+        style={styles.head}
+        testID={`bag-${position}-toggle`}
+      >
         <IconWell icon={bag.packaging === 'box' ? Package : Luggage} />
         <Stack grow gap="none">
           <Text variant="heading">{name}</Text>

@@ -94,7 +94,13 @@ export function BagFields({ bag, problems, checked, focusOn }: Props): ReactElem
           >
             <Stack row wrap gap="sm">
               {SIDES.map(({ field, label }) => (
-                <Field key={field} {...input(field)} label={label} unit="in" aria-invalid={!!errorOf(field)} />
+                <Field
+                  key={field}
+                  {...input(field)}
+                  label={label}
+                  unit="in"
+                  aria-invalid={!!errorOf(field)}
+                />
               ))}
             </Stack>
           </FieldFrame>

@@ -17,7 +17,12 @@ interface Props {
 
 export function BagTile({ icon, name, note, ...control }: Props): ReactElement {
   return (
-    <Tappable {...control} aria-label={`Add ${name}, ${note}`} style={styles.tile} pressedStyle={styles.pressed}>
+    <Tappable
+      {...control}
+      aria-label={`Add ${name}, ${note}`}
+      style={styles.tile}
+      pressedStyle={styles.pressed}
+    >
       <IconWell icon={icon} size={32} />
       <Stack grow gap="none">
         <Text variant="strong">{name}</Text>

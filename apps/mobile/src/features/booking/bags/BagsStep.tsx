@@ -109,9 +109,17 @@ export function BagsStep(): ReactElement {
       )}
       {keys.length === 0 && picker}
       {keys.length > 0 && !full && (
-        <Button kind="outlined" icon={Plus} label="Add another bag" onPress={() => setPicking(true)} testID="add-bag" />
+        <Button
+          kind="outlined"
+          icon={Plus}
+          label="Add another bag"
+          onPress={() => setPicking(true)}
+          testID="add-bag"
+        />
       )}
-      {full && <Text muted>{`A trip takes up to ${LIMITS.parcelsPerTrip} bags. Book a second trip for more.`}</Text>}
+      {full && (
+        <Text muted>{`A trip takes up to ${LIMITS.parcelsPerTrip} bags. Book a second trip for more.`}</Text>
+      )}
       <Sheet visible={picking} title="Add a bag" onClose={() => setPicking(false)} testID="bag-sheet">
         {picker}
       </Sheet>

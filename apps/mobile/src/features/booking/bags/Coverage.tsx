@@ -9,7 +9,8 @@ const INCLUDED = formatCents(INCLUDED_LIABILITY_CENTS).replace('.00', '');
 function coverageWords({ coverage, declaredValueCents: typed }: BagDraft): string {
   if (!coverage) return `Without it, liability for loss or damage is limited to ${INCLUDED}.`;
   const value = readCents(typed);
-  if (!value.ok || value.value > LIMITS.maxDeclaredValueCents) return `Costs 1% of the value above ${INCLUDED}.`;
+  if (!value.ok || value.value > LIMITS.maxDeclaredValueCents)
+    return `Costs 1% of the value above ${INCLUDED}.`;
   const fee = coverageFeeCents({ declaredValueCents: value.value, coverage });
   return `Covers ${formatCents(value.value)} ${fee ? `for ${formatCents(fee)}` : 'at no charge'}.`;
 }
@@ -20,7 +21,8 @@ interface Props {
 }
 
 export function Coverage({ bag, onChange }: Props): ReactElement {
-  if (bag.bagModelId) return <Text variant="note">{`Our bags always include coverage. ${coverageWords(bag)}`}</Text>;
+  if (bag.bagModelId)
+    return <Text variant="note">{`Our bags always include coverage. ${coverageWords(bag)}`}</Text>;
   return (
     <SwitchRow
       label="Declared value coverage"

@@ -46,7 +46,13 @@ export const BLANK_BAG: BagValues = {
 };
 
 function sized({ name, lengthIn, widthIn, heightIn }: Sides & { name: string }): BagValues {
-  return { ...BLANK_BAG, nickname: name, lengthIn: `${lengthIn}`, widthIn: `${widthIn}`, heightIn: `${heightIn}` };
+  return {
+    ...BLANK_BAG,
+    nickname: name,
+    lengthIn: `${lengthIn}`,
+    widthIn: `${widthIn}`,
+    heightIn: `${heightIn}`,
+  };
 }
 
 export function presetBag(chosen: Preset): BagValues {

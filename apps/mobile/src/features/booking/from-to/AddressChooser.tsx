@@ -48,7 +48,9 @@ export function AddressChooser(props: Props): ReactElement {
         </Stack>
         {shown.length === 0 ? (
           <Text muted>
-            {end === 'from' ? 'Add the place where your bags start.' : 'Add the place where you’ll meet them.'}
+            {end === 'from'
+              ? 'Add the place where your bags start.'
+              : 'Add the place where you’ll meet them.'}
           </Text>
         ) : (
           <Stack role="radiogroup" aria-label={title}>

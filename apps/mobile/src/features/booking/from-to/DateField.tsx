@@ -53,7 +53,12 @@ export function DateField({ clock, value, onChange, ...frame }: Props): ReactEle
         onClose={() => setOpen(false)}
         footer={
           value && (
-            <Button kind="outlined" label="Clear the date" onPress={() => choose(null)} testID={`${testID}-clear`} />
+            <Button
+              kind="outlined"
+              label="Clear the date"
+              onPress={() => choose(null)}
+              testID={`${testID}-clear`}
+            />
           )
         }
         testID={`${testID}-sheet`}

@@ -25,7 +25,7 @@ export function FromToStep(): ReactElement {
   const holdFor = useAppSelector((state) => state.draft.holdFor);
   const needBy = useAppSelector((state) => state.draft.needBy);
   const [from, to] = [fromId, toId].map((id) => addresses.data?.find((address) => address.id === id));
-  const clock = useCollectionOptions(from?.id ?? null);
+  const clock = useCollectionOptions(from ? { query: { addressId: from.id } } : null);
   const { refOf, focus } = useFieldFocus<FromToField>();
   const [checked, setChecked] = useState(false);
 
@@ -90,7 +90,14 @@ export function FromToStep(): ReactElement {
                 )
               }
             />
-            {from && <TimingFields clock={clock} contactName={to?.name ?? from.name} problems={shown} refOf={refOf} />}
+            {from && (
+              <TimingFields
+                clock={clock}
+                contactName={to?.name ?? from.name}
+                problems={shown}
+                refOf={refOf}
+              />
+            )}
             <StartOver />
           </>
         )}

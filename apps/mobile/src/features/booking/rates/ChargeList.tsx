@@ -20,7 +20,9 @@ export function ChargeList({ quote, bagNames }: { quote: Quote; bagNames: string
       ))}
       <Rule />
       <Stack gap="xs">
-        {quote.pickupCents > 0 && <AmountLine label="Pickup, once a trip" value={formatCents(quote.pickupCents)} />}
+        {quote.pickupCents > 0 && (
+          <AmountLine label="Pickup, once a trip" value={formatCents(quote.pickupCents)} />
+        )}
         <AmountLine label="Tax" value={formatCents(quote.taxCents)} />
       </Stack>
     </Stack>

@@ -21,7 +21,10 @@ export function RateList({ answer, chosen, onChoose }: Props): ReactElement {
   const groups = [
     { title: null, items: inTime.filter(({ outdone }) => !outdone) },
     { title: 'Costs more, arrives no sooner', items: inTime.filter(({ outdone }) => outdone) },
-    { title: needBy && `Arrives after ${formatDay(needBy)}`, items: all.filter(({ quote }) => isLate(quote)) },
+    {
+      title: needBy && `Arrives after ${formatDay(needBy)}`,
+      items: all.filter(({ quote }) => isLate(quote)),
+    },
   ];
   return (
     <>

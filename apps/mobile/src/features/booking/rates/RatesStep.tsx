@@ -83,7 +83,11 @@ export function RatesStep(): ReactElement {
       onContinue={onContinue}
     >
       <Stack row spread wrap gap="none" style={{ marginVertical: -space.md }}>
-        {rates ? <Countdown rates={rates} /> : <Text variant="note">{quoting.busy ? 'Asking the carrier…' : 'No prices yet'}</Text>}
+        {rates ? (
+          <Countdown rates={rates} />
+        ) : (
+          <Text variant="note">{quoting.busy ? 'Asking the carrier…' : 'No prices yet'}</Text>
+        )}
         <TextLink
           icon={RefreshCw}
           label="Refresh"

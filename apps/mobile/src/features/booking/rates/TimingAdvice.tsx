@@ -13,7 +13,9 @@ export function TimingAdvice({ answer }: { answer: QuotedTrip }): ReactElement |
   if (!needBy || answer.quotes.length === 0) return null;
   const noneInTime = `No service arrives by ${formatDay(needBy)}.`;
   if (!answer.earlierShipping)
-    return answer.quotes.every(isLate) ? <Notice kind="warning" message={noneInTime} testID="all-late" /> : null;
+    return answer.quotes.every(isLate) ? (
+      <Notice kind="warning" message={noneInTime} testID="all-late" />
+    ) : null;
 
   const { shipDate, serviceCode, serviceName, savingCents } = answer.earlierShipping;
   const day = formatDay(shipDate);
@@ -25,7 +27,8 @@ export function TimingAdvice({ answer }: { answer: QuotedTrip }): ReactElement |
       message={`${serviceName} gets there in time if your bags leave on ${day}.`}
       action={{
         label: `Ship on ${day}`,
-        onPress: () => dispatch(draftChanged({ collection: withShipDate(collection, shipDate), serviceCode })),
+        onPress: () =>
+          dispatch(draftChanged({ collection: withShipDate(collection, shipDate), serviceCode })),
       }}
       testID="ship-earlier"
     />

@@ -18,7 +18,8 @@ const STEP_WORDS: Record<PaymentStep, string> = {
 
 export function PaymentProgress({ payment }: { payment: Checkout['payment'] }): ReactElement {
   const step = payment.progress?.paymentStep;
-  const silent = payment.phase === 'sending' ? 'Paying and making your labels' : 'Waiting for the server’s answer';
+  const silent =
+    payment.phase === 'sending' ? 'Paying and making your labels' : 'Waiting for the server’s answer';
   const words = step ? STEP_WORDS[step] : silent;
   useAnnouncement(words);
   return (
@@ -30,10 +31,15 @@ export function PaymentProgress({ payment }: { payment: Checkout['payment'] }): 
         </Text>
       </Stack>
       {step && (
-        <ProgressLine label="Booking" done={paymentStep.options.indexOf(step) + 1} of={paymentStep.options.length + 1} />
+        <ProgressLine
+          label="Booking"
+          done={paymentStep.options.indexOf(step) + 1}
+          of={paymentStep.options.length + 1}
+        />
       )}
       <Text muted>
-        You can’t be charged twice. If you lose signal or close the app, we’ll find out how it ended when you’re back.
+        You can’t be charged twice. If you lose signal or close the app, we’ll find out how it ended when
+        you’re back.
       </Text>
     </Card>
   );

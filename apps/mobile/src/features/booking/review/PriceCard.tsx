@@ -21,8 +21,14 @@ export function PriceCard({ quote, amounts }: { quote: Quote; amounts: Checkout[
           testID={`line-bag-${at + 1}`}
         />
       ))}
-      {quote.pickupCents > 0 && <AmountLine label="Pickup" value={formatCents(quote.pickupCents)} testID="line-pickup" />}
-      <AmountLine label="Declared value coverage" value={formatCents(quote.coverageCents)} testID="line-coverage" />
+      {quote.pickupCents > 0 && (
+        <AmountLine label="Pickup" value={formatCents(quote.pickupCents)} testID="line-pickup" />
+      )}
+      <AmountLine
+        label="Declared value coverage"
+        value={formatCents(quote.coverageCents)}
+        testID="line-coverage"
+      />
       {promo && amounts.discountCents > 0 && (
         <AmountLine
           saving

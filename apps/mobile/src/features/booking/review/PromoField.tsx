@@ -29,25 +29,33 @@ export function PromoField({ checkout }: { checkout: Checkout }): ReactElement {
     return <Notice kind="good" message={`${code} is applied.`} action={action} testID="promo-applied" />;
   }
   return (
-<Spotlight when={!!promo.error}>
-    <Stack gap="xs">
-      <Stack row wrap gap="sm" style={{ alignItems: 'flex-end' }}>
-        <Field
-          label="Promo code"
-          value={text}
-          onChangeText={type}
-          onSubmitEditing={apply}
-          aria-invalid={!!promo.error}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="done"
-          style={{ flexGrow: 1, flexBasis: 140 }}
-          testID="promo"
-        />
-        <Button kind="outlined" label="Apply" busy={promo.busy} disabled={!online} onPress={apply} testID="promo-apply" />
+    <Spotlight when={!!promo.error}>
+      <Stack gap="xs">
+        <Stack row wrap gap="sm" style={{ alignItems: 'flex-end' }}>
+          <Field
+            label="Promo code"
+            value={text}
+            onChangeText={type}
+            onSubmitEditing={apply}
+            aria-invalid={!!promo.error}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="done"
+            style={{ flexGrow: 1, flexBasis: 140 }}
+            testID="promo"
+          />
+          <Button
+            kind="outlined"
+            label="Apply"
+            busy={promo.busy}
+            disabled={!online}
+            onPress={apply}
+            testID="promo-apply"
+          />
+        </Stack>
+        <ErrorText message={promo.error} testID="promo-error" />
       </Stack>
-      <ErrorText message={promo.error} testID="promo-error" />
-    </Stack></Spotlight>
+    </Spotlight>
   );
 }

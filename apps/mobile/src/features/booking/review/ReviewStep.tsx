@@ -19,7 +19,11 @@ import { PriceCard } from './PriceCard';
 import { PromoField } from './PromoField';
 import { TripSummary } from './TripSummary';
 
-const HEADINGS = { idle: 'Is everything right?', sending: 'Booking your trip', checking: 'Checking your payment' };
+const HEADINGS = {
+  idle: 'Is everything right?',
+  sending: 'Booking your trip',
+  checking: 'Checking your payment',
+};
 
 export function ReviewStep(): ReactElement {
   const dispatch = useAppDispatch();

@@ -6,7 +6,7 @@ import { IconWell } from '../../../kit/IconWell';
 import { RoundButton } from '../../../kit/RoundButton';
 import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
-import { STEP_TITLES } from '../steps';
+import { STEP_TITLES } from '../step-titles';
 
 interface Props {
   icon: Icon;

@@ -23,9 +23,13 @@ import { tones } from '../../../kit/tokens';
 import { SummaryRow } from './SummaryRow';
 
 export function TripSummary({ quote }: { quote: Quote }): ReactElement {
-  const { fromAddressId, toAddressId, holdFor, needBy, bags, collection } = useAppSelector((state) => state.draft);
+  const { fromAddressId, toAddressId, holdFor, needBy, bags, collection } = useAppSelector(
+    (state) => state.draft,
+  );
   const addresses = useAppSelector((state) => state.saved.addresses);
-  const [from, to] = [fromAddressId, toAddressId].map((id) => addresses?.find((address) => address.id === id));
+  const [from, to] = [fromAddressId, toAddressId].map((id) =>
+    addresses?.find((address) => address.id === id),
+  );
   const pickup = collection.method === 'pickup';
   const pounds = measuredBags(bags).reduce((total, bag) => total + bag.weightLb, 0);
   return (

@@ -41,7 +41,11 @@ export function useCheckout(): Checkout {
   const [oldTotalCents, setOldTotalCents] = useState<number>();
   const [refusal, setRefusal] = useState<Failure>();
   const priced = applied?.quoteId === quote?.id ? applied : null;
-  const amounts = priced ?? { discountCents: 0, taxCents: quote?.taxCents ?? 0, totalCents: quote?.totalCents ?? 0 };
+  const amounts = priced ?? {
+    discountCents: 0,
+    taxCents: quote?.taxCents ?? 0,
+    totalCents: quote?.totalCents ?? 0,
+  };
 
   async function requote(code: string | null | undefined): Promise<void> {
     setOldTotalCents(amounts.totalCents);
