@@ -92,9 +92,9 @@ describe('the bearing map', () => {
     const providence = Math.hypot(marks[1].spot.x, marks[1].spot.y);
     expect(milesBetween(ORIGIN, places[1])).toBeCloseTo(41, 0);
     expect(rings.map(({ miles, radius }) => [miles, radius > providence])).toEqual([
-      [25, false],
-      [50, true],
-      [100, true],
+      [20, false],
+      [75, true],
+      [150, true],
     ]);
   });
 

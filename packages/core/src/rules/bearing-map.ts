@@ -14,8 +14,7 @@ export interface BearingMap {
 }
 
 const RADIANS = Math.PI / 180;
-const RING_MILES = [0.5, 1, 2, 5, 10, 25, 50, 100, 200, 400];
-const RINGS = 3;
+const RING_MILES = [0.5, 1, 2, 3, 4, 5, 7, 10, 15, 20, 25, 30, 40, 50, 75, 100, 150, 200, 300];
 const SEARCH_STEP = 4;
 
 /** Radians clockwise from north, on setting out along the great circle. */
@@ -34,14 +33,22 @@ function gap(one: MapPoint, other: MapPoint): number {
 
 function nearestFree(spot: MapPoint, reach: MapPoint, isFree: (point: MapPoint) => boolean): MapPoint {
   if (isFree(spot)) return spot;
-  let best: MapPoint | undefined;
+  let best = spot;
+  let leastSquared = Infinity;
   for (let x = -reach.x; x <= reach.x; x += SEARCH_STEP) {
     for (let y = -reach.y; y <= reach.y; y += SEARCH_STEP) {
-      const point = { x, y };
-      if ((!best || gap(point, spot) < gap(best, spot)) && isFree(point)) best = point;
+      const squared = (x - spot.x) ** 2 + (y - spot.y) ** 2;
+      if (squared < leastSquared && isFree({ x, y })) [best, leastSquared] = [{ x, y }, squared];
     }
   }
-  return best ?? spot;
+  return best;
+}
+
+/** Round numbers for up to three rings, evenly spaced on the scale, the outermost holding every place. */
+function ringMiles(farthest: number): number[] {
+  const outer = RING_MILES.find((miles) => miles >= farthest) ?? Math.ceil(farthest);
+  const inner = [7, 2].flatMap((part) => RING_MILES.filter((miles) => miles <= outer / part).slice(-1));
+  return [...inner, outer];
 }
 
 /**
@@ -54,11 +61,14 @@ export function layOutBearingMap(
   { width, height, pinSize }: { width: number; height: number; pinSize: number },
 ): BearingMap {
   const reach = { x: (width - pinSize) / 2, y: (height - pinSize) / 2 };
-  const farthest = Math.max(1, ...places.map((place) => milesBetween(origin, place)));
-  const radiusOf = (miles: number): number => Math.min(reach.x, reach.y) * Math.sqrt(miles / farthest);
-  const rings = RING_MILES.filter((miles) => miles <= farthest)
-    .slice(-RINGS)
-    .map((miles) => ({ miles, radius: radiusOf(miles), label: { x: 0, y: radiusOf(miles) } }));
+  const scale = ringMiles(Math.max(1, ...places.map((place) => milesBetween(origin, place))));
+  const radiusOf = (miles: number): number =>
+    Math.min(reach.x, reach.y) * Math.sqrt(miles / Math.max(...scale));
+  const rings = scale.map((miles) => ({
+    miles,
+    radius: radiusOf(miles),
+    label: { x: 0, y: radiusOf(miles) },
+  }));
 
   const lettering = [{ x: 0, y: 0 }, ...rings.map((ring) => ring.label)];
   const pins: MapPoint[] = [];

@@ -1,6 +1,7 @@
 import type { DropoffBag } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { withShipDate } from '../../data/collection-draft';
+import { Notice } from '../../kit/Notice';
 import { SwitchRow } from '../../kit/SwitchRow';
 import { DayStrip } from './DayStrip';
 import type { CollectionFieldsProps } from './fields-props';
@@ -20,9 +21,16 @@ export function DropoffFields(props: CollectionFieldsProps & { bags: readonly Dr
         onChange={(day) => onChange(withShipDate(draft, day))}
         testID="dropoff-day"
       />
+      {date === options.today && (
+        <Notice
+          kind="info"
+          message="Check your location’s last drop-off time. Bags left after it go on the next business day."
+          testID="dropoff-today"
+        />
+      )}
       <SwitchRow
         label="I have no printer"
-        note="Show a code at the counter, and they print the labels."
+        note="The counter prints from a code on your phone."
         value={draft.noPrinter}
         onChange={(noPrinter) => onChange({ ...draft, noPrinter })}
         testID="no-printer"

@@ -1,4 +1,4 @@
-import type { DropoffLocation, RankedLocation } from '@luggage/core';
+import { type DropoffLocation, formatMiles, formatTown, type RankedLocation } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StreetMap } from '../../device/StreetMap';
@@ -22,6 +22,7 @@ export function LocationMap({ area, locations, chosen, onChoose }: Props): React
     const view = <MapPin ranked={ranked} chosen={isChosen} onPress={() => onChoose(location)} />;
     return { id: location.id, position: location, chosen: isChosen, view };
   });
+  const miles = locations.find(({ location }) => location.id === chosen?.id)?.miles;
   const waiting = (
     <Text variant="note" centred>
       The map isn’t ready. You can choose from the list.
@@ -37,7 +38,10 @@ export function LocationMap({ area, locations, chosen, onChoose }: Props): React
       </View>
       <View aria-live="polite" testID="map-caption" style={styles.caption}>
         <Text variant="strong">{chosen ? chosen.name : 'Tap a pin or a row to choose'}</Text>
-        <Text variant="small">Straight-line miles from {area.name}</Text>
+        <Text variant="small">
+          {chosen && `${formatTown(chosen)} · `}
+          {miles == null ? `Showing locations near ${area.name}` : `${formatMiles(miles)} from ${area.name}`}
+        </Text>
       </View>
     </View>
   );

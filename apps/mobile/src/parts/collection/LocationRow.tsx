@@ -1,7 +1,7 @@
 import { formatMiles, formatOpening, formatTown, type RankedLocation } from '@luggage/core';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { ChoiceCard } from '../../kit/ChoiceCard';
+import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { color } from '../../kit/tokens';
 import { NumberBadge } from './NumberBadge';
@@ -20,26 +20,22 @@ export function LocationRow({ ranked, date, chosen, onPress }: Props): ReactElem
       title={location.name}
       note={`${location.addressLine}, ${formatTown(location)}`}
       left={<NumberBadge ranked={ranked} chosen={chosen} />}
-      right={
-        <Text variant="strong" style={styles.miles}>
-          {miles !== null && formatMiles(miles)}
-        </Text>
-      }
       chosen={chosen}
       onPress={onPress}
       testID={`location-${location.id}`}
     >
       <Text variant="note">{formatOpening(location, date)}</Text>
-      {refusal ? (
+      <Stack row wrap gap="sm">
+        {miles !== null && <Text variant="label">{formatMiles(miles)}</Text>}
+        <Text variant="note" color={location.printsLabels ? color.green : color.secondary}>
+          {location.printsLabels ? 'Prints labels' : 'Bring printed labels'}
+        </Text>
+      </Stack>
+      {refusal && (
         <Text variant="label" color={color.amber}>
           {refusal}
         </Text>
-      ) : null}
-      <Text variant="label" color={location.printsLabels ? color.green : color.secondary}>
-        {location.printsLabels ? 'Prints labels' : 'Bring printed labels'}
-      </Text>
+      )}
     </ChoiceCard>
   );
 }
-
-const styles = StyleSheet.create({ miles: { alignSelf: 'flex-start', maxWidth: '25%' } });

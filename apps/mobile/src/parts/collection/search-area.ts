@@ -18,7 +18,7 @@ export interface SearchArea {
   zip: string;
   /** Where miles are counted from; null until the ZIP table has loaded. */
   origin: Position | null;
-  /** Completes "Near …" and "Miles from …". */
+  /** Completes "near …" and "2 mi from …". */
   name: string;
 }
 
