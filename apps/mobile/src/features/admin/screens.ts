@@ -1,6 +1,11 @@
 import type { ScreenSpec } from '../../data/navigation';
-import { titleOnly } from '../../parts/title-only';
+import { lazyScreen } from '../../parts/lazy-screen';
 
 export const adminScreens: ScreenSpec[] = [
-  { name: 'OrdersAdmin', path: 'admin', title: 'Orders Admin', component: titleOnly('Orders Admin') },
+  {
+    name: 'OrdersAdmin',
+    path: 'admin',
+    title: 'Orders Admin',
+    component: lazyScreen(async () => (await import('./OrdersAdminScreen')).OrdersAdminScreen),
+  },
 ];

@@ -1,0 +1,36 @@
+import { formatMoment, type OrderStatus, type Person, type StaffAction, type StaffFlag } from '@luggage/core';
+import type { Tone } from '../../kit/tokens';
+
+/** Worded for staff: amber is their move, blue the buyer's. */
+export const STAFF_ORDER_CHIPS: Record<OrderStatus, { label: string; tone: Tone }> = {
+  pending_payment: { label: 'Not paid', tone: 'finished' },
+  paid: { label: 'Ready to ship', tone: 'waiting' },
+  deposit_paid: { label: 'Deposit paid', tone: 'waiting' },
+  balance_due: { label: 'Balance requested', tone: 'moving' },
+  balance_paid: { label: 'Ready to ship', tone: 'waiting' },
+  shipped: { label: 'Shipped', tone: 'good' },
+  cancelled: { label: 'Cancelled', tone: 'finished' },
+  refunded: { label: 'Refunded', tone: 'finished' },
+};
+
+const DEEDS: Record<StaffAction['action'], string> = {
+  ship: 'Marked shipped',
+  request_balance: 'Balance requested',
+  retry: 'Retried',
+  stop: 'Retries stopped',
+  resolve: 'Marked resolved',
+};
+
+const SUBJECTS = { trip: 'Trip', order: 'Order', account: 'Account' };
+
+export function subjectTitle({ subjectKind, reference }: Pick<StaffFlag, 'subjectKind' | 'reference'>): string {
+  return `${SUBJECTS[subjectKind]} ${reference ?? ''}`.trim();
+}
+
+export function personLine(person: Person): string {
+  return person ? `${person.name} · ${person.email}` : 'Deleted account';
+}
+
+export function actionLine({ action, by, at }: StaffAction): string {
+  return `${DEEDS[action]} by ${by?.name ?? 'a deleted account'}, ${formatMoment(at)}`;
+}

@@ -1,0 +1,161 @@
+import { LIMITS } from '@luggage/core';
+import { eq, sql } from 'drizzle-orm';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { orders } from '../../src/features/shop/tables';
+import { newId, newReference } from '../../src/ids';
+import { useServer } from '../support/server';
+import { boxes } from '../support/travellers';
+import { buy, newStaff, runJobs, stuckRefund } from './set-up';
+
+const server = useServer();
+let staff;
+beforeAll(async () => void (staff = await newStaff(server)));
+
+const find = async (query) => (await staff.call('listRecords', { query })).items;
+const idsOf = (items) => items.map(({ id }) => id);
+const act = (name, { id }) => staff.try(name, { params: { id } });
+const deeds = ({ history }) => history.map(({ action, by }) => `${action} by ${by.email}`);
+const openFlag = async ({ id }) => (await staff.call('listFlags')).items.find((flag) => flag.id === id);
+const lastPayment = async () => (await server.ledger()).payments.at(-1);
+
+describe('orders and trips', () => {
+  test('are found by e-mail, reference or tracking number, however it is typed', async () => {
+    const traveller = await server.traveller();
+    const trip = await traveller.book({ parcels: boxes(2) });
+    const order = await buy(traveller, 'I');
+    await traveller.quote();
+    await buy(await server.traveller(), 'I');
+    const { trackingNumber } = trip.parcels[1];
+
+    for (const [query, found] of [
+      [{ search: ` ${traveller.email.toUpperCase()} ` }, [order, trip]],
+      [{ search: traveller.email, kind: 'trip' }, [trip]],
+      [{ search: traveller.email, kind: 'order' }, [order]],
+      [{ search: trip.reference }, [trip]],
+      [{ search: trip.reference.toLowerCase().replace('-', ' ') }, [trip]],
+      [{ search: `#${order.reference.replace('-', '')}` }, [order]],
+      [{ search: trackingNumber.toLowerCase().replace(/(.{4})/g, '$1 - ') }, [trip]],
+      [{ search: 'nobody@example.com' }, []],
+      [{ search: '%' }, []],
+      [{ search: '-' }, []],
+    ])
+      expect(idsOf(await find(query)), query.search).toEqual(idsOf(found));
+
+    expect(await find({ search: trackingNumber })).toMatchObject([
+      { traveller: { email: traveller.email }, fromTown: 'Boston, MA', totalCents: trip.totalCents, parcels: [{}, { trackingNumber }] },
+    ]);
+    expect((await traveller.try('listRecords')).status).toBe(403);
+  });
+
+  test('share one cursor, which skips and repeats nothing', async () => {
+    const traveller = await server.traveller();
+    const { orm } = server.services.db;
+    const first = await traveller.book({ parcels: boxes(1) });
+    const [row] = await orm.select().from(orders).where(eq(orders.id, (await buy(traveller, 'I')).id));
+    const copies = Array.from({ length: LIMITS.pageSize }, () => ({ ...row, id: newId(), reference: newReference('OR') }));
+    await orm.insert(orders).values(copies);
+    const last = await traveller.book({ parcels: boxes(1) });
+
+    const search = traveller.email;
+    const page = await staff.call('listRecords', { query: { search } });
+    const rest = await staff.call('listRecords', { query: { search, cursor: page.nextCursor } });
+    expect(idsOf([...page.items, ...rest.items])).toEqual(idsOf([first, row, ...copies, last]).sort().reverse());
+    expect(rest.nextCursor).toBeNull();
+  });
+
+  test('a pre-order ships only after its balance, and only what happened is recorded', async () => {
+    const traveller = await server.traveller();
+    const order = await buy(traveller, 'II');
+    expect((await act('markShipped', order)).status).toBe(409);
+    expect((await act('requestBalance', order)).body.status).toBe('balance_due');
+    expect((await act('markShipped', order)).status).toBe(409);
+    const body = { paymentMethodRef: 'test_card', expectedTotalCents: order.balanceCents };
+    await traveller.call('payBalance', { params: { id: order.id }, body });
+
+    const answers = await Promise.all([act('markShipped', order), act('markShipped', order)]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
+    const [record] = await find({ search: order.reference });
+    expect(deeds(record)).toEqual([`request_balance by ${staff.email}`, `ship by ${staff.email}`]);
+    expect((await staff.call('listStaffActivity')).items[0]).toMatchObject({ action: 'ship', reference: order.reference, by: { name: 'Priya Raman' } });
+  });
+});
+
+describe('needs attention', () => {
+  test('a refused refund waits for staff, and their retry pays it once', async () => {
+    const { traveller, trip, flag } = await stuckRefund(server, staff, 'refuse');
+    expect(flag).toMatchObject({ isReversal: true, reason: expect.stringMatching(/^Refunding .* was refused/) });
+    await expect.poll(() => openFlag(flag)).toMatchObject({ retrying: false, actions: ['retry', 'resolve'] });
+
+    await act('retryFlag', flag);
+    await expect.poll(() => openFlag(flag)).toMatchObject({ retrying: false, history: [{ action: 'retry' }] });
+    await server.sandbox.call('clearFaults');
+    await act('retryFlag', flag);
+    await expect.poll(() => openFlag(flag)).toBeUndefined();
+
+    expect((await act('resolveFlag', flag)).body.code).toBe('already_resolved');
+    expect(await lastPayment()).toMatchObject({ refundedCents: trip.totalCents });
+    expect((await traveller.trip(trip.id)).refund).toEqual({ amountCents: trip.totalCents, state: 'refunded' });
+  });
+
+  test('a refund made by hand is never made again by a retry', async () => {
+    const { traveller, trip, flag } = await stuckRefund(server, staff, 'fail');
+    expect(flag).toMatchObject({ retrying: true, actions: ['retry', 'stop'] });
+    expect((await act('resolveFlag', flag)).body.code).toBe('cannot_resolve');
+
+    await expect.poll(async () => (await act('stopFlag', flag)).status).toBe(200);
+    await server.sandbox.call('clearFaults');
+    await runJobs(server);
+    const answers = await Promise.all([act('resolveFlag', flag), act('resolveFlag', flag)]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect((await act('retryFlag', flag)).status).toBe(409);
+    await runJobs(server);
+
+    expect(await lastPayment()).toMatchObject({ refundedCents: 0 });
+    expect((await traveller.trip(trip.id)).refund.state).toBe('refunded');
+    const [record] = await find({ search: trip.reference });
+    expect(record.refundedCents).toBe(trip.totalCents);
+    expect(deeds(record)).toEqual([`stop by ${staff.email}`, `resolve by ${staff.email}`]);
+  });
+
+  test('staff cannot take over while a try is at the provider', async () => {
+    const { trip, flag } = await stuckRefund(server, staff, 'refuse');
+    await server.sandbox.call('clearFaults');
+    await server.fault({ call: 'refund', mode: 'delay', ms: 1_500 });
+    await expect.poll(async () => (await act('retryFlag', flag)).status).toBe(200);
+    const active = sql`select 1 from pgboss.job where name = 'reverse' and state = 'active'`;
+    await expect.poll(async () => (await server.services.db.orm.execute(active)).rows).toHaveLength(1);
+
+    expect((await act('stopFlag', flag)).body.code).toBe('retry_running');
+    await expect.poll(() => openFlag(flag)).toBeUndefined();
+    expect(await lastPayment()).toMatchObject({ refundedCents: trip.totalCents });
+  });
+
+  test('a failed e-mail is sent by a retry', async () => {
+    const traveller = await server.traveller();
+    await runJobs(server);
+    await server.fault({ call: 'sendMail', mode: 'refuse', times: 1_000 });
+    const trip = await traveller.book({ parcels: boxes(1) });
+    const flagOfTrip = async () => (await staff.call('listFlags')).items.find(({ reference }) => reference === trip.reference);
+    await expect.poll(flagOfTrip).toMatchObject({ isReversal: false, actions: ['retry', 'resolve'] });
+
+    await server.sandbox.call('clearFaults');
+    const flag = await flagOfTrip();
+    await expect.poll(async () => (await act('retryFlag', flag)).status).toBe(200);
+    await expect.poll(() => server.mailsTo(traveller.email)).toHaveLength(1);
+    expect(await flagOfTrip()).toBeUndefined();
+  });
+
+  test('a half-cancelled trip can only be marked resolved', async () => {
+    const traveller = await server.traveller();
+    const trip = await traveller.book({ parcels: boxes(2) });
+    await server.fault({ call: 'voidLabel', mode: 'refuse', parcel: 2 });
+    await traveller.try('cancelTrip', { params: { id: trip.id } });
+    const [flag] = (await staff.call('listFlags')).items;
+    expect(flag).toMatchObject({ reference: trip.reference, actions: ['resolve'] });
+
+    expect((await act('retryFlag', flag)).body.code).toBe('cannot_retry');
+    await act('resolveFlag', flag);
+    expect(await openFlag(flag)).toBeUndefined();
+    expect((await staff.call('listStaffActivity')).items[0]).toMatchObject({ action: 'resolve', reason: flag.reason });
+  });
+});
