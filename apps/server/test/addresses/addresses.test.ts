@@ -22,7 +22,10 @@ describe('what an address may be', () => {
     [{ state: 'DC', zip: '20500' }, { state: 'DC' }],
     [{ city: 'Beacon Hill' }, { city: 'Beacon Hill' }],
     [{ line1: '12 Post Office Road' }, { line1: '12 Post Office Road' }],
-    [{ line1: ` ${'x'.repeat(35)} `, line2: ' ' }, { line1: 'x'.repeat(35), line2: null }],
+    [
+      { line1: ` ${'x'.repeat(35)} `, line2: ' ' },
+      { line1: 'x'.repeat(35), line2: null },
+    ],
   ])('takes %j', async (changes, saved) => {
     expect(await save(changes)).toMatchObject({ status: 200, body: saved });
   });
@@ -36,7 +39,11 @@ describe('what an address may be', () => {
     ['CA', '96815', 'zip'],
   ])('puts %s %s outside the service area', async (state, zip, field) => {
     const message = 'Outside service area';
-    expect((await save({ state, zip })).body).toEqual({ code: 'outside_service_area', message, fields: { [field]: message } });
+    expect((await save({ state, zip })).body).toEqual({
+      code: 'outside_service_area',
+      message,
+      fields: { [field]: message },
+    });
   });
 
   test.each([
@@ -51,7 +58,10 @@ describe('what an address may be', () => {
   ])('refuses %j at its field, and stores nothing', async (changes, field, words) => {
     const before = await list(traveller);
     const params = { id: traveller.fromAddressId };
-    for (const answer of [await save(changes), await traveller.try('editAddress', { params, body: { ...BOSTON, ...changes } })]) {
+    for (const answer of [
+      await save(changes),
+      await traveller.try('editAddress', { params, body: { ...BOSTON, ...changes } }),
+    ]) {
       expect(answer.status).toBe(400);
       expect(answer.body.fields).toEqual({ [field]: expect.stringContaining(words) });
     }
@@ -61,7 +71,8 @@ describe('what an address may be', () => {
 
 test('the first address is the default, and there is never more than one', async () => {
   const traveller = await server.traveller();
-  const defaults = async () => (await list(traveller)).filter(({ isDefault }) => isDefault).map(({ id }) => id);
+  const defaults = async () =>
+    (await list(traveller)).filter(({ isDefault }) => isDefault).map(({ id }) => id);
   expect(await defaults()).toEqual([traveller.fromAddressId]);
 
   const params = { id: traveller.toAddressId };
@@ -69,21 +80,32 @@ test('the first address is the default, and there is never more than one', async
   await traveller.call('editAddress', { params, body: { ...MIAMI, label: 'Seagrape' } });
   expect(await defaults()).toEqual([traveller.toAddressId]);
 
-  await Promise.all(Array.from({ length: 5 }, () => traveller.call('addAddress', { body: { ...BOSTON, isDefault: true } })));
+  await Promise.all(
+    Array.from({ length: 5 }, () => traveller.call('addAddress', { body: { ...BOSTON, isDefault: true } })),
+  );
   expect(await defaults()).toHaveLength(1);
 });
 
 test('pages through a full address book, which takes no more even in a race', async () => {
   const traveller = await server.traveller();
   const postal = { ...BOSTON, company: null, line2: null, phone: '6175550142' };
-  const rows = Array.from({ length: LIMITS.addressesPerUser - 3 }, () => ({ id: newId(), userId: traveller.user.id, postal, isDefault: false }));
+  const rows = Array.from({ length: LIMITS.addressesPerUser - 3 }, () => ({
+    id: newId(),
+    userId: traveller.user.id,
+    postal,
+    isDefault: false,
+  }));
   await server.services.db.orm.insert(addresses).values(rows);
 
   const answers = await Promise.all([1, 2, 3].map(() => traveller.try('addAddress', { body: BOSTON })));
-  expect(answers.map(({ body }) => body.code ?? 'saved').sort()).toEqual(['saved', 'too_many_addresses', 'too_many_addresses']);
+  expect(answers.map(({ body }) => body.code ?? 'saved').sort()).toEqual([
+    'saved',
+    'too_many_addresses',
+    'too_many_addresses',
+  ]);
 
   const ids = [];
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const page = await traveller.call('listAddresses', { query: { cursor } });
     ids.push(...page.items.map(({ id }) => id));
     cursor = page.nextCursor;
@@ -97,9 +119,15 @@ test('an active trip holds on to both its addresses, and keeps its own copies', 
   const trip = await traveller.book({ parcels: boxes(1) });
   const ids = [traveller.fromAddressId, traveller.toAddressId];
   for (const id of ids)
-    expect(await traveller.try('removeAddress', { params: { id } })).toMatchObject({ status: 409, body: { code: 'address_in_use' } });
+    expect(await traveller.try('removeAddress', { params: { id } })).toMatchObject({
+      status: 409,
+      body: { code: 'address_in_use' },
+    });
 
-  await traveller.call('editAddress', { params: { id: ids[0] }, body: { ...BOSTON, line1: '9 Park Street' } });
+  await traveller.call('editAddress', {
+    params: { id: ids[0] },
+    body: { ...BOSTON, line1: '9 Park Street' },
+  });
   await traveller.call('cancelTrip', { params: { id: trip.id } });
   for (const id of ids) await traveller.call('removeAddress', { params: { id } });
   expect(await list(traveller)).toEqual([]);
@@ -122,14 +150,17 @@ test('changing or deleting an address ends its unpaid quotes; making it the defa
   expect((await traveller.try('payForTrip', traveller.payment(quoted))).body.code).toBe('quote_expired');
   expect((await server.ledger()).payments).toEqual(payments);
 
-  expect((await payAfter('editAddress', { ...MIAMI, line2: 'Room 4', isDefault: true })).body.status).toBe('labeled');
+  expect((await payAfter('editAddress', { ...MIAMI, line2: 'Room 4', isDefault: true })).body.status).toBe(
+    'labeled',
+  );
 });
 
 test('My bags adds up a model’s quantity to its limit, and takes no accessories', async () => {
   const traveller = await server.traveller();
   const products = (await traveller.call('listProducts')).items;
   const model = products.find(({ series }) => series === 'I');
-  const add = (quantity, { id } = model) => traveller.try('addOwnedBag', { body: { bagModelId: id, quantity } });
+  const add = (quantity, { id } = model) =>
+    traveller.try('addOwnedBag', { body: { bagModelId: id, quantity } });
   const owned = async () => (await traveller.call('listOwnedBags')).items;
   expect(await owned()).toEqual([]);
 

@@ -42,7 +42,12 @@ describe('orders and trips', () => {
       expect(idsOf(await find(query)), query.search).toEqual(idsOf(found));
 
     expect(await find({ search: trackingNumber })).toMatchObject([
-      { traveller: { email: traveller.email }, fromTown: 'Boston, MA', totalCents: trip.totalCents, parcels: [{}, { trackingNumber }] },
+      {
+        traveller: { email: traveller.email },
+        fromTown: 'Boston, MA',
+        totalCents: trip.totalCents,
+        parcels: [{}, { trackingNumber }],
+      },
     ]);
     expect((await traveller.try('listRecords')).status).toBe(403);
   });
@@ -51,15 +56,26 @@ describe('orders and trips', () => {
     const traveller = await server.traveller();
     const { orm } = server.services.db;
     const first = await traveller.book({ parcels: boxes(1) });
-    const [row] = await orm.select().from(orders).where(eq(orders.id, (await buy(traveller, 'I')).id));
-    const copies = Array.from({ length: LIMITS.pageSize }, () => ({ ...row, id: newId(), reference: newReference('OR') }));
+    const [row] = await orm
+      .select()
+      .from(orders)
+      .where(eq(orders.id, (await buy(traveller, 'I')).id));
+    const copies = Array.from({ length: LIMITS.pageSize }, () => ({
+      ...row,
+      id: newId(),
+      reference: newReference('OR'),
+    }));
     await orm.insert(orders).values(copies);
     const last = await traveller.book({ parcels: boxes(1) });
 
     const search = traveller.email;
     const page = await staff.call('listRecords', { query: { search } });
     const rest = await staff.call('listRecords', { query: { search, cursor: page.nextCursor } });
-    expect(idsOf([...page.items, ...rest.items])).toEqual(idsOf([first, row, ...copies, last]).sort().reverse());
+    expect(idsOf([...page.items, ...rest.items])).toEqual(
+      idsOf([first, row, ...copies, last])
+        .sort()
+        .reverse(),
+    );
     expect(rest.nextCursor).toBeNull();
   });
 
@@ -76,25 +92,37 @@ describe('orders and trips', () => {
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
     const [record] = await find({ search: order.reference });
     expect(deeds(record)).toEqual([`request_balance by ${staff.email}`, `ship by ${staff.email}`]);
-    expect((await staff.call('listStaffActivity')).items[0]).toMatchObject({ action: 'ship', reference: order.reference, by: { name: 'Priya Raman' } });
+    expect((await staff.call('listStaffActivity')).items[0]).toMatchObject({
+      action: 'ship',
+      reference: order.reference,
+      by: { name: 'Priya Raman' },
+    });
   });
 });
 
 describe('needs attention', () => {
   test('a refused refund waits for staff, and their retry pays it once', async () => {
     const { traveller, trip, flag } = await stuckRefund(server, staff, 'refuse');
-    expect(flag).toMatchObject({ isReversal: true, reason: expect.stringMatching(/^Refunding .* was refused/) });
+    expect(flag).toMatchObject({
+      isReversal: true,
+      reason: expect.stringMatching(/^Refunding .* was refused/),
+    });
     await expect.poll(() => openFlag(flag)).toMatchObject({ retrying: false, actions: ['retry', 'resolve'] });
 
     await act('retryFlag', flag);
-    await expect.poll(() => openFlag(flag)).toMatchObject({ retrying: false, history: [{ action: 'retry' }] });
+    await expect
+      .poll(() => openFlag(flag))
+      .toMatchObject({ retrying: false, history: [{ action: 'retry' }] });
     await server.sandbox.call('clearFaults');
     await act('retryFlag', flag);
     await expect.poll(() => openFlag(flag)).toBeUndefined();
 
     expect((await act('resolveFlag', flag)).body.code).toBe('already_resolved');
     expect(await lastPayment()).toMatchObject({ refundedCents: trip.totalCents });
-    expect((await traveller.trip(trip.id)).refund).toEqual({ amountCents: trip.totalCents, state: 'refunded' });
+    expect((await traveller.trip(trip.id)).refund).toEqual({
+      amountCents: trip.totalCents,
+      state: 'refunded',
+    });
   });
 
   test('a refund made by hand is never made again by a retry', async () => {
@@ -135,7 +163,8 @@ describe('needs attention', () => {
     await runJobs(server);
     await server.fault({ call: 'sendMail', mode: 'refuse', times: 1_000 });
     const trip = await traveller.book({ parcels: boxes(1) });
-    const flagOfTrip = async () => (await staff.call('listFlags')).items.find(({ reference }) => reference === trip.reference);
+    const flagOfTrip = async () =>
+      (await staff.call('listFlags')).items.find(({ reference }) => reference === trip.reference);
     await expect.poll(flagOfTrip).toMatchObject({ isReversal: false, actions: ['retry', 'resolve'] });
 
     await server.sandbox.call('clearFaults');
@@ -156,6 +185,9 @@ describe('needs attention', () => {
     expect((await act('retryFlag', flag)).body.code).toBe('cannot_retry');
     await act('resolveFlag', flag);
     expect(await openFlag(flag)).toBeUndefined();
-    expect((await staff.call('listStaffActivity')).items[0]).toMatchObject({ action: 'resolve', reason: flag.reason });
+    expect((await staff.call('listStaffActivity')).items[0]).toMatchObject({
+      action: 'resolve',
+      reason: flag.reason,
+    });
   });
 });

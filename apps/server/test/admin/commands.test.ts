@@ -13,8 +13,11 @@ afterAll(() => storage.remove());
 /** Runs the built program. The line is split at spaces; further arguments go as they are. */
 function run(line, ...more) {
   return new Promise((resolve) =>
-    execFile(process.execPath, [PROGRAM, ...line.split(' '), ...more], { env: storage.env }, (error, out, err) =>
-      resolve({ code: error?.code ?? 0, out, err }),
+    execFile(
+      process.execPath,
+      [PROGRAM, ...line.split(' '), ...more],
+      { env: storage.env },
+      (error, out, err) => resolve({ code: error?.code ?? 0, out, err }),
     ),
   );
 }
@@ -35,7 +38,10 @@ async function refuses(line, words) {
 async function serving(work) {
   const { url, stop } = await spawnServer({ ...TEST_SETTINGS, ...storage.env });
   const server = controlsOf(url, storage.env.DATA_DIR);
-  return server.setClock(TODAY).then(() => work(server)).finally(stop);
+  return server
+    .setClock(TODAY)
+    .then(() => work(server))
+    .finally(stop);
 }
 
 const TRUNK = '--series ii --name Trunk --description Roomy --weight 9,5lb --ships 2027-06-01';
@@ -50,7 +56,9 @@ test('what the commands set is what the server then does', async () => {
   await succeeds('tax set ma --shipping 8.875% --goods 1');
   expect(await succeeds('tax set Massachusetts --goods 6,25')).toMatch(/MA +8\.875% +6\.25%/);
   await succeeds('promos set spring --percent 15 --until 2027-04-30 --max-uses 1,000');
-  expect(await succeeds('promos set Spring --amount $12.50')).toMatch(/SPRING +\$12\.50 +both +2027-04-30 +0 of 1000/);
+  expect(await succeeds('promos set Spring --amount $12.50')).toMatch(
+    /SPRING +\$12\.50 +both +2027-04-30 +0 of 1000/,
+  );
   await succeeds('promos end welcome10');
   await succeeds(`products add s2-trunk ${TRUNK} --size 30x20x14.5 --price $1,250.00 --deposit 250`);
   expect(await succeeds('products retire s1-weekender')).toMatch(/retired/);
@@ -66,11 +74,19 @@ test('what the commands set is what the server then does', async () => {
     expect(trunk).toMatchObject({ sku: 'S2-TRUNK', heightIn: 14.5, emptyWeightLb: 9.5, isPreorder: true });
 
     const cart = { lines: [{ bagModelId: trunk.id, qty: 1 }], shipToAddressId: traveller.fromAddressId };
-    const price = async (promoCode) => (await traveller.try('previewOrder', { body: { ...cart, promoCode } })).body;
-    expect(await price('spring')).toMatchObject({ subtotalCents: 125_000, discountCents: 1_250, taxCents: 7_734, dueNowCents: 25_000 });
+    const price = async (promoCode) =>
+      (await traveller.try('previewOrder', { body: { ...cart, promoCode } })).body;
+    expect(await price('spring')).toMatchObject({
+      subtotalCents: 125_000,
+      discountCents: 1_250,
+      taxCents: 7_734,
+      dueNowCents: 25_000,
+    });
     expect((await price('WELCOME10')).code).toBe('promo_expired');
     const [quote] = (await traveller.quote()).quotes;
-    expect(quote.taxCents).toBe(Math.round((quote.totalCents - quote.taxCents - quote.coverageCents) * 0.08875));
+    expect(quote.taxCents).toBe(
+      Math.round((quote.totalCents - quote.taxCents - quote.coverageCents) * 0.08875),
+    );
 
     if (!POSTGRES_URL) return;
     await succeeds('staff revoke', email);
@@ -90,7 +106,10 @@ test('bad input is named plainly', async () => {
     refuses('tax set HI --goods 4', /48 contiguous states/),
     refuses('tax set NY --shipping 8875', /--shipping: Give a percentage/),
     refuses('promos set X --percent 10 --amount 5', /not both/),
-    refuses('products add X --size 20x10 --price 1.250', /--name is needed[^]*--size: Give three sides[^]*--price: .*two things/),
+    refuses(
+      'products add X --size 20x10 --price 1.250',
+      /--name is needed[^]*--size: Give three sides[^]*--price: .*two things/,
+    ),
     refuses('staff revoke nobody@example.com', /couldn’t find that account/),
   ]);
 });

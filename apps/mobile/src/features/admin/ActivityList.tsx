@@ -14,10 +14,18 @@ export function ActivityList({ filter }: { filter: ReactNode }): ReactElement {
       query={useStaffActivity({ query: {} })}
       what="staff activity"
       header={filter}
-      empty={<NothingHere icon={ClipboardList} title="No activity yet" message="Whatever staff do here is listed, with who did it." />}
+      empty={
+        <NothingHere
+          icon={ClipboardList}
+          title="No activity yet"
+          message="Whatever staff do here is listed, with who did it."
+        />
+      }
       renderItem={(entry) => (
         <Card style={{ gap: space.xs }} testID="admin-activity">
-          <Text variant="heading" selectable>{subjectTitle(entry)}</Text>
+          <Text variant="heading" selectable>
+            {subjectTitle(entry)}
+          </Text>
           <Text>{actionLine(entry)}</Text>
           {entry.reason && <Text variant="note">{entry.reason}</Text>}
         </Card>

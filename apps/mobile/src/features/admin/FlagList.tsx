@@ -37,11 +37,25 @@ export function FlagList({ flags, filter, onShow }: Props): ReactElement {
         query={flags}
         what="what needs attention"
         header={filter}
-        empty={<NothingHere icon={CircleCheck} title="Nothing needs attention" message="Refunds, labels and e-mails that get stuck appear here." testID="admin-all-clear" />}
-        renderItem={(flag) => <FlagCard flag={flag} onAct={(action) => setAsking({ flag, action })} onShow={onShow} />}
+        empty={
+          <NothingHere
+            icon={CircleCheck}
+            title="Nothing needs attention"
+            message="Refunds, labels and e-mails that get stuck appear here."
+            testID="admin-all-clear"
+          />
+        }
+        renderItem={(flag) => (
+          <FlagCard flag={flag} onAct={(action) => setAsking({ flag, action })} onShow={onShow} />
+        )}
       />
       {asking && (
-        <ActionDialog {...flagQuestion(asking.flag, asking.action)} action={() => mutations[asking.action].run({ params: { id: asking.flag.id }, body: {} })} onClose={() => setAsking(undefined)} testID="admin-dialog">
+        <ActionDialog
+          {...flagQuestion(asking.flag, asking.action)}
+          action={() => mutations[asking.action].run({ params: { id: asking.flag.id }, body: {} })}
+          onClose={() => setAsking(undefined)}
+          testID="admin-dialog"
+        >
           <Text variant="note">{asking.flag.reason}</Text>
         </ActionDialog>
       )}

@@ -1,4 +1,14 @@
-import { formatAddress, formatCents, formatMoment, formatPhone, formatShipDate, lineTitle, type Order, orderAllows, type OrderRecord } from '@luggage/core';
+import {
+  formatAddress,
+  formatCents,
+  formatMoment,
+  formatPhone,
+  formatShipDate,
+  lineTitle,
+  type Order,
+  orderAllows,
+  type OrderRecord,
+} from '@luggage/core';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../data/connection';
 import { AmountLine } from '../../kit/AmountLine';
@@ -19,26 +29,57 @@ export function OrderRecordCard({ record, onShip, onRequestBalance }: Props): Re
   const { order } = record;
   const { reference, shipTo, refund } = order;
   return (
-    <StaffCard title={subjectTitle({ subjectKind: 'order', reference })} chip={STAFF_ORDER_CHIPS[order.status]} about={record} testID="admin-order">
+    <StaffCard
+      title={subjectTitle({ subjectKind: 'order', reference })}
+      chip={STAFF_ORDER_CHIPS[order.status]}
+      about={record}
+      testID="admin-order"
+    >
       <Stack gap="xs">
         {order.lines.map((line) => (
           <Text key={line.bagModelId} variant="strong">{`${lineTitle(line)} (${line.sku})`}</Text>
         ))}
         {shipTo && (
           <Text selectable>
-            {[`${shipTo.name}, ${formatPhone(shipTo.phone)}`, shipTo.company, formatAddress(shipTo)].filter(Boolean).join('\n')}
+            {[`${shipTo.name}, ${formatPhone(shipTo.phone)}`, shipTo.company, formatAddress(shipTo)]
+              .filter(Boolean)
+              .join('\n')}
           </Text>
         )}
         <Text variant="note">{`Ordered ${formatMoment(order.createdAt)}`}</Text>
-        {order.estShipDate && <Text variant="note">{`Estimated ship date ${formatShipDate(order.estShipDate)}`}</Text>}
-        <AmountLine label="Paid" value={`${formatCents(order.paidCents)} of ${formatCents(order.totalCents)}`} />
-        {refund && <AmountLine label={refund.state === 'refunded' ? 'Refunded' : 'Refund under way'} value={formatCents(refund.amountCents)} />}
+        {order.estShipDate && (
+          <Text variant="note">{`Estimated ship date ${formatShipDate(order.estShipDate)}`}</Text>
+        )}
+        <AmountLine
+          label="Paid"
+          value={`${formatCents(order.paidCents)} of ${formatCents(order.totalCents)}`}
+        />
+        {refund && (
+          <AmountLine
+            label={refund.state === 'refunded' ? 'Refunded' : 'Refund under way'}
+            value={formatCents(refund.amountCents)}
+          />
+        )}
       </Stack>
       {orderAllows(order, 'request_balance') && (
-        <Button kind="outlined" label="Request balance" spokenLabel={`Request balance for ${reference}`} disabled={disabled} onPress={() => onRequestBalance(order)} testID="admin-request-balance" />
+        <Button
+          kind="outlined"
+          label="Request balance"
+          spokenLabel={`Request balance for ${reference}`}
+          disabled={disabled}
+          onPress={() => onRequestBalance(order)}
+          testID="admin-request-balance"
+        />
       )}
       {orderAllows(order, 'ship') && (
-        <Button kind="outlined" label="Mark shipped" spokenLabel={`Mark shipped: ${reference}`} disabled={disabled} onPress={() => onShip(order)} testID="admin-mark-shipped" />
+        <Button
+          kind="outlined"
+          label="Mark shipped"
+          spokenLabel={`Mark shipped: ${reference}`}
+          disabled={disabled}
+          onPress={() => onShip(order)}
+          testID="admin-mark-shipped"
+        />
       )}
     </StaffCard>
   );

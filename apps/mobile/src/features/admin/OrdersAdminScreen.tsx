@@ -18,7 +18,16 @@ export function OrdersAdminScreen(): ReactElement {
       right={isStaff && <RefreshButton onRefresh={() => dispatch(api.util.invalidateTags(['Admin']))} />}
       testID="admin-screen"
     >
-      {isStaff ? <StaffLists /> : <NothingHere icon={Lock} title="For staff only" message="Your own orders are on the Orders tab." testID="admin-staff-only" />}
+      {isStaff ? (
+        <StaffLists />
+      ) : (
+        <NothingHere
+          icon={Lock}
+          title="For staff only"
+          message="Your own orders are on the Orders tab."
+          testID="admin-staff-only"
+        />
+      )}
     </Screen>
   );
 }

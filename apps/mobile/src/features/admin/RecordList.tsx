@@ -40,18 +40,41 @@ export function RecordList({ kind, initialSearch, filter }: Props): ReactElement
         header={
           <>
             {filter}
-            <Field label="Search" placeholder="E-mail, reference or tracking number" inputMode="search" autoCapitalize="none" autoComplete="off" autoCorrect={false} value={typed} onChangeText={setTyped} testID="admin-search" />
+            <Field
+              label="Search"
+              placeholder="E-mail, reference or tracking number"
+              inputMode="search"
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              value={typed}
+              onChangeText={setTyped}
+              testID="admin-search"
+            />
           </>
         }
         empty={
           search ? (
-            <NothingHere icon={Search} title={`No ${what} match`} message="Enter the whole e-mail address, reference or tracking number." testID="admin-no-match" />
+            <NothingHere
+              icon={Search}
+              title={`No ${what} match`}
+              message="Enter the whole e-mail address, reference or tracking number."
+              testID="admin-no-match"
+            />
           ) : (
-            <NothingHere icon={Inbox} title={`No ${what} yet`} message="They appear here once they are paid for." />
+            <NothingHere
+              icon={Inbox}
+              title={`No ${what} yet`}
+              message="They appear here once they are paid for."
+            />
           )
         }
         renderItem={(record) =>
-          record.kind === 'order' ? <OrderRecordCard record={record} onShip={setShipping} onRequestBalance={setBilling} /> : <TripRecordCard trip={record} />
+          record.kind === 'order' ? (
+            <OrderRecordCard record={record} onShip={setShipping} onRequestBalance={setBilling} />
+          ) : (
+            <TripRecordCard trip={record} />
+          )
         }
       />
       {shipping && (
@@ -68,7 +91,11 @@ export function RecordList({ kind, initialSearch, filter }: Props): ReactElement
       {billing && (
         <ActionDialog
           title={`Request the balance of ${billing.reference}?`}
-          message={billing.balanceCents > 0 ? `The buyer is asked by e-mail to pay ${formatCents(billing.balanceCents)}.` : 'Nothing is left to pay, so the order is ready to ship at once.'}
+          message={
+            billing.balanceCents > 0
+              ? `The buyer is asked by e-mail to pay ${formatCents(billing.balanceCents)}.`
+              : 'Nothing is left to pay, so the order is ready to ship at once.'
+          }
           confirmLabel="Request balance"
           action={() => requestBalance.run({ params: { id: billing.id }, body: {} })}
           done="Balance requested"

@@ -22,16 +22,22 @@ export function StaffCard({ title, chip, about, testID, children }: Props): Reac
     <Card testID={testID}>
       <Stack gap="xs">
         <Stack row spread wrap gap="xs">
-          <Text variant="heading" selectable style={{ flexShrink: 1 }}>{title}</Text>
+          <Text variant="heading" selectable style={{ flexShrink: 1 }}>
+            {title}
+          </Text>
           <StateChip {...chip} testID={`${testID}-state`} />
         </Stack>
-        <Text variant="note" selectable>{personLine(about.traveller)}</Text>
+        <Text variant="note" selectable>
+          {personLine(about.traveller)}
+        </Text>
       </Stack>
       {children}
       {about.history.length > 0 && (
         <>
           <Rule />
-          <Text variant="small" testID={`${testID}-history`}>{about.history.map(actionLine).join('\n')}</Text>
+          <Text variant="small" testID={`${testID}-history`}>
+            {about.history.map(actionLine).join('\n')}
+          </Text>
         </>
       )}
     </Card>

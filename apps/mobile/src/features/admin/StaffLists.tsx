@@ -34,7 +34,10 @@ export function StaffLists(): ReactElement {
       testID="admin-filter"
     />
   );
-  if (shown === 'flags') return <FlagList flags={flags} filter={filter} onShow={(reference) => show('all', reference)} />;
+  if (shown === 'flags')
+    return <FlagList flags={flags} filter={filter} onShow={(reference) => show('all', reference)} />;
   if (shown === 'activity') return <ActivityList filter={filter} />;
-  return <RecordList kind={shown === 'all' ? undefined : shown} initialSearch={initialSearch} filter={filter} />;
+  return (
+    <RecordList kind={shown === 'all' ? undefined : shown} initialSearch={initialSearch} filter={filter} />
+  );
 }

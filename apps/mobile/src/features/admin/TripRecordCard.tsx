@@ -10,15 +10,28 @@ import { subjectTitle } from './words';
 export function TripRecordCard({ trip }: { trip: TripRecord }): ReactElement {
   const { reference, refundedCents, pickupConfirmation } = trip;
   const owedCents = trip.refundOwedCents - refundedCents;
-  const facts = [trip.serviceName, `Ship date ${formatDay(trip.shipDate)}`, pickupConfirmation && `Pickup ${pickupConfirmation}`];
+  const facts = [
+    trip.serviceName,
+    `Ship date ${formatDay(trip.shipDate)}`,
+    pickupConfirmation && `Pickup ${pickupConfirmation}`,
+  ];
   return (
-    <StaffCard title={subjectTitle({ subjectKind: 'trip', reference })} chip={TRIP_CHIPS[trip.status]} about={trip} testID="admin-trip">
+    <StaffCard
+      title={subjectTitle({ subjectKind: 'trip', reference })}
+      chip={TRIP_CHIPS[trip.status]}
+      about={trip}
+      testID="admin-trip"
+    >
       <Stack gap="xs">
         <Text variant="strong">{`${trip.fromTown} → ${trip.toTown}`}</Text>
-        <Text variant="note" selectable>{facts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="note" selectable>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
         {trip.parcels.map(({ trackingNumber, status }) => (
           <Stack key={trackingNumber} row spread wrap gap="xs">
-            <Text selectable style={{ flexShrink: 1 }}>{trackingNumber}</Text>
+            <Text selectable style={{ flexShrink: 1 }}>
+              {trackingNumber}
+            </Text>
             <Text muted>{PARCEL_CHIPS[status].label}</Text>
           </Stack>
         ))}

@@ -1,9 +1,16 @@
 import type { FlagAction, StaffFlag } from '@luggage/core';
 
-export const FLAG_BUTTONS: Record<FlagAction, string> = { retry: 'Retry', stop: 'Stop retrying', resolve: 'Mark resolved' };
+export const FLAG_BUTTONS: Record<FlagAction, string> = {
+  retry: 'Retry',
+  stop: 'Stop retrying',
+  resolve: 'Mark resolved',
+};
 
 /** What staff confirm, and the toast afterwards. */
-export function flagQuestion({ isReversal }: StaffFlag, action: FlagAction): { title: string; message: string; confirmLabel: string; done: string } {
+export function flagQuestion(
+  { isReversal }: StaffFlag,
+  action: FlagAction,
+): { title: string; message: string; confirmLabel: string; done: string } {
   const confirmLabel = FLAG_BUTTONS[action];
   switch (action) {
     case 'retry':
@@ -18,7 +25,8 @@ export function flagQuestion({ isReversal }: StaffFlag, action: FlagAction): { t
     case 'stop':
       return {
         title: 'Stop the automatic retries?',
-        message: 'Stop them before you do this by hand. An unanswered try may have worked, so look at the provider’s records first.',
+        message:
+          'Stop them before you do this by hand. An unanswered try may have worked, so look at the provider’s records first.',
         confirmLabel,
         done: 'Retries stopped',
       };
@@ -26,10 +34,16 @@ export function flagQuestion({ isReversal }: StaffFlag, action: FlagAction): { t
       return isReversal
         ? {
             title: 'Did you do this by hand?',
-            message: 'Confirm only if you have done it yourself at the provider. It is never tried again, and a refund shows to the traveller as paid.',
+            message:
+              'Confirm only if you have done it yourself at the provider. It is never tried again, and a refund shows to the traveller as paid.',
             confirmLabel: 'Yes, I did it by hand',
             done: 'Marked resolved',
           }
-        : { title: 'Mark this resolved?', message: 'It leaves this list, and nothing else changes.', confirmLabel, done: 'Marked resolved' };
+        : {
+            title: 'Mark this resolved?',
+            message: 'It leaves this list, and nothing else changes.',
+            confirmLabel,
+            done: 'Marked resolved',
+          };
   }
 }

@@ -23,7 +23,10 @@ const DEEDS: Record<StaffAction['action'], string> = {
 
 const SUBJECTS = { trip: 'Trip', order: 'Order', account: 'Account' };
 
-export function subjectTitle({ subjectKind, reference }: Pick<StaffFlag, 'subjectKind' | 'reference'>): string {
+export function subjectTitle({
+  subjectKind,
+  reference,
+}: Pick<StaffFlag, 'subjectKind' | 'reference'>): string {
   return `${SUBJECTS[subjectKind]} ${reference ?? ''}`.trim();
 }
 
