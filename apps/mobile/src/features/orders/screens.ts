@@ -1,12 +1,17 @@
 import type { ScreenSpec } from '../../data/navigation';
-import { titleOnly } from '../../parts/title-only';
+import { lazyScreen } from '../../parts/lazy-screen';
 
 export const orderScreens: ScreenSpec[] = [
-  { name: 'Orders', path: 'orders', title: 'Orders', component: titleOnly('Orders') },
+  {
+    name: 'Orders',
+    path: 'orders',
+    title: 'Orders',
+    component: lazyScreen(async () => (await import('./OrdersScreen')).OrdersScreen),
+  },
   {
     name: 'PayBalance',
     path: 'orders/:orderId/balance',
     title: 'Pay balance',
-    component: titleOnly('Pay balance'),
+    component: lazyScreen(async () => (await import('./PayBalanceScreen')).PayBalanceScreen),
   },
 ];

@@ -1,9 +1,29 @@
 import type { ScreenSpec } from '../../data/navigation';
-import { titleOnly } from '../../parts/title-only';
+import { lazyScreen } from '../../parts/lazy-screen';
 
 export const shopScreens: ScreenSpec[] = [
-  { name: 'Shop', path: 'shop', title: 'Shop', component: titleOnly('Shop') },
-  { name: 'Product', path: 'shop/:productId', title: 'Product', component: titleOnly('Product') },
-  { name: 'Cart', path: 'cart', title: 'Cart', component: titleOnly('Cart') },
-  { name: 'Checkout', path: 'checkout', title: 'Checkout', component: titleOnly('Checkout') },
+  {
+    name: 'Shop',
+    path: 'shop',
+    title: 'Shop',
+    component: lazyScreen(async () => (await import('./ShopScreen')).ShopScreen),
+  },
+  {
+    name: 'Product',
+    path: 'shop/:productId',
+    title: 'Product',
+    component: lazyScreen(async () => (await import('./ProductScreen')).ProductScreen),
+  },
+  {
+    name: 'Cart',
+    path: 'cart',
+    title: 'Cart',
+    component: lazyScreen(async () => (await import('./CartScreen')).CartScreen),
+  },
+  {
+    name: 'Checkout',
+    path: 'checkout',
+    title: 'Checkout',
+    component: lazyScreen(async () => (await import('./CheckoutScreen')).CheckoutScreen),
+  },
 ];

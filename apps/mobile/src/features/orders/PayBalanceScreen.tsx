@@ -1,0 +1,80 @@
+import { formatCents, PAYMENT_METHODS } from '@luggage/core';
+import { type ReactElement, useState } from 'react';
+import type { Failure } from '../../data/failure';
+import { useKeyedCall } from '../../data/keyed-call';
+import { useAppNavigation, useParams } from '../../data/navigation';
+import { useOrder } from '../../data/orders';
+import { AmountLine } from '../../kit/AmountLine';
+import { Card } from '../../kit/Card';
+import { Notice } from '../../kit/Notice';
+import { showToast } from '../../kit/toast';
+import { Loaded } from '../../parts/Loaded';
+import { OrderLines } from '../../parts/OrderLines';
+import { OrderPayButton } from '../../parts/OrderPayButton';
+import { PaymentMethodChooser } from '../../parts/PaymentMethodChooser';
+import { Screen } from '../../parts/Screen';
+import { orderNews } from './order-words';
+import { OrderFacts } from './OrderFacts';
+
+export function PayBalanceScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const params = { id: useParams('PayBalance').orderId };
+  const loaded = useOrder({ params });
+  const [method, setMethod] = useState<string>(PAYMENT_METHODS[0].ref);
+  const [refusal, setRefusal] = useState<Failure>();
+  const { phase, start } = useKeyedCall('payBalance', {
+    scope: params.id,
+    tags: ['Orders'],
+    onDone() {
+      showToast('Balance paid. Your receipt is on its way');
+      navigation.popTo('Tabs', { screen: 'Orders' });
+    },
+    onRefused: setRefusal,
+  });
+  const dueCents = loaded.data?.status === 'balance_due' ? loaded.data.balanceCents : undefined;
+  const paying = phase !== 'idle';
+
+  function pay(): void {
+    if (dueCents !== undefined)
+      start({ params, body: { paymentMethodRef: method, expectedTotalCents: dueCents } });
+  }
+
+  return (
+    <Screen
+      title="Pay balance"
+      subtitle={loaded.data?.reference}
+      testID="pay-balance-screen"
+      footer={
+        (dueCents !== undefined || paying) && (
+          <OrderPayButton
+            phase={phase}
+            cents={dueCents}
+            refusal={refusal}
+            onPress={pay}
+            testID="pay-balance-now"
+          />
+        )
+      }
+    >
+      <Loaded query={loaded} what="this order">
+        {(order) => (
+          <>
+            {dueCents === undefined && (
+              <Notice kind="info" title="No balance is due" message={orderNews(order)} />
+            )}
+            <Card>
+              <OrderLines lines={order.lines} />
+              <OrderFacts order={order} />
+              {dueCents !== undefined && (
+                <AmountLine total label="Balance due" value={formatCents(dueCents)} testID="balance-due" />
+              )}
+            </Card>
+            {dueCents !== undefined && (
+              <PaymentMethodChooser value={method} onChange={setMethod} disabled={paying} />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { formatCents, formatMoment, formatShipDate, type Order, type OrderStatus } from '@luggage/core';
+import type { Tone } from '../../kit/tokens';
+
+export const ORDER_CHIPS: Record<OrderStatus, { label: string; tone: Tone }> = {
+  pending_payment: { label: 'Paying', tone: 'waiting' },
+  paid: { label: 'Paid', tone: 'good' },
+  deposit_paid: { label: 'Deposit paid', tone: 'good' },
+  balance_due: { label: 'Balance due', tone: 'waiting' },
+  balance_paid: { label: 'Balance paid', tone: 'good' },
+  shipped: { label: 'Shipped', tone: 'moving' },
+  cancelled: { label: 'Cancelled', tone: 'finished' },
+  refunded: { label: 'Refunded', tone: 'finished' },
+};
+
+/** Where the order stands, and what comes next. */
+export function orderNews(order: Order): string {
+  const balance = formatCents(order.balanceCents);
+  const refund = formatCents(order.paidCents);
+  if (order.activity) return 'Your payment is going through.';
+  switch (order.status) {
+    case 'deposit_paid': {
+      const estimate = order.estShipDate ? `Estimated to ship ${formatShipDate(order.estShipDate)}. ` : '';
+      const next =
+        order.balanceCents > 0
+          ? `We’ll e-mail you when the ${balance} balance is due.`
+          : 'There is nothing more to pay.';
+      return estimate + next;
+    }
+    case 'balance_due':
+      return `Your pre-order is ready. It ships once you pay the ${balance} balance.`;
+    case 'shipped':
+      return order.shippedAt ? `Shipped ${formatMoment(order.shippedAt)}.` : 'Shipped.';
+    case 'cancelled':
+      return order.refund ? `Your refund of ${refund} is under way.` : 'Nothing was charged.';
+    case 'refunded':
+      return `Cancelled, and ${refund} was refunded.`;
+    default:
+      return 'We’re getting it ready, and will e-mail you when it ships.';
+  }
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useOnline } from '../../data/connection';
+import { Loaded } from '../../parts/Loaded';
+import { OrderPayButton } from '../../parts/OrderPayButton';
+import { PaymentMethodChooser } from '../../parts/PaymentMethodChooser';
+import { Screen } from '../../parts/Screen';
+import { CartPromo } from './CartPromo';
+import { useCheckout } from './checkout';
+import { CheckoutSummary } from './CheckoutSummary';
+import { EmptyCart } from './EmptyCart';
+import { ShipTo } from './ShipTo';
+
+export function CheckoutScreen(): ReactElement {
+  const checkout = useCheckout();
+  const { cart, price, phase, refusal } = checkout;
+  const paying = phase !== 'idle';
+  const locked = !useOnline() || paying;
+  const hasLines = cart.lines.length > 0;
+  // A running payment may itself have taken the code's last use.
+  const codeRefusal = price.failure?.fields?.promoCode;
+  return (
+    <Screen
+      title="Checkout"
+      testID="checkout-screen"
+      footer={
+        (hasLines || paying) && (
+          <OrderPayButton
+            phase={phase}
+            cents={price.data?.dueNowCents}
+            refusal={refusal}
+            onPress={checkout.pay}
+            testID="pay-order"
+          />
+        )
+      }
+    >
+      <Loaded query={checkout.addresses} what="your checkout">
+        {(addresses) =>
+          hasLines ? (
+            <>
+              <ShipTo addresses={addresses} chosen={checkout.address} disabled={locked} />
+              <CartPromo
+                cart={cart}
+                lapsed={paying ? undefined : codeRefusal}
+                typed={checkout.typedCode}
+                onType={checkout.setTypedCode}
+                disabled={locked}
+              />
+              {!codeRefusal && (
+                <Loaded query={price} what="your total">
+                  {(data) => <CheckoutSummary price={data} promoCode={cart.promoCode ?? null} />}
+                </Loaded>
+              )}
+              {price.data?.dueNowCents !== 0 && (
+                <PaymentMethodChooser
+                  value={checkout.method}
+                  onChange={checkout.setMethod}
+                  disabled={locked}
+                />
+              )}
+            </>
+          ) : (
+            <EmptyCart />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { depositOf, formatCents, type Product } from '@luggage/core';
+
+export const SERIES_NAMES = { I: 'Series I', II: 'Series II', accessory: 'Accessories' } as const;
+
+/** "$149", "$149.50" */
+export function shelfPrice(cents: number): string {
+  return formatCents(cents).replace(/\.00$/, '');
+}
+
+export function preorderWords(product: Product): string {
+  return `Pre-order: deposit ${shelfPrice(depositOf(product))}`;
+}
+
+export function sizeWords({ lengthIn, widthIn, heightIn }: Product): string {
+  return `${lengthIn} × ${widthIn} × ${heightIn} in`;
+}

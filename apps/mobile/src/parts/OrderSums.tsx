@@ -1,0 +1,26 @@
+import { formatCents, type OrderAmounts } from '@luggage/core';
+import type { ReactElement } from 'react';
+import { AmountLine } from '../kit/AmountLine';
+
+interface Props {
+  sums: Pick<OrderAmounts, 'subtotalCents' | 'discountCents' | 'taxCents'>;
+  promoCode: string | null;
+}
+
+/** The lines above the total of a cart or an order. */
+export function OrderSums({ sums, promoCode }: Props): ReactElement {
+  return (
+    <>
+      <AmountLine label="Items" value={formatCents(sums.subtotalCents)} />
+      {sums.discountCents > 0 && (
+        <AmountLine
+          saving
+          label={`Promo code ${promoCode}`}
+          value={`−${formatCents(sums.discountCents)}`}
+          testID="order-discount"
+        />
+      )}
+      <AmountLine label="Tax" value={formatCents(sums.taxCents)} testID="order-tax" />
+    </>
+  );
+}
