@@ -9,7 +9,7 @@ export function CancelOrderDialog({ order, onClose }: { order: Order; onClose: (
   const cancel = useCancelOrder();
 
   async function confirm(): Promise<void> {
-    if (!(await cancel.run({ params: { id: order.id } })).ok) return;
+    if (!(await cancel.run({ params: { id: order.id }, body: {} })).ok) return;
     showToast('Order cancelled');
     onClose();
   }
