@@ -5,7 +5,7 @@ import { call } from './client';
 import { mutation, query } from './endpoints';
 import type { Failure, Outcome } from './failure';
 
-export const usePasskeys = query('listPasskeys', { tags: ['Passkeys'] });
+export const useOwnPasskeys = query('listOwnPasskeys', { tags: ['Passkeys'] });
 export const useAddPasskey = mutation('addPasskey', { tags: ['Passkeys'] });
 export const useRemovePasskey = mutation('removePasskey', { tags: ['Passkeys'] });
 export const usePasskeySignIn = mutation('signInWithPasskey');

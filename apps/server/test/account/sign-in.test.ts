@@ -228,7 +228,9 @@ describe('passkeys', () => {
     expect((await post('signInWithPasskey', { ...proof, code: 'made-up' })).status).toBe(400);
     expect((await post('signInWithPasskey', proof)).body.user).toEqual(user.user);
     expect((await post('signInWithPasskey', proof)).status).toBe(400);
-    expect((await user.call('listPasskeys')).items).toEqual([{ ...passkey, lastUsedAt: expect.any(String) }]);
+    expect((await user.call('listOwnPasskeys')).items).toEqual([
+      { ...passkey, lastUsedAt: expect.any(String) },
+    ]);
     await expect
       .poll(async () => (await server.mailsTo(user.email))[0]?.subject)
       .toMatch(/passkey was added/);
@@ -246,7 +248,7 @@ describe('passkeys', () => {
   test('the window alone adds nothing, and its code serves no other user or purpose', async () => {
     const user = await newUser();
     const { proof } = await earnCode(user, 'add', newAuthenticator(server.url));
-    expect((await user.call('listPasskeys')).items).toEqual([]);
+    expect((await user.call('listOwnPasskeys')).items).toEqual([]);
     expect((await post('signInWithPasskey', proof)).status).toBe(400);
     expect((await (await newUser()).try('addPasskey', { body: proof })).status).toBe(400);
     expect((await user.try('addPasskey', { body: proof })).status).toBe(200);

@@ -86,7 +86,7 @@ const windowRoutes = {
 } as const satisfies RouteGroup;
 
 export const passkeyRoutes = {
-  listPasskeys: {
+  listOwnPasskeys: {
     method: 'GET',
     path: '/passkeys',
     summary: 'List the user’s passkeys',

@@ -1,5 +1,6 @@
 import { renameBody } from '@luggage/core';
 import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useRename } from '../../data/account';
 import { useUser } from '../../data/auth';
 import { useOnline } from '../../data/connection';
@@ -23,12 +24,9 @@ export function ProfileScreen(): ReactElement {
   const [changingEmail, setChangingEmail] = useState(false);
   const form = useZodForm(renameBody, { name: user?.name ?? '' }, async (body) => {
     const outcome = await rename.run({ body });
-    if (outcome.ok) {
-      form.reset(body);
-      showToast('Name saved');
-    }
-    return outcome;
+    return outcome.ok ? showToast('Name saved') : outcome;
   });
+  const typed = renameBody.safeParse(useWatch({ control: form.control })).data;
   return (
     <Screen title="Profile" testID="profile-screen">
       <Card>
@@ -63,7 +61,7 @@ export function ProfileScreen(): ReactElement {
           />
         )}
       </Card>
-      <LeaveGuard when={(form.formState.isDirty && !form.busy) || changingEmail} />
+      <LeaveGuard when={(form.formState.isDirty && typed?.name !== user?.name) || changingEmail} />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export const accountScreens: ScreenSpec[] = [
     name: 'Passkeys',
     path: 'account/passkeys',
     title: 'Passkeys',
-    component: lazyScreen(async () => (await import('./PasskeysScreen')).PasskeysScreen),
+    component: lazyScreen(async () => (await import('./PasskeyListScreen')).PasskeyListScreen),
   },
   {
     name: 'Support',
@@ -35,6 +35,6 @@ export const accountScreens: ScreenSpec[] = [
     name: 'DeleteAccount',
     path: 'account/delete',
     title: 'Delete account',
-    component: lazyScreen(async () => (await import('./DeleteAccountScreen')).DeleteAccountScreen),
+    component: lazyScreen(async () => (await import('./AccountDeletionScreen')).AccountDeletionScreen),
   },
 ];

@@ -8,7 +8,7 @@ import {
   addPasskey,
   beginAddingPasskey,
   beginPasskeySignIn,
-  listPasskeys,
+  listOwnPasskeys,
   passkeyAddedMail,
   removePasskey,
   signInWithPasskey,
@@ -17,7 +17,7 @@ import { WINDOW_PAGE, windowScript } from './window';
 
 export const passkeysFeature: Feature = {
   endpoints: implement(passkeyRoutes, {
-    listPasskeys: (services, { user }) => listPasskeys(services, user.id),
+    listOwnPasskeys: (services, { user }) => listOwnPasskeys(services, user.id),
     beginAddingPasskey: (services, { user, body }) =>
       acknowledged(beginAddingPasskey(services, user.id, body)),
     addPasskey: (services, { user, body }) => addPasskey(services, user.id, body),

@@ -38,7 +38,7 @@ function toPasskey({ id, name, createdAt, lastUsedAt }: PasskeyRow): Passkey {
   return { id, name, createdAt: createdAt.toISOString(), lastUsedAt: lastUsedAt?.toISOString() ?? null };
 }
 
-export async function listPasskeys({ db }: Services, userId: string): Promise<{ items: Passkey[] }> {
+export async function listOwnPasskeys({ db }: Services, userId: string): Promise<{ items: Passkey[] }> {
   const rows = await db.orm
     .select()
     .from(passkeys)

@@ -12,7 +12,7 @@ import { FormField } from '../../parts/FormField';
 import { Screen } from '../../parts/Screen';
 import { DeletionRefusal } from './DeletionRefusal';
 
-export function DeleteAccountScreen(): ReactElement {
+export function AccountDeletionScreen(): ReactElement {
   const online = useOnline();
   const deletion = useDeleteAccount();
   const form = useZodForm(deleteAccountBody, { confirm: '' }, async (body) => {

@@ -1,7 +1,12 @@
 import type { Passkey } from '@luggage/core';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactElement, useState } from 'react';
-import { useAddPasskey, usePasskeys, usePasskeyWindow, useRemovePasskey } from '../../data/account-passkeys';
+import {
+  useAddPasskey,
+  useOwnPasskeys,
+  usePasskeyWindow,
+  useRemovePasskey,
+} from '../../data/account-passkeys';
 import { useOnline } from '../../data/connection';
 import { Button } from '../../kit/Button';
 import { Dialog } from '../../kit/Dialog';
@@ -12,9 +17,9 @@ import { Loaded } from '../../parts/Loaded';
 import { Screen } from '../../parts/Screen';
 import { PasskeyCard } from './PasskeyCard';
 
-export function PasskeysScreen(): ReactElement {
+export function PasskeyListScreen(): ReactElement {
   const online = useOnline();
-  const passkeys = usePasskeys({});
+  const passkeys = useOwnPasskeys({});
   const add = useAddPasskey();
   const remove = useRemovePasskey();
   const [removing, setRemoving] = useState<Passkey>();
