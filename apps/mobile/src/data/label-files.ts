@@ -4,6 +4,7 @@ import { call } from './client';
 import type { Outcome } from './failure';
 
 export interface LabelFile {
+  tripId: string;
   /** What a printer queue or a downloads folder shows. */
   name: string;
   /** Its place on the device. Different contents never share one. */
@@ -12,7 +13,7 @@ export interface LabelFile {
 }
 
 function fileOf(trip: Trip, name: string, download: LabelFile['download']): LabelFile {
-  return { name, key: `${trip.id}/${name}`, download };
+  return { tripId: trip.id, name, key: `${trip.id}/${name}`, download };
 }
 
 /** The parcels whose labels still work. */

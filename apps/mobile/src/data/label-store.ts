@@ -1,10 +1,10 @@
 import { isActiveTrip, type Trip } from '@luggage/core';
 import { labelShelf } from '../device/label-shelf';
-import { api } from './api';
-import { onSignOut } from './client';
+import { call, onSignOut } from './client';
 import { isOnline, onConnectionChange } from './connection';
 import type { Outcome } from './failure';
 import { type LabelFile, labelFilesOf } from './label-files';
+import { tripSeen } from './saved';
 import { persistor, store } from './store';
 
 const opening = new Map<string, Promise<Outcome<string>>>();
@@ -21,12 +21,17 @@ function unavailable(code: string, message: string): Outcome<string> {
   return { ok: false, failure: { kind: 'refused', code, message } };
 }
 
-async function findOrDownload({ key, download }: LabelFile): Promise<Outcome<string>> {
+async function reloadTrip(id: string): Promise<void> {
+  const outcome = await call('getTrip', { params: { id } });
+  if (outcome.ok) store.dispatch(tripSeen(outcome.data));
+}
+
+async function findOrDownload({ tripId, key, download }: LabelFile): Promise<Outcome<string>> {
   const saved = await labelShelf.find(key);
   if (saved) return { ok: true, accepted: false, data: saved };
   const outcome = await download();
   if (!outcome.ok) {
-    if (outcome.failure.code === 'label_voided') store.dispatch(api.util.invalidateTags(['Trips']));
+    if (outcome.failure.code === 'label_voided') await reloadTrip(tripId);
     return outcome;
   }
   if (!allowedKeys().has(key)) return unavailable('label_withdrawn', 'This label is no longer available.');
@@ -67,11 +72,17 @@ async function saveMissing(): Promise<void> {
 /** From now on, the labels on this device follow the trips in the store. */
 export function keepLabelsSaved(): void {
   let followed: Trip[] | undefined;
+  let listed: string[] = [];
   let saving: Promise<unknown> | undefined;
   const follow = (): void => {
     // Until the store is restored it has no trips, and every label would look withdrawn.
     if (!persistor.getState().bootstrapped) return;
     followed = knownTrips();
+    // A trip that has left the active list may be cancelled, and too far down the past list to be seen there.
+    const active = store.getState().saved.tripIds.active ?? [];
+    for (const { id, status } of followed)
+      if (isActiveTrip(status) && listed.includes(id) && !active.includes(id)) void reloadTrip(id);
+    listed = active;
     void Promise.allSettled([removeWithdrawn()]);
     saving ??= Promise.allSettled([saveMissing()]).finally(() => (saving = undefined));
   };

@@ -34,9 +34,9 @@ export function ParcelCard({ trip, parcel }: { trip: Trip; parcel: Parcel }): Re
         <Stack row gap="sm">
           <Stack grow gap="none">
             <Text testID="tracking-number">{parcel.trackingNumber}</Text>
-            {lastEvent && parcel.status !== 'voided' && (
+            {parcel.status !== 'voided' && (
               <Text variant="note" testID="last-event">
-                {lastEvent.description} · {placeAndTime(lastEvent)}
+                {lastEvent ? `${lastEvent.description} · ${placeAndTime(lastEvent)}` : 'Not scanned yet'}
               </Text>
             )}
           </Stack>

@@ -14,7 +14,7 @@ export function ParcelHeading({
 }): ReactElement {
   return (
     <Stack row spread wrap gap="sm">
-      <Text variant="heading" style={{ flexShrink: 1 }}>
+      <Text variant="heading" style={{ maxWidth: '100%' }}>
         {parcel.nickname && `Bag ${parcel.position} · `}
         {bagName(parcel, parcel.position)}
       </Text>

@@ -29,7 +29,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
     <Card testID="trip-summary">
       <Stack gap="xs">
         <Stack row spread wrap gap="sm">
-          <Text variant="section" style={{ flexShrink: 1 }}>
+          <Text variant="section" style={{ maxWidth: '100%' }}>
             {counted(trip.parcels.length, 'bag')} to {to.city}
           </Text>
           <StateChip {...tripChip(trip)} testID="trip-status" />
