@@ -15,6 +15,14 @@ test('a mixed cart survives a reload, is bought with a promo code, and half of i
   await checkView(page, 'orders-empty');
   await page.getByRole('button', { name: 'Browse the shop' }).click();
   await expect(page.getByTestId('product-S1-WEEKENDER')).toBeVisible();
+  await expect
+    .poll(() =>
+      page
+        .getByTestId('product-S1-FAIRWAY')
+        .locator('img')
+        .evaluate((image) => image.naturalWidth),
+    )
+    .toBeGreaterThan(0);
   await checkView(page, 'shop-grid');
 
   await page.getByTestId('product-S1-WEEKENDER').click();

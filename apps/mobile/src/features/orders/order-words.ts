@@ -15,7 +15,7 @@ export const ORDER_CHIPS: Record<OrderStatus, { label: string; tone: Tone }> = {
 /** Where the order stands, and what comes next. */
 export function orderNews(order: Order): string {
   const balance = formatCents(order.balanceCents);
-  const refund = formatCents(order.paidCents);
+  const paid = formatCents(order.paidCents);
   if (order.activity) return 'Your payment is going through.';
   switch (order.status) {
     case 'deposit_paid': {
@@ -24,17 +24,17 @@ export function orderNews(order: Order): string {
         order.balanceCents > 0
           ? `We’ll e-mail you when the ${balance} balance is due.`
           : 'There is nothing more to pay.';
-      return estimate + next;
+      return `You paid ${paid}. ${estimate}${next}`;
     }
     case 'balance_due':
       return `Your pre-order is ready. It ships once you pay the ${balance} balance.`;
     case 'shipped':
       return order.shippedAt ? `Shipped ${formatMoment(order.shippedAt)}.` : 'Shipped.';
     case 'cancelled':
-      return order.refund ? `Your refund of ${refund} is under way.` : 'Nothing was charged.';
+      return order.refund ? `Your refund of ${paid} is under way.` : 'Nothing was charged.';
     case 'refunded':
-      return `Cancelled, and ${refund} was refunded.`;
+      return `Cancelled, and ${paid} was refunded.`;
     default:
-      return 'We’re getting it ready, and will e-mail you when it ships.';
+      return `You paid ${paid}. We’re getting it ready, and will e-mail you when it ships.`;
   }
 }

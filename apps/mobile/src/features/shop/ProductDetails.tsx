@@ -27,7 +27,7 @@ export function ProductDetails({ product }: { product: Product }): ReactElement 
         <Text>{product.description}</Text>
       </Stack>
       <Card>
-        <AmountLine label="Range" value={SERIES_NAMES[product.series]} />
+        <AmountLine label="Category" value={SERIES_NAMES[product.series]} />
         <AmountLine label="Size" value={sizeWords(product)} />
         <AmountLine
           label={product.series === 'accessory' ? 'Weight' : 'Empty weight'}
@@ -39,9 +39,8 @@ export function ProductDetails({ product }: { product: Product }): ReactElement 
       </Card>
       {isPreorder && (
         <Text variant="note">
-          Pay {shelfPrice(depositOf(product))} today. We’ll e-mail you for the other{' '}
-          {shelfPrice(priceCents - depositOf(product))} and any tax before it ships. Until it does, you can
-          cancel for a full refund.
+          Pay {shelfPrice(depositOf(product))} today. We’ll e-mail you for the rest, with any tax, before it
+          ships. Until it does, you can cancel for a full refund.
         </Text>
       )}
     </>

@@ -63,7 +63,7 @@ export function ShopScreen(): ReactElement {
           <NothingHere
             icon={Store}
             title="Nothing on sale here"
-            message="Try another range, or look in again soon."
+            message="Try another category, or look in again soon."
             testID="no-products"
           />
         }

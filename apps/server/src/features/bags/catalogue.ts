@@ -60,7 +60,7 @@ const CATALOGUE: Listing[] = [
     series: 'II',
     name: 'Meridian 24',
     description:
-      'A ribbed polycarbonate shell for a week away. Its wheels click off and stow inside, and two latches replace the zip.',
+      'A ribbed polycarbonate shell for a week away. Its wheels click off and stow inside, and two latches replace the zipper.',
     lengthIn: 24,
     widthIn: 16,
     heightIn: 10,
@@ -73,7 +73,7 @@ const CATALOGUE: Listing[] = [
     series: 'II',
     name: 'Meridian 29',
     description:
-      'Our largest hard shell, made for long cruises and whole seasons. Aluminium corners, stowable wheels and a locking label window.',
+      'Our largest hard shell, made for long cruises and whole seasons. Aluminum corners, stowable wheels and a locking label window.',
     lengthIn: 29,
     widthIn: 19,
     heightIn: 12,
