@@ -74,7 +74,7 @@ export function layOutBearingMap(
   const pins: MapPoint[] = [];
   const isFree = (point: MapPoint): boolean =>
     pins.every((pin) => gap(pin, point) >= pinSize) &&
-    lettering.every((label) => gap(label, point) >= pinSize * 0.7);
+    lettering.every((label) => gap(label, point) >= pinSize * 0.8);
   const marks = places.map((place) => {
     const [radius, angle] = [radiusOf(milesBetween(origin, place)), bearing(origin, place)];
     const spot = { x: radius * Math.sin(angle), y: -radius * Math.cos(angle) };

@@ -36,7 +36,7 @@ export function DropoffCard({ trip }: { trip: Trip }): ReactElement {
               'Take off old labels and airline tags',
               noPrinter
                 ? 'Bring this phone: the counter prints from each bag’s code'
-                : 'Fix each bag’s own label to it',
+                : 'Attach the right label to each bag',
               'Arrive before the last drop-off, and ask for a receipt',
             ]}
           />

@@ -62,7 +62,7 @@ export function PickupCard({ trip }: { trip: Trip }): ReactElement {
             title="Before the driver comes"
             items={[
               'Take off old labels and airline tags',
-              'Fix each bag’s own label to it',
+              'Attach the right label to each bag',
               `Have the bags ready${readyTime ? ` by ${formatTime(readyTime)}` : ''}`,
             ]}
           />

@@ -17,14 +17,14 @@ export function MethodSummary({ method, from, pickupFeeCents }: Props): ReactEle
   return method === 'pickup' ? (
     <Fact
       icon={Truck}
-      title={`${fee} for the whole trip`}
+      title={`Pickup fee: ${fee} for all your bags`}
       notes={[`A driver comes to ${formatStreet(from)}. You can move the pickup later for free.`]}
       testID="collection-fee"
     />
   ) : (
     <Fact
       icon={Store}
-      title={`Free, and ${fee} less than a pickup`}
+      title={`No pickup fee: you save ${fee}`}
       notes={['Your labels work at any location that takes your bags.']}
       testID="collection-fee"
     />
