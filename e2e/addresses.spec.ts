@@ -11,7 +11,10 @@ async function fillAddress(page, values) {
   for (const [name, value] of Object.entries(values)) await page.getByTestId(`address-${name}`).fill(value);
 }
 
-test('Check 1: a new account has no trips and no bags; bags can then be added and removed', async ({ page, server }) => {
+test('Check 1: a new account has no trips and no bags; bags can then be added and removed', async ({
+  page,
+  server,
+}) => {
   const email = `new-${test.info().repeatEachIndex}@example.com`;
   await server.anonymous.call('signUp', { body: { email, password: PASSWORD, name: 'Dana Whitlock' } });
   await signIn(page, email);
@@ -39,7 +42,12 @@ test('Check 2: an address in Hawaii is refused, and what was typed stays', async
   await open(page, 'to-addresses');
   await page.getByTestId('address-add').click();
   await expect(page.getByTestId('address-name')).toHaveValue('Dana Whitlock');
-  await fillAddress(page, { label: 'Waikiki', line1: '2259 Kalakaua Avenue', zip: '96815', phone: '808 555 0142' });
+  await fillAddress(page, {
+    label: 'Waikiki',
+    line1: '2259 Kalakaua Avenue',
+    zip: '96815',
+    phone: '808 555 0142',
+  });
   await expect(page.getByTestId('address-city')).toHaveValue('Honolulu');
   await page.getByTestId('address-save').click();
   await expect(page.getByTestId('address-state-error')).toHaveText('Outside service area');
@@ -49,7 +57,9 @@ test('Check 2: an address in Hawaii is refused, and what was typed stays', async
   await page.getByRole('radio', { name: 'California' }).click();
   await expect(page.getByTestId('address-zip-error')).toHaveText('Outside service area');
   await fillAddress(page, { city: 'Beacon Hill', line2: 'x'.repeat(36), zip: '02108' });
-  await expect(page.getByTestId('address-zip-error')).toHaveText('This ZIP code is in Massachusetts, not California');
+  await expect(page.getByTestId('address-zip-error')).toHaveText(
+    'This ZIP code is in Massachusetts, not California',
+  );
   await expect(page.getByTestId('address-city')).toHaveValue('Beacon Hill');
   await expect(page.getByTestId('address-line2-error')).toHaveText('Use at most 35 characters');
   expect((await traveller.call('listAddresses')).items).toHaveLength(2);
@@ -65,7 +75,12 @@ test('adds, edits, prefers, finds and deletes addresses', async ({ page, travell
   await open(page, 'to-addresses');
 
   await page.getByTestId('address-add').click();
-  await fillAddress(page, { label: 'Campus', line1: '450 Serra Mall', zip: '943052004', phone: '+1 (650) 555-0142' });
+  await fillAddress(page, {
+    label: 'Campus',
+    line1: '450 Serra Mall',
+    zip: '943052004',
+    phone: '+1 (650) 555-0142',
+  });
   await expect(page.getByTestId('address-state')).toHaveText('California');
   await checkView(page, 'addresses-form');
   await page.getByTestId('address-save').dblclick();
@@ -79,7 +94,9 @@ test('adds, edits, prefers, finds and deletes addresses', async ({ page, travell
   await expect(card('Campus')).toContainText('Evanston, IL 60208');
 
   await page.getByRole('button', { name: 'Make default: Campus' }).click();
-  await expect(page.getByTestId('address-card').filter({ has: page.getByTestId('address-is-default') })).toHaveText([/^Campus/]);
+  await expect(
+    page.getByTestId('address-card').filter({ has: page.getByTestId('address-is-default') }),
+  ).toHaveText([/^Campus/]);
   await checkView(page, 'addresses-list');
 
   await page.getByRole('button', { name: 'Delete Hotel' }).click();
@@ -88,7 +105,8 @@ test('adds, edits, prefers, finds and deletes addresses', async ({ page, travell
   await checkView(page, 'addresses-delete-refused');
   await page.getByTestId('address-delete-dialog-cancel').click();
 
-  for (let unit = 1; unit <= 60; unit++) await traveller.call('addAddress', { body: { ...BOSTON, label: `Rental ${unit}` } });
+  for (let unit = 1; unit <= 60; unit++)
+    await traveller.call('addAddress', { body: { ...BOSTON, label: `Rental ${unit}` } });
   await page.reload();
   await page.getByTestId('address-search').fill('miami SEAGRAPE');
   await expect(page.getByTestId('address-card')).toHaveText([/^Hotel/]);

@@ -8,6 +8,56 @@ async function openAdmin(page, staff) {
   await page.getByTestId('to-orders-admin').click();
 }
 
+test('Check 10: a Series II bag costs only its deposit until staff request the balance', async ({
+  browser,
+  page,
+  server,
+  traveller,
+}) => {
+  const before = (await server.ledger()).payments.length;
+  const charges = async () =>
+    (await server.ledger()).payments.slice(before).map(({ state, amountCents }) => [state, amountCents]);
+  await page.getByRole('tab', { name: 'Shop' }).click();
+  await page.getByRole('radio', { name: 'Series II' }).click();
+  await page.getByTestId('product-S2-MERIDIAN-29').click();
+  for (const name of ['Add to cart', 'View cart', 'Check out', 'Pay $100.00'])
+    await page.getByRole('button', { name }).click();
+  await expect(page.getByTestId('order-status')).toHaveText('Deposit paid');
+  await expect(page.getByRole('button', { name: 'Pay balance' })).toBeHidden();
+  const [order] = (await traveller.call('listOrders')).items;
+  expect(order.status).toBe('deposit_paid');
+  expect(await charges()).toEqual([['captured', 10_000]]);
+
+  const office = await browser.newPage();
+  await openAdmin(office, await newStaff(server));
+  await office.getByTestId('admin-search').fill(order.reference.toLowerCase().replace('-', ' '));
+  const card = office.getByTestId('admin-order');
+  await expect(card).toHaveText([new RegExp(order.reference)]);
+  await expect(card.getByTestId('admin-mark-shipped')).toBeHidden();
+  await card.getByTestId('admin-request-balance').click();
+  await office.getByTestId('admin-dialog-confirm').click();
+  await expect(card).toContainText('Balance requested by Priya Raman');
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Pay balance' }).click();
+  await page.getByRole('button', { name: 'Pay $300.00' }).click();
+  await expect(page.getByTestId('order-status')).toHaveText('Balance paid');
+  expect(await charges()).toEqual([
+    ['captured', 10_000],
+    ['captured', 30_000],
+  ]);
+
+  await office.getByTestId('admin-screen').getByTestId('refresh').click();
+  await card.getByTestId('admin-mark-shipped').click();
+  await office.getByTestId('admin-dialog-confirm').click();
+  await expect(card).toContainText('Marked shipped by Priya Raman');
+  await checkView(office, 'admin-shipped');
+  await office.close();
+
+  await page.goto('/admin');
+  await expect(page.getByText('For staff only')).toBeVisible();
+});
+
 test('staff retry one stuck refund, and take over another', async ({ page, server }) => {
   const staff = await newStaff(server);
   const refused = await stuckRefund(server, staff, 'refuse');
@@ -39,6 +89,8 @@ test('staff retry one stuck refund, and take over another', async ({ page, serve
   expect((await server.ledger()).payments.at(-1).refundedCents).toBe(0);
 
   await page.getByRole('radio', { name: 'Activity' }).click();
-  await expect(page.getByTestId('admin-activity').first()).toContainText(`${silent.trip.reference}Marked resolved by Priya Raman`);
+  await expect(page.getByTestId('admin-activity').first()).toContainText(
+    `${silent.trip.reference}Marked resolved by Priya Raman`,
+  );
   await checkView(page, 'admin-activity');
 });

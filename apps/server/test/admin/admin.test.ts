@@ -1,6 +1,7 @@
 import { LIMITS } from '@luggage/core';
 import { eq, sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { changeProduct } from '../../src/features/admin/products';
 import { orders } from '../../src/features/shop/tables';
 import { newId, newReference } from '../../src/ids';
 import { useServer } from '../support/server';
@@ -97,6 +98,23 @@ describe('orders and trips', () => {
       reference: order.reference,
       by: { name: 'Priya Raman' },
     });
+  });
+});
+
+test('a bag must be shippable, and has a deposit exactly when it is a pre-order', async () => {
+  const change = (sku, changes) => changeProduct(server.services, sku, changes);
+  await expect(change('S1-VOYAGER', { lengthIn: 109, widthIn: 5, heightIn: 5 })).rejects.toThrow(
+    'over 108 in',
+  );
+  await expect(change('S1-VOYAGER', { emptyWeightLb: 150 })).rejects.toThrow('less than 150 lb');
+  await expect(change('S1-VOYAGER', { depositCents: 5_000 })).rejects.toThrow('Only Series II');
+  await expect(change('S1-VOYAGER', { series: 'II' })).rejects.toThrow('needs a deposit');
+  await expect(change('S1-VOYAGER', { series: 'accessory' })).rejects.toThrow('can’t become an accessory');
+  await expect(change('S2-SUMMIT', { priceCents: 1_000 })).rejects.toThrow('less than the price');
+  expect(await change('S2-SUMMIT', { series: 'I' })).toMatchObject({
+    isPreorder: false,
+    depositCents: null,
+    estShipDate: null,
   });
 });
 

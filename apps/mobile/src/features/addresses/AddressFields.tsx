@@ -1,6 +1,7 @@
 import { STATE_NAMES } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { ADDRESS_AUTOFILL } from '../../device/address-autofill';
 import { FieldFrame } from '../../kit/FieldFrame';
 import { Selector } from '../../kit/Selector';
 import { SwitchRow } from '../../kit/SwitchRow';
@@ -73,7 +74,7 @@ export function AddressFields({ form }: { form: AddressFormState }): ReactElemen
         next="line2"
         label="Street address"
         {...WORDS}
-        autoComplete="address-line1"
+        {...ADDRESS_AUTOFILL.line1}
         testID="address-line1"
       />
       <FormField
@@ -82,7 +83,7 @@ export function AddressFields({ form }: { form: AddressFormState }): ReactElemen
         next="zip"
         label="Apartment, suite or room (optional)"
         {...WORDS}
-        autoComplete="address-line2"
+        {...ADDRESS_AUTOFILL.line2}
         testID="address-line2"
       />
       <FormField
@@ -101,7 +102,7 @@ export function AddressFields({ form }: { form: AddressFormState }): ReactElemen
         next="phone"
         label="City"
         {...WORDS}
-        autoComplete="postal-address-locality"
+        {...ADDRESS_AUTOFILL.city}
         selectTextOnFocus
         testID="address-city"
       />

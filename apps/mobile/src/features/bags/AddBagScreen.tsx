@@ -17,6 +17,7 @@ import { showToast } from '../../kit/toast';
 import { FailureNotice } from '../../parts/FailureNotice';
 import { useZodForm } from '../../parts/form';
 import { Loaded } from '../../parts/Loaded';
+import { ProductPicture } from '../../parts/ProductPicture';
 import { Screen } from '../../parts/Screen';
 import { modelNote } from './model-words';
 
@@ -87,7 +88,7 @@ export function AddBagScreen(): ReactElement {
                   key={model.id}
                   title={model.name}
                   note={modelNote(model)}
-                  icon={Luggage}
+                  left={<ProductPicture product={model} side={56} />}
                   chosen={model.id === bagModelId}
                   onPress={() => {
                     form.setValue('bagModelId', model.id);

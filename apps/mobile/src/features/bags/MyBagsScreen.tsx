@@ -8,13 +8,13 @@ import { useOnline } from '../../data/connection';
 import { useAppNavigation } from '../../data/navigation';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
-import { IconWell } from '../../kit/IconWell';
 import { NothingHere } from '../../kit/NothingHere';
 import { RoundButton } from '../../kit/RoundButton';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { ActionDialog } from '../../parts/ActionDialog';
 import { LoadedList } from '../../parts/LoadedList';
+import { ProductPicture } from '../../parts/ProductPicture';
 import { Screen } from '../../parts/Screen';
 import { modelNote } from './model-words';
 
@@ -53,7 +53,7 @@ export function MyBagsScreen(): ReactElement {
         renderItem={(bag) => (
           <Card testID="owned-bag">
             <Stack row>
-              <IconWell icon={Luggage} />
+              <ProductPicture product={bag.model} side={72} />
               <Stack grow gap="none">
                 <Text variant="heading">{bag.model.name}</Text>
                 <Text variant="note">{modelNote(bag.model)}</Text>
