@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useOnline } from '../../data/connection';
 import { draftFromTrip } from '../../data/draft';
 import { useAppNavigation, wizardAt } from '../../data/navigation';
+import { selectPaying } from '../../data/rates';
 import { useAppDispatch, useAppSelector } from '../../data/store';
 import { MenuGroup } from '../../kit/MenuGroup';
 import { MenuItem } from '../../kit/MenuItem';
@@ -15,9 +16,7 @@ export function TripMenu({ trip }: { trip: Trip }): ReactElement {
   const dispatch = useAppDispatch();
   const online = useOnline();
   // The draft belongs to that payment until its outcome is known.
-  const paying = useAppSelector((state) =>
-    Object.keys(state.pending).some((slot) => slot.startsWith('payForTrip:')),
-  );
+  const paying = useAppSelector(selectPaying);
 
   const rebooking = (reversed: boolean): { note: string; disabled: boolean; onPress: () => void } => ({
     note: paying
