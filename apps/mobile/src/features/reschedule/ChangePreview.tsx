@@ -23,7 +23,7 @@ export function ChangePreview({ trip, preview: { data, failure, refetch } }: Pro
       {data && trip.needBy && data.estDeliveryDate > trip.needBy && (
         <Notice
           kind="warning"
-          message={`This arrives after ${formatDay(trip.needBy)}, when you need your bags.`}
+          message={`Arrives after ${formatDay(trip.needBy)}, when you need it.`}
           testID="arrives-late"
         />
       )}

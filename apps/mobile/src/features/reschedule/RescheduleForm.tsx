@@ -1,5 +1,6 @@
 import { type CollectionInput, type CollectionOptions, formatDay, type Trip } from '@luggage/core';
 import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useCollectionOptions, useReschedulePreview } from '../../data/collection';
 import {
   type CollectionDraft,
@@ -15,6 +16,7 @@ import { Button } from '../../kit/Button';
 import { ErrorText } from '../../kit/ErrorText';
 import { Notice } from '../../kit/Notice';
 import { Text } from '../../kit/Text';
+import { space } from '../../kit/tokens';
 import { useCollectionCheck } from '../../parts/collection/collection-check';
 import { CollectionFields } from '../../parts/collection/CollectionFields';
 import { MethodSelector } from '../../parts/collection/MethodSelector';
@@ -45,6 +47,7 @@ function startingDraft(
 
 export function RescheduleForm({ trip, method, phase, refusal, onEdit, onConfirm }: Props): ReactElement {
   const online = useOnline();
+  const { height } = useWindowDimensions();
   const options = useCollectionOptions({ query: { addressId: trip.fromAddressId } });
   const [edited, setEdited] = useState<CollectionDraft>();
   const [problem, setProblem] = useState<string>();
@@ -75,16 +78,19 @@ export function RescheduleForm({ trip, method, phase, refusal, onEdit, onConfirm
 
   const footer = (
     <>
-      {phase === 'checking' && (
-        <Notice
-          kind="info"
-          message="Still waiting to hear from the carrier. We’ll keep checking."
-          testID="reschedule-checking"
-        />
-      )}
-      <FailureNotice failure={refusal} />
-      {check.offered && phase === 'idle' && <ChangePreview trip={trip} preview={preview} />}
-      <ErrorText message={problem} testID="reschedule-problem" />
+      {/* Capped, so that large text cannot push the form off a small screen. */}
+      <ScrollView tabIndex={0} style={{ maxHeight: height / 4 }} contentContainerStyle={styles.outcome}>
+        <ErrorText message={problem} testID="reschedule-problem" />
+        {phase === 'checking' && (
+          <Notice
+            kind="info"
+            message="Still waiting to hear from the carrier. We’ll keep checking."
+            testID="reschedule-checking"
+          />
+        )}
+        <FailureNotice failure={refusal} />
+        {check.offered && phase === 'idle' && <ChangePreview trip={trip} preview={preview} />}
+      </ScrollView>
       <Button
         label={draft.method === 'pickup' ? 'Confirm new pickup' : 'Confirm drop-off'}
         busy={phase !== 'idle' || (!preview.data && preview.isFetching)}
@@ -118,3 +124,5 @@ export function RescheduleForm({ trip, method, phase, refusal, onEdit, onConfirm
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ outcome: { gap: space.sm } });
