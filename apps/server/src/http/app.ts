@@ -9,6 +9,7 @@ import Fastify, {
 } from 'fastify';
 import { SetupProblem } from '../errors';
 import type { Services } from '../services';
+import type { Settings } from '../settings';
 import { admit } from './access';
 import type { Endpoint } from './endpoint';
 import { acceptJsonOnly, readInput } from './input';
@@ -40,10 +41,10 @@ function addEndpoints(api: FastifyInstance, services: Services, endpoints: Endpo
   }
 }
 
-function createFastify({ settings, log }: Services): FastifyInstance {
+function createFastify(settings: Settings, log: FastifyBaseLogger): FastifyInstance {
   try {
     return Fastify({
-      loggerInstance: log as FastifyBaseLogger,
+      loggerInstance: log,
       logController: new LogController({ disableRequestLogging: true }),
       genReqId: () => randomUUID(),
       bodyLimit: LIMITS.bodyBytes,
@@ -62,7 +63,7 @@ function createFastify({ settings, log }: Services): FastifyInstance {
 
 export async function createApp(services: Services, endpoints: Endpoint[]): Promise<FastifyInstance> {
   const { settings } = services;
-  const app = createFastify(services);
+  const app = createFastify(settings, services.log);
   app.setErrorHandler(sendProblem);
   acceptJsonOnly(app);
   await addSecurityHeaders(app, settings);

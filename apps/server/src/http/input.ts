@@ -32,9 +32,20 @@ export function readInput(route: RouteSpec, request: FastifyRequest): object {
   };
 }
 
-function isTooDeep(value: unknown, levelsLeft: number): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return levelsLeft === 0 || Object.values(value).some((inner) => isTooDeep(inner, levelsLeft - 1));
+/** What no route accepts anywhere in a body. PostgreSQL cannot store a NUL, and nobody types one. */
+function flawIn(value: unknown, levelsLeft: number): Refusal | null {
+  if (typeof value === 'string' && value.includes('\0')) {
+    return new Refusal(400, 'invalid_text', 'Text may not hold NUL characters');
+  }
+  if (typeof value !== 'object' || value === null) return null;
+  if (levelsLeft === 0) {
+    return new Refusal(400, 'too_deep', `The request body may nest at most ${LIMITS.bodyDepth} levels deep`);
+  }
+  for (const inner of Object.values(value)) {
+    const flaw = flawIn(inner, levelsLeft - 1);
+    if (flaw) return flaw;
+  }
+  return null;
 }
 
 /** JSON only, so that no other site's form can post to us. An empty body counts as `{}`. */
@@ -44,8 +55,7 @@ export function acceptJsonOnly(app: FastifyInstance): void {
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
     void parseJson(request, text || '{}', (error, body: unknown) => {
       if (error) return done(new Refusal(400, 'invalid_json', 'The request body is not valid JSON'));
-      if (!isTooDeep(body, LIMITS.bodyDepth)) return done(null, body);
-      done(new Refusal(400, 'too_deep', `The request body may nest at most ${LIMITS.bodyDepth} levels deep`));
+      done(flawIn(body, LIMITS.bodyDepth), body);
     });
   });
 }

@@ -2,7 +2,6 @@ import {
   formatDay,
   formatStreet,
   formatTime,
-  formatTown,
   formatWindow,
   PICKUP_SPOT_NAMES,
   type Trip,

@@ -1,0 +1,3 @@
+import { install } from './lib/steps.mjs';
+
+await install();
