@@ -27,6 +27,8 @@ interface Props {
   continueLabel?: string;
   /** What is missing, shown above the button. */
   problem?: string;
+  /** Above the question. */
+  news?: ReactNode;
   /** Pinned above the button. */
   summary?: ReactNode;
   disabled?: boolean;
@@ -36,7 +38,17 @@ interface Props {
 
 /** The frame of a step. Its test id is `step-<step>`, and its button's is `continue-<step>`. */
 export function WizardFrame(props: Props): ReactElement {
-  const { step, question, note, onContinue, continueLabel = 'Continue', problem, summary, children } = props;
+  const {
+    step,
+    question,
+    note,
+    onContinue,
+    continueLabel = 'Continue',
+    problem,
+    news,
+    summary,
+    children,
+  } = props;
   const navigation = useAppNavigation();
   const setback = useAppSelector((state) => state.draft.setback);
   const paying = useAppSelector(selectPaying);
@@ -87,15 +99,16 @@ export function WizardFrame(props: Props): ReactElement {
         </>
       }
     >
-      <Stack gap="xs">
-        <Text variant="section">{question}</Text>
-        {note && <Text muted>{note}</Text>}
-      </Stack>
       {setback?.step === step && (
         <Spotlight>
           <Notice kind="warning" message={setback.message} testID="setback" />
         </Spotlight>
       )}
+      {news}
+      <Stack gap="xs">
+        <Text variant="section">{question}</Text>
+        {note && <Text muted>{note}</Text>}
+      </Stack>
       {children}
     </Screen>
   );

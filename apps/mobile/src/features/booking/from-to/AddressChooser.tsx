@@ -5,6 +5,8 @@ import { usePickedAddress } from '../../../data/addresses';
 import { useOnline } from '../../../data/connection';
 import { useAppNavigation } from '../../../data/navigation';
 import { FieldFrame } from '../../../kit/FieldFrame';
+import { MenuGroup } from '../../../kit/MenuGroup';
+import { MenuItem } from '../../../kit/MenuItem';
 import type { Focusable } from '../../../kit/reveal';
 import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
@@ -15,6 +17,7 @@ import { AddressSheet } from './AddressSheet';
 
 const SUGGESTIONS = 3;
 const TITLES = { from: 'From', to: 'To' };
+const INVITATIONS = { from: 'Where your bags start', to: 'Where you’ll meet them' };
 
 interface Props {
   end: 'from' | 'to';
@@ -39,6 +42,13 @@ export function AddressChooser(props: Props): ReactElement {
   const title = TITLES[end];
   const others = addresses.filter(({ id }) => id !== otherId);
   const shown = chosen ? [chosen] : others.slice(0, SUGGESTIONS);
+  const adding = {
+    icon: Plus,
+    label: 'Add an address',
+    disabled: !online,
+    onPress: () => navigation.navigate('AddressForm', { pickFor: end }),
+    testID: `${end}-add`,
+  };
   return (
     <Stack gap="none" testID={`${end}-chooser`}>
       <FieldFrame ref={ref} error={error} testID={end}>
@@ -47,11 +57,9 @@ export function AddressChooser(props: Props): ReactElement {
           {action}
         </Stack>
         {shown.length === 0 ? (
-          <Text muted>
-            {end === 'from'
-              ? 'Add the place where your bags start.'
-              : 'Add the place where you’ll meet them.'}
-          </Text>
+          <MenuGroup>
+            <MenuItem {...adding} note={INVITATIONS[end]} />
+          </MenuGroup>
         ) : (
           <Stack role="radiogroup" aria-label={title}>
             {shown.map((address) => (
@@ -67,14 +75,7 @@ export function AddressChooser(props: Props): ReactElement {
         )}
       </FieldFrame>
       <Stack row spread wrap gap="none">
-        <TextLink
-          icon={Plus}
-          label="Add an address"
-          spokenLabel={`Add an address to ship ${end}`}
-          disabled={!online}
-          onPress={() => navigation.navigate('AddressForm', { pickFor: end })}
-          testID={`${end}-add`}
-        />
+        {shown.length > 0 && <TextLink {...adding} spokenLabel={`Add an address to ship ${end}`} />}
         {(chosen ? addresses : others).length > shown.length && (
           <TextLink
             label={chosen ? 'Change' : `See all ${addresses.length}`}

@@ -56,7 +56,12 @@ export function FromToStep(): ReactElement {
   }
 
   return (
-    <WizardFrame step="FromTo" question="Where are your bags going?" onContinue={onContinue}>
+    <WizardFrame
+      step="FromTo"
+      question="Where are your bags going?"
+      news={<StartOver />}
+      onContinue={onContinue}
+    >
       <Loaded query={addresses} what="your addresses">
         {(list) => (
           <>
@@ -98,7 +103,6 @@ export function FromToStep(): ReactElement {
                 refOf={refOf}
               />
             )}
-            <StartOver />
           </>
         )}
       </Loaded>

@@ -6,15 +6,17 @@ import { Dialog } from '../../../kit/Dialog';
 import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
 import { TextLink } from '../../../kit/TextLink';
+import { space } from '../../../kit/tokens';
 
+/** Offered once there are bags, so that choosing an address does not move the page. */
 export function StartOver(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const begun = useAppSelector(({ draft }) => draft.toAddressId !== null || draft.bags.length > 0);
+  const begun = useAppSelector(({ draft }) => draft.bags.length > 0);
   const [asking, setAsking] = useState(false);
   if (!begun) return null;
   return (
-    <Stack row spread wrap gap="none">
-      <Text variant="note">This trip is saved as you go.</Text>
+    <Stack row spread wrap gap="none" style={{ marginVertical: -space.sm }}>
+      <Text variant="note">Your unfinished trip is saved.</Text>
       <TextLink icon={RotateCcw} label="Start over" onPress={() => setAsking(true)} testID="start-over" />
       <Dialog
         visible={asking}

@@ -7,12 +7,12 @@ import type { Checkout } from './checkout';
 
 /** Why the last tap on Pay booked nothing. */
 export function CheckoutNews({ checkout }: { checkout: Checkout }): ReactElement | null {
-  const { failure, repricing, oldTotalCents, amounts, pay } = checkout;
+  const { failure, repricing, oldTotalCents, amounts, retry } = checkout;
   if (repricing) return null;
   if (failure) {
     return (
       <Spotlight>
-        <FailureNotice failure={failure} onRetry={pay} />
+        <FailureNotice failure={failure} onRetry={retry} />
       </Spotlight>
     );
   }

@@ -19,7 +19,7 @@ const STEP_WORDS: Record<PaymentStep, string> = {
 export function PaymentProgress({ payment }: { payment: Checkout['payment'] }): ReactElement {
   const step = payment.progress?.paymentStep;
   const silent =
-    payment.phase === 'sending' ? 'Paying and making your labels' : 'Waiting for the server’s answer';
+    payment.phase === 'sending' ? 'Paying and making your labels' : 'Finding out if it went through';
   const words = step ? STEP_WORDS[step] : silent;
   useAnnouncement(words);
   return (

@@ -43,13 +43,13 @@ export function ReviewStep(): ReactElement {
     else terms.current?.focus();
   }
 
-  const total = formatCents(amounts.totalCents);
-  const label = repricing ? 'Updating the price' : `Pay ${total}`;
+  const label = repricing ? 'Updating the price' : `Pay ${formatCents(amounts.totalCents)}`;
   return (
     <WizardFrame
       step="Review"
       question={HEADINGS[payment.phase]}
-      continueLabel={paying ? `Paying ${total}` : label}
+      continueLabel={paying ? 'Paying' : label}
+      news={!paying && <CheckoutNews checkout={checkout} />}
       busy={paying || repricing}
       disabled={!online}
       onContinue={onPay}
@@ -57,7 +57,6 @@ export function ReviewStep(): ReactElement {
       {paying && <PaymentProgress payment={payment} />}
       {!paying && quote && (
         <>
-          <CheckoutNews checkout={checkout} />
           <TripSummary quote={quote} />
           <PriceCard quote={quote} amounts={amounts} />
           <PromoField checkout={checkout} />

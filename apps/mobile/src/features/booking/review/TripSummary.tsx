@@ -1,8 +1,8 @@
 import {
   counted,
-  formatAddress,
   formatDay,
   formatDelivery,
+  formatStreet,
   formatTown,
   formatWindow,
   isLate,
@@ -40,8 +40,8 @@ export function TripSummary({ quote }: { quote: Quote }): ReactElement {
           icon={MapPin}
           title={`${formatTown(from)} → ${formatTown(to)}`}
           notes={[
-            `From ${formatAddress(from)}`,
-            `To ${to.company ? `${to.company}, ` : ''}${formatAddress(to)}`,
+            `From ${formatStreet(from)}, ${from.zip}`,
+            `To ${to.company ? `${to.company}, ` : ''}${formatStreet(to)}, ${to.zip}`,
             holdFor.wanted &&
               holdFor.arrivalDate &&
               `Hold for ${holdFor.guestName.trim()}, arriving ${formatDay(holdFor.arrivalDate)}`,

@@ -28,6 +28,8 @@ export interface Checkout {
   oldTotalCents: number | undefined;
   failure: Failure | undefined;
   applyCode: (code: string) => Promise<void>;
+  /** Repeats a re-quote that failed. */
+  retry: () => Promise<void>;
   pay: () => void;
 }
 
@@ -48,6 +50,7 @@ export function useCheckout(): Checkout {
   };
 
   async function requote(code: string | null | undefined): Promise<void> {
+    setRefusal(undefined);
     setOldTotalCents(amounts.totalCents);
     if ((await quoting.run()) && code) await promo.apply(code);
   }
@@ -107,5 +110,6 @@ export function useCheckout(): Checkout {
 
   const repricing = quoting.busy || promo.busy;
   const failure = refusal ?? quoting.failure;
-  return { quote, amounts, promo, payment, repricing, oldTotalCents, failure, applyCode, pay };
+  const retry = (): Promise<void> => requote(applied?.code);
+  return { quote, amounts, promo, payment, repricing, oldTotalCents, failure, applyCode, retry, pay };
 }

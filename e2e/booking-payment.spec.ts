@@ -1,0 +1,127 @@
+import { formatCents } from '@luggage/core';
+import { expect, test } from './support/fixtures';
+import { checkView } from './support/views';
+import { wizardOn } from './support/wizard';
+
+/** Gives what the providers have recorded from now on, since a worker's ledger outlives a test. */
+async function watchLedger(server) {
+  const before = await server.ledger();
+  return async () => {
+    const { payments, labels } = await server.ledger();
+    return {
+      payments: payments.slice(before.payments.length).map(({ state, amountCents }) => [state, amountCents]),
+      voided: labels.slice(before.labels.length).map(({ voided }) => voided),
+    };
+  };
+}
+
+test('Check 7: a decline and a failed label leave no charge, and paying again works', async ({
+  page,
+  server,
+  traveller,
+}) => {
+  const { get, tap, ...wizard } = wizardOn(page);
+  const ledger = await watchLedger(server);
+  await wizard.toReview(traveller, 2);
+  const total = await wizard.total();
+
+  await tap('payment-method-test_card_low_limit');
+  const payRequest = page.waitForRequest('**/pay');
+  await wizard.pay();
+  const tripId = (await payRequest).url().split('/').at(-2);
+  await expect(get('refusal')).toContainText(/declined.*no charge remains/i);
+  await expect(get('refusal')).toBeInViewport();
+  await checkView(page, 'booking-review-declined');
+
+  await tap('payment-method-test_card');
+  await server.fault({ call: 'buyLabel', mode: 'refuse', parcel: 2 });
+  await wizard.pay();
+  await expect(get('refusal')).toContainText(/label.*no charge remains/i);
+  await expect.poll(ledger).toEqual({
+    payments: [
+      ['declined', total],
+      ['released', total],
+    ],
+    voided: [true],
+  });
+  expect((await traveller.trip(tripId)).status).toBe('quoted');
+
+  await wizard.pay();
+  expect((await wizard.booked()).tripId).toBe(tripId);
+  expect((await ledger()).payments.slice(2)).toEqual([['captured', total]]);
+});
+
+test('Checks 8 and 11: Pay is disabled offline, and an expired quote is shown again before any charge', async ({
+  page,
+  context,
+  server,
+  traveller,
+}) => {
+  const { get, tap, ...wizard } = wizardOn(page);
+  const ledger = await watchLedger(server);
+  await wizard.toReview(traveller);
+  const full = await wizard.total();
+  // A code that was typed but not applied still counts.
+  await get('promo').fill('ship25');
+  await wizard.pay();
+  await expect(get('line-discount')).toHaveText('−$25.00');
+  expect(await wizard.total()).toBe(full - 2_500);
+
+  await context.setOffline(true);
+  await expect(get('offline-banner')).toBeVisible();
+  await expect(get('continue-Review')).toBeDisabled();
+  await checkView(page, 'booking-review-offline');
+  await context.setOffline(false);
+
+  await server.setClock('2027-03-09T15:20:00Z');
+  await wizard.pay();
+  const price = formatCents(full - 2_500);
+  await expect(get('requoted')).toContainText(`It was ${price} and is still ${price}`);
+  await expect(get('requoted')).toBeInViewport();
+  await checkView(page, 'booking-review-requoted');
+  expect((await ledger()).payments).toEqual([]);
+
+  // The code follows the trip to another service.
+  await tap('edit-Rates');
+  await tap('rate-two_day');
+  await wizard.leave('Rates');
+  await expect(get('line-discount')).toHaveText('−$25.00');
+  const total = await wizard.total();
+  await wizard.pay();
+  await wizard.booked();
+  expect((await ledger()).payments).toEqual([['captured', total]]);
+});
+
+test('a lost reply, a double tap and a reload during a slow payment each charge once', async ({
+  page,
+  server,
+  traveller,
+}) => {
+  const { get, tap, ...wizard } = wizardOn(page);
+  const ledger = await watchLedger(server);
+  await wizard.toReview(traveller);
+  const total = await wizard.total();
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/pay', loseReply);
+  await get('accept-terms').check();
+  await get('continue-Review').dblclick();
+  await expect(page.getByRole('heading', { name: 'Checking your payment' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^(Back|Close|Edit)/ })).toHaveCount(0);
+  await checkView(page, 'booking-review-checking');
+  await page.evaluate(() => history.back());
+  await expect(get('payment-progress')).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+  await wizard.booked();
+  expect(await ledger()).toEqual({ payments: [['captured', total]], voided: [false] });
+
+  await tap('ship-again');
+  await wizard.leave('Collection');
+  await wizard.leave('Rates');
+  await server.fault({ call: 'capture', mode: 'delay', ms: 3_000 });
+  await wizard.pay();
+  await expect.poll(async () => (await ledger()).payments).toHaveLength(2);
+  await page.goto('/');
+  await expect(page).toHaveURL(/justBooked/);
+  await wizard.booked();
+  expect(await ledger()).toEqual({ payments: Array(2).fill(['captured', total]), voided: [false, false] });
+});

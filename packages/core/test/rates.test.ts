@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { adviceWords, perParcelWords, rankQuotes, secondsLeft, spareWords, suggestedQuote } from '../src';
+import { check } from './seeded';
+
+const quote = (id, totalCents, day, dueBy = null, spareBusinessDays = null) => ({
+  id,
+  totalCents,
+  estDeliveryDate: `2027-03-${day}`,
+  dueBy,
+  spareBusinessDays,
+});
+const marked = (quotes, mark) =>
+  rankQuotes(quotes)
+    .filter((ranked) => ranked[mark])
+    .map((ranked) => ranked.quote.id);
+
+test('a near trip: ground beats the dearer services that arrive no sooner', () => {
+  const quotes = [
+    quote('early', 9_000, 11, '08:30'),
+    quote('three_day', 3_000, 15),
+    quote('saver', 6_000, 11),
+    quote('ground', 2_000, 11),
+    quote('morning', 7_000, 11, '10:30'),
+  ];
+  expect(marked(quotes, 'cheapest')).toEqual(['ground']);
+  expect(marked(quotes, 'fastest')).toEqual(['early']);
+  expect(marked(quotes, 'outdone')).toEqual(['three_day', 'saver']);
+});
+
+test('a tie on price goes to the sooner, and a tie on arrival to the cheaper', () => {
+  const quotes = [quote('slow', 100, 15), quote('dear', 200, 12), quote('best', 100, 12)];
+  expect(marked(quotes, 'cheapest')).toEqual(['best']);
+  expect(marked(quotes, 'fastest')).toEqual(['best']);
+});
+
+test('neither the cheapest nor the fastest is ever played down', () => {
+  const terms = fc.tuple(
+    fc.nat(5),
+    fc.integer({ min: 10, max: 13 }),
+    fc.constantFrom(null, '08:30', '12:00'),
+  );
+  check(
+    fc.property(fc.array(terms, { minLength: 1 }), (all) => {
+      const ranked = rankQuotes(all.map((each, at) => quote(at, ...each)));
+      expect(ranked.filter(({ cheapest }) => cheapest).map(({ outdone }) => outdone)).toEqual([false]);
+      expect(ranked.filter(({ fastest }) => fastest).map(({ outdone }) => outdone)).toEqual([false]);
+    }),
+  );
+});
+
+test('the suggestion is the recommended service, else the cheapest in time, and never a late one', () => {
+  const late = quote('late', 100, 15, null, -1);
+  const tight = quote('tight', 200, 12, null, 0);
+  const safe = quote('safe', 300, 11, null, 1);
+  const suggested = (quotes, recommendedQuoteId = null) => suggestedQuote({ quotes, recommendedQuoteId })?.id;
+  expect(suggested([late, tight, safe], 'safe')).toBe('safe');
+  expect(suggested([late, tight])).toBe('tight');
+  expect(suggested([late])).toBeUndefined();
+  expect(suggested([quote('dear', 2, 11), quote('cheap', 1, 15)])).toBe('cheap');
+});
+
+test.each([
+  [10, 2, '2027-03-12', '2 days to spare'],
+  [11, 1, '2027-03-12', '1 day to spare'],
+  [12, 0, '2027-03-12', 'Arrives that day'],
+  [12, 0, '2027-03-14', 'Arrives the last business day before'],
+  [15, -1, '2027-03-14', 'Too late'],
+])('arriving on March %i with %i spare days before %s is "%s"', (day, spare, needBy, words) => {
+  expect(spareWords(quote('any', 1, day, null, spare), needBy)).toBe(words);
+});
+
+test('the price of a bag is one figure, or a range when the bags differ', () => {
+  const words = (...rates) => perParcelWords({ parcels: rates.map((rateCents) => ({ rateCents })) });
+  expect(words(6_120, 6_120)).toBe('$61.20 a bag');
+  expect(words(14_005, 6_120, 9_000)).toBe('$61.20 to $140.05 a bag');
+});
+
+test('advice names the fee that it avoids, if there is one', () => {
+  const advice = { action: '2 in shorter', savingCents: 6_422 };
+  expect(adviceWords({ ...advice, avoids: null })).toBe('2 in shorter saves $64.22');
+  expect(adviceWords({ ...advice, avoids: 'the large-parcel fee' })).toBe(
+    '2 in shorter avoids the large-parcel fee and saves $64.22',
+  );
+});
+
+test.each([
+  [0, 900],
+  [899_001, 1],
+  [900_000, 0],
+  [5_000_000, 0],
+  [-60_000, 900],
+])('%i ms after its answer a quote has %i s left', (elapsedMs, left) => {
+  const answer = { quotedAt: '2027-03-09T15:00:00Z', quotes: [{ expiresAt: '2027-03-09T15:15:00Z' }] };
+  expect(secondsLeft(answer, elapsedMs)).toBe(left);
+});
