@@ -49,7 +49,9 @@ export const draftSlice = createSlice({
   name: 'draft',
   initialState,
   reducers: {
-    draftChanged: (draft, { payload }: PayloadAction<Partial<Draft>>) => ({ ...draft, ...payload }),
+    draftChanged(draft, { payload }: PayloadAction<Partial<Draft>>) {
+      Object.assign(draft, payload);
+    },
     draftCleared: () => initialState,
     /** Copies a trip's addresses, bags and way of collection. Its dates are left for the traveller to choose. */
     draftFromTrip(_draft, { payload: { trip, reversed } }: PayloadAction<{ trip: Trip; reversed: boolean }>) {

@@ -5,7 +5,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Package from 'lucide-react-native/icons/package';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type BagDraft, bagDraftName, measuredBags, readBag } from '../../../data/bag-draft';
 import { useAppSelector } from '../../../data/store';
@@ -23,7 +23,7 @@ interface Props {
   focusOn: FocusRequest | undefined;
   checked: boolean;
   canDuplicate: boolean;
-  onToggle: () => void;
+  onToggle: (bag: BagDraft) => void;
   onDuplicate: (bag: BagDraft) => void;
   onRemove: (bag: BagDraft) => void;
 }
@@ -37,7 +37,7 @@ function summaryOf(bag: BagDraft, open: boolean): { text: string; tint?: string 
 }
 
 /** Reads its own bag from the store, so that typing in one bag renders no other. */
-export function BagCard(props: Props): ReactElement | null {
+export const BagCard = memo(function BagCard(props: Props): ReactElement | null {
   const { position, focusOn, checked, canDuplicate, onToggle, onDuplicate, onRemove } = props;
   const bag = useAppSelector((state) => state.draft.bags[position - 1]);
   if (!bag) return null;
@@ -48,7 +48,7 @@ export function BagCard(props: Props): ReactElement | null {
     <View style={outlined} testID={`bag-${position}`}>
       <Tappable
         aria-expanded={!!focusOn}
-        onPress={onToggle}
+        onPress={() => onToggle(bag)}
         style={styles.head}
         testID={`bag-${position}-toggle`}
       >
@@ -87,7 +87,7 @@ export function BagCard(props: Props): ReactElement | null {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },

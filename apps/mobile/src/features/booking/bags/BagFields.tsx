@@ -11,9 +11,9 @@ import { useFieldFocus } from '../field-focus';
 import { Coverage } from './Coverage';
 
 const SIDES = [
-  { field: 'lengthIn', label: 'Length' },
-  { field: 'widthIn', label: 'Width' },
-  { field: 'heightIn', label: 'Height' },
+  { field: 'lengthIn', label: 'Length (in)' },
+  { field: 'widthIn', label: 'Width (in)' },
+  { field: 'heightIn', label: 'Height (in)' },
 ] as const;
 
 const PACKAGING = [
@@ -94,13 +94,7 @@ export function BagFields({ bag, problems, checked, focusOn }: Props): ReactElem
           >
             <Stack row wrap gap="sm">
               {SIDES.map(({ field, label }) => (
-                <Field
-                  key={field}
-                  {...input(field)}
-                  label={label}
-                  unit="in"
-                  aria-invalid={!!errorOf(field)}
-                />
+                <Field key={field} {...input(field)} label={label} aria-invalid={!!errorOf(field)} />
               ))}
             </Stack>
           </FieldFrame>

@@ -1,6 +1,6 @@
 import { counted, LIMITS, type OwnedBag, type Product } from '@luggage/core';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { BAG_FIELDS, type BagDraft, type BagField, type BagValues, readBag } from '../../../data/bag-draft';
 import { useOwnedBags } from '../../../data/bags';
@@ -47,18 +47,28 @@ export function BagsStep(): ReactElement {
   const spareBags = spareUnits(owned.data ?? [], modelIds);
   const full = keys.length >= LIMITS.parcelsPerTrip;
 
-  function add(values: BagValues): void {
-    const bag = dispatch(bagAdded(values)).payload;
-    setPicking(false);
-    setChecked(false);
-    setRemoved(undefined);
-    setOpen({ key: bag.key, field: firstFault(bag) });
-  }
+  const add = useCallback(
+    (values: BagValues) => {
+      const bag = dispatch(bagAdded(values)).payload;
+      setPicking(false);
+      setChecked(false);
+      setRemoved(undefined);
+      setOpen({ key: bag.key, field: firstFault(bag) });
+    },
+    [dispatch],
+  );
 
-  function remove(bag: BagDraft): void {
-    dispatch(bagRemoved(bag.key));
-    setRemoved(bag);
-  }
+  const remove = useCallback(
+    (bag: BagDraft) => {
+      dispatch(bagRemoved(bag.key));
+      setRemoved(bag);
+    },
+    [dispatch],
+  );
+
+  const toggle = useCallback(({ key }: BagDraft) => {
+    setOpen((was) => ({ key: was.key === key ? undefined : key, field: undefined }));
+  }, []);
 
   function onContinue(): void {
     const { bags } = store.getState().draft;
@@ -92,7 +102,7 @@ export function BagsStep(): ReactElement {
               focusOn={open.key === key ? open : undefined}
               checked={checked}
               canDuplicate={!full && (!modelIds[at] || spareBags.some(({ id }) => id === modelIds[at]))}
-              onToggle={() => setOpen({ key: open.key === key ? undefined : key, field: undefined })}
+              onToggle={toggle}
               onDuplicate={add}
               onRemove={remove}
             />
