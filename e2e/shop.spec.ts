@@ -73,7 +73,7 @@ test('a mixed cart survives a reload, is bought with a promo code, and half of i
   await checkView(page, 'orders-list');
 
   await preorder.getByTestId('cancel-order').click();
-  await expect(page.getByText('We’ll refund the $100.00')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('We’ll refund the $100.00');
   await checkView(page, 'orders-cancel');
   await page.getByTestId('cancel-order-dialog-confirm').click();
   await expect(preorder.getByTestId('order-status')).toHaveText('Refunded');
