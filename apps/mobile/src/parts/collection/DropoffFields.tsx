@@ -1,9 +1,7 @@
 import type { DropoffBag } from '@luggage/core';
 import type { ReactElement } from 'react';
-import { withShipDate } from '../../data/collection-draft';
 import { Notice } from '../../kit/Notice';
 import { SwitchRow } from '../../kit/SwitchRow';
-import { DayStrip } from './DayStrip';
 import type { CollectionFieldsProps } from './fields-props';
 import { LocationFinder } from './LocationFinder';
 
@@ -12,15 +10,6 @@ export function DropoffFields(props: CollectionFieldsProps & { bags: readonly Dr
   const date = draft.date ?? options.dropoffDays[0]?.date ?? options.today;
   return (
     <>
-      <DayStrip
-        {...check.field('date')}
-        label="Drop-off day"
-        days={options.dropoffDays}
-        options={options}
-        value={draft.date}
-        onChange={(day) => onChange(withShipDate(draft, day))}
-        testID="dropoff-day"
-      />
       {date === options.today && (
         <Notice
           kind="info"
@@ -36,8 +25,8 @@ export function DropoffFields(props: CollectionFieldsProps & { bags: readonly Dr
         testID="no-printer"
       />
       <LocationFinder
-        {...check.field('location')}
         key={from.zip}
+        {...check.field('location')}
         startZip={from.zip}
         needs={{ date, bags, noPrinter: draft.noPrinter }}
         chosen={draft.location}

@@ -1,14 +1,12 @@
 import { counted, formatTown, LIMITS, PICKUP_SPOT_NAMES, pickupSpot } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { withShipDate } from '../../data/collection-draft';
 import { TimeField } from '../../device/TimeField';
 import { Field } from '../../kit/Field';
 import { FieldFrame } from '../../kit/FieldFrame';
 import { FilterChips } from '../../kit/FilterChips';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
-import { DayStrip } from './DayStrip';
 import type { CollectionFieldsProps } from './fields-props';
 
 const SPOTS = pickupSpot.options.map((value) => ({ value, label: PICKUP_SPOT_NAMES[value] }));
@@ -17,15 +15,6 @@ const SPOT_QUESTION = 'Where will the bags be? (optional)';
 export function PickupFields({ draft, onChange, options, from, check }: CollectionFieldsProps): ReactElement {
   return (
     <>
-      <DayStrip
-        {...check.field('date')}
-        label="Pickup day"
-        days={options.days}
-        options={options}
-        value={draft.date}
-        onChange={(date) => onChange(withShipDate(draft, date))}
-        testID="pickup-day"
-      />
       <Stack gap="sm">
         <Stack row wrap style={styles.times}>
           <TimeField
