@@ -1,13 +1,10 @@
 import { hash } from 'node:crypto';
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
-import { given, givenColumns, statement } from '../db/statement';
 import { conflict, Refusal, signedOut } from '../errors';
-import { users } from '../features/auth/tables';
 import { newId } from '../ids';
 import type { Services } from '../services';
-import { LEASE_SECONDS, newLease, runLeased } from './lease';
-import type { Attempt, Procedure } from './procedure';
-import { attempts, type AttemptRow } from './tables';
+import { LEASE_SECONDS, runLeased } from './lease';
+import { failureOf, type Attempt, type Procedure } from './procedure';
+import { findProgress, findRelated, insertAttempt, type Progress } from './records';
 
 /** Under the 10 s that we promise, and well under the app's 15 s timeout. */
 const ANSWER_WITHIN_MS = 9_000;
@@ -44,64 +41,11 @@ export interface AttemptAnswer {
   running: boolean;
 }
 
-type Progress = Pick<
-  AttemptRow,
-  'id' | 'key' | 'fingerprint' | 'procedure' | 'subjectId' | 'status' | 'failure'
->;
-const { id, key, fingerprint, procedure, subjectId, status, failure } = attempts;
-const progress = { id, key, fingerprint, procedure, subjectId, status, failure };
-
-const findRelated = statement((orm) =>
-  orm
-    .select(progress)
-    .from(attempts)
-    .where(
-      or(
-        and(eq(attempts.userId, given('userId')), eq(key, given('key'))),
-        and(
-          eq(subjectId, given('subjectId')),
-          sql`status = 'running'`,
-          sql`(${attempts.userId} = ${given('userId')}) is true`,
-        ),
-      ),
-    ),
-);
-
-const findProgress = statement((orm) =>
-  orm
-    .select(progress)
-    .from(attempts)
-    .where(eq(id, given('id'))),
-);
-
-/** Deleting an account locks the same row, so the two cannot cross. */
-const holdAccount = statement((orm) =>
-  orm
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, given('userId')), isNull(users.deletedAt)))
-    .for('key share'),
-);
-
-const insertAttempt = statement((orm) =>
-  orm
-    .insert(attempts)
-    .values({
-      ...givenColumns(attempts, [
-        'id',
-        'userId',
-        'key',
-        'fingerprint',
-        'procedure',
-        'subjectId',
-        'plan',
-        'openedAt',
-      ]),
-      leaseUntil: newLease,
-    })
-    .onConflictDoNothing()
-    .returning({ id }),
-);
+interface Asked<Plan> extends AttemptRequest<Plan> {
+  fingerprint: string;
+  /** When to answer that the work is still running. */
+  deadline: number;
+}
 
 export function stillWorking(): Refusal {
   return conflict(
@@ -110,14 +54,10 @@ export function stillWorking(): Refusal {
   );
 }
 
-async function findToFollow(
-  services: Services,
-  request: AttemptRequest<unknown>,
-  print: string,
-): Promise<Progress | undefined> {
-  const related = await findRelated(services.db, { ...request });
-  const repeated = related.find((attempt) => attempt.key === request.key);
-  if (repeated && repeated.fingerprint !== print) {
+async function findToFollow({ db }: Services, asked: Asked<unknown>): Promise<Progress | undefined> {
+  const related = await findRelated(db, { ...asked });
+  const repeated = related.find((attempt) => attempt.key === asked.key);
+  if (repeated && repeated.fingerprint !== asked.fingerprint) {
     throw new Refusal(
       422,
       'idempotency_key_reused',
@@ -125,57 +65,36 @@ async function findToFollow(
     );
   }
   const found = repeated ?? related[0];
-  const differs = request.followOnlyRepeats
-    ? found?.fingerprint !== print
-    : found?.procedure !== request.procedure.name;
+  const differs = asked.followOnlyRepeats
+    ? found?.fingerprint !== asked.fingerprint
+    : found?.procedure !== asked.procedure.name;
   if (found && differs) throw stillWorking();
   return found;
 }
 
-async function open<Plan>(
-  services: Services,
-  request: AttemptRequest<Plan>,
-  print: string,
-): Promise<Attempt<Plan> | null> {
-  const { db, jobs, clock } = services;
-  const { userId } = request;
-  const attemptId = newId();
-  const opening = await request.prepare(attemptId);
+async function open<Plan>({ db, jobs, clock }: Services, asked: Asked<Plan>): Promise<Attempt<Plan> | null> {
+  const { userId, key, fingerprint, procedure } = asked;
+  const id = newId();
+  const opening = await asked.prepare(id);
   if (!opening) return null;
-  const attempt = {
-    id: attemptId,
-    userId,
-    subjectId: opening.subjectId,
-    plan: opening.plan,
-    openedAt: clock.now(),
-  };
+  const attempt = { id, userId, subjectId: opening.subjectId, plan: opening.plan, openedAt: clock.now() };
   await db.transaction(async () => {
-    if ((await holdAccount(db, { userId })).length === 0) throw signedOut();
-    const inserted = await insertAttempt(db, {
-      ...attempt,
-      key: request.key,
-      fingerprint: print,
-      procedure: request.procedure.name,
-    });
-    if (inserted.length === 0) throw new Raced();
+    const row = { ...attempt, key, fingerprint, procedure: procedure.name, failure: null };
+    if (!(await insertAttempt(db, { ...row, status: 'running' }))) throw new Raced();
     await opening.claim();
-    await jobs.enqueue('resume-attempt', attemptId, LEASE_SECONDS);
+    await jobs.enqueue('resume-attempt', id, LEASE_SECONDS);
   });
   return { ...attempt, step: 'authorize' };
 }
 
-async function follow(
-  { db, background }: Services,
-  attemptId: string,
-  deadline: number,
-): Promise<AttemptAnswer> {
+async function follow({ db, background }: Services, id: string, deadline: number): Promise<AttemptAnswer> {
   for (;;) {
-    const [attempt] = await findProgress(db, { id: attemptId });
+    const [attempt] = await findProgress(db, { id });
     if (!attempt) throw signedOut();
-    if (attempt.failure)
-      throw new Refusal(attempt.failure.status, attempt.failure.code, attempt.failure.message);
+    const { failure, subjectId } = attempt;
+    if (failure) throw new Refusal(failure.status, failure.code, failure.message, failure.fields);
     const running = attempt.status === 'running';
-    if (!running || Date.now() >= deadline) return { subjectId: attempt.subjectId, running };
+    if (!running || Date.now() >= deadline || background.stopping) return { subjectId, running };
     await background.pause(FOLLOW_MS);
   }
 }
@@ -187,34 +106,73 @@ function untilDeadline(work: Promise<unknown>, deadline: number): Promise<unknow
   });
 }
 
+async function openOrFollow<Plan>(services: Services, asked: Asked<Plan>): Promise<AttemptAnswer> {
+  let refusal: Refusal | undefined;
+  for (let races = 0; races < MOST_RACES; races++) {
+    const existing = await findToFollow(services, asked);
+    if (existing) return follow(services, existing.id, asked.deadline);
+    if (refusal) throw refusal;
+    let attempt;
+    try {
+      attempt = await open(services, asked);
+    } catch (error) {
+      // Another device may have caused the refusal, say by taking a code's last use. So look once more.
+      if (error instanceof Refusal) refusal = error;
+      else if (!(error instanceof Raced)) throw error;
+      continue;
+    }
+    if (!attempt) return { subjectId: asked.subjectId, running: false };
+    await untilDeadline(runLeased(services, asked.procedure, attempt), asked.deadline);
+    return follow(services, attempt.id, asked.deadline);
+  }
+  throw refusal ?? stillWorking();
+}
+
+/** After any other error, the app repeats its request under the same key. */
+function isDefinite(error: unknown): error is Refusal {
+  return error instanceof Refusal && error.status < 500 && error.status !== 401 && error.status !== 429;
+}
+
+/**
+ * A refusal tells the app that nothing was charged, so it takes the key: a slower copy of the request then
+ * cannot open. If that copy has the key already, its answer is the true one.
+ */
+async function refuseForGood(
+  services: Services,
+  asked: Asked<unknown>,
+  refusal: Refusal,
+): Promise<AttemptAnswer> {
+  const { userId, key, fingerprint, procedure, subjectId } = asked;
+  const id = newId();
+  const recorded = await insertAttempt(services.db, {
+    id,
+    userId,
+    key,
+    fingerprint,
+    procedure: procedure.name,
+    subjectId: subjectId ?? id,
+    status: 'failed',
+    plan: null,
+    failure: failureOf(refusal),
+    openedAt: services.clock.now(),
+  });
+  const first = recorded ? undefined : await findToFollow(services, asked);
+  if (!first) throw refusal;
+  return follow(services, first.id, asked.deadline);
+}
+
 /** Opens and runs an attempt, or follows the one that this key or subject already has. Throws its failure. */
 export async function carryOut<Plan>(
   services: Services,
   request: AttemptRequest<Plan>,
 ): Promise<AttemptAnswer> {
-  const deadline = Date.now() + ANSWER_WITHIN_MS;
-  const print = hash(
-    'sha256',
-    JSON.stringify([request.procedure.name, request.subjectId, request.input]),
-    'base64url',
-  );
-  let refusal: Refusal | undefined;
-  for (let races = 0; races < MOST_RACES; races++) {
-    const existing = await findToFollow(services, request, print);
-    if (existing) return follow(services, existing.id, deadline);
-    if (refusal) throw refusal;
-    let attempt;
-    try {
-      attempt = await open(services, request, print);
-    } catch (error) {
-      // A twin of this request may have caused the refusal, say by taking a code's last use. So look once more.
-      if (error instanceof Refusal) refusal = error;
-      else if (!(error instanceof Raced)) throw error;
-      continue;
-    }
-    if (!attempt) return { subjectId: request.subjectId, running: false };
-    await untilDeadline(runLeased(services, request.procedure, attempt), deadline);
-    return follow(services, attempt.id, deadline);
+  const wanted = JSON.stringify([request.procedure.name, request.subjectId, request.input]);
+  const fingerprint = hash('sha256', wanted, 'base64url');
+  const asked = { ...request, fingerprint, deadline: Date.now() + ANSWER_WITHIN_MS };
+  try {
+    return await openOrFollow(services, asked);
+  } catch (error) {
+    if (isDefinite(error)) return refuseForGood(services, asked, error);
+    throw error;
   }
-  throw refusal ?? stillWorking();
 }

@@ -1,7 +1,7 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { TryAgain, type Job } from '../jobs/jobs';
 import type { Services } from '../services';
-import { HandedOver, type Attempt, type Procedure } from './procedure';
+import { flagIfOverdue, HandedOver, type Attempt, type Procedure } from './procedure';
 import { attempts } from './tables';
 
 // The lease only saves repeated calls. Two runners on one attempt still end it once: references and the
@@ -25,7 +25,11 @@ export function runLeased<Plan>(
     try {
       await procedure.run(services, attempt);
     } catch (error) {
-      if (!(error instanceof HandedOver)) throw error;
+      if (error instanceof HandedOver) return;
+      const reason = `Our server keeps failing to finish ${procedure.name} ${attempt.id}, and goes on trying. Its log has the error`;
+      const stuck = { subjectKind: procedure.subjectKind, reason };
+      await flagIfOverdue(services, attempt, stuck).catch(() => undefined);
+      throw error;
     } finally {
       clearInterval(renewal);
     }

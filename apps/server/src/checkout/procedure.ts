@@ -14,6 +14,7 @@ export interface Attempt<Plan> extends Pick<AttemptRow, 'id' | 'userId' | 'subje
 /** Work across providers that must reach its end. After a crash it is run again from the start. */
 export interface Procedure<Plan> {
   name: string;
+  subjectKind: SubjectKind;
   run(services: Services, attempt: Attempt<Plan>): Promise<void>;
 }
 
@@ -47,21 +48,43 @@ export async function untilAnswered<Value>(
   }
 }
 
-/** For a call that may not be given up: staff hear of it after two minutes, and it goes on being repeated. */
-export async function insist<Value>(
+export interface Stuck {
+  subjectKind: SubjectKind;
+  reason: string;
+}
+
+/** Staff hear of an attempt that is still stuck after two minutes. Settling it clears the flag. */
+export async function flagIfOverdue(
   services: Services,
   attempt: Attempt<unknown>,
-  stuck: { subjectKind: SubjectKind; reason: string },
+  stuck: Stuck,
+): Promise<void> {
+  if (!isOverdue(services, attempt)) return;
+  const { db } = services;
+  const { id, userId, subjectId } = attempt;
+  await db.transaction(async () => {
+    const running = await db.orm
+      .select({ id: attempts.id })
+      .from(attempts)
+      .where(and(eq(attempts.id, id), eq(attempts.status, 'running')))
+      .for('share');
+    if (running.length === 0) throw new HandedOver();
+    await flagForStaff(services, { ...stuck, kind: 'attempt', sourceId: id, userId, subjectId });
+  });
+}
+
+/** For a call that may not be given up. */
+export function insist<Value>(
+  services: Services,
+  attempt: Attempt<unknown>,
+  stuck: Stuck,
   call: () => Promise<Outcome<Value>>,
 ): Promise<Outcome<Value>> {
-  const { id, userId, subjectId } = attempt;
-  const outcome = await untilAnswered(services, call, async () => {
-    if (isOverdue(services, attempt))
-      await flagForStaff(services, { ...stuck, kind: 'attempt', sourceId: id, userId, subjectId });
-    return false;
-  });
-  if (isOverdue(services, attempt)) await clearFlag(services, id);
-  return outcome;
+  return untilAnswered(services, call, () => flagIfOverdue(services, attempt, stuck).then(() => false));
+}
+
+export function failureOf(refusal: Refusal): AttemptRow['failure'] {
+  return { ...refusal.problem, status: refusal.status };
 }
 
 const endAttempt = statement((orm) =>
@@ -74,12 +97,13 @@ const endAttempt = statement((orm) =>
 
 /** Ends the attempt and records what follows from it, in one transaction and only once. */
 export function settle<Result>(
-  { db, jobs }: Services,
+  services: Services,
   attempt: Attempt<unknown>,
   refusal: Refusal | null,
   record: () => Promise<Result>,
 ): Promise<Result> {
-  const failure = refusal && { ...refusal.problem, status: refusal.status };
+  const { db, jobs } = services;
+  const failure = refusal && failureOf(refusal);
   return db.transaction(async () => {
     const ended = await endAttempt(db, {
       id: attempt.id,
@@ -88,6 +112,7 @@ export function settle<Result>(
       failure,
     });
     if (ended.length === 0) throw new HandedOver();
+    if (isOverdue(services, attempt)) await clearFlag(services, attempt.id);
     await jobs.drop('resume-attempt', attempt.id);
     return record();
   });

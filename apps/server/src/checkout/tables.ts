@@ -6,7 +6,7 @@ import { users } from '../features/auth/tables';
 import type { SubjectKind } from '../features/flags/tables';
 import type { Undo } from './undo';
 
-/** One run of a payment, a change of pickup or a cancellation. */
+/** One run of a payment, a change of pickup or a cancellation; or a refusal of one, which keeps its key. */
 export const attempts = pgTable(
   'attempts',
   {

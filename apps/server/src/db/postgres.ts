@@ -6,6 +6,8 @@ import { MIGRATIONS_FOLDER } from '../paths';
 import { DatabaseDown, type Driver, type Route } from './driver';
 
 const START_UP_LOCK = 7_420_001;
+/** A server that vanishes closes no connection. Without a limit, its queries would fill the pool for many minutes. */
+const QUERY_LIMIT_MS = 10_000;
 
 /** Lost connections, shutdowns, exhausted resources and deadlocks: all pass, so the caller should try again. */
 function rethrow(error: unknown): never {
@@ -13,18 +15,22 @@ function rethrow(error: unknown): never {
   throw passing ? new DatabaseDown('The database did not answer', { cause: error }) : error;
 }
 
+function isDatabaseDown(error: unknown): boolean {
+  return error instanceof DatabaseDown || (error instanceof Error && error.cause instanceof DatabaseDown);
+}
+
 export function openPostgres(
   url: string,
   poolSize: number,
   current: Route<pg.PoolClient>,
 ): Driver<pg.PoolClient> {
+  const connection = { connectionString: url, connectionTimeoutMillis: 5_000, keepAlive: true };
   const pool = new pg.Pool({
-    connectionString: url,
+    ...connection,
     max: poolSize,
-    connectionTimeoutMillis: 5_000,
     idleTimeoutMillis: 60_000,
-    keepAlive: true,
-    idle_in_transaction_session_timeout: 30_000,
+    query_timeout: QUERY_LIMIT_MS,
+    idle_in_transaction_session_timeout: QUERY_LIMIT_MS,
   });
   // A dropped connection fails its own query. Unheard, the event would also end the process.
   const ignore = (): void => undefined;
@@ -53,7 +59,9 @@ export function openPostgres(
         await client.query('commit').catch(rethrow);
         return result;
       } catch (error) {
-        await client.query('rollback').catch(() => (broken = true));
+        // Closing a connection rolls back too, and does not wait for a server that is gone.
+        broken = isDatabaseDown(error);
+        if (!broken) await client.query('rollback').catch(() => (broken = true));
         throw error;
       } finally {
         client.release(broken);
@@ -61,7 +69,9 @@ export function openPostgres(
     },
 
     async migrate(setUp) {
-      const client = await pool.connect().catch((error: Error & { code?: string }) => {
+      // Not from the pool, since a migration, or the wait for another's, may take any time.
+      const client = new pg.Client(connection).on('error', ignore);
+      await client.connect().catch((error: Error & { code?: string }) => {
         throw new SetupProblem(
           `Could not connect to the database in DATABASE_URL: ${error.message || error.code}`,
         );
@@ -72,7 +82,7 @@ export function openPostgres(
         await setUp();
       } finally {
         // Ending the connection frees the lock.
-        client.release(true);
+        await client.end();
       }
     },
 

@@ -2,14 +2,20 @@ import PgBoss from 'pg-boss';
 import type { Database } from '../db/database';
 import type { Background } from './background';
 
-/** Backing off doubles the wait from 1 s up to about a day, so 22 retries span more than a week. */
+/** Backing off doubles the wait from 1 s up to about a day, so 23 tries span about a week. */
 const QUEUES = {
-  'resume-attempt': { concurrency: 16, retryLimit: 1e9, retryBackoff: false, expireInSeconds: 5 },
-  reverse: { concurrency: 16, retryLimit: 1e9, retryBackoff: true, expireInSeconds: 45 },
-  'send-mail': { concurrency: 24, retryLimit: 22, retryBackoff: true, expireInSeconds: 30 },
+  'resume-attempt': { concurrency: 16, retryBackoff: false, mostTries: Infinity },
+  reverse: { concurrency: 16, retryBackoff: true, mostTries: Infinity },
+  'send-mail': { concurrency: 24, retryBackoff: true, mostTries: 23 },
 };
+/** Only its handler ends a job, so a crash in its last try cannot lose it. */
+const RETRIES = { retryLimit: 1e9, retryDelay: 1 };
+/** A process renews the jobs that it is working on. Those of a dead one expire, and are tried again. */
+const EXPIRY_SECONDS = 6;
+const RENEW_MS = 1_500;
+const RENEW = `update pgboss.job set started_on = now() where name = $1 and id = $2 and state = 'active'`;
 const POLL_MS = 500;
-const EXPIRY_CHECK_MS = 2_000;
+const EXPIRY_CHECK_MS = 1_000;
 
 export type QueueName = keyof typeof QUEUES;
 
@@ -51,8 +57,8 @@ export class Jobs {
 
   /** Joins the caller's transaction. A job already queued under this id stays as it is. */
   async enqueue(queue: QueueName, id: string, delaySeconds = 0): Promise<void> {
-    const { concurrency, ...retries } = QUEUES[queue];
-    await this.boss.send(queue, {}, { ...retries, retryDelay: 1, id, startAfter: delaySeconds });
+    const options = { ...RETRIES, retryBackoff: QUEUES[queue].retryBackoff, expireInSeconds: EXPIRY_SECONDS };
+    await this.boss.send(queue, {}, { ...options, id, startAfter: delaySeconds });
     if (delaySeconds === 0) this.db.afterCommit(() => this.workers.get(queue)?.wake());
   }
 
@@ -86,14 +92,21 @@ export class Jobs {
 
   // pg-boss's own workers pause between batches and fail a batch as one. This one keeps its slots full.
   private createWorker(queue: QueueName, handle: JobHandler): Worker {
-    const { boss, background } = this;
+    const { boss, background, db } = this;
     const active = new Set<Promise<unknown>>();
     let fetching: Promise<unknown> | null = null;
     let moreWaiting = false;
 
-    async function perform({ id, retryCount, retryLimit }: PgBoss.JobWithMetadata): Promise<void> {
+    async function keepingAlive(id: string, work: Promise<void>): Promise<void> {
+      const renew = (): Promise<unknown> => db.runSql(RENEW, [queue, id]);
+      const renewal = setInterval(() => void background.run('Job renewal', renew), RENEW_MS);
+      await work.finally(() => clearInterval(renewal));
+    }
+
+    async function perform({ id, retryCount }: PgBoss.JobWithMetadata): Promise<void> {
+      const tries = retryCount + 1;
       try {
-        await handle({ id, tries: retryCount + 1, lastTry: retryCount >= retryLimit });
+        await keepingAlive(id, handle({ id, tries, lastTry: tries >= QUEUES[queue].mostTries }));
       } catch (error) {
         await boss.fail(queue, id);
         if (error instanceof TryAgain) return;

@@ -99,6 +99,7 @@ async function recordCancellation(
 /** One label at a time, so that a bag scanned meanwhile stops it as early as possible. */
 export const cancellation: Procedure<object> = {
   name: 'cancel-trip',
+  subjectKind: 'trip',
   async run(services, attempt) {
     let stoppedBy: Refusal | null = null;
     for (const parcel of await parcelsOf(services, [attempt.subjectId])) {
@@ -136,8 +137,8 @@ async function prepareCancellation(
     await confirmUnscanned(services, tripId, alreadyMoving());
   } catch (error) {
     // Another request's cancellation makes the parcels look changed too.
-    if ((await ownedTrip(services, userId, tripId)).status === 'cancelled') return null;
-    throw error;
+    const trip = await ownedTrip(services, userId, tripId);
+    throw trip.activity || trip.status !== 'labeled' ? new Raced() : error;
   }
   return {
     subjectId: tripId,

@@ -70,6 +70,7 @@ async function prepareBooking(
   if (trip.status === 'cancelled')
     throw conflict('trip_cancelled', 'This trip was cancelled. Book a new one');
   if (trip.status !== 'quoted') return null;
+  if (trip.activity) throw new Raced();
   const { promoCode } = input;
   const { quote, costs, totals } = await offerOf(services, trip, input.quoteId, promoCode);
   checkExpectedTotal(totals.totalCents, input.expectedTotalCents);

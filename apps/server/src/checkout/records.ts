@@ -1,0 +1,77 @@
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { given, givenColumns, statement } from '../db/statement';
+import { signedOut } from '../errors';
+import { users } from '../features/auth/tables';
+import { newLease } from './lease';
+import { attempts, type AttemptRow } from './tables';
+
+export type Progress = Pick<
+  AttemptRow,
+  'id' | 'key' | 'fingerprint' | 'procedure' | 'subjectId' | 'status' | 'failure'
+>;
+const { id, key, fingerprint, procedure, subjectId, status, failure } = attempts;
+const progress = { id, key, fingerprint, procedure, subjectId, status, failure };
+
+/** The user's attempt under this key, and the one that is running on this subject. */
+export const findRelated = statement((orm) =>
+  orm
+    .select(progress)
+    .from(attempts)
+    .where(
+      or(
+        and(eq(attempts.userId, given('userId')), eq(key, given('key'))),
+        and(
+          eq(subjectId, given('subjectId')),
+          sql`status = 'running'`,
+          sql`(${attempts.userId} = ${given('userId')}) is true`,
+        ),
+      ),
+    ),
+);
+
+export const findProgress = statement((orm) =>
+  orm
+    .select(progress)
+    .from(attempts)
+    .where(eq(id, given('id'))),
+);
+
+/** Deleting an account locks the same row, so the two cannot cross. */
+const holdAccount = statement((orm) =>
+  orm
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, given('userId')), isNull(users.deletedAt)))
+    .for('key share'),
+);
+
+const insert = statement((orm) =>
+  orm
+    .insert(attempts)
+    .values({
+      ...givenColumns(attempts, [
+        'id',
+        'userId',
+        'key',
+        'fingerprint',
+        'procedure',
+        'subjectId',
+        'status',
+        'plan',
+        'failure',
+        'openedAt',
+      ]),
+      leaseUntil: newLease,
+    })
+    .onConflictDoNothing()
+    .returning({ id }),
+);
+
+/** False if its key is taken, or if it would be the second to run on its subject. */
+export function insertAttempt(db: Database, row: Omit<AttemptRow, 'step' | 'leaseUntil'>): Promise<boolean> {
+  return db.transaction(async () => {
+    if ((await holdAccount(db, { userId: row.userId })).length === 0) throw signedOut();
+    return (await insert(db, row)).length > 0;
+  });
+}
