@@ -3,6 +3,7 @@ import { formatCents, formatDelivery } from '@luggage/core';
 import { BOX, boxes, DROPOFF } from '../apps/server/test/support/travellers';
 import { expect, test, type Traveller } from './support/fixtures';
 import { checkView } from './support/views';
+import { wizardOn } from './support/wizard';
 
 // For most of Boston's day, it is already tomorrow here.
 test.use({ timezoneId: 'Pacific/Kiritimati' });
@@ -13,23 +14,19 @@ const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ 
 const rows = (page: Page) => page.getByTestId('location-list').getByRole('radio');
 
 async function reachCollection(page: Page, traveller: Traveller, bag: string) {
-  await page.getByRole('button', { name: /Ship luggage/ }).click();
-  await page.getByTestId(`to-${traveller.toAddressId}`).click();
-  await page.getByTestId('continue-FromTo').click();
-  await page.getByTestId(`add-${bag}`).click();
-  await page.getByTestId('bag-weightLb').fill('30');
-  await page.getByTestId('continue-Bags').click();
+  const wizard = wizardOn(page);
+  await wizard.toBags(traveller);
+  await wizard.addBag(bag, { weightLb: '30' });
+  await wizard.leave('Bags');
   await expect(page.getByTestId('collection-fee')).toBeVisible();
 }
 
 async function payAndOpen(page: Page, traveller: Traveller) {
-  await page.getByTestId('continue-Collection').click();
-  await page.getByTestId('rate-ground').click();
-  await page.getByTestId('continue-Rates').click();
-  await page.getByTestId('accept-terms').click();
-  await page.getByTestId('continue-Review').click();
-  await expect(page.getByTestId('collection-card')).toBeVisible();
-  return (await traveller.call('listTrips')).items[0];
+  const wizard = wizardOn(page);
+  await wizard.leave('Collection');
+  await wizard.leave('Rates');
+  await wizard.pay();
+  return traveller.trip((await wizard.booked()).tripId);
 }
 
 async function chooseTime(page: Page, field: string, time: string) {
