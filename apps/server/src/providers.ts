@@ -36,7 +36,11 @@ export function openProviders({
     guard(state ? withFaults(calls, { db, state, background }) : calls, db, log);
 
   return {
-    carrier: { ...prepare(carrier.calls), identity: carrier.identity },
+    carrier: {
+      ...prepare(carrier.calls),
+      identity: carrier.identity,
+      forget: (labels) => carrier.forget(labels),
+    },
     payments: prepare(payments.calls),
     mailer: { ...prepare(mailer.calls), forget: (ids) => mailer.forget(ids) },
     sandbox: state && { state, endpoints: sandboxEndpoints(state, carrier.sandbox, payments.sandbox) },

@@ -3,14 +3,14 @@ import type { Clock } from './clock';
 import type { Database } from './db/database';
 import type { Background } from './jobs/background';
 import type { Jobs } from './jobs/jobs';
-import type { CarrierCalls, CarrierIdentity } from './ports/carrier';
+import type { Carrier, CarrierCalls } from './ports/carrier';
 import type { MailCalls } from './ports/mail';
 import type { Guarded } from './ports/guard';
 import type { PaymentCalls } from './ports/payments';
 import type { Settings } from './settings';
 
 export interface Providers {
-  carrier: Guarded<CarrierCalls> & { identity: CarrierIdentity };
+  carrier: Guarded<CarrierCalls> & Omit<Carrier, 'calls'>;
   payments: Guarded<PaymentCalls>;
   mailer: Guarded<MailCalls> & { forget(ids: readonly string[]): Promise<void> };
 }

@@ -18,6 +18,7 @@ export * from './contract/shop';
 export * from './contract/tracking';
 export * from './contract/trips';
 export * from './rules/address';
+export * from './rules/bearing-map';
 export * from './rules/collection';
 export * from './rules/date-words';
 export * from './rules/dates';

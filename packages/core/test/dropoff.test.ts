@@ -38,6 +38,9 @@ describe('whether a location takes the bags', () => {
 
   it('refuses on a closed day, and without a printer at either end', () => {
     expect(refusalAt(COUNTER, needs([], { date: '2027-03-13' }))).toMatch(/closed/);
+    const at = (today, timeNow) => refusalAt(COUNTER, needs([], { now: { today, timeNow } }));
+    expect(at('2027-03-11', '23:00')).toMatch(/last drop-off here has passed/);
+    expect([at('2027-03-11', '09:00'), at('2027-03-10', '23:00')]).toEqual([null, null]);
     expect(refusalAt(COUNTER, needs([], { noPrinter: true }))).toMatch(/doesn’t print/);
   });
 

@@ -125,4 +125,6 @@ export interface CarrierIdentity {
 export interface Carrier {
   identity: CarrierIdentity;
   calls: CarrierCalls;
+  /** For erasing an account: removes whatever personal data the adapter itself keeps about these labels. */
+  forget(labelReferences: readonly string[]): Promise<void>;
 }

@@ -91,7 +91,11 @@ test('erasure leaves no name, address or phone anywhere, and keeps the amounts',
   const neighbour = await server.traveller();
   const neighboursTrip = await bookOneBag(neighbour);
 
-  const trip = await bookOneBag(traveller, { ...PICKUP, pickupSpot: 'front_door', driverNote: 'Side gate' });
+  const trip = await bookOneBag(traveller, {
+    ...PICKUP,
+    pickupSpot: 'front_door',
+    driverNote: `Ring for ${name}`,
+  });
   await scan(traveller, trip, 'delivered');
   const { tripId: draftId } = await traveller.quote();
   const { bag, params } = await buyBag(traveller);

@@ -73,7 +73,7 @@ export async function wellEquipped(server) {
     addOwnedBag: { body: { bagModelId: product.id, quantity: 1 } },
     removeOwnedBag: about(bag),
 
-    getCollectionOptions: { query: { addressId: fromAddressId } },
+    getCollectionOptions: { query: { addressId: fromAddressId, tripId: booked.id } },
     listLocations: { query: { zip: '02108' } },
     quoteTrip: {
       body: owner.quoteBody({

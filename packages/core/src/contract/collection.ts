@@ -11,6 +11,7 @@ const days = z.array(z.object({ date: plainDate }));
 export const collectionOptionsSchema = z.object({
   timeZone: z.string().describe('Of the address; days and times are its own'),
   today: plainDate,
+  timeNow: clockTime,
   days: days.describe('Pickup days'),
   dropoffDays: days,
   holidays: z
@@ -74,7 +75,12 @@ export const collectionRoutes = {
     path: '/pickup-options',
     summary: 'Pickup and drop-off days, hours and the pickup fee for an address',
     access: 'user',
-    query: z.object({ addressId: id }),
+    query: z.object({
+      addressId: id,
+      tripId: id
+        .optional()
+        .describe('Use this trip’s own copy of the address, which later edits do not change'),
+    }),
     response: collectionOptionsSchema,
   },
   listLocations: {

@@ -16,6 +16,8 @@ export interface DropoffNeeds {
   date: string;
   bags: readonly DropoffBag[];
   noPrinter: boolean;
+  /** The date and time at the From address, where known. */
+  now?: { today: string; timeNow: string };
 }
 
 export interface RankedLocation {
@@ -50,8 +52,13 @@ function limitPassed(bag: DropoffBag, limits: NonNullable<DropoffLocation['limit
 }
 
 /** Why a location will not do, or null if it will. */
-export function refusalAt(location: DropoffLocation, { date, bags, noPrinter }: DropoffNeeds): string | null {
-  if (!hoursOn(location, date)) return 'This location is closed that day';
+export function refusalAt(
+  location: DropoffLocation,
+  { date, bags, noPrinter, now }: DropoffNeeds,
+): string | null {
+  const hours = hoursOn(location, date);
+  if (!hours) return 'This location is closed that day';
+  if (now?.today === date && now.timeNow >= hours.lastDropoff) return 'Today’s last drop-off here has passed';
   for (const [index, bag] of bags.entries()) {
     const limit = location.limits && limitPassed(bag, location.limits);
     // A nickname may be singular or plural, so the sentence gives it no verb.
@@ -79,5 +86,3 @@ export function rankLocations(
     )
     .map((ranked, index) => ({ ...ranked, number: index + 1 }));
 }
-
-export * from './bearing-map';

@@ -48,7 +48,7 @@ function startingDraft(
 export function RescheduleForm({ trip, method, phase, refusal, onEdit, onConfirm }: Props): ReactElement {
   const online = useOnline();
   const { height } = useWindowDimensions();
-  const options = useCollectionOptions({ query: { addressId: trip.fromAddressId } });
+  const options = useCollectionOptions({ query: { addressId: trip.fromAddressId, tripId: trip.id } });
   const [edited, setEdited] = useState<CollectionDraft>();
   const [problem, setProblem] = useState<string>();
   const draft = edited ?? startingDraft(trip, method, options.data);

@@ -28,7 +28,7 @@ export function DropoffFields(props: CollectionFieldsProps & { bags: readonly Dr
         key={from.zip}
         {...check.field('location')}
         startZip={from.zip}
-        needs={{ date, bags, noPrinter: draft.noPrinter }}
+        needs={{ date, bags, noPrinter: draft.noPrinter, now: options }}
         chosen={draft.location}
         onChoose={(location) => onChange({ ...draft, location })}
       />

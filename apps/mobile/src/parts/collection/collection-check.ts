@@ -32,7 +32,8 @@ function problemsOf(
   if (!input || !date) return { date: 'Choose a day' };
   const { pickupDate, shipDate, readyTime, closeTime } = collectionProblems(input, options);
   const day = pickupDate ?? shipDate;
-  const refusal = method === 'dropoff' && location && refusalAt(location, { date, bags, noPrinter });
+  const refusal =
+    method === 'dropoff' && location && refusalAt(location, { date, bags, noPrinter, now: options });
   return {
     date: day && `${formatDay(date)} isn’t available. ${day}`,
     readyTime,

@@ -20,7 +20,7 @@ function workOut(now: Date, timeZone: string): CollectionDays {
   }
   const stillOpen = isBusinessDay(dayOf(today)) && time < lastDropoff;
   const dropoffDays = stillOpen ? [{ date: today }, ...days] : days;
-  return { timeZone, today, days, dropoffDays, holidays, window: pickup.window };
+  return { timeZone, today, timeNow: time, days, dropoffDays, holidays, window: pickup.window };
 }
 
 export function collectionDays(now: Date, timeZone: string): CollectionDays {

@@ -34,6 +34,7 @@ export function createCarrier(setup: { db: Database; clock: Clock; markupPercent
       cancelPickup: pickups.cancelPickup,
       track: labels.track,
     },
+    forget: pickups.forgetNotes,
     sandbox: {
       addScan: labels.addScan,
       missPickup: pickups.missPickup,

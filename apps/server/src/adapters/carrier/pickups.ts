@@ -1,5 +1,5 @@
 import { collectionProblems, type CollectionOptions, type Ledger, type PostalAddress } from '@luggage/core';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, isNull, sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import type { CarrierCalls, PickupRequest } from '../../ports/carrier';
@@ -11,6 +11,7 @@ import { NOT_SERVED, servedPlace } from './route';
 import { carrierPickups as pickups } from './tables';
 
 interface PickupDesk extends Pick<CarrierCalls, 'pickupOptions' | 'schedulePickup' | 'cancelPickup'> {
+  forgetNotes: (labelReferences: readonly string[]) => Promise<void>;
   missPickup: (confirmation: string) => Promise<boolean>;
   ledger: () => Promise<Ledger['pickups']>;
 }
@@ -55,10 +56,13 @@ export function createPickupDesk({ orm }: Database, clock: Clock, pricing: Prici
     async schedulePickup(request) {
       const options = optionsAt(request.address);
       if (options.state !== 'done') return options;
+      const refusal = refusalOf(request, options.value);
       const [first] = await insert.execute({
         ...request,
+        // A note may name someone, so it is kept only while a driver might need it.
+        note: refusal ? null : request.note,
         confirmation: newConfirmation(),
-        refusal: refusalOf(request, options.value),
+        refusal,
         createdAt: clock.now(),
       });
       if (!first) return UNKNOWN;
@@ -70,12 +74,21 @@ export function createPickupDesk({ orm }: Database, clock: Clock, pricing: Prici
       const found = await orm
         .update(pickups)
         .set({
+          note: null,
           cancelledAt: sql`coalesce(${pickups.cancelledAt}, ${clock.now().toISOString()})`,
           dropoffDate: sql`coalesce(${pickups.dropoffDate}, ${dropoffDate})`,
         })
         .where(and(eq(pickups.reference, handle), accepted))
         .returning({ reference: pickups.reference });
       return found.length > 0 ? done(null) : refused('The carrier has no such pickup');
+    },
+
+    async forgetNotes(labelReferences) {
+      if (labelReferences.length === 0) return;
+      await orm
+        .update(pickups)
+        .set({ note: null })
+        .where(arrayOverlaps(pickups.labelReferences, [...labelReferences]));
     },
 
     async missPickup(confirmation) {

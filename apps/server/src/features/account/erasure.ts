@@ -10,7 +10,7 @@ import { staffFlags } from '../flags/tables';
 import { mails } from '../mail/tables';
 import { passkeyHandoffs, passkeys } from '../passkeys/tables';
 import { eraseOrders } from '../shop/erasure';
-import { isBooked, isUnpaid, trips } from '../trips/tables';
+import { isBooked, isUnpaid, parcels, trips } from '../trips/tables';
 import { mailedCodes, strayMails } from './tables';
 
 const USERS_OWN = [addresses, ownedBags, staffFlags, signIns, mailedCodes, passkeys, passkeyHandoffs];
@@ -49,6 +49,12 @@ function erase(services: Services, userId: string): Promise<void> {
       })
       .where(eq(users.id, userId));
     await orm.delete(attempts).where(eq(attempts.userId, userId));
+    const labels = await orm
+      .select({ reference: parcels.labelReference })
+      .from(parcels)
+      .innerJoin(trips, eq(trips.id, parcels.tripId))
+      .where(and(eq(trips.userId, userId), isBooked));
+    await services.carrier.forget(labels.map(({ reference }) => reference));
     // Booked and unpaid trips have an index each.
     for (const part of [isBooked, isUnpaid])
       await orm.delete(trips).where(and(eq(trips.userId, userId), part));

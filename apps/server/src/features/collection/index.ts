@@ -11,8 +11,7 @@ export const collectionFeature: Feature = {
   endpoints: implement(
     { ...collectionRoutes, ...reschedulingRoutes },
     {
-      getCollectionOptions: (services, { user, query }) =>
-        collectionOptionsAt(services, user.id, query.addressId),
+      getCollectionOptions: (services, { user, query }) => collectionOptionsAt(services, user.id, query),
       listLocations: async (services, { query }) => ({
         items: await locationsNear(services, query.zip),
         notice: services.carrier.identity.notice,

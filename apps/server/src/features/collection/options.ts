@@ -4,14 +4,16 @@ import { invalid } from '../../errors';
 import { needed } from '../../ports/guard';
 import type { Services } from '../../services';
 import { ownedAddress } from '../addresses/addresses';
+import { ownedTrip } from '../trips/queries';
 
 export async function collectionOptionsAt(
   services: Services,
   userId: string,
-  addressId: string,
+  { addressId, tripId }: { addressId: string; tripId?: string },
 ): Promise<CollectionOptions> {
   const { postal } = await ownedAddress(services, userId, addressId);
-  return needed(await services.carrier.pickupOptions({ address: postal }));
+  const address = tripId ? (await ownedTrip(services, userId, tripId)).from : postal;
+  return needed(await services.carrier.pickupOptions({ address }));
 }
 
 export async function locationsNear({ carrier }: Services, zip: string): Promise<DropoffLocation[]> {

@@ -24,6 +24,7 @@ export const staffFlags = pgTable(
   },
   (table) => [
     uniqueIndex('staff_flags_open_source').on(table.sourceId).where(isNull(table.resolvedAt)),
+    index('staff_flags_user').on(table.userId),
     index('staff_flags_open').on(table.id).where(isNull(table.resolvedAt)),
   ],
 );
