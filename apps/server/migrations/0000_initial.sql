@@ -388,6 +388,7 @@ CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE "users"
 CREATE INDEX "users_to_erase" ON "users" USING btree ("erase_after") WHERE "users"."erase_after" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "owned_bags_model" ON "owned_bags" USING btree ("user_id","bag_model_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_flags_open_source" ON "staff_flags" USING btree ("source_id") WHERE "staff_flags"."resolved_at" is null;--> statement-breakpoint
+CREATE INDEX "staff_flags_user" ON "staff_flags" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "staff_flags_open" ON "staff_flags" USING btree ("id") WHERE "staff_flags"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "mails_user" ON "mails" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "passkey_handoffs_expiry" ON "passkey_handoffs" USING btree ("expires_at");--> statement-breakpoint
