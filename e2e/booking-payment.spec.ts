@@ -1,27 +1,31 @@
 import { formatCents } from '@luggage/core';
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
 import { checkView } from './support/views';
 import { wizardOn } from './support/wizard';
 
-/** Gives what the providers have recorded from now on, since a worker's ledger outlives a test. */
-async function watchLedger(server) {
-  const before = await server.ledger();
-  return async () => {
-    const { payments, labels } = await server.ledger();
-    return {
-      payments: payments.slice(before.payments.length).map(({ state, amountCents }) => [state, amountCents]),
-      voided: labels.slice(before.labels.length).map(({ voided }) => voided),
-    };
-  };
-}
+const test = base.extend({
+  /** Gives what the providers have recorded during this test, since a worker's ledger outlives it. */
+  async ledger({ server }, provide) {
+    const before = await server.ledger();
+    await provide(async () => {
+      const { payments, labels } = await server.ledger();
+      return {
+        payments: payments
+          .slice(before.payments.length)
+          .map(({ state, amountCents }) => [state, amountCents]),
+        voided: labels.slice(before.labels.length).map(({ voided }) => voided),
+      };
+    });
+  },
+});
 
 test('Check 7: a decline and a failed label leave no charge, and paying again works', async ({
   page,
   server,
   traveller,
+  ledger,
 }) => {
   const { get, tap, ...wizard } = wizardOn(page);
-  const ledger = await watchLedger(server);
   await wizard.toReview(traveller, 2);
   const total = await wizard.total();
 
@@ -56,9 +60,9 @@ test('Checks 8 and 11: Pay is disabled offline, and an expired quote is shown ag
   context,
   server,
   traveller,
+  ledger,
 }) => {
   const { get, tap, ...wizard } = wizardOn(page);
-  const ledger = await watchLedger(server);
   await wizard.toReview(traveller);
   const full = await wizard.total();
   // A code that was typed but not applied still counts.
@@ -96,9 +100,9 @@ test('a lost reply, a double tap and a reload during a slow payment each charge 
   page,
   server,
   traveller,
+  ledger,
 }) => {
   const { get, tap, ...wizard } = wizardOn(page);
-  const ledger = await watchLedger(server);
   await wizard.toReview(traveller);
   const total = await wizard.total();
   const loseReply = (route) => route.fetch().then(() => route.abort());

@@ -20,7 +20,7 @@ import { useAppSelector } from '../../../data/store';
 import { Card } from '../../../kit/Card';
 import { Text } from '../../../kit/Text';
 import { tones } from '../../../kit/tokens';
-import { SummaryRow } from './SummaryRow';
+import { EditableFact } from './EditableFact';
 
 export function TripSummary({ quote }: { quote: Quote }): ReactElement {
   const { fromAddressId, toAddressId, holdFor, needBy, bags, collection } = useAppSelector(
@@ -35,7 +35,7 @@ export function TripSummary({ quote }: { quote: Quote }): ReactElement {
   return (
     <Card testID="trip-summary">
       {from && to && (
-        <SummaryRow
+        <EditableFact
           step="FromTo"
           icon={MapPin}
           title={`${formatTown(from)} → ${formatTown(to)}`}
@@ -48,14 +48,14 @@ export function TripSummary({ quote }: { quote: Quote }): ReactElement {
           ]}
         />
       )}
-      <SummaryRow
+      <EditableFact
         step="Bags"
         icon={Luggage}
         title={counted(bags.length, 'bag')}
         notes={[`${Number(pounds.toFixed(2))} lb in all`]}
       />
       {collection.date && (
-        <SummaryRow
+        <EditableFact
           step="Collection"
           icon={Truck}
           title={`${pickup ? 'Pickup' : 'Drop-off'} ${formatDay(collection.date)}`}
@@ -69,7 +69,7 @@ export function TripSummary({ quote }: { quote: Quote }): ReactElement {
           }
         />
       )}
-      <SummaryRow
+      <EditableFact
         step="Rates"
         icon={CalendarCheck}
         title={`Arrives ${formatDelivery(quote.estDeliveryDate, quote.dueBy)}`}
@@ -80,7 +80,7 @@ export function TripSummary({ quote }: { quote: Quote }): ReactElement {
             {`Needed by ${formatDay(needBy)}: ${spareWords(quote, needBy).toLowerCase()}`}
           </Text>
         )}
-      </SummaryRow>
+      </EditableFact>
     </Card>
   );
 }

@@ -55,9 +55,10 @@ export function useCheckout(): Checkout {
     if ((await quoting.run()) && code) await promo.apply(code);
   }
 
-  async function applyCode(code: string): Promise<void> {
-    setOldTotalCents(undefined);
-    if ((await promo.apply(code)) === 'expired') await requote(code);
+  function applyCode(code: string): Promise<void> {
+    return promo
+      .apply(code)
+      .then((result) => (result === 'expired' ? requote(code) : setOldTotalCents(undefined)));
   }
 
   const payment = useKeyedCall('payForTrip', {

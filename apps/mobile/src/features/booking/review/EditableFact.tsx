@@ -17,7 +17,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function SummaryRow({ icon, title, notes, step, children }: Props): ReactElement {
+export function EditableFact({ icon, title, notes, step, children }: Props): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Stack row style={{ alignItems: 'flex-start' }}>
