@@ -192,6 +192,7 @@ test('the carrier’s ledger is in the database, in creation order, without refu
   const [first, second] = [await buy(), await buy()];
   const pickup = await first.schedule({ spot: 'side_door', note: 'Gate 4#, "ring"' });
   await carrier.schedulePickup(pickupRequest({ date: '2027-03-13' }));
+  expect((await openCarrier().sandbox.ledger()).pickups.at(-1).note).toBe('Gate 4#, "ring"');
   await first.void();
   await cancel(pickup);
   const { labels, pickups } = await openCarrier().sandbox.ledger();
@@ -204,7 +205,7 @@ test('the carrier’s ledger is in the database, in creation order, without refu
     cancelled: true,
     date: '2027-03-10',
     spot: 'side_door',
-    note: 'Gate 4#, "ring"',
+    note: null,
   });
 });
 
