@@ -1,7 +1,6 @@
 import type { OwnedBag } from '@luggage/core';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useOwnedBags, useRemoveOwnedBag } from '../../data/bags';
 import { useOnline } from '../../data/connection';
@@ -9,9 +8,9 @@ import { useAppNavigation } from '../../data/navigation';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
 import { NothingHere } from '../../kit/NothingHere';
-import { RoundButton } from '../../kit/RoundButton';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
+import { TextLink } from '../../kit/TextLink';
 import { ActionDialog } from '../../parts/ActionDialog';
 import { LoadedList } from '../../parts/LoadedList';
 import { ProductPicture } from '../../parts/ProductPicture';
@@ -57,15 +56,17 @@ export function MyBagsScreen(): ReactElement {
               <Stack grow gap="none">
                 <Text variant="heading">{bag.model.name}</Text>
                 <Text variant="note">{modelNote(bag.model)}</Text>
-                <Text variant="label">{`Quantity: ${bag.quantity}`}</Text>
+                <Stack row spread wrap gap="xs">
+                  <Text variant="label">{`Quantity: ${bag.quantity}`}</Text>
+                  <TextLink
+                    label="Remove"
+                    spokenLabel={`Remove ${bag.model.name}`}
+                    disabled={!online}
+                    onPress={() => setRemoving(bag)}
+                    testID="owned-bag-remove"
+                  />
+                </Stack>
               </Stack>
-              <RoundButton
-                icon={Trash}
-                label={`Remove ${bag.model.name}`}
-                disabled={!online}
-                onPress={() => setRemoving(bag)}
-                testID="owned-bag-remove"
-              />
             </Stack>
           </Card>
         )}
