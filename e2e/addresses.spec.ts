@@ -101,7 +101,7 @@ test('adds, edits, prefers, finds and deletes addresses', async ({ page, travell
 
   await page.getByRole('button', { name: 'Delete Hotel' }).click();
   await page.getByTestId('address-delete-dialog-confirm').click();
-  await expect(page.getByTestId('refusal')).toContainText('An active trip uses this address');
+  await expect(page.getByRole('dialog')).toContainText('An active trip uses this address');
   await checkView(page, 'addresses-delete-refused');
   await page.getByTestId('address-delete-dialog-cancel').click();
 

@@ -83,6 +83,7 @@ test('staff retry one stuck refund, and take over another', async ({ page, serve
   await page.getByTestId('admin-dialog-confirm').click();
   await expect(flagOf(silent)).toContainText('Retries stopped by Priya Raman');
   await flagOf(silent).getByTestId('admin-flag-resolve').click();
+  await expect(page.getByRole('dialog')).toContainText('Did you do this by hand?');
   await checkView(page, 'admin-resolve');
   await page.getByRole('button', { name: 'Yes, I did it by hand' }).click();
   await expect(flagOf(silent)).toBeHidden();
