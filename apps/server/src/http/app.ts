@@ -66,7 +66,7 @@ export async function createApp(services: Services, endpoints: Endpoint[]): Prom
   const app = createFastify(settings, services.log);
   app.setErrorHandler(sendProblem);
   acceptJsonOnly(app);
-  await addSecurityHeaders(app, settings);
+  addSecurityHeaders(app, settings);
 
   let closing = false;
   app.addHook('preClose', (done) => ((closing = true), done()));

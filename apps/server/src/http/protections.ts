@@ -1,12 +1,13 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@luggage/core';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { Refusal } from '../errors';
 import type { Settings } from '../settings';
 
-export async function addSecurityHeaders(app: FastifyInstance, { production }: Settings): Promise<void> {
-  await app.register(helmet, {
+export function addSecurityHeaders(app: FastifyInstance, { production }: Settings): void {
+  // Fastify's own plugin would work the policy out again for every request.
+  const setHeaders = helmet({
     strictTransportSecurity: production,
     contentSecurityPolicy: {
       useDefaults: false,
@@ -24,6 +25,7 @@ export async function addSecurityHeaders(app: FastifyInstance, { production }: S
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
 
 /** Counted in each process's memory: it guards that process. Sign-in and mail limits are in the database. */

@@ -1,7 +1,8 @@
 import { createHmac, hash, randomBytes } from 'node:crypto';
 import { addMinutes, type SignedIn, type User } from '@luggage/core';
-import { and, eq, isNull, lt } from 'drizzle-orm';
+import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { batched } from '../../db/batched';
 import { given, statement } from '../../db/statement';
 import { signedOut } from '../../errors';
 import { newId } from '../../ids';
@@ -108,13 +109,18 @@ export async function dropIdleSignIns({ db }: Services): Promise<void> {
   await db.orm.delete(signIns).where(lt(signIns.rotatedAt, idleLimit()));
 }
 
-const findCaller = statement((orm) =>
+const findCallers = statement((orm) =>
   orm
     .select({ id: users.id, email: users.email, name: users.name, role: users.role, signInId: signIns.id })
     .from(signIns)
     .innerJoin(users, and(eq(users.id, signIns.userId), isNull(users.deletedAt)))
-    .where(eq(signIns.id, given('signInId'))),
+    .where(sql`${signIns.id} = any(${given('ids')}::uuid[])`),
 );
+
+const findCaller = batched(async (db, ids: readonly string[]) => {
+  const callers = await findCallers(db, { ids });
+  return ids.map((id) => callers.find(({ signInId }) => signInId === id));
+});
 
 /** Asks the database every time, so that signing out, a reset or a lost role takes effect at once. */
 export async function callerOf(services: Services, accessToken: string): Promise<Caller> {
@@ -124,7 +130,7 @@ export async function callerOf(services: Services, accessToken: string): Promise
   } catch {
     throw signedOut();
   }
-  const [caller] = await findCaller(services.db, { signInId });
+  const caller = await findCaller(services.db, signInId);
   if (!caller) throw signedOut();
   return caller;
 }

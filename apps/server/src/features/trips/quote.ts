@@ -11,7 +11,8 @@ import {
 } from '@luggage/core';
 import { and, count, eq, inArray, isNull, lt, ne, sql } from 'drizzle-orm';
 import { stillWorking } from '../../checkout/attempts';
-import { given, givenColumns, statement } from '../../db/statement';
+import { batched } from '../../db/batched';
+import { given, givenColumns, rowInserter, statement } from '../../db/statement';
 import { conflict, invalid, notFound, Refusal } from '../../errors';
 import { newId } from '../../ids';
 import { needed } from '../../ports/guard';
@@ -41,7 +42,7 @@ const QUOTED = [
   'quotedAt',
 ] as const;
 
-const findEnds = statement((orm) =>
+const findAddresses = statement((orm) =>
   orm
     .select({
       id: addresses.id,
@@ -52,8 +53,13 @@ const findEnds = statement((orm) =>
     })
     .from(addresses)
     .leftJoin(taxRates, eq(taxRates.state, sql`${addresses.postal} ->> 'state'`))
-    .where(inArray(addresses.id, [sql.placeholder('fromAddressId'), sql.placeholder('toAddressId')])),
+    .where(sql`${addresses.id} = any(${given('ids')}::uuid[])`),
 );
+
+const findEnds = batched(async (db, routes: readonly string[][]) => {
+  const found = await findAddresses(db, { ids: routes.flat() });
+  return routes.map((ids) => ids.map((wanted) => found.find(({ id }) => id === wanted)));
+});
 
 const findModels = statement((orm) =>
   orm
@@ -73,9 +79,11 @@ const countDrafts = statement((orm) =>
     .from(trips)
     .where(and(eq(trips.userId, given('userId')), isUnpaid)),
 );
-const insertTrip = statement((orm) =>
-  orm.insert(trips).values(givenColumns(trips, [...QUOTED, 'id', 'userId', 'createdAt'])),
-);
+const insertTrips = rowInserter(trips, [...QUOTED, 'id', 'userId', 'createdAt']);
+const insertTrip = batched(async (db, rows: readonly Parameters<typeof insertTrips>[1][number][]) => {
+  await insertTrips(db, [...rows]);
+  return rows;
+});
 
 const endQuotes = statement((orm) =>
   orm
@@ -131,11 +139,8 @@ async function checkDraftLimit({ db, settings }: Services, userId: string): Prom
 export async function quoteTrip(services: Services, userId: string, input: QuoteInput): Promise<QuotedTrip> {
   const { db, carrier, clock } = services;
   const { fromAddressId, toAddressId, needBy = null, holdFor = null } = input;
-  const ends = (await findEnds(db, { fromAddressId, toAddressId })).filter(
-    (address) => address.userId === userId,
-  );
-  const [from, to] = [fromAddressId, toAddressId].map((id) => ends.find((address) => address.id === id));
-  if (!from || !to) throw notFound('address');
+  const [from, to] = await findEnds(db, [fromAddressId, toAddressId]);
+  if (from?.userId !== userId || to?.userId !== userId) throw notFound('address');
   if (isSamePlace(from.postal, to.postal))
     throw invalid({ toAddressId: 'From and To must be different addresses' });
   const bags = await measure(services, input.parcels);
