@@ -35,7 +35,7 @@ describe.skipIf(!POSTGRES_URL).concurrent('trouble with PostgreSQL', () => {
     },
   );
 
-  test('a paid booking that cannot be recorded goes to staff, and ends once it can', async ({
+  test('a paid booking that cannot be recorded goes to staff, is never undone, and ends once it can', async ({
     expect,
     onTestFinished,
   }) => {
@@ -48,11 +48,17 @@ describe.skipIf(!POSTGRES_URL).concurrent('trouble with PostgreSQL', () => {
     const flags = async () => (await staff.call('listFlags')).items;
     const trip = await newTrip(cluster);
 
+    await cluster.fault({ call: 'buyLabel', mode: 'lose_reply' });
     await client.query('alter table parcels add constraint broken check (false)');
     const answer = trip.pay();
     await expect.poll(trip.books).toEqual(oneBooking(trip.total));
     await cluster.setClock(new Date(Date.parse((await trip.read()).asOf) + 180_000).toISOString());
     await expect.poll(flags).toMatchObject([{ subjectKind: 'trip', retrying: true }]);
+
+    // The carrier breaks its promise, and refuses a repeat of a label that it sold.
+    await client.query(`update sandbox.first_answers set refused = true where reference like '%-label1'`);
+    await expect.poll(flags).toMatchObject([{ reason: expect.stringContaining('may have been captured') }]);
+    await client.query('update sandbox.first_answers set refused = false');
 
     await client.query('alter table parcels drop constraint broken');
     await answer;
