@@ -8,7 +8,13 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'com.luggageshipping.app', supportsTablet: true, requireFullScreen: true },
+  ios: {
+    bundleIdentifier: 'com.luggageshipping.app',
+    supportsTablet: true,
+    requireFullScreen: true,
+    // Plain http is for a development server on the local network only.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: 'com.luggageshipping.app',
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#D62828' },

@@ -1,5 +1,5 @@
 import { fillPath, type RouteSpec } from '@luggage/core';
-import axios, { type AxiosResponse } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { serverOrigin } from '../device/api-address';
 import { tokenVault } from '../device/token-vault';
 import { setOnline } from './connection';
@@ -16,11 +16,20 @@ export interface CallInput {
 
 const http = axios.create({
   baseURL: `${serverOrigin()}/api`,
-  timeout: TIMEOUT_MS,
   headers: tokenVault.headers,
   validateStatus: null,
-  transitional: { clarifyTimeoutError: true },
 });
+
+/** Keeps its own time: Android reports its timeout as a lost connection, and iOS times only the silences. */
+async function request(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
+  try {
+    return await http.request<unknown>({ ...config, signal: deadline.signal });
+  } finally {
+    clearTimeout(timer);
+  }
+}
 
 function parseJson(bytes: ArrayBuffer): unknown {
   try {
@@ -45,7 +54,7 @@ export async function send(
   accessToken?: string,
 ): Promise<Outcome<unknown>> {
   try {
-    const response = await http.request<unknown>({
+    const response = await request({
       method: route.method,
       url: fillPath(route, input.params),
       params: input.query,
@@ -59,7 +68,7 @@ export async function send(
     setOnline(true);
     return outcomeOf(route, response);
   } catch (error) {
-    if (axios.isAxiosError(error) && error.code === 'ETIMEDOUT') return failed('timeout');
+    if (axios.isCancel(error)) return failed('timeout');
     setOnline(false);
     return failed('unreachable');
   }
@@ -67,7 +76,7 @@ export async function send(
 
 /** Goes back online if the server answers at all. */
 export function probeServer(): void {
-  http.get('/health').then(
+  request({ url: '/health' }).then(
     () => setOnline(true),
     () => undefined,
   );

@@ -1,9 +1,11 @@
+import './zod-settings';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import { keepLabelsSaved } from '../data/label-store';
 import { persistor, store } from '../data/store';
 import { keepDataFresh } from '../data/watch';
 import { GestureRoot } from '../device/GestureRoot';
@@ -13,6 +15,8 @@ import { Navigation } from './Navigation';
 import { Splash } from './Splash';
 
 void SplashScreen.preventAutoHideAsync();
+// Before the store is restored, so that the labels follow its first trips too.
+keepLabelsSaved();
 
 export function App(): ReactElement {
   useEffect(() => keepDataFresh(), []);

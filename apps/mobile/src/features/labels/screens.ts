@@ -1,8 +1,5 @@
-import { keepLabelsSaved } from '../../data/label-store';
 import type { ScreenSpec } from '../../data/navigation';
 import { lazyScreen } from '../../parts/lazy-screen';
-
-keepLabelsSaved();
 
 export const labelScreens: ScreenSpec[] = [
   {
