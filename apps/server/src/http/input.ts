@@ -1,7 +1,7 @@
 import { LIMITS, opaque, type RouteSpec } from '@luggage/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import { invalid, Refusal } from '../errors';
+import { invalid, notFound, Refusal } from '../errors';
 
 const MOST_FIELDS_REPORTED = 50;
 
@@ -23,9 +23,16 @@ function readKey(request: FastifyRequest): string {
   throw new Refusal(400, 'idempotency_key_required', message);
 }
 
+/** An id of the wrong shape is simply one that we don't have. */
+function readParams(schema: z.ZodType, request: FastifyRequest): unknown {
+  const params = schema.safeParse(request.params);
+  if (params.success) return params.data;
+  throw notFound('id');
+}
+
 export function readInput(route: RouteSpec, request: FastifyRequest): object {
   return {
-    params: route.params && parsed(route.params, request.params),
+    params: route.params && readParams(route.params, request),
     query: route.query && parsed(route.query, request.query),
     body: route.body && parsed(route.body, request.body ?? {}),
     idempotencyKey: route.keyed && readKey(request),

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { NOTHING_LIVE, oneBooking, skipMinutes, subjectsOf, watchBooks } from '../support/books';
 import { useServer } from '../support/server';
-import { BOSTON, DROPOFF, PICKUP } from '../support/travellers';
+import { BOSTON, BOX, DROPOFF, PICKUP } from '../support/travellers';
 
 const server = useServer();
 const LATER = { ...PICKUP, pickupDate: '2027-03-16', readyTime: '13:00' };
@@ -38,7 +38,8 @@ describe('collection', () => {
 
   test('a chosen drop-off location is kept, and a ZIP outside the area is refused', async () => {
     const someone = await server.traveller();
-    const [, place] = (await someone.call('listLocations', { query: { zip: '02108' } })).items;
+    const { items } = await someone.call('listLocations', { query: { zip: '02108' } });
+    const place = items.findLast(({ kind, printsLabels }) => kind === 'staffed' && printsLabels);
     const { trip, books } = await booked({
       ...DROPOFF,
       location: { id: place.id, zip: '02108' },
@@ -78,6 +79,35 @@ describe('collection', () => {
       await expect.poll(() => mails(/has moved: Tue, Mar 16/)).toHaveLength(1);
     },
   );
+
+  test('a location that will not take the bags is refused', async () => {
+    const traveller = await server.traveller();
+    const counter = (await traveller.call('listLocations', { query: { zip: '02108' } })).items.find(
+      ({ kind }) => kind === 'partner',
+    );
+    const body = traveller.quoteBody({
+      ...DROPOFF,
+      location: { id: counter.id, zip: '02108' },
+      parcels: [{ ...BOX, weightLb: 60 }],
+    });
+    expect((await traveller.try('quoteTrip', { body })).body.fields.location).toContain('55 lb limit');
+  });
+
+  test('a gate code is kept unless it is changed or cleared, and times are read as meant', async () => {
+    const kept = { pickupSpot: 'side_door', driverNote: 'Gate 4417' };
+    const { traveller, params } = await booked(kept);
+    const loosely = { ...LATER, readyTime: '9:00', closeTime: '17:00:00' };
+    expect(await traveller.call('reschedule', { params, body: loosely })).toMatchObject({
+      ...kept,
+      readyTime: '09:00',
+      closeTime: '17:00',
+    });
+    expect(await traveller.book({ tripId: null })).toMatchObject(kept);
+    expect(await traveller.book({ driverNote: ' ', pickupSpot: null })).toMatchObject({
+      pickupSpot: null,
+      driverNote: null,
+    });
+  });
 
   test('a refused move leaves the old pickup', async () => {
     const { traveller, trip, params, books, now } = await booked();

@@ -56,7 +56,7 @@ describe('quoting', () => {
 
   test('refuses two addresses that are the same place', async () => {
     const traveller = await server.traveller({
-      to: { ...BOSTON, label: 'Again', line1: '24 BEACON street' },
+      to: { ...BOSTON, label: 'Again', line1: '24 BEACON st.' },
     });
     expect((await traveller.try('quoteTrip', { body: traveller.quoteBody() })).body.fields).toHaveProperty(
       'toAddressId',

@@ -3,13 +3,24 @@ import { isPoBox } from '../rules/address';
 import { LIMITS } from '../rules/limits';
 import { STATE_NAMES, stateCode } from '../rules/states';
 import { pickupSpot } from './collection';
-import { id, idParams, nothing, optionalText, pageOf, pageQuery, requiredText, zipCode } from './fields';
+import {
+  id,
+  idParams,
+  nothing,
+  optionalText,
+  pageOf,
+  pageQuery,
+  requiredText,
+  yesOrNo,
+  zipCode,
+} from './fields';
 import type { RouteGroup } from './route';
 
 const LINE = LIMITS.addressLineLength;
 const NO_PO_BOX = 'Drivers can’t deliver to a PO box. Use a street address';
 
-const addressKind = z.enum(['residential', 'business'], 'Say whether this is a home or a business');
+const KIND = 'Say whether this is residential or business';
+const addressKind = z.enum(['residential', 'business'], KIND);
 
 /** The service area is judged separately, by `serviceAreaProblem`, since it needs the ZIP table. */
 export const addressBody = z.object({
@@ -28,8 +39,8 @@ export const addressBody = z.object({
     .string('Enter a phone number')
     .overwrite((text) => text.replace(/[\s().+/\p{Pd}\p{Cf}]/gu, '').replace(/^1(?=\d{10}$)/, ''))
     .regex(/^[2-9]\d{9}$/, 'Enter a US phone number with its area code'),
-  kind: addressKind,
-  isDefault: z.boolean().optional(),
+  kind: z.string(KIND).trim().toLowerCase().pipe(addressKind),
+  isDefault: yesOrNo,
 });
 export type AddressInput = z.output<typeof addressBody>;
 
@@ -50,6 +61,7 @@ export type PostalAddress = z.infer<typeof postalAddressSchema>;
 
 export const addressSchema = postalAddressSchema.extend({
   id,
+  userId: id,
   isDefault: z.boolean(),
   pickupSpot: pickupSpot.nullable().describe('From the last pickup booked here'),
   driverNote: z.string().nullable().describe('From the last pickup booked here'),

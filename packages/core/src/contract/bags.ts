@@ -24,6 +24,7 @@ export type Product = z.infer<typeof productSchema>;
 
 export const ownedBagSchema = z.object({
   id,
+  userId: id,
   bagModelId: id,
   quantity: z.int(),
   addedAt: instant,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
-import { cents, clockTime, id, opaque, optionalText, plainDate, zipCode } from './fields';
+import { cents, clockTime, id, opaque, plainDate, textLine, yesOrNo, zipCode } from './fields';
 import type { RouteGroup } from './route';
 
 export const pickupSpot = z.enum(['front_door', 'front_desk', 'side_door', 'mail_room']);
@@ -43,13 +43,15 @@ export const dropoffLocationSchema = z.object({
 });
 export type DropoffLocation = z.infer<typeof dropoffLocationSchema>;
 
+const REMEMBERED = 'If left out, the last one given is used; null means none';
+
 export const pickupChoice = z.object({
   collection: z.literal('pickup'),
   pickupDate: plainDate,
   readyTime: clockTime,
   closeTime: clockTime,
-  pickupSpot: pickupSpot.nullish(),
-  driverNote: optionalText(LIMITS.driverNoteLength),
+  pickupSpot: pickupSpot.nullish().describe(REMEMBERED),
+  driverNote: textLine(LIMITS.driverNoteLength).nullish().describe(REMEMBERED),
 });
 
 export const dropoffChoice = z.object({
@@ -59,7 +61,7 @@ export const dropoffChoice = z.object({
     .object({ id: opaque, zip: zipCode })
     .nullish()
     .describe('Advice only: the labels work anywhere'),
-  noPrinter: z.boolean().optional(),
+  noPrinter: yesOrNo,
 });
 
 export const collectionBody = z.discriminatedUnion(

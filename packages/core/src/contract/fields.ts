@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** One line of a person's text. Line breaks, control characters and runs of spaces become one space. */
-function line(maxLength: number): z.ZodString {
+export function textLine(maxLength: number): z.ZodString {
   return z
     .string('Enter some text')
     .overwrite((text) =>
@@ -14,7 +14,7 @@ function line(maxLength: number): z.ZodString {
 }
 
 export function requiredText(maxLength: number, ask: string): z.ZodType<string, string> {
-  return z.string(ask).pipe(line(maxLength).min(1, ask));
+  return z.string(ask).pipe(textLine(maxLength).min(1, ask));
 }
 
 /** Missing and blank both give `null`. */
@@ -24,7 +24,7 @@ export function optionalText(
   z.ZodOptional<z.ZodNullable<z.ZodString>>,
   z.ZodTransform<string | null, string | null | undefined>
 > {
-  return line(maxLength)
+  return textLine(maxLength)
     .nullish()
     .transform((text) => text || null);
 }
@@ -40,8 +40,18 @@ export const cents = z.int('Give the amount in whole cents').min(0).max(2_000_00
 export const plainDate = z.iso
   .date('Give the date as YYYY-MM-DD')
   .regex(/^2\d{3}-/, 'Give a date in this century');
-export const clockTime = z.iso.time({ precision: -1, error: 'Give the time as HH:MM' });
+/** `9:00` and `09:00:00` both give `09:00`. */
+export const clockTime = z
+  .string('Give the time as HH:MM')
+  .overwrite((text) =>
+    text
+      .trim()
+      .replace(/^(\d{1,2}:\d\d):00$/, '$1')
+      .padStart(5, '0'),
+  )
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give the time as HH:MM');
 export const instant = z.iso.datetime({ offset: true });
+export const yesOrNo = z.boolean('Give true or false').nullish();
 export const nothing = z.object({});
 
 export const emailAddress = z

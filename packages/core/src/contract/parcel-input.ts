@@ -3,7 +3,7 @@ import { LIMITS } from '../rules/limits';
 import { formatCents } from '../rules/money';
 import { sizeProblem } from '../rules/parcel-size';
 import { hundredths } from '../rules/typed-numbers';
-import { id, optionalText } from './fields';
+import { id, optionalText, yesOrNo } from './fields';
 
 const WEIGHT = `Weight must be from ${LIMITS.minWeightLb} to ${LIMITS.maxWeightLb} lb`;
 const SIDE = `Each side must be more than 0 and at most ${LIMITS.maxSideIn} in`;
@@ -33,7 +33,7 @@ const ownParcel = z
     lengthIn: side,
     widthIn: side,
     heightIn: side,
-    coverage: z.boolean().default(false),
+    coverage: yesOrNo.transform(Boolean),
     ...everyParcel,
   })
   .superRefine((parcel, context) => {

@@ -10,7 +10,11 @@ export const promoSchema = z
     appliesTo: z.enum(['trip', 'shop', 'both']),
     validUntil: plainDate,
     maxUses: z.int32().min(0),
-    usedCount: z.int32().min(0).default(0),
+    usedCount: z
+      .int32()
+      .min(0)
+      .nullish()
+      .transform((count) => count ?? 0),
   })
   .refine((promo) => (promo.percentOff == null) !== (promo.amountOffCents == null), {
     error: 'Give either a percentage or an amount off',

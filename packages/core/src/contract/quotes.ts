@@ -14,7 +14,7 @@ export const holdForSchema = z.object({
 export type HoldFor = z.output<typeof holdForSchema>;
 
 const everyQuote = {
-  tripId: id.optional().describe('Re-quotes this unpaid trip, which ends its earlier quotes'),
+  tripId: id.nullish().describe('Re-quotes this unpaid trip, which ends its earlier quotes'),
   fromAddressId: id,
   toAddressId: id,
   parcels: z.array(parcelBody, BAG_COUNT).min(1, BAG_COUNT).max(LIMITS.parcelsPerTrip, BAG_COUNT),
@@ -59,6 +59,7 @@ const quotedParcelSchema = z.object({
 
 export const quoteSchema = z.object({
   id: z.string(),
+  tripId: id,
   serviceCode: z.string(),
   serviceName: z.string(),
   estDeliveryDate: plainDate,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cents, emailAddress, instant, nothing, opaque } from './fields';
+import { cents, emailAddress, nothing, opaque } from './fields';
 import { promoSchema } from './promos';
 import type { RouteGroup } from './route';
 
@@ -20,9 +20,9 @@ const faultSchema = z.object({
     'sendMail',
   ]),
   mode: z.enum(['refuse', 'fail', 'lose_reply', 'delay']),
-  parcel: z.int32().min(1).optional(),
-  times: z.int32().min(1).optional(),
-  ms: z.int().min(0).max(600_000).optional(),
+  parcel: z.int32().min(1).nullish(),
+  times: z.int32().min(1).nullish(),
+  ms: z.int().min(0).max(600_000).nullish(),
 });
 export type Fault = z.infer<typeof faultSchema>;
 
@@ -55,6 +55,8 @@ const scanSchema = z.object({
 });
 export type Scan = z.infer<typeof scanSchema>;
 
+const ISO_TIME = 'Give a time with its zone, like 2027-03-09T15:00:00Z';
+
 const sandbox = { access: 'sandbox', response: nothing } as const;
 
 export const sandboxRoutes = {
@@ -63,7 +65,12 @@ export const sandboxRoutes = {
     method: 'POST',
     path: '/sandbox/clock',
     summary: 'Set the business clock and do the work that fell due',
-    body: z.object({ now: instant.regex(/^2\d{3}-/, 'Give a time in this century') }),
+    body: z.object({
+      now: z
+        .string(ISO_TIME)
+        .regex(/^2\d{3}-\d\d-\d\dT[\d:.]+(Z|[+-][\d:]+)$/, ISO_TIME)
+        .refine((text) => !Number.isNaN(Date.parse(text)), ISO_TIME),
+    }),
   },
   addFault: {
     ...sandbox,

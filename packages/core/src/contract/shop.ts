@@ -53,6 +53,8 @@ export type CartPrice = z.infer<typeof cartPriceSchema>;
 
 export const orderSchema = orderAmountsSchema.extend({
   id,
+  userId: id,
+  lines: z.array(orderLineSchema.extend({ id: z.string(), orderId: id })),
   reference: z.string(),
   status: orderStatus.describe(
     'cancelled becomes refunded once the processor has confirmed all of the refund',

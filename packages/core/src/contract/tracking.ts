@@ -1,14 +1,16 @@
 import { z } from 'zod';
-import { idParams, instant, nothing } from './fields';
+import { id, idParams, instant, nothing } from './fields';
 import type { RouteGroup } from './route';
 import { parcelStatus, trackingEventSchema, tripSchema } from './trips';
 
 export const parcelTrackingSchema = z.object({
   status: parcelStatus,
-  events: z.array(trackingEventSchema).describe('Oldest first'),
+  events: z.array(trackingEventSchema),
   checkedAt: instant.nullable(),
 });
 export type ParcelTracking = z.infer<typeof parcelTrackingSchema>;
+
+const storedEventSchema = trackingEventSchema.extend({ id: z.string(), parcelId: id });
 
 export const trackingRoutes = {
   trackParcel: {
@@ -17,7 +19,7 @@ export const trackingRoutes = {
     summary: 'A parcel’s timeline. Asks the carrier at most once in 5 minutes',
     access: 'user',
     params: idParams,
-    response: parcelTrackingSchema,
+    response: parcelTrackingSchema.extend({ events: z.array(storedEventSchema).describe('Oldest first') }),
   },
   trackTrip: {
     method: 'POST',

@@ -55,6 +55,7 @@ export type TrackingEvent = z.infer<typeof trackingEventSchema>;
 
 export const parcelSchema = bagSchema.extend({
   id,
+  tripId: id,
   position: z.int().describe('From 1'),
   status: parcelStatus.nullable().describe('null until the trip is paid, like the fields below'),
   rateCents: cents.nullable(),
@@ -74,6 +75,7 @@ export type Refund = z.infer<typeof refundSchema>;
 
 export const tripSchema = z.object({
   id,
+  userId: id,
   reference: z.string().nullable().describe('Given when payment opens'),
   status: tripStatus,
   activity: z.enum(['paying', 'rescheduling', 'cancelling']).nullable().describe('Work still running on it'),

@@ -31,8 +31,23 @@ interface Street {
   zip: string;
 }
 
+const SHORT_FORMS: Record<string, string> = {
+  street: 'st',
+  avenue: 'ave',
+  road: 'rd',
+  boulevard: 'blvd',
+  drive: 'dr',
+  lane: 'ln',
+  apartment: 'apt',
+  suite: 'ste',
+};
+const LONG_FORM = new RegExp(`\\b(${Object.keys(SHORT_FORMS).join('|')})\\b`, 'g');
+
 function placeKey({ line1, line2, zip }: Street): string {
-  return `${line1}${line2 ?? ''}${zip.slice(0, 5)}`.toLowerCase().replace(/[\s.,#]/g, '');
+  const lines = `${line1} ${line2 ?? ''}`
+    .toLowerCase()
+    .replace(LONG_FORM, (word) => SHORT_FORMS[word] ?? word);
+  return `${lines}${zip.slice(0, 5)}`.replace(/[\s.,#]/g, '');
 }
 
 export function isSamePlace(one: Street, other: Street): boolean {

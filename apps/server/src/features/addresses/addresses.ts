@@ -19,8 +19,8 @@ import { users } from '../auth/tables';
 import { isActive, trips } from '../trips/tables';
 import { addresses, type AddressRow } from './tables';
 
-function toAddress({ id, postal, isDefault, pickupSpot, driverNote }: AddressRow): Address {
-  return { id, ...postal, isDefault, pickupSpot, driverNote };
+function toAddress({ id, userId, postal, isDefault, pickupSpot, driverNote }: AddressRow): Address {
+  return { id, userId, ...postal, isDefault, pickupSpot, driverNote };
 }
 
 const owned = and(eq(addresses.id, given('id')), eq(addresses.userId, given('userId')));

@@ -7,10 +7,10 @@ import type { Services } from '../../services';
 import { bagModels, ownedBags } from './tables';
 
 function toOwnedBag(
-  { id, bagModelId, quantity, addedAt }: typeof ownedBags.$inferSelect,
+  { id, userId, bagModelId, quantity, addedAt }: typeof ownedBags.$inferSelect,
   model: Product,
 ): OwnedBag {
-  return { id, bagModelId, quantity, addedAt: addedAt.toISOString(), model };
+  return { id, userId, bagModelId, quantity, addedAt: addedAt.toISOString(), model };
 }
 
 /** In the order in which they were added to the catalogue. */

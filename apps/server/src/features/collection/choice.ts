@@ -2,6 +2,9 @@ import {
   addDays,
   collectionProblems,
   instantAt,
+  refusalAt,
+  type Bag,
+  type PickupSpot,
   type CollectionChoice,
   type CollectionInput,
   type CollectionOptions,
@@ -28,21 +31,47 @@ export async function checkCollection(
   return options;
 }
 
-export async function toTripCollection(
-  { carrier }: Services,
+interface Shipment {
+  from: PostalAddress;
+  bags: Bag[];
+  /** Stands in for a spot or a note that the request leaves out. */
+  remembered: { pickupSpot: PickupSpot | null; driverNote: string | null };
+}
+
+/** Checks a request against what the carrier offers, and fills it out as the trip will store it. */
+export async function chooseCollection(
+  services: Services,
   input: CollectionInput,
-): Promise<TripCollection> {
+  { from, bags, remembered }: Shipment,
+): Promise<{ collection: TripCollection; options: CollectionOptions }> {
+  const options = await checkCollection(services, from, input);
   if (input.collection === 'pickup') {
-    const { collection, pickupDate, readyTime, closeTime, pickupSpot = null, driverNote } = input;
-    return { collection, pickupDate, readyTime, closeTime, pickupSpot, driverNote };
+    const { collection, pickupDate, readyTime, closeTime } = input;
+    const { pickupSpot = remembered.pickupSpot, driverNote = remembered.driverNote } = input;
+    return {
+      options,
+      collection: {
+        collection,
+        pickupDate,
+        readyTime,
+        closeTime,
+        pickupSpot,
+        driverNote: driverNote || null,
+      },
+    };
   }
-  const { collection, shipDate, location: wanted, noPrinter = false } = input;
-  const location = wanted
-    ? needed(await carrier.findLocations({ zip: wanted.zip })).find(({ id }) => id === wanted.id)
-    : null;
-  if (location === undefined)
-    throw invalid({ location: 'That drop-off location is no longer listed. Choose another' });
-  return { collection, shipDate, location, noPrinter };
+
+  const { collection, shipDate, location: wanted } = input;
+  const noPrinter = input.noPrinter ?? false;
+  if (!wanted) return { options, collection: { collection, shipDate, location: null, noPrinter } };
+  const location = needed(await services.carrier.findLocations({ zip: wanted.zip })).find(
+    ({ id }) => id === wanted.id,
+  );
+  const refusal = location
+    ? refusalAt(location, { date: shipDate, bags, noPrinter, now: options })
+    : 'That location is no longer listed';
+  if (!location || refusal) throw invalid({ location: `${refusal}. Choose another location` });
+  return { options, collection: { collection, shipDate, location, noPrinter } };
 }
 
 export function pickupRequestOf(

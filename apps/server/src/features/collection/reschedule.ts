@@ -12,7 +12,7 @@ import { queueMail } from '../mail/outbox';
 import { confirmUnscanned } from '../tracking/unscanned';
 import { endActivity, lockTrip, ownedTrip } from '../trips/queries';
 import { trips, type TripCollection, type TripRow } from '../trips/tables';
-import { checkCollection, pickupAlarms, pickupRequestOf, toTripCollection } from './choice';
+import { chooseCollection, pickupAlarms, pickupRequestOf } from './choice';
 import { collectionChangedMail } from './mails';
 
 export interface ReschedulePreview {
@@ -32,17 +32,13 @@ function tooLate(): Refusal {
   );
 }
 
-async function preview(
-  services: Services,
-  trip: TripRow,
-  input: CollectionInput,
-): Promise<ReschedulePreview> {
+async function planChange(services: Services, trip: TripRow, input: CollectionInput): Promise<Change> {
   const { price, from, to, bags } = trip;
   if (!price || trip.status === 'cancelled' || trip.collection.collection !== 'pickup') {
     throw conflict('no_pickup', 'This trip has no pickup to change');
   }
   if (trip.status !== 'labeled') throw tooLate();
-  await checkCollection(services, from, input);
+  const { collection } = await chooseCollection(services, input, { from, bags, remembered: trip.collection });
   const request = {
     parcels: bags,
     from,
@@ -57,6 +53,7 @@ async function preview(
   if (!service)
     throw conflict('service_unavailable', `${price.serviceName} doesn’t run on that day. Choose another`);
   return {
+    collection,
     estDeliveryDate: service.estDeliveryDate,
     dueBy: service.dueBy,
     refundCents: input.collection === 'dropoff' ? trip.pickupShareCents : 0,
@@ -69,7 +66,12 @@ export async function previewReschedule(
   tripId: string,
   input: CollectionInput,
 ): Promise<ReschedulePreview> {
-  return preview(services, await ownedTrip(services, userId, tripId), input);
+  const { collection, ...preview } = await planChange(
+    services,
+    await ownedTrip(services, userId, tripId),
+    input,
+  );
+  return preview;
 }
 
 /** The old pickup is cancelled only here, once the new arrangement stands. */
@@ -119,10 +121,7 @@ export function reschedule(
 ): Promise<AttemptAnswer> {
   async function prepare(attemptId: string): Promise<Opening<PurchasePlan<Change>>> {
     const trip = await ownedTrip(services, userId, tripId);
-    const detail = {
-      ...(await preview(services, trip, input)),
-      collection: await toTripCollection(services, input),
-    };
+    const detail = await planChange(services, trip, input);
     const labelReferences = (await confirmUnscanned(services, tripId, tooLate())).map(
       (parcel) => parcel.labelReference,
     );

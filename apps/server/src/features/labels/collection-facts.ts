@@ -34,7 +34,15 @@ function dropoffFacts({ shipDate, dropoffLocation: place, carrierName, noPrinter
   const hours = place?.hours[new Date(shipDate).getUTCDay()];
   const anywhere = `Any ${carrierName} location that ${noPrinter ? 'prints labels and ' : ''}takes your bags`;
   return [
-    ['When', stacked([formatDay(shipDate), hours ? `Last drop-off ${formatTime(hours.lastDropoff)}` : null])],
+    [
+      'When',
+      stacked([
+        formatDay(shipDate),
+        hours
+          ? `Last drop-off ${formatTime(hours.lastDropoff)}`
+          : 'Before the location’s last drop-off time, shown in the app',
+      ]),
+    ],
     ['Where', place ? stacked([place.name, place.addressLine, townLine(place)]) : anywhere],
     ['Or', place && anywhere],
   ];

@@ -25,6 +25,8 @@ function refuseUnlessDue({ status, activity, labelMail, asOf }: Trip): void {
   if (status === 'quoted') throw conflict('not_booked', 'This trip isn’t booked, so it has no labels yet');
   if (status === 'cancelled' || activity === 'cancelling')
     throw conflict('label_voided', 'The labels of a cancelled trip can’t be sent again');
+  if (status === 'delivered')
+    throw conflict('already_delivered', 'These bags were delivered, so their labels are used up');
   if (labelMail?.resendAt)
     throw new TooSoon(Math.ceil((Date.parse(labelMail.resendAt) - Date.parse(asOf)) / 1000));
 }

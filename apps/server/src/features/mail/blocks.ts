@@ -16,5 +16,7 @@ export interface Letter {
   subject: string;
   /** The headline. */
   title: string;
+  /** In place of the offer of help, for a reader who is not a traveller. */
+  footer?: string;
   blocks: readonly (Block | null | false)[];
 }

@@ -102,7 +102,7 @@ function render(block: Block): Rendered {
 }
 
 /** Tables and inline styles, since mail programs drop the rest. Nothing is loaded from elsewhere. */
-function page(title: string, body: string): string {
+function page(title: string, body: string, footer: string): string {
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1">
 <title>${escape(title)}</title></head>
@@ -113,16 +113,16 @@ ${TABLE} align="center" style="max-width:600px;table-layout:fixed;background:#ff
 ${element('h1', 'margin:0 0 12px;font-size:26px;line-height:1.2;letter-spacing:-.4px', title)}
 ${body}
 </td></tr>
-<tr>${element('td', `${RULE};padding:16px 20px;font-size:13px;${MUTED}`, FOOTER)}</tr>
+<tr>${element('td', `${RULE};padding:16px 20px;font-size:13px;${MUTED}`, footer)}</tr>
 </table></body></html>`;
 }
 
 /** The branded e-mail, as HTML and as text. */
-export function layOut({ subject, title, blocks }: Letter): MailContent {
+export function layOut({ subject, title, blocks, footer = FOOTER }: Letter): MailContent {
   const parts = blocks.flatMap((block) => (block ? [render(block)] : []));
   return {
     subject: oneLine(subject),
-    html: page(title, parts.map((part) => part.html).join('\n')),
-    text: [title, ...parts.map((part) => part.text), `${BRAND}\n${FOOTER}\n`].join('\n\n'),
+    html: page(title, parts.map((part) => part.html).join('\n'), footer),
+    text: [title, ...parts.map((part) => part.text), `${BRAND}\n${footer}\n`].join('\n\n'),
   };
 }

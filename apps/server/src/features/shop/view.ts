@@ -21,13 +21,14 @@ export function toOrder(order: OrderRow): Order {
   const paidCents = paidCentsOf(order);
   return {
     id: order.id,
+    userId: order.userId,
     reference: order.reference,
     status: order.status,
     activity: order.activity,
     shipToAddressId: order.shipToAddressId,
     shipTo: order.shipTo,
     preorder: order.preorder,
-    lines: order.lines,
+    lines: order.lines.map((line, at) => ({ ...line, id: `${order.id}.${at + 1}`, orderId: order.id })),
     estShipDate: order.estShipDate,
     subtotalCents: order.subtotalCents,
     discountCents: order.discountCents,

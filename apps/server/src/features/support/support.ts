@@ -22,6 +22,7 @@ export const supportMail: MailKind<SupportMessage> = {
     const content = layOut({
       subject: `Support: ${title}`,
       title,
+      footer: 'A reply to this e-mail goes to the traveller.',
       blocks: [
         {
           kind: 'facts',

@@ -7,7 +7,15 @@ import { pollActiveTrips, refreshTracking, trackParcel } from './tracking';
 
 export const trackingFeature: Feature = {
   endpoints: implement(trackingRoutes, {
-    trackParcel: (services, { user, params }) => trackParcel(services, user.id, params.id),
+    async trackParcel(services, { user, params: { id: parcelId } }) {
+      const tracking = await trackParcel(services, user.id, parcelId);
+      const events = tracking.events.map((event) => ({
+        ...event,
+        parcelId,
+        id: `${parcelId}.${Date.parse(event.occurredAt)}.${event.code}`,
+      }));
+      return { ...tracking, events };
+    },
     async trackTrip(services, { user, params }) {
       await refreshTracking(services, user.id, params.id);
       return getTrip(services, user.id, params.id);

@@ -1,4 +1,5 @@
 import { counted, formatMoment, formatTown, type Parcel, type Trip } from '@luggage/core';
+import { locateZip } from '@luggage/core/zips';
 import { bagTitle } from '../labels/letter-parts';
 import { layOut, type Block } from '../mail/layout';
 import type { MailKind } from '../mail/outbox';
@@ -8,7 +9,7 @@ function latestNews(trip: Trip, parcels: Parcel[]): Block {
   const news = ({ trackingNumber, lastEvent: event }: Parcel): string => {
     if (!event) return trackingNumber ?? '';
     const place = [event.city, event.state].filter(Boolean).join(', ');
-    const when = `${formatMoment(event.occurredAt, trip.timeZone)}, ${trip.from.city} time`;
+    const when = `${formatMoment(event.occurredAt, locateZip(trip.to.zip)?.timeZone)}, ${trip.to.city} time`;
     return [event.description, place, when, trackingNumber].filter(Boolean).join('\n');
   };
   return { kind: 'facts', rows: parcels.map((parcel) => [bagTitle(parcel), news(parcel)]) };

@@ -11,7 +11,8 @@ import {
 import type { ServiceRate } from '../../ports/carrier';
 
 export interface PricingTerms {
-  idPrefix: string;
+  tripId: string;
+  revision: number;
   bags: Bag[];
   taxRatePpm: number;
   expiresAt: string;
@@ -19,7 +20,7 @@ export interface PricingTerms {
 
 export function priceService(
   service: ServiceRate,
-  { idPrefix, bags, taxRatePpm, expiresAt }: PricingTerms,
+  { tripId, revision, bags, taxRatePpm, expiresAt }: PricingTerms,
 ): Quote {
   const parcels = service.parcels.map((rate, at) => {
     const bag = bags[at];
@@ -38,7 +39,8 @@ export function priceService(
       parcel.advice = parcel.advice.map((tip) => ({ ...tip, savingCents: withTax(tip.savingCents) }));
   }
   return {
-    id: `${idPrefix}.${service.serviceCode}`,
+    id: `${tripId}.${revision}.${service.serviceCode}`,
+    tripId,
     serviceCode: service.serviceCode,
     serviceName: service.serviceName,
     estDeliveryDate: service.estDeliveryDate,

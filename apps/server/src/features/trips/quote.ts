@@ -19,7 +19,7 @@ import { needed } from '../../ports/guard';
 import type { Services } from '../../services';
 import { addresses } from '../addresses/tables';
 import { bagModels } from '../bags/tables';
-import { checkCollection, toTripCollection } from '../collection/choice';
+import { chooseCollection } from '../collection/choice';
 import { taxRates } from '../taxes/tables';
 import { priceService, timingAdvice } from './pricing';
 import { ownedTrip } from './queries';
@@ -49,6 +49,8 @@ const findAddresses = statement((orm) =>
       userId: addresses.userId,
       postal: addresses.postal,
       version: addresses.version,
+      pickupSpot: addresses.pickupSpot,
+      driverNote: addresses.driverNote,
       taxRatePpm: taxRates.shippingPpm,
     })
     .from(addresses)
@@ -151,9 +153,8 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
 
   const shipDate = shipDateOf(input);
   const route = { from: from.postal, to: to.postal };
-  const [options, collection, rated] = await Promise.all([
-    checkCollection(services, from.postal, input),
-    toTripCollection(services, input),
+  const [{ options, collection }, rated] = await Promise.all([
+    chooseCollection(services, input, { from: from.postal, bags, remembered: from }),
     carrier.quote({ ...route, parcels: bags, collection: input.collection, shipDate, needBy }),
   ]);
   const { services: rates, unavailable } = needed(rated);
@@ -161,7 +162,8 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
   const quotedAt = clock.now();
   const taxRatePpm = from.taxRatePpm ?? 0;
   const terms = {
-    idPrefix: `${id}.${revision}`,
+    tripId: id,
+    revision,
     bags,
     taxRatePpm,
     expiresAt: addMinutes(quotedAt, LIMITS.quoteMinutes).toISOString(),

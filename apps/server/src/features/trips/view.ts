@@ -62,6 +62,7 @@ function toParcels(trip: ViewRow, rows: ParcelRow[]): Parcel[] {
     return {
       ...bag,
       id: row?.id ?? parcelId(trip.id, at + 1),
+      tripId: trip.id,
       position: at + 1,
       status: row?.status ?? null,
       rateCents: row?.rateCents ?? null,
@@ -81,8 +82,10 @@ export function parcelId(tripId: string, position: number): string {
 
 function toLabelMail(trip: ViewRow, now: Date): Trip['labelMail'] {
   if (!trip.mailStatus || !trip.mailRecipient) return null;
-  const resendAt =
-    trip.resentAt && trip.mailStatus !== 'failed' ? addMinutes(trip.resentAt, LIMITS.resendMinutes) : now;
+  const { resentAt } = trip;
+  // A resend that seems to lie ahead means that the clock was set back.
+  const waits = resentAt !== null && resentAt <= addMinutes(now, 1) && trip.mailStatus !== 'failed';
+  const resendAt = waits ? addMinutes(resentAt, LIMITS.resendMinutes) : now;
   return {
     state: trip.mailStatus,
     to: trip.mailRecipient,
@@ -98,6 +101,7 @@ function toTrip({ carrier, clock }: Services, trip: ViewRow, rows: ParcelRow[]):
   const dropoff = collection.collection === 'dropoff' ? collection : null;
   return {
     id: trip.id,
+    userId: trip.userId,
     reference: trip.reference,
     status: trip.status,
     activity: trip.activity,
