@@ -128,9 +128,9 @@ async function openOrFollow<Plan>(services: Services, asked: Asked<Plan>): Promi
   throw refusal ?? stillWorking();
 }
 
-/** After any other error, the app repeats its request under the same key. */
-function isDefinite(error: unknown): error is Refusal {
-  return error instanceof Refusal && error.status < 500 && error.status !== 401 && error.status !== 429;
+/** After a 401, a 429 or a 5xx, the app repeats its request under the same key. What is not found stays so. */
+function needsRecording(error: unknown): error is Refusal {
+  return error instanceof Refusal && error.status < 500 && ![401, 404, 429].includes(error.status);
 }
 
 /**
@@ -172,7 +172,7 @@ export async function carryOut<Plan>(
   try {
     return await openOrFollow(services, asked);
   } catch (error) {
-    if (isDefinite(error)) return refuseForGood(services, asked, error);
+    if (needsRecording(error)) return refuseForGood(services, asked, error);
     throw error;
   }
 }

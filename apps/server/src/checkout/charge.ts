@@ -9,6 +9,11 @@ export interface Charge {
   request: AuthorizeRequest;
 }
 
+/** What the processor knows a payment by. A payment has its attempt's id. */
+export function holdReference(attemptId: string): string {
+  return referenceFor(attemptId, 'hold');
+}
+
 /** A total of $0 skips the processor. */
 export function chargeOf(
   attemptId: string,
@@ -17,7 +22,7 @@ export function chargeOf(
   paymentMethodRef: string,
 ): Charge | null {
   if (amountCents === 0) return null;
-  return { purpose, request: { reference: referenceFor(attemptId, 'hold'), amountCents, paymentMethodRef } };
+  return { purpose, request: { reference: holdReference(attemptId), amountCents, paymentMethodRef } };
 }
 
 /** Nobody is charged an amount that they were not shown. */

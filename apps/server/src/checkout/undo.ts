@@ -4,6 +4,7 @@ import type { LabelRequest, PickupRequest } from '../ports/carrier';
 import { done, refused, type Outcome } from '../ports/outcome';
 import type { AuthorizeRequest } from '../ports/payments';
 import type { Services } from '../services';
+import { holdReference } from './charge';
 import { payments } from './tables';
 
 /** The first three hold a call that may have been sent. The last two reverse what is known to stand. */
@@ -60,6 +61,6 @@ export function describeUndo(undo: Undo): string {
     case 'booked_pickup':
       return `Cancelling the pickup (carrier’s id ${undo.handle})`;
     case 'refund':
-      return `Refunding ${formatCents(undo.amountCents)} of payment ${undo.paymentId}`;
+      return `Refunding ${formatCents(undo.amountCents)} of the payment (reference ${holdReference(undo.paymentId)})`;
   }
 }

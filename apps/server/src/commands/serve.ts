@@ -1,3 +1,4 @@
+import { warmUpPrinting } from '../printing/pool';
 import { readSettings } from '../settings';
 
 /** Longer than any provider call, and shorter than the 30 s that most supervisors allow. */
@@ -7,6 +8,8 @@ export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const { startServer } = await import('../server');
   const server = await startServer(settings);
+
+  void server.services.background.run('Warming up', warmUpPrinting);
 
   let stopping: Promise<void> | undefined;
   function stop(): void {

@@ -66,6 +66,26 @@ export class Jobs {
     if (ids.length > 0) await this.boss.deleteJob(queue, [ids].flat());
   }
 
+  /** Those of these ids whose job is waiting or running. */
+  async queuedAmong(queue: QueueName, ids: string[]): Promise<string[]> {
+    const { rows } = await this.db.runSql('select id from pgboss.job where name = $1 and id = any($2)', [
+      queue,
+      ids,
+    ]);
+    return (rows as { id: string }[]).map(({ id }) => id);
+  }
+
+  /** Inside a transaction, whose lock keeps workers off the job. False if one has it now. */
+  async dropUnlessRunning(queue: QueueName, id: string): Promise<boolean> {
+    const { rows } = await this.db.runSql(
+      'select state from pgboss.job where name = $1 and id = $2 for update',
+      [queue, id],
+    );
+    if ((rows as { state: string }[]).some(({ state }) => state === 'active')) return false;
+    await this.drop(queue, id);
+    return true;
+  }
+
   async start(handlers: Record<QueueName, JobHandler>): Promise<void> {
     // No other process can hold a job of the embedded database, so what looks active was cut off by a crash.
     if (this.db.embedded)

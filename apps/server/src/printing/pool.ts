@@ -7,8 +7,9 @@ let pool: Promise<Piscina> | undefined;
 async function startPool(): Promise<Piscina> {
   const { Piscina } = await import('piscina');
   return new Piscina({
-    // With no threads kept, an idle server gives their memory back.
-    minThreads: 0,
+    filename: workerFile('warm-up'),
+    // One is kept, so that no traveller waits for a thread to start. The other gives its memory back.
+    minThreads: 1,
     maxThreads: availableParallelism() > 2 ? 2 : 1,
     idleTimeout: 10_000,
     concurrentTasksPerWorker: 4,
@@ -16,6 +17,11 @@ async function startPool(): Promise<Piscina> {
     recordTiming: false,
     resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 96 },
   });
+}
+
+/** Starts the first thread ahead of the first document. */
+export async function warmUpPrinting(): Promise<void> {
+  await (await (pool ??= startPool())).run(null);
 }
 
 /** The default export of `<name>.worker.ts`, run on the threads that all documents share. */

@@ -94,7 +94,7 @@ async function dropOtherDefault({ db }: Services, userId: string, id: string): P
     .where(and(eq(addresses.userId, userId), sql`is_default`, ne(addresses.id, id)));
 }
 
-async function lockAddress({ db }: Services, userId: string, id: string): Promise<AddressRow> {
+export async function lockAddress({ db }: Services, userId: string, id: string): Promise<AddressRow> {
   const [address] = await lockOwned(db, { id, userId });
   if (!address) throw notFound('address');
   return address;

@@ -14,12 +14,9 @@ import { peopleOf, referencesOf } from './names';
 
 type Standing = Pick<StaffFlag, 'retrying' | 'actions'>;
 
-async function standingsOf({ db }: Services, flags: FlagRow[]): Promise<(flag: FlagRow) => Standing> {
+async function standingsOf({ db, jobs }: Services, flags: FlagRow[]): Promise<(flag: FlagRow) => Standing> {
   const ids = flags.map(({ sourceId }) => sourceId);
-  const queued = await db.runSql(
-    `select id from pgboss.job where name = 'reverse' and id = any($1) and state <= 'active'`,
-    [ids],
-  );
+  const queued = await jobs.queuedAmong('reverse', ids);
   const running = await db.orm
     .select({ id: attempts.id })
     .from(attempts)
@@ -28,7 +25,7 @@ async function standingsOf({ db }: Services, flags: FlagRow[]): Promise<(flag: F
     .select({ id: mails.id })
     .from(mails)
     .where(and(inArray(mails.id, ids), eq(mails.status, 'failed')));
-  const retried = new Set([...(queued.rows as { id: string }[]), ...running].map(({ id }) => id));
+  const retried = new Set([...queued, ...running.map(({ id }) => id)]);
 
   return ({ kind, sourceId }) => {
     const retrying = retried.has(sourceId);
@@ -75,15 +72,10 @@ export async function listFlags(services: Services, cursor?: string): Promise<Pa
   );
 }
 
-/** No worker can take a locked job, and one that has it now may be in the middle of a call. */
-async function dropIdleJob({ db, jobs }: Services, queue: QueueName, id: string): Promise<void> {
-  const { rows } = await db.runSql('select state from pgboss.job where name = $1 and id = $2 for update', [
-    queue,
-    id,
-  ]);
-  if ((rows as { state: string }[]).some(({ state }) => state === 'active'))
-    throw conflict('retry_running', 'A try is under way right now. Wait a moment to see how it ends');
-  await jobs.drop(queue, id);
+/** A job that a worker has now may be in the middle of a call. */
+async function dropIdleJob({ jobs }: Services, queue: QueueName, id: string): Promise<void> {
+  if (await jobs.dropUnlessRunning(queue, id)) return;
+  throw conflict('retry_running', 'A try is under way right now. Wait a moment to see how it ends');
 }
 
 const REMEDIES: Record<FlagAction, (services: Services, flag: FlagRow, staffId: string) => Promise<void>> = {

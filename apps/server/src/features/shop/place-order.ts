@@ -6,7 +6,7 @@ import { purchaseProcedure, type PurchasePlan } from '../../checkout/runner';
 import { conflict } from '../../errors';
 import { newId, newReference } from '../../ids';
 import type { Services } from '../../services';
-import { ownedAddress } from '../addresses/addresses';
+import { lockAddress, ownedAddress } from '../addresses/addresses';
 import { queueMail } from '../mail/outbox';
 import { takePromoUse } from '../promos/promos';
 import { receiptMail } from './mails';
@@ -69,6 +69,8 @@ async function prepareCheckout(
       detail: null,
     },
     async claim() {
+      // Or a copy of this request could be told that the address is gone while this one charges.
+      await lockAddress(services, userId, shipToAddressId);
       const inserted = await services.db.orm
         .insert(orders)
         .values(rows)
