@@ -23,12 +23,16 @@ export function Field(props: FieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const [shown, setShown] = useState(false);
   const edge = error ? color.red : focused ? color.text : color.faint;
+  // People type the sign or the unit too, and it should show once.
+  const [before, after] = [prefix, unit].map((mark) =>
+    mark && !input.value?.toLowerCase().includes(mark) ? mark : null,
+  );
   return (
     <FieldFrame {...{ label, hint, error, testID, ref, style, control, noteId }}>
       <View style={[fieldBox, { borderColor: edge }, focused && { boxShadow: `0 0 0 1px ${edge}` }]}>
-        {prefix && (
+        {before && (
           <Text muted style={styles.prefix}>
-            {prefix}
+            {before}
           </Text>
         )}
         <TextInput
@@ -51,13 +55,13 @@ export function Field(props: FieldProps): ReactElement {
           style={[
             styles.input,
             multiline && styles.tall,
-            !!prefix && styles.afterPrefix,
-            !!unit && styles.beforeUnit,
+            !!before && styles.afterPrefix,
+            !!after && styles.beforeUnit,
           ]}
         />
-        {unit && (
+        {after && (
           <Text muted style={styles.unit}>
-            {unit}
+            {after}
           </Text>
         )}
         {secureTextEntry && (

@@ -1,41 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { OptionGroupProps } from './option';
+import { OptionPill } from './OptionPill';
 import { Stack } from './Stack';
-import { Tappable } from './Tappable';
-import { Text } from './Text';
-import { color, corner, space } from './tokens';
+import { color, space } from './tokens';
 
 /** Any number of options, wrapping onto further lines. */
-export function FilterChips<Value extends string>(props: OptionGroupProps<Value>): ReactElement {
-  const { label, options, value, onChange, testID } = props;
+export function FilterChips<Value extends string>(group: OptionGroupProps<Value>): ReactElement {
   return (
-    <Stack row wrap gap="sm" role="radiogroup" aria-label={label} testID={testID}>
-      {options.map((option) => (
-        <Tappable
-          key={option.value}
-          role="radio"
-          aria-checked={option.value === value}
-          testID={`${testID}-${option.value}`}
-          onPress={() => onChange(option.value)}
-          style={[styles.chip, option.value === value && styles.chosen]}
-        >
-          <Text variant="label" centred color={option.value === value ? color.onDark : color.text}>
-            {option.label}
-          </Text>
-        </Tappable>
+    <Stack row wrap gap="xs" role="radiogroup" aria-label={group.label} testID={group.testID}>
+      {group.options.map((option) => (
+        <OptionPill key={option.value} group={group} option={option} variant="label" style={styles.chip} />
       ))}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: {
-    maxWidth: '100%',
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
-    borderRadius: corner.round,
-    backgroundColor: color.fill,
-  },
-  chosen: { backgroundColor: color.text },
+  chip: { maxWidth: '100%', paddingHorizontal: space.md, backgroundColor: color.fill },
 });

@@ -1,28 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { OptionGroupProps } from './option';
-import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { OptionPill } from './OptionPill';
 import { color, corner, space } from './tokens';
 
 /** Two or three options on one track. */
-export function Selector<Value extends string>(props: OptionGroupProps<Value>): ReactElement {
-  const { label, options, value, onChange, testID } = props;
+export function Selector<Value extends string>(group: OptionGroupProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} testID={testID} style={styles.track}>
-      {options.map((option) => (
-        <Tappable
-          key={option.value}
-          role="radio"
-          aria-checked={option.value === value}
-          testID={`${testID}-${option.value}`}
-          onPress={() => onChange(option.value)}
-          style={[styles.part, option.value === value && styles.chosen]}
-        >
-          <Text variant="strong" centred color={option.value === value ? color.onDark : color.secondary}>
-            {option.label}
-          </Text>
-        </Tappable>
+    <View role="radiogroup" aria-label={group.label} testID={group.testID} style={styles.track}>
+      {group.options.map((option) => (
+        <OptionPill key={option.value} group={group} option={option} variant="strong" style={styles.part} />
       ))}
     </View>
   );
@@ -30,6 +17,5 @@ export function Selector<Value extends string>(props: OptionGroupProps<Value>): 
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 2, borderRadius: corner.round, backgroundColor: color.fill },
-  part: { flex: 1, justifyContent: 'center', padding: space.sm, borderRadius: corner.round },
-  chosen: { backgroundColor: color.text },
+  part: { flex: 1, padding: space.sm },
 });

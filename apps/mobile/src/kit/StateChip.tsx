@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { corner, space, type Tone, tones } from './tokens';
 
-interface Props {
+export interface Chip {
   label: string;
   tone: Tone;
-  testID?: string;
 }
 
-export function StateChip({ label, tone, testID }: Props): ReactElement {
+export function StateChip({ label, tone, testID }: Chip & { testID?: string }): ReactElement {
   const { text, fill } = tones[tone];
   return (
     <View testID={testID} style={[styles.chip, { backgroundColor: fill }]}>

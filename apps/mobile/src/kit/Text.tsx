@@ -13,20 +13,36 @@ interface Props extends TextProps {
 
 const HEADING_LEVELS: Partial<Record<Variant, number>> = { display: 1, headline: 1, title: 1, section: 2 };
 
-export function Text({ variant = 'body', color, muted, centred, style, ...rest }: Props): ReactElement {
+const PROSE: Variant[] = ['body', 'note', 'small'];
+
+/** A word joiner keeps "e-mail" on one line. */
+const unbroken = (sentence: string): string => sentence.replaceAll(' e-mail', ' e-\u2060mail');
+
+export function Text({
+  variant = 'body',
+  color,
+  muted,
+  centred,
+  style,
+  children,
+  ...rest
+}: Props): ReactElement {
   const level = HEADING_LEVELS[variant];
   return (
     <PlainText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       style={[
-        { color: palette.text },
+        // A browser would otherwise let a long word, such as an e-mail address, push its row off the page.
+        { color: palette.text, minWidth: 0 },
         typeScale[variant],
         muted && { color: palette.secondary },
         color !== undefined && { color },
         centred && { textAlign: 'center' },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' && PROSE.includes(variant) ? unbroken(children) : children}
+    </PlainText>
   );
 }

@@ -8,14 +8,24 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { color, corner, space } from './tokens';
 
+/** Above the tab bar or a pinned button, so that a toast hides neither it nor the title. */
+const CLEARANCE = 88;
+
 export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const config: ToastConfig = {
     done: ({ text1, isVisible }) => (isVisible ? <Bubble message={text1} /> : null),
   };
   return (
     <View role="status" aria-live="polite" style={styles.layer}>
-      <Toast config={config} type="done" swipeable={false} topOffset={top + space.md} visibilityTime={3000} />
+      <Toast
+        config={config}
+        type="done"
+        swipeable={false}
+        position="bottom"
+        bottomOffset={bottom + CLEARANCE}
+        visibilityTime={3000}
+      />
     </View>
   );
 }
@@ -33,7 +43,7 @@ function Bubble({ message }: { message: string | undefined }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  layer: { position: 'absolute', bottom: 0, left: 0, right: 0, pointerEvents: 'none' },
   bubble: {
     maxWidth: '90%',
     paddingHorizontal: space.lg,

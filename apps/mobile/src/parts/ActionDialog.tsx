@@ -8,6 +8,7 @@ interface Props {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   destructive?: boolean;
   action: () => Promise<Outcome<unknown>>;
   /** The toast once it has worked. */

@@ -1,6 +1,7 @@
 import { formatCents, type OrderAmounts } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { AmountLine } from '../kit/AmountLine';
+import { DiscountLine } from './DiscountLine';
 
 interface Props {
   sums: Pick<OrderAmounts, 'subtotalCents' | 'discountCents' | 'taxCents'>;
@@ -12,14 +13,7 @@ export function OrderSums({ sums, promoCode }: Props): ReactElement {
   return (
     <>
       <AmountLine label="Items" value={formatCents(sums.subtotalCents)} />
-      {sums.discountCents > 0 && (
-        <AmountLine
-          saving
-          label={`Promo code ${promoCode}`}
-          value={`−${formatCents(sums.discountCents)}`}
-          testID="order-discount"
-        />
-      )}
+      <DiscountLine code={promoCode} cents={sums.discountCents} testID="order-discount" />
       <AmountLine label="Tax" value={formatCents(sums.taxCents)} testID="order-tax" />
     </>
   );

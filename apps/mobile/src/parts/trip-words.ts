@@ -1,10 +1,5 @@
 import { formatDay, formatTown, type ParcelStatus, type Trip, type TripStatus } from '@luggage/core';
-import type { Tone } from '../kit/tokens';
-
-interface Chip {
-  label: string;
-  tone: Tone;
-}
+import type { Chip } from '../kit/StateChip';
 
 export const PARCEL_CHIPS: Record<ParcelStatus, Chip> = {
   labeled: { label: 'Labeled', tone: 'waiting' },

@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../data/navigation';
 import { Dialog } from '../../kit/Dialog';
 import { MenuGroup } from '../../kit/MenuGroup';
 import { MenuItem } from '../../kit/MenuItem';
+import { Text } from '../../kit/Text';
 import { Screen } from '../../parts/Screen';
 import { ProfileSummary } from './ProfileSummary';
 
@@ -79,6 +80,9 @@ export function AccountScreen(): ReactElement {
           testID="to-delete-account"
         />
       </MenuGroup>
+      <Text variant="small" centred testID="credits">
+        ZIP code data: GeoNames, CC BY 4.0.{'\n'}Time zones: © OpenStreetMap contributors, ODbL.
+      </Text>
       <Dialog
         visible={signingOut}
         title="Sign out?"

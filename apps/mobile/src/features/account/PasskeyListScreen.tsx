@@ -9,9 +9,9 @@ import {
 } from '../../data/account-passkeys';
 import { useOnline } from '../../data/connection';
 import { Button } from '../../kit/Button';
-import { Dialog } from '../../kit/Dialog';
 import { NothingHere } from '../../kit/NothingHere';
 import { showToast } from '../../kit/toast';
+import { ActionDialog } from '../../parts/ActionDialog';
 import { FailureNotice } from '../../parts/FailureNotice';
 import { Loaded } from '../../parts/Loaded';
 import { Screen } from '../../parts/Screen';
@@ -28,13 +28,6 @@ export function PasskeyListScreen(): ReactElement {
     if (outcome.ok) showToast('Passkey added');
     return outcome;
   });
-
-  async function confirmRemoval(): Promise<void> {
-    if (!removing) return;
-    const outcome = await remove.run({ params: { id: removing.id } });
-    setRemoving(undefined);
-    if (outcome.ok) showToast('Passkey removed');
-  }
 
   return (
     <Screen
@@ -54,13 +47,13 @@ export function PasskeyListScreen(): ReactElement {
         </>
       }
     >
-      <FailureNotice failure={remove.failure} />
       <Loaded query={passkeys} what="your passkeys">
         {({ items }) =>
           items.length === 0 ? (
             <NothingHere
               icon={KeyRound}
               title="No passkeys yet"
+              testID="no-passkeys"
               message="With a passkey, your face, fingerprint or screen lock signs you in. Your password keeps working too."
             />
           ) : (
@@ -70,17 +63,18 @@ export function PasskeyListScreen(): ReactElement {
           )
         }
       </Loaded>
-      <Dialog
-        visible={removing !== undefined}
-        title="Remove this passkey?"
-        message="It will no longer sign you in. Your password still will."
-        confirmLabel="Remove"
-        destructive
-        busy={remove.busy}
-        onConfirm={() => void confirmRemoval()}
-        onClose={() => setRemoving(undefined)}
-        testID="passkey-removal"
-      />
+      {removing && (
+        <ActionDialog
+          title="Remove this passkey?"
+          message="It will no longer sign you in. Your password still will."
+          confirmLabel="Remove"
+          destructive
+          action={() => remove.run({ params: { id: removing.id } })}
+          done="Passkey removed"
+          onClose={() => setRemoving(undefined)}
+          testID="passkey-removal"
+        />
+      )}
     </Screen>
   );
 }

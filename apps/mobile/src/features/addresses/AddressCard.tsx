@@ -1,6 +1,4 @@
 import { type Address, formatPhone, formatStreet, formatTown } from '@luggage/core';
-import Building from 'lucide-react-native/icons/building';
-import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../data/connection';
 import { Card } from '../../kit/Card';
@@ -11,6 +9,7 @@ import { StateChip } from '../../kit/StateChip';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
 import { color, space } from '../../kit/tokens';
+import { ADDRESS_ICONS } from '../../parts/address-book';
 
 interface Props {
   address: Address;
@@ -25,7 +24,7 @@ export function AddressCard({ address, onEdit, onMakeDefault, onDelete }: Props)
   return (
     <Card style={{ gap: space.xs, paddingBottom: space.xs }} testID="address-card">
       <Stack row style={{ alignItems: 'flex-start', paddingBottom: space.sm }}>
-        <IconWell icon={address.kind === 'business' ? Building : House} />
+        <IconWell icon={ADDRESS_ICONS[address.kind]} />
         <Stack grow gap="xs">
           <Stack row spread wrap gap="xs">
             <Text variant="heading" style={{ flexShrink: 1 }}>

@@ -11,24 +11,14 @@ import { Field } from '../../kit/Field';
 import { NothingHere } from '../../kit/NothingHere';
 import { showToast } from '../../kit/toast';
 import { ActionDialog } from '../../parts/ActionDialog';
+import { ADDRESS_SEARCH_INPUT, SEARCH_FROM, searchAddresses } from '../../parts/address-book';
 import { FailureNotice } from '../../parts/FailureNotice';
 import { LoadedList } from '../../parts/LoadedList';
 import { Screen } from '../../parts/Screen';
 import { AddressCard } from './AddressCard';
 
-const SEARCH_FROM = 8;
-
-function matching(addresses: Address[], search: string): Address[] {
-  const words = search.toLowerCase().split(/[\s,]+/);
-  return addresses
-    .filter((address) => {
-      const text = [address.label, address.name, address.company, formatAddress(address)]
-        .join(' ')
-        .toLowerCase();
-      return words.every((word) => text.includes(word));
-    })
-    .sort((one, other) => Number(other.isDefault) - Number(one.isDefault));
-}
+const defaultFirst = (one: Address, other: Address): number =>
+  Number(other.isDefault) - Number(one.isDefault);
 
 export function AddressesScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -64,19 +54,14 @@ export function AddressesScreen(): ReactElement {
       }
     >
       <LoadedList
-        query={{ ...addresses, data: addresses.data && matching(addresses.data, search) }}
+        query={{
+          ...addresses,
+          data: addresses.data && searchAddresses(addresses.data, search).sort(defaultFirst),
+        }}
         what="your addresses"
         header={
           (count >= SEARCH_FROM || search !== '') && (
-            <Field
-              label="Search"
-              placeholder="Name, street, city or ZIP"
-              inputMode="search"
-              autoCorrect={false}
-              value={search}
-              onChangeText={setSearch}
-              testID="address-search"
-            />
+            <Field {...ADDRESS_SEARCH_INPUT} value={search} onChangeText={setSearch} />
           )
         }
         empty={

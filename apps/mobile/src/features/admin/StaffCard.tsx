@@ -3,14 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { Card } from '../../kit/Card';
 import { Rule } from '../../kit/Rule';
 import { Stack } from '../../kit/Stack';
-import { StateChip } from '../../kit/StateChip';
+import { type Chip, StateChip } from '../../kit/StateChip';
 import { Text } from '../../kit/Text';
-import type { Tone } from '../../kit/tokens';
 import { actionLine, personLine } from './words';
 
 interface Props {
   title: string;
-  chip: { label: string; tone: Tone };
+  chip: Chip;
   about: { traveller: Person; history: StaffAction[] };
   testID: string;
   children: ReactNode;

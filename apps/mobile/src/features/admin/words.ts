@@ -1,8 +1,8 @@
 import { formatMoment, type OrderStatus, type Person, type StaffAction, type StaffFlag } from '@luggage/core';
-import type { Tone } from '../../kit/tokens';
+import type { Chip } from '../../kit/StateChip';
 
 /** Worded for staff: amber is their move, blue the buyer's. */
-export const STAFF_ORDER_CHIPS: Record<OrderStatus, { label: string; tone: Tone }> = {
+export const STAFF_ORDER_CHIPS: Record<OrderStatus, Chip> = {
   pending_payment: { label: 'Not paid', tone: 'finished' },
   paid: { label: 'Ready to ship', tone: 'waiting' },
   deposit_paid: { label: 'Deposit paid', tone: 'waiting' },

@@ -34,7 +34,7 @@ export function HomeScreen(): ReactElement {
   const active = useTrips('active');
   const past = useTrips('past');
   const trips = scope === 'active' ? active : past;
-  const empty = EMPTY[scope === 'active' && !past.data?.length ? 'never' : scope];
+  const empty = EMPTY[scope === 'active' && !past.data?.length && !past.failure ? 'never' : scope];
   return (
     <Screen
       title={`Hello, ${firstName}`}

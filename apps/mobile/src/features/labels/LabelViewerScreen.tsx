@@ -9,6 +9,7 @@ import { SelectField } from '../../kit/SelectField';
 import { Selector } from '../../kit/Selector';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
+import { CarrierNote } from '../../parts/CarrierNote';
 import { Loaded } from '../../parts/Loaded';
 import { Screen } from '../../parts/Screen';
 import { LabelPages } from './LabelPages';
@@ -43,7 +44,7 @@ export function LabelViewerScreen(): ReactElement {
   return (
     <Screen
       title={shown.length > 1 ? 'Labels' : 'Label'}
-      subtitle={trip?.reference ? `Trip ${trip.reference}` : undefined}
+      subtitle={trip?.reference ? `Reference ${trip.reference}` : undefined}
       testID="label-screen"
       footer={pdf && <PrintActions file={pdf} count={shown.length} />}
     >
@@ -65,7 +66,7 @@ export function LabelViewerScreen(): ReactElement {
                 <Text variant="note">{PAPER_ADVICE[paper]}</Text>
               </Stack>
               <LabelPages trip={loaded} parcels={shown} pdf={pdf} />
-              {loaded.carrierNotice && <Text variant="note">{loaded.carrierNotice}</Text>}
+              <CarrierNote about="labels" notice={loaded.carrierNotice} />
             </>
           ) : (
             <NothingHere

@@ -1,7 +1,7 @@
 import { formatCents, formatMoment, formatShipDate, type Order, type OrderStatus } from '@luggage/core';
-import type { Tone } from '../../kit/tokens';
+import type { Chip } from '../../kit/StateChip';
 
-export const ORDER_CHIPS: Record<OrderStatus, { label: string; tone: Tone }> = {
+export const ORDER_CHIPS: Record<OrderStatus, Chip> = {
   pending_payment: { label: 'Paying', tone: 'waiting' },
   paid: { label: 'Paid', tone: 'good' },
   deposit_paid: { label: 'Deposit paid', tone: 'good' },

@@ -4,10 +4,7 @@ import { cartPromoChosen } from '../../data/cart';
 import type { InputOf } from '../../data/client';
 import { useTryCartPromo } from '../../data/orders';
 import { useAppDispatch } from '../../data/store';
-import { Button } from '../../kit/Button';
-import { Field } from '../../kit/Field';
-import { Notice } from '../../kit/Notice';
-import { Stack } from '../../kit/Stack';
+import { PromoEntry } from '../../parts/PromoEntry';
 
 interface Props {
   cart: InputOf<'previewOrder'>['body'];
@@ -33,45 +30,20 @@ export function CartPromo({ cart, lapsed, typed, onType, disabled }: Props): Rea
     dispatch(cartPromoChosen(code.data));
   }
 
-  if (cart.promoCode) {
-    const remove = { label: 'Remove code', onPress: () => void dispatch(cartPromoChosen(null)) };
-    return (
-      <Notice
-        kind={lapsed ? 'trouble' : 'good'}
-        message={lapsed ? `${cart.promoCode}: ${lapsed}` : `Promo code ${cart.promoCode} applied`}
-        action={disabled ? undefined : remove}
-        testID="cart-promo-applied"
-      />
-    );
-  }
   return (
-    <Stack gap="sm">
-      <Field
-        label="Promo code"
-        value={typed}
-        error={error}
-        editable={!disabled}
-        onChangeText={(text) => {
-          setError(undefined);
-          onType(text);
-        }}
-        onSubmitEditing={() => void apply()}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        testID="cart-promo"
-      />
-      {typed !== '' && (
-        <Button
-          kind="outlined"
-          label="Apply code"
-          busy={trial.busy}
-          disabled={disabled}
-          onPress={() => void apply()}
-          testID="cart-promo-apply"
-        />
-      )}
-    </Stack>
+    <PromoEntry
+      typed={typed}
+      onType={(text) => {
+        setError(undefined);
+        onType(text);
+      }}
+      onApply={() => void apply()}
+      onRemove={() => dispatch(cartPromoChosen(null))}
+      applied={cart.promoCode}
+      error={cart.promoCode ? lapsed : error}
+      busy={trial.busy}
+      disabled={disabled}
+      testID="cart-promo"
+    />
   );
 }

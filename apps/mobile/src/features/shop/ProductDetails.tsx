@@ -1,4 +1,4 @@
-import { depositOf, formatShipDate, type Product } from '@luggage/core';
+import { depositOf, formatShipDate, formatSides, type Product } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { AmountLine } from '../../kit/AmountLine';
 import { Card } from '../../kit/Card';
@@ -6,7 +6,7 @@ import { Stack } from '../../kit/Stack';
 import { StateChip } from '../../kit/StateChip';
 import { Text } from '../../kit/Text';
 import { Gallery } from './Gallery';
-import { preorderWords, SERIES_NAMES, shelfPrice, sizeWords } from './product-words';
+import { preorderWords, SERIES_NAMES, shelfPrice } from './product-words';
 
 export function ProductDetails({ product }: { product: Product }): ReactElement {
   const { isPreorder, estShipDate, priceCents } = product;
@@ -28,7 +28,7 @@ export function ProductDetails({ product }: { product: Product }): ReactElement 
       </Stack>
       <Card>
         <AmountLine label="Category" value={SERIES_NAMES[product.series]} />
-        <AmountLine label="Size" value={sizeWords(product)} />
+        <AmountLine label="Size" value={formatSides(product)} />
         <AmountLine
           label={product.series === 'accessory' ? 'Weight' : 'Empty weight'}
           value={`${product.emptyWeightLb} lb`}

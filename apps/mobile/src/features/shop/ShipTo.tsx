@@ -1,16 +1,15 @@
-import { type Address, formatAddress } from '@luggage/core';
-import Building from 'lucide-react-native/icons/building';
-import House from 'lucide-react-native/icons/house';
+import type { Address } from '@luggage/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { usePickedAddress } from '../../data/addresses';
 import { cartAddressChosen } from '../../data/cart';
 import { useAppNavigation } from '../../data/navigation';
 import { useAppDispatch } from '../../data/store';
-import { ChoiceCard } from '../../kit/ChoiceCard';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
+import { color } from '../../kit/tokens';
+import { AddressChoice } from '../../parts/AddressChoice';
 
 interface Props {
   addresses: Address[];
@@ -37,11 +36,9 @@ export function ShipTo({ addresses, chosen, disabled }: Props): ReactElement {
       {shown.length > 0 && (
         <Stack role="radiogroup" aria-label="Ship to">
           {shown.map((address) => (
-            <ChoiceCard
+            <AddressChoice
               key={address.id}
-              icon={address.kind === 'business' ? Building : House}
-              title={address.label}
-              note={`${address.name}\n${formatAddress(address)}`}
+              address={address}
               chosen={address.id === chosen?.id}
               disabled={disabled}
               onPress={() => choose(address.id)}
@@ -61,6 +58,7 @@ export function ShipTo({ addresses, chosen, disabled }: Props): ReactElement {
         {shown.length < addresses.length && (
           <TextLink
             label="Choose another"
+            color={color.text}
             disabled={disabled}
             onPress={() => setOpen(true)}
             testID="ship-to-other"

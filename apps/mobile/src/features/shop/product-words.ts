@@ -10,7 +10,3 @@ export function shelfPrice(cents: number): string {
 export function preorderWords(product: Product): string {
   return `Pre-order: deposit ${shelfPrice(depositOf(product))}`;
 }
-
-export function sizeWords({ lengthIn, widthIn, heightIn }: Product): string {
-  return `${lengthIn} × ${widthIn} × ${heightIn} in`;
-}

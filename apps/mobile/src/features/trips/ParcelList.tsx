@@ -2,6 +2,7 @@ import type { Trip } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
+import { CarrierNote } from '../../parts/CarrierNote';
 import { LabelMailStatus } from './LabelMailStatus';
 import { ParcelCard } from './ParcelCard';
 
@@ -14,11 +15,7 @@ export function ParcelList({ trip }: { trip: Trip }): ReactElement {
       {trip.parcels.map((parcel) => (
         <ParcelCard key={parcel.id} trip={trip} parcel={parcel} />
       ))}
-      {hasLabels && trip.carrierNotice && (
-        <Text variant="note" testID="carrier-notice">
-          {trip.carrierNotice}
-        </Text>
-      )}
+      {hasLabels && <CarrierNote about="labels" notice={trip.carrierNotice} />}
     </Stack>
   );
 }

@@ -4,6 +4,7 @@ import { AmountLine } from '../../kit/AmountLine';
 import { Card } from '../../kit/Card';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
+import { DiscountLine } from '../../parts/DiscountLine';
 
 export function Receipt({ trip }: { trip: Trip }): ReactElement {
   const { pickupCents, coverageCents, discountCents, refund } = trip;
@@ -26,14 +27,7 @@ export function Receipt({ trip }: { trip: Trip }): ReactElement {
             testID="receipt-line"
           />
         )}
-        {discountCents > 0 && (
-          <AmountLine
-            saving
-            label={`Promo code ${trip.promoCode}`}
-            value={formatCents(-discountCents)}
-            testID="receipt-line"
-          />
-        )}
+        <DiscountLine code={trip.promoCode} cents={discountCents} testID="receipt-line" />
         <AmountLine label="Tax" value={formatCents(trip.taxCents)} testID="receipt-line" />
         <AmountLine total label="Total paid" value={formatCents(trip.totalCents)} testID="receipt-total" />
         {refund && (

@@ -1,4 +1,4 @@
-import { counted, type Trip } from '@luggage/core';
+import type { Trip } from '@luggage/core';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { TextLink } from '../../kit/TextLink';
 import { showToast } from '../../kit/toast';
 import { color, space } from '../../kit/tokens';
 import { FailureNotice } from '../../parts/FailureNotice';
+import { waitWords } from '../../parts/wait-words';
 import { useSecondsLeft } from './seconds-left';
 
 /** One e-mail holds every label of the trip, so all its parcels share one wait. */
@@ -15,7 +16,6 @@ export function ResendLink({ trip, testID }: { trip: Trip; testID: string }): Re
   const online = useOnline();
   const { run, busy, failure } = useResendLabels();
   const wait = useSecondsLeft(trip.labelMail?.resendAt, trip.asOf);
-  const clock = `${Math.floor(wait / 60)}:${String(wait % 60).padStart(2, '0')}`;
 
   async function resend(): Promise<void> {
     const outcome = await run({ params: { id: trip.id }, body: {} });
@@ -25,8 +25,8 @@ export function ResendLink({ trip, testID }: { trip: Trip; testID: string }): Re
   return (
     <>
       <TextLink
-        label={wait > 0 ? `Resend in ${clock}` : 'Resend label e-mail'}
-        spokenLabel={wait > 0 ? `Resend in ${counted(Math.ceil(wait / 60), 'minute')}` : undefined}
+        label={wait > 0 ? `Resend in ${waitWords(wait)}` : 'Resend label e-mail'}
+
         icon={Mail}
         color={color.text}
         disabled={!online || busy || wait > 0}

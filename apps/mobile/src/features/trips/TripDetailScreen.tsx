@@ -33,6 +33,7 @@ export function TripDetailScreen(): ReactElement {
   const tracking = useTrackTrip();
   const known = query.data;
   const awaitsCarrier = known !== undefined && awaitsCollection(known);
+  const celebrating = justBooked && awaitsCarrier && !cancellation.reply;
   const refresh = (): Promise<unknown> =>
     known && isBookedTrip(known.status) && !query.failure
       ? tracking.run({ params: { id: tripId }, body: {} })
@@ -40,7 +41,7 @@ export function TripDetailScreen(): ReactElement {
   return (
     <Screen
       title="Your trip"
-      subtitle={known?.reference ? `Reference ${known.reference}` : undefined}
+      subtitle={known?.reference && !celebrating ? `Reference ${known.reference}` : undefined}
       right={<RefreshButton onRefresh={refresh} />}
       onRefresh={refresh}
       testID="trip-screen"
@@ -64,7 +65,7 @@ export function TripDetailScreen(): ReactElement {
           isBookedTrip(trip.status) ? (
             <>
               <TripNotices trip={trip} cancellation={cancellation} />
-              {justBooked && awaitsCarrier && !cancellation.reply && <BookedBanner trip={trip} />}
+              {celebrating && <BookedBanner trip={trip} />}
               <TripSummary trip={trip} />
               <CollectionCard trip={trip} />
               <ParcelList trip={trip} />

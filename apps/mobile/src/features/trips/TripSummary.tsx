@@ -4,11 +4,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { Card } from '../../kit/Card';
+import { Fact } from '../../kit/Fact';
 import { Rule } from '../../kit/Rule';
 import { Stack } from '../../kit/Stack';
 import { StateChip } from '../../kit/StateChip';
 import { Text } from '../../kit/Text';
-import { Fact } from '../../parts/collection/Fact';
 import { tripChip, tripProgress } from '../../parts/trip-words';
 import { CheckedAt } from './CheckedAt';
 

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../data/navigation';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
+import { Fact } from '../../kit/Fact';
 import { Rule } from '../../kit/Rule';
 import { Text } from '../../kit/Text';
 import { awaitsCollection } from './awaits-collection';
 import { Checklist } from './Checklist';
-import { Fact } from './Fact';
 
 export function DropoffCard({ trip }: { trip: Trip }): ReactElement {
   const navigation = useAppNavigation();

@@ -6,6 +6,7 @@ import { FieldFrame, type FrameProps } from '../../kit/FieldFrame';
 import { NothingHere } from '../../kit/NothingHere';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
+import { CarrierNote } from '../CarrierNote';
 import { Loaded } from '../Loaded';
 import { AreaSearchBar } from './AreaSearchBar';
 import { LocationMap } from './LocationMap';
@@ -36,7 +37,7 @@ export function LocationFinder({ startZip, needs, chosen, onChoose, ...frame }: 
   return (
     <>
       <AreaSearchBar search={search} />
-      <FieldFrame {...frame} hint={found.data?.notice ?? undefined} testID="location">
+      <FieldFrame {...frame} testID="location">
         <Loaded query={found} what="drop-off locations">
           {() =>
             ranked.length > 0 ? (
@@ -50,6 +51,7 @@ export function LocationFinder({ startZip, needs, chosen, onChoose, ...frame }: 
             )
           }
         </Loaded>
+        <CarrierNote about="locations" notice={found.data?.notice} />
       </FieldFrame>
       <Stack role="radiogroup" aria-label="Drop-off locations" testID="location-list">
         {groups.map(({ title, rows }) => (

@@ -15,13 +15,13 @@ import { useAppNavigation } from '../../data/navigation';
 import { AmountLine } from '../../kit/AmountLine';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
+import { Fact } from '../../kit/Fact';
 import { Notice } from '../../kit/Notice';
 import { Rule } from '../../kit/Rule';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { awaitsCollection } from './awaits-collection';
 import { Checklist } from './Checklist';
-import { Fact } from './Fact';
 
 export function PickupCard({ trip }: { trip: Trip }): ReactElement {
   const navigation = useAppNavigation();

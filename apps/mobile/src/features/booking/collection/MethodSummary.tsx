@@ -3,7 +3,7 @@ import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import type { CollectionDraft } from '../../../data/collection-draft';
-import { Fact } from '../../../parts/collection/Fact';
+import { Fact } from '../../../kit/Fact';
 
 interface Props {
   method: CollectionDraft['method'];

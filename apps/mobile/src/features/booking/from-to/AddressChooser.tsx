@@ -12,7 +12,7 @@ import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
 import { TextLink } from '../../../kit/TextLink';
 import { color } from '../../../kit/tokens';
-import { AddressCard } from './AddressCard';
+import { AddressChoice } from '../../../parts/AddressChoice';
 import { AddressSheet } from './AddressSheet';
 
 const SUGGESTIONS = 3;
@@ -63,7 +63,7 @@ export function AddressChooser(props: Props): ReactElement {
         ) : (
           <Stack role="radiogroup" aria-label={title}>
             {shown.map((address) => (
-              <AddressCard
+              <AddressChoice
                 key={address.id}
                 address={address}
                 chosen={address === chosen}

@@ -8,7 +8,7 @@ import { RoundButton } from '../../../kit/RoundButton';
 import { Stack } from '../../../kit/Stack';
 import { Tappable } from '../../../kit/Tappable';
 import { Text } from '../../../kit/Text';
-import { color, corner, size } from '../../../kit/tokens';
+import { color, corner, size, space } from '../../../kit/tokens';
 
 const WEEK = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 /** Every month gets six rows, so that the arrows stay under the thumb. */
@@ -66,14 +66,14 @@ export function Calendar({ first, value, onChange }: Props): ReactElement {
           testID="calendar-next"
         />
       </Stack>
-      <Stack row gap="none" aria-hidden>
+      <Stack row gap="none" aria-hidden style={styles.bleed}>
         {WEEK.map((name) => (
           <Text key={name} variant="small" centred maxFontSizeMultiplier={1.3} style={styles.share}>
             {name}
           </Text>
         ))}
       </Stack>
-      <View role="radiogroup" aria-label={month.format('MMMM YYYY')}>
+      <View role="radiogroup" aria-label={month.format('MMMM YYYY')} style={styles.bleed}>
         {ROWS.map((row) => (
           <Stack key={row} row gap="none">
             {WEEK.map((_name, weekday) => cell(row * WEEK.length + weekday))}
@@ -86,6 +86,8 @@ export function Calendar({ first, value, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   share: { flex: 1 },
+  // Seven 44-point days need nearly all of a 320-point screen.
+  bleed: { marginHorizontal: -space.md },
   cell: {
     flex: 1,
     minWidth: 0,

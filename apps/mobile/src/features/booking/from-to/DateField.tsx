@@ -49,7 +49,7 @@ export function DateField({ clock, value, onChange, ...frame }: Props): ReactEle
       </Tappable>
       <Sheet
         visible={open}
-        title={label}
+        title={label.replace(' (optional)', '')}
         onClose={() => setOpen(false)}
         footer={
           value && (

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import type { Rates } from '../../../data/rates';
 import { Text } from '../../../kit/Text';
 import { tones } from '../../../kit/tokens';
+import { waitWords } from '../../../parts/wait-words';
 
 export function Countdown({ rates }: { rates: Rates }): ReactElement {
   const [now, setNow] = useState(Date.now);
@@ -11,7 +12,6 @@ export function Countdown({ rates }: { rates: Rates }): ReactElement {
     return () => clearInterval(timer);
   }, []);
   const left = secondsLeft(rates.answer, now - rates.receivedAt);
-  const clock = `${Math.floor(left / 60)}:${String(left % 60).padStart(2, '0')}`;
   return (
     <Text
       variant="note"
@@ -19,7 +19,7 @@ export function Countdown({ rates }: { rates: Rates }): ReactElement {
       style={{ fontVariant: ['tabular-nums'] }}
       testID="countdown"
     >
-      {left > 0 ? `Prices held for ${clock}` : 'These prices have expired'}
+      {left > 0 ? `Prices held for ${waitWords(left)}` : 'These prices have expired'}
     </Text>
   );
 }

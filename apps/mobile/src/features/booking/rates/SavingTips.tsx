@@ -1,18 +1,25 @@
-import { adviceWords, type Quote } from '@luggage/core';
+import { adviceWords, type Quote, sum } from '@luggage/core';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../../data/navigation';
 import { Notice } from '../../../kit/Notice';
 
-/** Equal bags get equal advice, which is said once. */
+/** Advice that fits several bags is said once, with what it saves on them all. */
 function tipsFor({ parcels }: Quote, bagNames: string[]): string[] {
-  const namesByTip = new Map<string, string[]>();
-  for (const [at, { advice }] of parcels.entries())
-    for (const tip of advice.map(adviceWords))
-      namesByTip.set(tip, [...(namesByTip.get(tip) ?? []), bagNames[at] ?? '']);
-  return [...namesByTip].map(([tip, names]) => {
-    if (names.length === 1) return `${names.join()}: ${tip}.`;
-    return `${names.length === parcels.length ? 'Every bag' : names.join(', ')}: ${tip} on each.`;
+  const tips = parcels.flatMap(({ advice }, at) =>
+    advice.map((tip) => ({
+      ...tip,
+      // The fee for an unboxed case has a name that says no more than the advice does.
+      ...(tip.change.packaging && { action: 'shipping in a cardboard box', avoids: null }),
+      bag: bagNames[at],
+    })),
+  );
+  return tips.flatMap((tip) => {
+    const alike = tips.filter(({ action, avoids }) => action === tip.action && avoids === tip.avoids);
+    if (alike[0] !== tip) return [];
+    const words = adviceWords({ ...tip, savingCents: sum(alike.map(({ savingCents }) => savingCents)) });
+    if (alike.length === 1) return `${tip.bag}: ${words}.`;
+    return `${alike.length === parcels.length ? 'Every bag' : alike.map(({ bag }) => bag).join(', ')}: ${words} in all.`;
   });
 }
 

@@ -23,7 +23,7 @@ export function CheckoutNews({ checkout }: { checkout: Checkout }): ReactElement
       <Notice
         kind="warning"
         title="Your quote expired, so we got a new one"
-        message={`It was ${was} and is ${was === now ? 'still' : 'now'} ${now}. Nothing has been charged. Tap Pay to book at this price.`}
+        message={`${was === now ? `The price is still ${now}` : `It was ${was} and is now ${now}`}. Nothing has been charged. Tap Pay to book at this price.`}
         testID="requoted"
       />
     </Spotlight>

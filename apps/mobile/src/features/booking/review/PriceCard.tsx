@@ -5,6 +5,7 @@ import { useAppSelector } from '../../../data/store';
 import { AmountLine } from '../../../kit/AmountLine';
 import { Card } from '../../../kit/Card';
 import { Text } from '../../../kit/Text';
+import { DiscountLine } from '../../../parts/DiscountLine';
 import { Countdown } from '../rates/Countdown';
 import type { Checkout } from './checkout';
 
@@ -29,14 +30,7 @@ export function PriceCard({ quote, amounts }: { quote: Quote; amounts: Checkout[
         value={formatCents(quote.coverageCents)}
         testID="line-coverage"
       />
-      {promo && amounts.discountCents > 0 && (
-        <AmountLine
-          saving
-          label={`Promo code ${promo.code}`}
-          value={`−${formatCents(amounts.discountCents)}`}
-          testID="line-discount"
-        />
-      )}
+      <DiscountLine code={promo?.code} cents={amounts.discountCents} testID="line-discount" />
       <AmountLine label="Tax" value={formatCents(amounts.taxCents)} testID="line-tax" />
       <AmountLine total label="Total" value={formatCents(amounts.totalCents)} testID="review-total" />
       {uncovered > 0 && (
