@@ -19,7 +19,13 @@ interface Props {
 export function AmountLine({ label, value, total, saving, testID }: Props): ReactElement {
   useAnnouncement(total ? `${label} ${value}` : undefined);
   return (
-    <Stack row spread aria-live={total ? 'polite' : undefined} style={total && styles.total}>
+    <Stack
+      row
+      wrap
+      gap="none"
+      aria-live={total ? 'polite' : undefined}
+      style={[styles.line, total && styles.total]}
+    >
       <Text variant={total ? 'heading' : 'body'} muted={!total} style={styles.label}>
         {label}
       </Text>
@@ -37,6 +43,8 @@ export function AmountLine({ label, value, total, saving, testID }: Props): Reac
 
 const styles = StyleSheet.create({
   total: { borderTopWidth: 1, borderColor: color.outline, paddingTop: space.md },
-  label: { flex: 1 },
-  value: { maxWidth: '65%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  // Where both do not fit, the value takes the next line rather than squeezing the label.
+  line: { columnGap: space.md },
+  label: { maxWidth: '100%' },
+  value: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

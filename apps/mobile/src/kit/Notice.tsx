@@ -24,6 +24,8 @@ interface Props {
   icon?: Icon;
   /** Its test id is `<testID>-action`. */
   action?: { label: string; onPress: () => void };
+  /** It does not scroll, so large text must leave room for the page. */
+  pinned?: boolean;
   testID?: string;
   children?: ReactNode;
 }
@@ -34,6 +36,7 @@ export function Notice({
   message,
   icon,
   action,
+  pinned,
   testID = 'notice',
   children,
 }: Props): ReactElement {
@@ -54,7 +57,9 @@ export function Notice({
             {title}
           </Text>
         )}
-        <Text color={look.text}>{message}</Text>
+        <Text color={look.text} maxFontSizeMultiplier={pinned ? 1.3 : undefined}>
+          {message}
+        </Text>
         {children}
         {action && (
           <View style={styles.action}>

@@ -14,7 +14,6 @@ export const color = {
   faint: '#7C8491',
   green: '#15803D',
   amber: '#B45309',
-  orange: '#B84A00',
   scrim: 'rgba(17, 17, 17, 0.5)',
 } as const;
 

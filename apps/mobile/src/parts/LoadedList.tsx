@@ -29,6 +29,8 @@ export function LoadedList<Item extends { id: string }>(props: Props<Item>): Rea
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={[column, styles.row]}>{renderItem(item)}</View>}
       onEndReached={query.loadMore}
+      // Lets a keyboard scroll a list whose controls are all disabled, as they are offline.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       // New items arrive at the top, and should be seen there.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -13,5 +13,5 @@ export function OfflineBanner(): ReactElement | null {
   const message = user
     ? 'You’re offline. Quotes, payments and changes are paused until you reconnect.'
     : 'You’re offline. Reconnect to continue.';
-  return <Notice kind="warning" icon={WifiOff} message={message} testID="offline-banner" />;
+  return <Notice pinned kind="warning" icon={WifiOff} message={message} testID="offline-banner" />;
 }

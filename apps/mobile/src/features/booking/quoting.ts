@@ -7,7 +7,7 @@ import { setbackFor } from './setback';
 
 const ADDRESS_GONE = 'An address of this trip is no longer saved. Choose another.';
 
-export interface Quoting {
+interface Quoting {
   busy: boolean;
   failure: Failure | undefined;
   /** Resolves to whether it went well. */

@@ -42,7 +42,7 @@ export function PayBalanceScreen(): ReactElement {
   return (
     <Screen
       title="Pay balance"
-      subtitle={loaded.data?.reference}
+      subtitle={loaded.data && `Order ${loaded.data.reference}`}
       testID="pay-balance-screen"
       footer={
         (dueCents !== undefined || paying) && (

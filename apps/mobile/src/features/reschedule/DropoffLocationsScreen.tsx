@@ -16,8 +16,8 @@ export function DropoffLocationsScreen(): ReactElement {
         {({ shipDate, parcels, noPrinter, from, dropoffLocation }) => (
           <>
             <Text muted>
-              Your labels work at any location that takes your bags, and you don’t need to tell us which.
-              Hours are for {formatDay(shipDate)}.
+              Your labels work at any location that takes your bags, with no need to tell us which. The hours
+              shown are for {formatDay(shipDate)}.
             </Text>
             <LocationFinder
               startZip={from.zip}

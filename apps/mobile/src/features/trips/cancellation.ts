@@ -6,7 +6,7 @@ import { store } from '../../data/store';
 
 const useCancelTrip = mutation('cancelTrip', { tags: ['Trips'], keep: tripSeen });
 
-export interface CancelReply {
+interface CancelReply {
   failure: Failure | undefined;
   /** Of the trip as it was known then. Only a later copy can say what an unanswered request did. */
   asOf: string | undefined;

@@ -1,13 +1,13 @@
 import { bagName, formatCents, type Refund, type Trip } from '@luggage/core';
 import type { Cancellation } from './cancellation';
 
-export interface News {
+interface News {
   kind: 'info' | 'good' | 'warning' | 'trouble';
   title: string;
   message: string;
 }
 
-export function refundSentence({ amountCents, state }: Refund): string {
+function refundSentence({ amountCents, state }: Refund): string {
   return `${formatCents(amountCents)} ${state === 'refunded' ? 'has been refunded' : 'is on its way back to you'}.`;
 }
 
