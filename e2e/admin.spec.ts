@@ -1,9 +1,9 @@
 import { buy, newStaff, stuckRefund } from '../apps/server/test/admin/set-up';
-import { expect, signIn, test } from './support/fixtures';
+import { expect, resume, test } from './support/fixtures';
 import { checkView } from './support/views';
 
 async function openAdmin(page, staff) {
-  await signIn(page, staff.email);
+  await resume(page, staff);
   await page.getByRole('tab', { name: 'Account' }).click();
   await page.getByTestId('to-orders-admin').click();
 }

@@ -4,14 +4,14 @@ import type { Page } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
 import { BOX, boxes, DROPOFF } from '../apps/server/test/support/travellers';
 import { expect, test } from './support/fixtures';
-import { checkView } from './support/views';
+import { checkSizes, checkView } from './support/views';
+import { centsIn } from './support/wizard';
 
 const BAGS = [{ ...BOX, nickname: 'Golf clubs' }, BOX, BOX];
 
 /** Screens further down the stack stay in the page. */
 const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const cents = (text: string) => Math.round(100 * Number(text.replace(/[$,]/g, '')));
 
 async function confirmCancel(page: Page) {
   await button(page, 'Cancel trip').click();
@@ -84,15 +84,16 @@ test('a booked trip shows its bags, receipt and labels, resends once, and is can
   await expect(page.getByTestId('label-mail')).toContainText(`Sent to ${traveller.email}`);
   const lines = await page.getByTestId('receipt-line').allTextContents();
   expect(lines).toHaveLength(5);
-  expect(lines.reduce((total, line) => total + cents(line), 0)).toBe(expectedTotalCents);
+  expect(lines.reduce((total, line) => total + centsIn(line), 0)).toBe(expectedTotalCents);
   await expect(page.getByTestId('receipt-total')).toHaveText(formatCents(expectedTotalCents));
   await checkView(page, 'trips-detail-booked');
 
   await page.getByTestId('resend-label-2').click();
-  await expect(page.getByTestId('resend-label-1')).toHaveText(/Resend in 4:5\d/);
+  await expect(page.getByTestId('resend-label-1')).toHaveText('Resend in 5 minutes');
   await expect(page.getByTestId('resend-label-3')).toBeDisabled();
   await expect.poll(async () => (await server.mailsTo(traveller.email)).length).toBe(2);
   await checkView(page, 'trips-detail-bags');
+  await checkSizes(page, 'trips-detail-bags');
   await server.setClock(
     new Date(Date.parse((await traveller.trip(trip.id)).labelMail.resendAt) - 3000).toISOString(),
   );
@@ -120,6 +121,7 @@ test('a booked trip shows its bags, receipt and labels, resends once, and is can
   await button(page, 'Cancel trip').click();
   await expect(page.getByTestId('cancel-dialog')).toContainText(`refund ${formatCents(expectedTotalCents)}`);
   await checkView(page, 'trips-cancel-question');
+  await checkSizes(page, 'trips-cancel-question');
   await button(page, 'Yes, cancel it').click();
   const notice = page.getByTestId('cancellation-notice');
   await expect(notice).toContainText(`${formatCents(expectedTotalCents)} is on its way back`);

@@ -9,6 +9,19 @@ export { expect };
 type Server = ReturnType<typeof controlsOf>;
 export type Traveller = Awaited<ReturnType<Server['traveller']>>;
 
+/** Where the app keeps its store in the browser. */
+export const STORED_STATE = 'persist:account';
+
+/** Opens Home as on a device that has signed in before, which is quicker than the form. */
+export async function resume(page: Page, { url, user, refreshToken }: Traveller) {
+  const cookie = { name: 'luggage_refresh', value: refreshToken, path: '/api/auth', httpOnly: true };
+  await page.context().addCookies([{ ...cookie, domain: new URL(url).hostname, sameSite: 'Strict' }]);
+  const stored = JSON.stringify({ user: JSON.stringify(user), _persist: JSON.stringify({ version: 1 }) });
+  await page.addInitScript(([key, value]) => void (localStorage[key] ??= value), [STORED_STATE, stored]);
+  await page.goto('/');
+  await expect(page.getByTestId('no-trips')).toBeVisible();
+}
+
 export async function signIn(page: Page, email: string, password = PASSWORD) {
   await page.goto('/');
   await page.getByTestId('sign-in-email').fill(email);
@@ -41,7 +54,7 @@ export const test = base.extend<
   /** Signed in, on Home, with a Boston home and a Miami hotel saved. */
   traveller: async ({ server, page }, provide) => {
     const traveller = await server.traveller();
-    await signIn(page, traveller.email);
+    await resume(page, traveller);
     await provide(traveller);
   },
 
