@@ -1,27 +1,27 @@
-// Babel is most of a cold run, so libraries that ship CommonJS are loaded as that.
-const COMMON_JS = {
-  '^lucide-react-native/icons/(.*)$': '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+const PACKAGES = '<rootDir>/../../node_modules';
+
+// Babel is most of a cold run, so what ships as CommonJS is loaded as that, untouched.
+const PLAIN = ['/dist/cjs/', '/expo/virtual/streams', '/test/support/.*\\.mjs$'];
+
+const MODULES = {
+  '^lucide-react-native/icons/(.*)$': `${PACKAGES}/lucide-react-native/dist/cjs/icons/$1.js`,
   '^react-redux$': require.resolve('react-redux'),
   '^immer$': require.resolve('immer'),
-  // Its exports hide these two, which the tests put together.
-  '^expo-file-system/((?:mocks|src)/.*)$': '<rootDir>/../../node_modules/expo-file-system/$1',
+  // Its exports hide its native half and the stand-in for that.
+  '^expo-file-system/((?:mocks|src)/.*)$': `${PACKAGES}/expo-file-system/$1`,
+  '/shims/ReactFabric$': '<rootDir>/test/support/native-renderer.ts',
 };
 
 function project(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
-  const { watchPlugins, ...options } = preset;
-  const [babel, babelOptions] = preset.transform['\\.[jt]sx?$'];
-  const plugins = [require.resolve('./test/support/import-as-require')];
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const untouched = preset.transformIgnorePatterns.map((rule) => rule.replace('|expo|', '|expo|@shopify|'));
   return {
-    ...options,
+    ...preset,
     testMatch: ['', `.${platform}`].map((suffix) => `<rootDir>/test/+([a-z-])${suffix}.test.ts`),
     testEnvironment: '<rootDir>/test/support/environment.mjs',
     setupFilesAfterEnv: ['<rootDir>/test/support/native-modules.ts'],
-    moduleNameMapper: { ...preset.moduleNameMapper, ...COMMON_JS },
-    transform: { ...preset.transform, '\\.[jt]sx?$': [babel, { ...babelOptions, plugins }] },
-    transformIgnorePatterns: [...preset.transformIgnorePatterns, '/dist/cjs/', '/test/support/.*\\.mjs$'].map(
-      (pattern) => pattern.replace('|expo|', '|expo|@shopify|'),
-    ),
+    moduleNameMapper: { ...preset.moduleNameMapper, ...MODULES },
+    transformIgnorePatterns: [...untouched, ...PLAIN],
   };
 }
 
@@ -30,5 +30,6 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/start-server.mjs',
   globalTeardown: '<rootDir>/test/support/stop-server.mjs',
   maxWorkers: 2,
+  // The first test of each platform also waits for Babel.
   testTimeout: 300_000,
 };

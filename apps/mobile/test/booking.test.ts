@@ -69,7 +69,7 @@ test('books a pickup, then shows, prints and shares the labels, then cancels', a
     expect(kindOf(source.uri)).toBe(PDF);
     expect(allowingReadAccessToURL).toBe(source.uri);
   } else {
-    const picture = await app.until(() => app.screen.getByLabelText(new RegExp(`^Label for.*${numbers[1]}`)));
+    const picture = await app.labelled(new RegExp(`^Label for.*${numbers[1]}`));
     expect(kindOf(picture.props.source)).toBe(PNG);
     expect(app.has('label-pdf')).toBe(false);
   }

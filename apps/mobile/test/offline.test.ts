@@ -30,9 +30,7 @@ test('starts offline from the cache with no access token, and comes back by itse
   await app.read(trip.parcels[0].trackingNumber);
   expect(isDisabled(await app.find('cancel-trip'))).toBe(true);
   await app.tap('view-label-1');
-  await app.until(() =>
-    isIos ? app.screen.getByTestId('label-pdf') : app.screen.getByLabelText(/^Label for/),
-  );
+  await (isIos ? app.find('label-pdf') : app.labelled(/^Label for/));
   await app.tap('print-labels');
   await app.until(() => expect(device.print).toHaveBeenCalled());
   await app.tap('back');

@@ -1,4 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
+import { PASSKEY_APP_RETURN } from '@luggage/core';
 import { complaints, launch, launchAs } from './support/app';
 import { device } from './support/device';
 import { server } from './support/network';
@@ -35,7 +36,7 @@ test('opens the other screens with no warning, and no text outside a Text', asyn
     await app.tap('back');
   }
 
-  await app.tap(`trip-${trip.id}`);
+  await app.openLink(`luggageshipping://trips/${trip.id}`);
   await visit('track-parcel-1', /Label created/);
   await visit('move-pickup', 'Ready from');
   await app.tap('back');
@@ -52,14 +53,18 @@ test('opens the other screens with no warning, and no text outside a Text', asyn
   await app.tap('tab-account');
   await visit('to-my-bags', /No bags/);
   await visit('to-profile', /e-mail/i);
-  await visit('to-passkeys', /No passkeys/);
+  await app.tap('to-passkeys');
+  // On Android the passkey browser's answer also reaches the navigator, which must stay put.
+  await app.openLink(`${PASSKEY_APP_RETURN}?code=1&state=2`);
+  await app.read(/No passkeys/);
+  await app.tap('back');
   await visit('to-support', 'Message');
   await visit('to-delete-account', /DELETE/);
   await visit('to-orders-admin', 'Mark shipped');
   await app.tap('to-addresses');
   await app.tap('address-add');
   await app.type('address-zip', '60601');
-  await app.until(() => app.screen.getByDisplayValue('Chicago'));
+  await app.until(() => expect(app.screen.getByTestId('address-city').props.value).toBe('Chicago'));
 });
 
 test('offers a way on when a screen crashes', async () => {
