@@ -4,6 +4,7 @@ import {
   type ConvertCustomConfig,
   type PgCustomColumnBuilder,
 } from 'drizzle-orm/pg-core';
+import { toJson } from '../json';
 
 /** The built-in providers' own records, which our transactions never touch. */
 export const provider = pgSchema('provider');
@@ -24,7 +25,7 @@ type DocumentColumn<Data> = PgCustomColumnBuilder<
 export function document<Data>(): DocumentColumn<Data> {
   return customType<{ data: Data; driverData: unknown }>({
     dataType: () => 'json',
-    toDriver: (value) => (value === null ? null : JSON.stringify(value)),
+    toDriver: (value) => (value === null ? null : toJson(value)),
   })();
 }
 

@@ -8,6 +8,7 @@ import Fastify, {
   type FastifyRequest,
 } from 'fastify';
 import { SetupProblem } from '../errors';
+import { toJson } from '../json';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { admit } from './access';
@@ -65,6 +66,7 @@ export async function createApp(services: Services, endpoints: Endpoint[]): Prom
   const { settings } = services;
   const app = createFastify(settings, services.log);
   app.setErrorHandler(sendProblem);
+  app.setReplySerializer(toJson);
   acceptJsonOnly(app);
   addSecurityHeaders(app, settings);
 

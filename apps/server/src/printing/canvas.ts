@@ -1,6 +1,6 @@
 import { PDFName, type PDFContext, type PDFDocument, type PDFRef } from 'pdf-lib';
 import type { Weight } from './noto';
-import type { Typeface } from './typeface';
+import { widthIn, type Typeface } from './typeface';
 
 export const INCH = 72;
 
@@ -50,7 +50,7 @@ export class Canvas {
 
   text(text: string, { x, y, width, size, weight = 'regular', align, white }: TextPlace): void {
     const line = this.typeface.printable(text);
-    const natural = this.typeface.widthOf(line, weight) * size;
+    const natural = widthIn(this.typeface.fonts[weight], line) * size;
     const fit = Math.min(1, width / natural);
     const height = size * Math.min(1, fit / MOST_CONDENSED);
     const left = x + (width - natural * fit) * SHARE_OF_SLACK[align ?? 'left'];
@@ -74,7 +74,7 @@ export class Canvas {
   /** Like `lines`, breaking the text between words. */
   paragraph(text: string, place: TextPlace, leading: number): number {
     const widthOf = (part: string): number =>
-      this.typeface.widthOf(part, place.weight ?? 'regular') * place.size;
+      widthIn(this.typeface.fonts[place.weight ?? 'regular'], part) * place.size;
     const lines: string[] = [];
     const space = widthOf(' ');
     let used = Infinity;

@@ -1,3 +1,4 @@
+import type { Font } from 'fontkit';
 import { StandardFonts, type PDFDocument, type PDFFont } from 'pdf-lib';
 import { embedNoto, noto, type Weight } from './noto';
 
@@ -5,8 +6,6 @@ export interface Typeface {
   fonts: Record<Weight, PDFFont>;
   /** One line, in characters that the fonts have. */
   printable(text: string): string;
-  /** Of printable text at size 1. */
-  widthOf(text: string, weight: Weight): number;
   /** Printable text as a PDF string. */
   encode(text: string, weight: Weight): string;
 }
@@ -17,7 +16,8 @@ const PRINTED_AS_TYPED = /[\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}\
 /** By font name, then by UTF-16 code. */
 const advances = new Map<string, number[]>();
 
-function widthIn(font: PDFFont, text: string): number {
+/** Of printable text at size 1. */
+export function widthIn(font: PDFFont, text: string): number {
   const known = advances.get(font.name) ?? [];
   advances.set(font.name, known);
   // Letter by letter, because pdf-lib measures a line with kerning that is not drawn.
@@ -32,34 +32,53 @@ function oneLine(text: string): string {
   return text.replace(/\p{Default_Ignorable_Code_Point}/gu, '').replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ');
 }
 
+// Classes rather than closures: V8 would compile a fresh closure's code again after each full collection.
+class Helvetica implements Typeface {
+  constructor(readonly fonts: Typeface['fonts']) {}
+
+  printable(text: string): string {
+    return oneLine(text);
+  }
+
+  encode(text: string): string {
+    const byteOf = (letter: string): number => this.fonts.regular.encodeText(letter).asBytes()[0] ?? 0;
+    return `(${text.replace(/[()\\]|[^\x20-\x7e]/g, (letter) => `\\${byteOf(letter).toString(8).padStart(3, '0')}`)})`;
+  }
+}
+
+class NotoSans implements Typeface {
+  constructor(
+    readonly fonts: Typeface['fonts'],
+    private readonly glyphs: Font,
+    private readonly transliterate: (letter: string) => string,
+  ) {}
+
+  printable(text: string): string {
+    return oneLine(text.normalize()).replace(/[^\x20-\x7e]/gu, (letter) =>
+      letter.length === 1 &&
+      PRINTED_AS_TYPED.test(letter) &&
+      this.glyphs.hasGlyphForCodePoint(letter.charCodeAt(0))
+        ? letter
+        : this.transliterate(letter),
+    );
+  }
+
+  encode(text: string, weight: Weight): string {
+    return this.fonts[weight].encodeText(text).toString();
+  }
+}
+
 function helvetica(document: PDFDocument): Typeface {
-  const fonts = {
+  return new Helvetica({
     regular: document.embedStandardFont(StandardFonts.Helvetica),
     bold: document.embedStandardFont(StandardFonts.HelveticaBold),
-  };
-  const escaped = (letter: string): string =>
-    `\\${fonts.regular.encodeText(letter).asBytes()[0]?.toString(8).padStart(3, '0')}`;
-  return {
-    fonts,
-    printable: oneLine,
-    widthOf: (text, weight) => widthIn(fonts[weight], text),
-    encode: (text) => `(${text.replace(/[()\\]|[^\x20-\x7e]/g, escaped)})`,
-  };
+  });
 }
 
 async function notoSans(document: PDFDocument): Promise<Typeface> {
   const [{ default: anyAscii }, glyphs] = await Promise.all([import('any-ascii'), noto('regular')]);
   const fonts = { regular: await embedNoto(document, 'regular'), bold: await embedNoto(document, 'bold') };
-  const spell = (letter: string): string =>
-    letter.length === 1 && PRINTED_AS_TYPED.test(letter) && glyphs.hasGlyphForCodePoint(letter.charCodeAt(0))
-      ? letter
-      : anyAscii(letter);
-  return {
-    fonts,
-    printable: (text) => oneLine(text.normalize()).replace(/[^\x20-\x7e]/gu, spell),
-    widthOf: (text, weight) => widthIn(fonts[weight], text),
-    encode: (text, weight) => fonts[weight].encodeText(text).toString(),
-  };
+  return new NotoSans(fonts, glyphs, anyAscii);
 }
 
 /**

@@ -18,7 +18,7 @@ async function eachPage(pdf: Uint8Array, read) {
 
 /** The barcodes in a PNG or in raw pixels, from the top down. */
 export async function barcodesInPicture(picture) {
-  const formats = ['Code128', 'DataMatrix', 'QRCode'];
+  const formats = ['Code128', 'QRCode'];
   const found = await readBarcodes(picture, { formats, tryInvert: false, tryDownscale: false });
   return found
     .toSorted((one, other) => one.position.topLeft.y - other.position.topLeft.y)

@@ -10,7 +10,7 @@ import { faceOf, home, hotel, jobOf } from './samples';
 const face = faceOf();
 const { trackingNumber } = face;
 const bothCodes = (text) => [
-  { format: 'DataMatrix', text },
+  { format: 'QRCode', text },
   { format: 'Code128', text },
 ];
 const sizesOf = async (pdf) => (await PDFDocument.load(pdf)).getPages().map((page) => page.getSize());

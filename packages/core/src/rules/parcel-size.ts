@@ -9,7 +9,9 @@ export interface Sides {
 
 /** The longest side counts as the length, whichever field it was typed in. */
 export function longestFirst({ lengthIn, widthIn, heightIn }: Sides): [number, number, number] {
-  return [lengthIn, widthIn, heightIn].sort((a, b) => b - a) as [number, number, number];
+  // Not sorted: a quote measures each bag dozens of times while it looks for savings.
+  const [long, short] = [Math.max(lengthIn, widthIn), Math.min(lengthIn, widthIn)];
+  return [Math.max(long, heightIn), Math.max(short, Math.min(long, heightIn)), Math.min(short, heightIn)];
 }
 
 export function lengthPlusGirthIn(sides: Sides): number {

@@ -23,7 +23,7 @@ export async function offerOf(
   promoCode: string | null,
 ): Promise<Offer> {
   if (!quoteId.startsWith(trip.id)) throw notFound('quote');
-  const quote = trip.quotes?.find(({ id }) => id === quoteId);
+  const quote = trip.quotes?.quotes.find(({ id }) => id === quoteId);
   if (!quote || Date.parse(quote.expiresAt) <= services.clock.now().getTime()) throw quoteExpired();
   const promo = promoCode ? await usablePromo(services, promoCode, 'trip') : null;
   const costs = { parcels: quote.parcels, pickupCents: quote.pickupCents, taxRatePpm: trip.taxRatePpm };

@@ -22,9 +22,9 @@ export function priceService(
   service: ServiceRate,
   { tripId, revision, bags, taxRatePpm, expiresAt }: PricingTerms,
 ): Quote {
-  const parcels = service.parcels.map((rate, at) => {
+  const parcels = service.parcels.map(({ rateCents, charges, weightNote, advice }, at) => {
     const bag = bags[at];
-    return { ...rate, coverageCents: bag ? coverageFeeCents(bag) : 0 };
+    return { rateCents, coverageCents: bag ? coverageFeeCents(bag) : 0, charges, weightNote, advice };
   });
   const { pickupCents } = service;
   const { subtotalCents, coverageCents, taxCents, totalCents } = tripTotals({

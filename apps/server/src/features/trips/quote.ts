@@ -15,6 +15,7 @@ import { batched } from '../../db/batched';
 import { given, givenColumns, rowInserter, statement } from '../../db/statement';
 import { conflict, invalid, notFound, Refusal } from '../../errors';
 import { newId } from '../../ids';
+import { writtenOnce } from '../../json';
 import { needed } from '../../ports/guard';
 import type { Services } from '../../services';
 import { addresses } from '../addresses/tables';
@@ -113,7 +114,7 @@ async function measure({ db }: Services, inputs: ParcelInput[]): Promise<Bag[]> 
   const ids = inputs.flatMap((input) => (input.kind === 'app_bag' ? [input.bagModelId] : []));
   const models = ids.length > 0 ? await findModels(db, { ids }) : [];
   return inputs.map((input, at) => {
-    if (input.kind === 'own') return { ...input, bagModelId: null };
+    if (input.kind === 'own') return { bagModelId: null, ...input };
     const model = models.find(({ id }) => id === input.bagModelId);
     const problem = model ? sizeProblem(model) : 'This is not one of our bags';
     if (!model || problem) throw invalid({ [`parcels.${at}.bagModelId`]: problem ?? '' });
@@ -152,10 +153,16 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
   const revision = input.tripId ? await nextRevision(services, userId, id) : 1;
 
   const shipDate = shipDateOf(input);
-  const route = { from: from.postal, to: to.postal };
   const [{ options, collection }, rated] = await Promise.all([
     chooseCollection(services, input, { from: from.postal, bags, remembered: from }),
-    carrier.quote({ ...route, parcels: bags, collection: input.collection, shipDate, needBy }),
+    carrier.quote({
+      from: from.postal,
+      to: to.postal,
+      parcels: bags,
+      collection: input.collection,
+      shipDate,
+      needBy,
+    }),
   ]);
   const { services: rates, unavailable } = needed(rated);
 
@@ -170,8 +177,22 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
   };
   const quotes = rates.map((rate) => priceService(rate, terms));
 
+  const openDays = input.collection === 'pickup' ? options.days : options.dropoffDays;
+  const { recommendedQuoteId = null, earlierShipping = null } = needBy
+    ? timingAdvice(quotes, rates, openDays, shipDate)
+    : {};
+  const answer = writtenOnce({
+    tripId: id,
+    quotedAt: quotedAt.toISOString(),
+    quotes,
+    unavailable,
+    recommendedQuoteId,
+    earlierShipping,
+  });
+
   const row = {
-    ...route,
+    from: from.postal,
+    to: to.postal,
     id,
     userId,
     revision,
@@ -185,19 +206,14 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
     needBy,
     holdFor,
     taxRatePpm,
-    quotes,
+    quotes: answer,
     quotedAt,
     createdAt: quotedAt,
   };
   if (!input.tripId) await insertTrip(db, row);
   else if ((await storeRequote(db, row)).length === 0)
     throw conflict('quote_superseded', 'A newer quote for this trip has replaced this one');
-
-  const openDays = input.collection === 'pickup' ? options.days : options.dropoffDays;
-  const advice = needBy
-    ? timingAdvice(quotes, rates, openDays, shipDate)
-    : { recommendedQuoteId: null, earlierShipping: null };
-  return { tripId: id, quotedAt: quotedAt.toISOString(), quotes, unavailable, ...advice };
+  return answer;
 }
 
 const PURGE_BATCH = 5_000;

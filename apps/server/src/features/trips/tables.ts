@@ -8,6 +8,7 @@ import {
   type PostalAddress,
   type Problem,
   type Quote,
+  type QuotedTrip,
   type TrackingEvent,
   type Trip,
   type TripStatus,
@@ -63,8 +64,8 @@ export const trips = pgTable(
     needBy: date(),
     holdFor: document<HoldFor>(),
     taxRatePpm: integer().notNull(),
-    /** The live quotes; `null` during a re-quote and once paid. */
-    quotes: document<Quote[]>(),
+    /** The answer that holds the live quotes; `null` during a re-quote and once paid. */
+    quotes: document<QuotedTrip>(),
     quotedAt: moment().notNull(),
 
     reference: text(),

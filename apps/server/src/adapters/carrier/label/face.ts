@@ -2,7 +2,7 @@ import { formatDay, formatPhone } from '@luggage/core';
 import type { CarrierIdentity, LabelRequest } from '../../../ports/carrier';
 import { holdForLine, streetLines, townLine } from '../../../printing/address-lines';
 import { LABEL_STOCK, type Canvas } from '../../../printing/canvas';
-import { drawCode128, drawDataMatrix } from './barcodes';
+import { drawCode128, drawQrCode } from './barcodes';
 
 export interface LabelFace {
   request: LabelRequest;
@@ -49,7 +49,7 @@ function drawRecipient(canvas: Canvas, { to, holdFor }: LabelRequest): void {
 
 function drawRouting(canvas: Canvas, { request, trackingNumber }: LabelFace): void {
   const { to, parcel, position, parcelCount, tripReference } = request;
-  drawDataMatrix(canvas, trackingNumber, { x: 18, y: 211, width: 60, height: 60 });
+  drawQrCode(canvas, trackingNumber, { x: 20.5, y: 213.5, width: 53, height: 53 });
   canvas.fill({ x: 86, y: 200, width: 1.4, height: 79 });
   const right = { x: 95, width: 179, weight: 'bold' } as const;
   canvas.text(`${to.state} ${to.zip.slice(0, 5)}`, { ...right, y: 234, size: 34 });
