@@ -1,3 +1,3 @@
 import { install } from './lib/steps.mjs';
 
-await install();
+install();

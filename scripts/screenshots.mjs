@@ -5,7 +5,7 @@ import { buildServer, buildWeb, install, run } from './lib/steps.mjs';
 
 const FOR_README = ['Home', 'DropoffLocations', 'Rates', 'Review', 'TripDetail'];
 
-await install();
+install();
 await buildServer();
 await buildWeb();
 run('npx playwright test', { env: { SCREENSHOTS: '1' } });

@@ -45,7 +45,7 @@ if (chosen.some((name) => !Object.hasOwn(SUITES, name))) {
   process.exit(1);
 }
 
-await install();
+install();
 await buildServer();
 for (const name of chosen) {
   console.log(`\n== Tests: ${name}`);
