@@ -53,7 +53,8 @@ async function check(source: string): Promise<void> {
   });
   const closed = once(server, 'close');
   let url: string | undefined;
-  for await (const line of createInterface(server.stdout)) if ((url = /http:\S+/.exec(line)?.[0])) break;
+  for await (const line of createInterface(server.stdout))
+    if ((url = /http:\/\/localhost:\d+/.exec(line)?.[0])) break;
   assert.ok(url && server.pid, 'The server did not start');
   server.stdout.resume();
   try {
