@@ -22,7 +22,13 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const { testID, top, footer, scroll = true, aboveTabs, children, onRefresh, ...bar } = props;
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" testID={testID} style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the room kept for it is not needed as well.
+      keyboardVerticalOffset={aboveTabs ? 0 : -insets.bottom}
+      testID={testID}
+      style={styles.page}
+    >
       <View
         role="main"
         style={[styles.page, { paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }]}

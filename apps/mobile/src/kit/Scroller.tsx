@@ -1,5 +1,13 @@
 import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type HostInstance,
+  type LayoutChangeEvent,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { focusedInput } from '../device/focused-input';
 import { usePullToRefresh } from './pull-to-refresh';
 import { RevealContext } from './reveal';
 import { color, column, space } from './tokens';
@@ -14,15 +22,29 @@ export function Scroller({ children, onRefresh }: ScrollerProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const pull = usePullToRefresh(onRefresh);
-  const reveal = useCallback((view: View) => {
+  const reveal = useCallback((view: HostInstance) => {
     if (!content.current) return;
     view.measureLayout(content.current, (_x, y) =>
       scroller.current?.scrollTo({ y: Math.max(0, y - space.xxl) }),
     );
   }, []);
+
+  const height = useRef(0);
+  /** The keyboard shortens the scroller, which can leave the input being typed in out of sight. */
+  function keepInputInView({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const input = layout.height < height.current ? focusedInput() : null;
+    height.current = layout.height;
+    input?.measureInWindow((_x, inputTop, _width, inputHeight) =>
+      scroller.current?.getNativeScrollRef()?.measureInWindow((_left, top) => {
+        if (inputTop + inputHeight > top + layout.height) reveal(input);
+      }),
+    );
+  }
+
   return (
     <ScrollView
       ref={scroller}
+      onLayout={keepInputInView}
       // Lets a keyboard scroll a page that holds no control.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

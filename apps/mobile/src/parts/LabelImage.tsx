@@ -27,6 +27,7 @@ export function LabelImage({ file, label, testID, ...frame }: Props): ReactEleme
           source={uri}
           cachePolicy="none"
           contentFit="contain"
+          accessible
           alt={label}
           accessibilityLabel={label}
           style={styles.image}
