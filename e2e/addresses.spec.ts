@@ -108,6 +108,12 @@ test('adds, edits, prefers, finds and deletes addresses', async ({ page, travell
   for (let unit = 1; unit <= 60; unit++)
     await traveller.call('addAddress', { body: { ...BOSTON, label: `Rental ${unit}` } });
   await page.reload();
+  await expect(page.getByTestId('address-search')).toBeVisible();
+  await page.getByTestId('address-add').click();
+  await fillAddress(page, { zip: '60208' });
+  await expect(page.getByTestId('address-city')).toHaveValue('Evanston');
+  expect(await page.getByTestId('address-card').count(), 'rows drawn while covered').toBeLessThan(30);
+  await page.goto('/addresses');
   await page.getByTestId('address-search').fill('miami SEAGRAPE');
   await expect(page.getByTestId('address-card')).toHaveText([/^Hotel/]);
   await page.getByTestId('address-search').fill('60208');

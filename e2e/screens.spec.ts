@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { PASSWORD } from '../apps/server/test/support/travellers';
-import { expect, signIn, STORED_STATE, test } from './support/fixtures';
+import { expect, signIn, test } from './support/fixtures';
 import { layoutFlaws, rawWords, scaleText } from './support/flaws';
 import { furnish, type Row, SIGNED_OUT, signedInRows } from './support/screen-table';
 import { checkSizes, checkView } from './support/views';
@@ -37,11 +37,7 @@ async function walk(page: Page, rows: Row[], row: Row) {
 }
 
 /** From now on the app starts as on a device that has kept its user, draft and cart, but no answer. */
-const forgetAnswers = (page: Page) =>
-  page.addInitScript((key) => {
-    const { saved, ...rest } = JSON.parse(localStorage[key]);
-    localStorage[key] = JSON.stringify(rest);
-  }, STORED_STATE);
+const forgetAnswers = (page: Page) => page.addInitScript(() => localStorage.removeItem('saved-answers'));
 
 /** Opens each row's URL, and waits for the test id that shows a state. */
 async function tour(page: Page, rows: Row[], state: string, testId: string) {

@@ -28,6 +28,8 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  // babel.config.js says where it applies.
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 96, backgroundColor: '#FFFFFF' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -10,7 +10,7 @@ type Server = ReturnType<typeof controlsOf>;
 export type Traveller = Awaited<ReturnType<Server['traveller']>>;
 
 /** Where the app keeps its store in the browser. */
-export const STORED_STATE = 'persist:account';
+const STORED_STATE = 'persist:account';
 
 /** Opens Home as on a device that has signed in before, which is quicker than the form. */
 export async function resume(page: Page, { url, user, refreshToken }: Traveller) {

@@ -4,6 +4,7 @@ import { device, filesIn, setConnected } from './support/device';
 import { server } from './support/network';
 
 const STORE = 'persist:account';
+const ANSWERS = 'saved-answers';
 
 test('starts offline from the cache with no access token, and comes back by itself', async () => {
   const traveller = await server.traveller();
@@ -16,7 +17,7 @@ test('starts offline from the cache with no access token, and comes back by itse
   await app.read(/Biscayne/);
   // The label was never opened. It is on both papers, and on Android as a picture too.
   await app.until(() => expect(filesIn()).toHaveLength(isIos ? 2 : 3));
-  await app.until(() => expect(device.storage.get(STORE)).toContain('Biscayne'));
+  await app.until(() => expect(device.storage.get(ANSWERS)).toContain('Biscayne'));
 
   setConnected(false);
   app = await launch();
@@ -54,15 +55,19 @@ test('drops what it cannot read of the cache, and keeps the rest', async () => {
   await signIn(app, traveller);
   await app.read('No trips yet');
 
-  const damaged = { ...JSON.parse(device.storage.get(STORE)), saved: '{"trips":[{"id":7}]}' };
-  device.storage = new Map([[STORE, JSON.stringify(damaged)]]);
-  setConnected(false);
-  app = await launch();
-  await app.read('Hello, Dana');
-  await app.find('offline-banner');
-  expect(app.has('no-trips')).toBe(false);
-  setConnected(true);
-  await app.find('no-trips');
+  const whole = JSON.parse(device.storage.get(ANSWERS));
+  const damaged = JSON.stringify({ ...whole, saved: { trips: [{ id: 7 }] } });
+  const anothers = JSON.stringify({ ...whole, userId: 'someone else' });
+  for (const answers of [damaged, anothers, '{"userId']) {
+    device.storage = new Map([...device.storage, [ANSWERS, answers]]);
+    setConnected(false);
+    app = await launch();
+    await app.read('Hello, Dana');
+    await app.find('offline-banner');
+    expect(app.has('no-trips')).toBe(false);
+    setConnected(true);
+    await app.find('no-trips');
+  }
 });
 
 test('gives up on a silent server after 15 seconds, without calling that offline', async () => {

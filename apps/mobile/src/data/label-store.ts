@@ -7,15 +7,16 @@ import { type LabelFile, labelFilesOf } from './label-files';
 import { tripSeen } from './saved';
 import { persistor, store } from './store';
 
-const opening = new Map<string, Promise<Outcome<string>>>();
+/** A new device may have hundreds of files to fetch, and the screens come first. */
+const REST_BETWEEN_TRIPS_MS = 1_000;
+
+const WITHDRAWN = unavailable('label_withdrawn', 'This label is no longer available.');
+
+const downloads = new Map<string, Promise<Outcome<unknown>>>();
 
 const knownTrips = (): Trip[] => store.getState().saved.trips;
-const allowedKeys = (): Set<string> =>
-  new Set(
-    knownTrips()
-      .flatMap(labelFilesOf)
-      .map(({ key }) => key),
-  );
+const allowedKeys = (trips: Trip[]): Set<string> =>
+  new Set(trips.flatMap(labelFilesOf).map(({ key }) => key));
 
 function unavailable(code: string, message: string): Outcome<string> {
   return { ok: false, failure: { kind: 'refused', code, message } };
@@ -26,46 +27,65 @@ async function reloadTrip(id: string): Promise<void> {
   if (outcome.ok) store.dispatch(tripSeen(outcome.data));
 }
 
-async function findOrDownload({ tripId, key, download }: LabelFile): Promise<Outcome<string>> {
-  const saved = await labelShelf.find(key);
-  if (saved) return { ok: true, accepted: false, data: saved };
+async function downloadToShelf({ tripId, key, download }: LabelFile): Promise<Outcome<unknown>> {
   const outcome = await download();
   if (!outcome.ok) {
     if (outcome.failure.code === 'label_voided') await reloadTrip(tripId);
     return outcome;
   }
-  if (!allowedKeys().has(key)) return unavailable('label_withdrawn', 'This label is no longer available.');
-  return { ...outcome, data: await labelShelf.put(key, outcome.data) };
+  if (!allowedKeys(knownTrips().filter(({ id }) => id === tripId)).has(key)) return WITHDRAWN;
+  await labelShelf.put(key, outcome.data);
+  return outcome;
+}
+
+/** A screen and the background share one download. */
+function save(file: LabelFile): Promise<Outcome<unknown>> {
+  const saving = downloads.get(file.key) ?? downloadToShelf(file).finally(() => downloads.delete(file.key));
+  downloads.set(file.key, saving);
+  return saving;
+}
+
+async function findOrDownload(file: LabelFile): Promise<Outcome<string>> {
+  let uri = await labelShelf.find(file.key);
+  if (!uri) {
+    const outcome = await save(file);
+    if (!outcome.ok) return outcome;
+    uri = await labelShelf.find(file.key);
+  }
+  return uri ? { ok: true, accepted: false, data: uri } : WITHDRAWN;
 }
 
 /** The URI of a file on this device, which is downloaded first if need be. It never throws. */
 export function openLabelFile(file: LabelFile): Promise<Outcome<string>> {
-  const opened =
-    opening.get(file.key) ??
-    findOrDownload(file)
-      .catch(() => unavailable('not_saved', 'The label couldn’t be saved. Free some space on this device.'))
-      .finally(() => opening.delete(file.key));
-  opening.set(file.key, opened);
-  return opened;
+  return findOrDownload(file).catch(() =>
+    unavailable('not_saved', 'The label couldn’t be saved. Free some space on this device.'),
+  );
 }
 
 /** Removes voided labels, and those of trips that this device no longer holds. */
 async function removeWithdrawn(): Promise<void> {
   const keys = await labelShelf.keys();
-  const allowed = allowedKeys();
+  const allowed = allowedKeys(knownTrips());
   await Promise.all(keys.filter((key) => !allowed.has(key)).map(labelShelf.remove));
 }
 
 /** One at a time, to leave the connection to the screens. A failure is tried again when a trip is next seen. */
 async function saveMissing(): Promise<void> {
   const saved = new Set(await labelShelf.keys());
+  const firstMissing = (trip: Trip | undefined): LabelFile | undefined =>
+    trip && isActiveTrip(trip.status) ? labelFilesOf(trip).find(({ key }) => !saved.has(key)) : undefined;
+  let lastTripId: string | undefined;
   while (isOnline()) {
-    const next = knownTrips()
-      .filter((trip) => isActiveTrip(trip.status))
-      .flatMap(labelFilesOf)
-      .find(({ key }) => !saved.has(key));
-    if (!next || !(await openLabelFile(next)).ok) return;
+    const next = firstMissing(knownTrips().find(firstMissing));
+    if (!next) return;
+    if (lastTripId && next.tripId !== lastTripId) {
+      lastTripId = undefined;
+      await new Promise((resolve) => setTimeout(resolve, REST_BETWEEN_TRIPS_MS));
+      continue;
+    }
+    if (!(await save(next)).ok) return;
     saved.add(next.key);
+    lastTripId = next.tripId;
   }
 }
 

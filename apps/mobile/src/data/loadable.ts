@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { SerializedError } from '@reduxjs/toolkit';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { failed, type Failure } from './failure';
 
 /** What every reading hook returns. `data` stays through a failed reload, so both can be set. */
@@ -29,12 +29,20 @@ export function useLoadable<Data>(result: QueryResult<Data>): Loadable<Data> {
   const { currentData, error, isFetching } = result;
   const refetch = async (): Promise<unknown> => (result.isUninitialized ? undefined : await result.refetch());
   const reload = useEffectEvent(refetch);
-  const focused = useIsFocused();
-  const wasFocused = useRef(focused);
+  const navigation = useNavigation();
+  // Listeners, since `useIsFocused` would render the whole screen again as it is being left.
   useEffect(() => {
-    if (focused && !wasFocused.current) void reload();
-    wasFocused.current = focused;
-  }, [focused]);
+    let away = !navigation.isFocused();
+    const stopBlur = navigation.addListener('blur', () => (away = true));
+    const stopFocus = navigation.addListener('focus', () => {
+      if (away) void reload();
+      away = false;
+    });
+    return () => {
+      stopBlur();
+      stopFocus();
+    };
+  }, [navigation]);
   const failure = error && ('kind' in error ? error : failed('server').failure);
   return { data: currentData, failure: isFetching ? undefined : failure, isFetching, refetch };
 }

@@ -8,7 +8,8 @@ import {
   type Trip,
   tripSchema,
 } from '@luggage/core';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { z } from 'zod';
 
 /** How many trips are kept beyond the first page of each list. */
@@ -25,10 +26,15 @@ export const savedSchema = z.object({
   trips: z.array(tripSchema),
   tripIds: z.object({ active: ids, past: ids }),
 });
-type Saved = z.infer<typeof savedSchema>;
+export type Saved = z.infer<typeof savedSchema>;
 export type TripScope = keyof Saved['tripIds'];
 
 const initialState: Saved = { trips: [], tripIds: {} };
+
+/** A list that comes back unchanged is neither drawn nor stored again. */
+function keepList<Name extends keyof Saved>(saved: Saved, name: Name, fresh: Saved[Name]): void {
+  saved[name] = copyWithStructuralSharing(original(saved)?.[name], fresh);
+}
 
 function keepTrips(saved: Saved, fresh: Trip[]): void {
   const freshIds = new Set(fresh.map((trip) => trip.id));
@@ -44,7 +50,7 @@ export const savedSlice = createSlice({
   initialState,
   reducers: {
     addressesSeen(saved, { payload }: PayloadAction<Address[]>) {
-      saved.addresses = payload;
+      keepList(saved, 'addresses', payload);
     },
     addressSeen(saved, { payload }: PayloadAction<Address>) {
       const index = saved.addresses?.findIndex((address) => address.id === payload.id) ?? -1;
@@ -54,10 +60,10 @@ export const savedSlice = createSlice({
       saved.addresses = saved.addresses?.filter((address) => address.id !== payload);
     },
     ownedBagsSeen(saved, { payload }: PayloadAction<OwnedBag[]>) {
-      saved.ownedBags = payload;
+      keepList(saved, 'ownedBags', payload);
     },
     productsSeen(saved, { payload }: PayloadAction<Product[]>) {
-      saved.products = payload;
+      keepList(saved, 'products', payload);
     },
     tripSeen(saved, { payload }: PayloadAction<Trip>) {
       keepTrips(saved, [payload]);

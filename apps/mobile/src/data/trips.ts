@@ -15,7 +15,10 @@ export function useTrips(scope: TripScope): PagedLoadable<Trip> {
   const pages = useTripPages({ query: { scope } });
   const ids = useAppSelector((state) => state.saved.tripIds[scope]);
   const trips = useAppSelector((state) => state.saved.trips);
-  const saved = useMemo(() => ids?.flatMap((id) => trips.find((trip) => trip.id === id) ?? []), [ids, trips]);
+  const saved = useMemo(() => {
+    const byId = new Map(trips.map((trip) => [trip.id, trip]));
+    return ids?.flatMap((id) => byId.get(id) ?? []);
+  }, [ids, trips]);
   return { ...pages, data: pages.data ?? saved };
 }
 

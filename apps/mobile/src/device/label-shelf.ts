@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 export interface LabelShelf {
   keys: () => Promise<string[]>;
   find: (key: string) => Promise<string | undefined>;
-  put: (key: string, bytes: Uint8Array) => Promise<string>;
+  put: (key: string, bytes: Uint8Array) => Promise<void>;
   remove: (key: string) => Promise<void>;
 }
 
@@ -30,7 +30,6 @@ export const labelShelf: LabelShelf = {
       partial.create({ intermediates: true, overwrite: true });
       partial.write(bytes);
       partial.moveSync(fileAt(key), { overwrite: true });
-      return fileAt(key).uri;
     }),
   remove: (key) =>
     promised(() => {

@@ -24,7 +24,13 @@ async function withFiles<Result>(
 ): Promise<Result | undefined> {
   try {
     database ??= openDatabase();
-    return await resultOf(ask((await database).transaction(FILES, 'readwrite').objectStore(FILES)));
+    const transaction = (await database).transaction(FILES, 'readwrite');
+    const request = ask(transaction.objectStore(FILES));
+    // A full disk shows only at the end, after the request has succeeded.
+    await new Promise((resolve, reject) =>
+      Object.assign(transaction, { oncomplete: resolve, onabort: reject }),
+    );
+    return request.result;
   } catch {
     return undefined;
   }
@@ -48,9 +54,8 @@ export const labelShelf: LabelShelf = {
     return bytes ? urlFor(key, bytes) : urls.get(key);
   },
   async put(key, bytes) {
-    const url = urlFor(key, bytes);
-    await withFiles((files) => files.put(bytes, key));
-    return url;
+    const stored = await withFiles((files) => files.put(bytes, key));
+    if (!stored) urlFor(key, bytes);
   },
   async remove(key) {
     await withFiles((files) => files.delete(key));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from './tokens';
 
 interface Props extends ViewProps {
@@ -18,13 +18,24 @@ export function Stack({ gap = 'md', row, spread, wrap, grow, style, ...rest }: P
     <View
       {...rest}
       style={[
-        gap !== 'none' && { gap: space[gap] },
-        row && { flexDirection: 'row', alignItems: 'center' },
-        spread && { justifyContent: 'space-between' },
-        wrap && { flexWrap: 'wrap' },
-        grow && { flex: 1 },
+        gap !== 'none' && gaps[gap],
+        row && styles.row,
+        spread && styles.spread,
+        wrap && styles.wrap,
+        grow && styles.grow,
         style,
       ]}
     />
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as PlainText, type TextProps } from 'react-native';
+import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
 import { color as palette, typeScale } from './tokens';
 
 type Variant = keyof typeof typeScale;
@@ -33,12 +33,11 @@ export function Text({
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       style={[
-        // A browser would otherwise let a long word, such as an e-mail address, push its row off the page.
-        { color: palette.text, minWidth: 0 },
-        typeScale[variant],
-        muted && { color: palette.secondary },
+        styles.text,
+        variants[variant],
+        muted && styles.muted,
         color !== undefined && { color },
-        centred && { textAlign: 'center' },
+        centred && styles.centred,
         style,
       ]}
     >
@@ -46,3 +45,12 @@ export function Text({
     </PlainText>
   );
 }
+
+const variants = StyleSheet.create(typeScale);
+
+const styles = StyleSheet.create({
+  // A browser would otherwise let a long word, such as an e-mail address, push its row off the page.
+  text: { color: palette.text, minWidth: 0 },
+  muted: { color: palette.secondary },
+  centred: { textAlign: 'center' },
+});

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Loadable, PagedLoadable } from '../data/loadable';
+import { PausedWhileCovered } from '../device/PausedWhileCovered';
 import { usePullToRefresh } from '../kit/pull-to-refresh';
 import { Skeleton } from '../kit/Skeleton';
 import { Stack } from '../kit/Stack';
@@ -23,31 +24,33 @@ export function LoadedList<Item extends { id: string }>(props: Props<Item>): Rea
   const { query, what, renderItem, header, empty } = props;
   const pull = usePullToRefresh(query.refetch);
   return (
-    <FlashList
-      {...pull}
-      data={query.data}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={[column, styles.row]}>{renderItem(item)}</View>}
-      onEndReached={query.loadMore}
-      // Lets a keyboard scroll a list whose controls are all disabled, as they are offline.
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      // New items arrive at the top, and should be seen there.
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <Stack gap="lg" style={[column, styles.header]}>
-          {header}
-          <Loaded query={query} what={what}>
-            {(items) => items.length === 0 && empty}
-          </Loaded>
-        </Stack>
-      }
-      ListFooterComponent={
-        <View style={[column, styles.row]}>
-          {query.hasMore && query.isFetching && <Skeleton cards={1} />}
-        </View>
-      }
-    />
+    <PausedWhileCovered>
+      <FlashList
+        {...pull}
+        data={query.data}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <View style={[column, styles.row]}>{renderItem(item)}</View>}
+        onEndReached={query.loadMore}
+        // Lets a keyboard scroll a list whose controls are all disabled, as they are offline.
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        // New items arrive at the top, and should be seen there.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <Stack gap="lg" style={[column, styles.header]}>
+            {header}
+            <Loaded query={query} what={what}>
+              {(items) => items.length === 0 && empty}
+            </Loaded>
+          </Stack>
+        }
+        ListFooterComponent={
+          <View style={[column, styles.row]}>
+            {query.hasMore && query.isFetching && <Skeleton cards={1} />}
+          </View>
+        }
+      />
+    </PausedWhileCovered>
   );
 }
 

@@ -27,6 +27,7 @@ mockDefault('@react-native-async-storage/async-storage', () => {
   return {
     getItem: async (key) => storage.get(key) ?? null,
     setItem: async (key, text) => void (app.running && storage.set(key, text)),
+    removeItem: async (key) => void (app.running && storage.delete(key)),
   };
 });
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useAddresses } from '../../../data/addresses';
 import { measuredBags } from '../../../data/bag-draft';
 import { useCollectionOptions } from '../../../data/collection';
@@ -21,7 +22,10 @@ export function CollectionStep(): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const goOn = useNextStep('Collection');
-  const trip = useAppSelector((state) => state.draft);
+  const trip = useAppSelector(
+    ({ draft: { fromAddressId, collection, bags } }) => ({ fromAddressId, collection, bags }),
+    shallowEqual,
+  );
   const addresses = useAddresses();
   const from = addresses.data?.find(({ id }) => id === trip.fromAddressId);
   const options = useCollectionOptions(from ? { query: { addressId: from.id } } : null);
