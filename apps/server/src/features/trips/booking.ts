@@ -10,14 +10,14 @@ import { endActivity } from './queries';
 import { labelFiles, parcels, trips } from './tables';
 import { parcelId } from './view';
 
-interface BookingDetail {
+interface FrozenPrice {
   quote: Quote;
   totals: TripTotals;
   shares: { parcels: number[]; pickup: number };
   fromAddressId: string;
   timeZone: string;
 }
-export type BookingPlan = PurchasePlan<BookingDetail>;
+export type BookingPlan = PurchasePlan<FrozenPrice>;
 
 const insertParcels = rowInserter(parcels, [
   'id',
@@ -59,7 +59,7 @@ const markLabeled = statement((orm) =>
 );
 
 /** `paid` and `labeled` are recorded together, after the capture. */
-export const booking = purchaseProcedure<BookingDetail>({
+export const booking = purchaseProcedure<FrozenPrice>({
   name: 'book-trip',
   subjectKind: 'trip',
 

@@ -4,9 +4,10 @@ import type { Feature } from '../feature';
 import { answerWithTrip } from './answer';
 import { booking } from './booking';
 import { cancellation, cancelTrip } from './cancel';
+import { purgeOldDrafts } from './drafts';
 import { tryPromo } from './offer';
 import { payForTrip } from './pay';
-import { purgeOldDrafts, quoteTrip } from './quote';
+import { quoteTrip } from './quote';
 import { getTrip, listTrips } from './view';
 
 export const tripsFeature: Feature = {

@@ -1,27 +1,18 @@
-import {
-  addMinutes,
-  isSamePlace,
-  LIMITS,
-  shipDateOf,
-  sizeProblem,
-  type Bag,
-  type ParcelInput,
-  type QuotedTrip,
-  type QuoteInput,
-} from '@luggage/core';
-import { and, count, eq, inArray, isNull, lt, ne, sql } from 'drizzle-orm';
+import { addMinutes, isSamePlace, LIMITS, shipDateOf, type QuotedTrip, type QuoteInput } from '@luggage/core';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { stillWorking } from '../../checkout/attempts';
 import { batched } from '../../db/batched';
 import { given, givenColumns, rowInserter, statement } from '../../db/statement';
-import { conflict, invalid, notFound, Refusal } from '../../errors';
+import { conflict, invalid, notFound } from '../../errors';
 import { newId } from '../../ids';
 import { writtenOnce } from '../../json';
 import { needed } from '../../ports/guard';
 import type { Services } from '../../services';
 import { addresses } from '../addresses/tables';
-import { bagModels } from '../bags/tables';
 import { chooseCollection } from '../collection/choice';
 import { taxRates } from '../taxes/tables';
+import { checkDraftLimit } from './drafts';
+import { measureBags } from './measure-bags';
 import { priceService, timingAdvice } from './pricing';
 import { ownedTrip } from './queries';
 import { isUnpaid, trips } from './tables';
@@ -64,24 +55,6 @@ const findEnds = batched(async (db, routes: readonly string[][]) => {
   return routes.map((ids) => ids.map((wanted) => found.find(({ id }) => id === wanted)));
 });
 
-const findModels = statement((orm) =>
-  orm
-    .select({
-      id: bagModels.id,
-      lengthIn: bagModels.lengthIn,
-      widthIn: bagModels.widthIn,
-      heightIn: bagModels.heightIn,
-    })
-    .from(bagModels)
-    .where(and(sql`${bagModels.id} = any(${given('ids')}::uuid[])`, ne(bagModels.series, 'accessory'))),
-);
-
-const countDrafts = statement((orm) =>
-  orm
-    .select({ drafts: count() })
-    .from(trips)
-    .where(and(eq(trips.userId, given('userId')), isUnpaid)),
-);
 const insertTrips = rowInserter(trips, [...QUOTED, 'id', 'userId', 'createdAt']);
 const insertTrip = batched(async (db, rows: readonly Parameters<typeof insertTrips>[1][number][]) => {
   await insertTrips(db, [...rows]);
@@ -110,33 +83,12 @@ const storeRequote = statement((orm) =>
     .returning({ id: trips.id }),
 );
 
-async function measure({ db }: Services, inputs: ParcelInput[]): Promise<Bag[]> {
-  const ids = inputs.flatMap((input) => (input.kind === 'app_bag' ? [input.bagModelId] : []));
-  const models = ids.length > 0 ? await findModels(db, { ids }) : [];
-  return inputs.map((input, at) => {
-    if (input.kind === 'own') return { bagModelId: null, ...input };
-    const model = models.find(({ id }) => id === input.bagModelId);
-    const problem = model ? sizeProblem(model) : 'This is not one of our bags';
-    if (!model || problem) throw invalid({ [`parcels.${at}.bagModelId`]: problem ?? '' });
-    const { id, ...sides } = model;
-    return { ...input, ...sides, packaging: null, coverage: true };
-  });
-}
-
 /** Ends the trip's earlier quotes before the carrier is asked, so that they end even if it never answers. */
 async function nextRevision(services: Services, userId: string, id: string): Promise<number> {
   const [ended] = await endQuotes(services.db, { id, userId });
   if (ended) return ended.revision;
   const { status } = await ownedTrip(services, userId, id);
   throw status === 'quoted' ? stillWorking() : conflict('already_booked', 'This trip is already booked');
-}
-
-async function checkDraftLimit({ db, settings }: Services, userId: string): Promise<void> {
-  if (!settings.rateLimits) return;
-  const [{ drafts } = { drafts: 0 }] = await countDrafts(db, { userId });
-  if (drafts < LIMITS.draftsPerUser) return;
-  const message = `You can start at most ${LIMITS.draftsPerUser} unpaid trips in ${LIMITS.draftDays} days. Carry on with one of those`;
-  throw new Refusal(429, 'too_many_drafts', message);
 }
 
 export async function quoteTrip(services: Services, userId: string, input: QuoteInput): Promise<QuotedTrip> {
@@ -146,7 +98,7 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
   if (from?.userId !== userId || to?.userId !== userId) throw notFound('address');
   if (isSamePlace(from.postal, to.postal))
     throw invalid({ toAddressId: 'From and To must be different addresses' });
-  const bags = await measure(services, input.parcels);
+  const bags = await measureBags(services, input.parcels);
 
   const id = input.tripId ?? newId();
   if (!input.tripId) await checkDraftLimit(services, userId);
@@ -214,24 +166,4 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
   else if ((await storeRequote(db, row)).length === 0)
     throw conflict('quote_superseded', 'A newer quote for this trip has replaced this one');
   return answer;
-}
-
-const PURGE_BATCH = 5_000;
-
-export async function purgeOldDrafts({ db, clock }: Services): Promise<void> {
-  const stale = and(
-    isUnpaid,
-    isNull(trips.activity),
-    lt(trips.quotedAt, addMinutes(clock.now(), -LIMITS.draftDays * 24 * 60)),
-  );
-  const batch = db.orm
-    .select({ id: trips.id })
-    .from(trips)
-    .where(stale)
-    .limit(PURGE_BATCH)
-    .for('update', { skipLocked: true });
-  while (
-    (await db.orm.delete(trips).where(inArray(trips.id, batch)).returning({ id: trips.id })).length ===
-    PURGE_BATCH
-  );
 }
