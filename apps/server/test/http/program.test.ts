@@ -107,15 +107,13 @@ test.runIf(POSTGRES_URL)(
           .trim()
           .split('\n')
           .map((line) => JSON.parse(line));
-      await expect
-        .poll(lines)
-        .toContainEqual(
-          expect.objectContaining({
-            reqId: headers.get('x-request-id'),
-            route: '/api/promo/validate',
-            status: 422,
-          }),
-        );
+      await expect.poll(lines).toContainEqual(
+        expect.objectContaining({
+          reqId: headers.get('x-request-id'),
+          route: '/api/promo/validate',
+          status: 422,
+        }),
+      );
       for (const secret of [traveller.email, PASSWORD, traveller.token, 'Beacon', 'Whitlock'])
         expect(server.output()).not.toContain(secret);
     } finally {
