@@ -55,6 +55,14 @@ test('every amount reads back as it is shown', () => {
   check(fc.property(fc.nat(2_000_000_000), (cents) => readCents(formatCents(cents)).value === cents));
 });
 
+test('every amount is shown as the standard formatter shows it', () => {
+  const { format } = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
+  const amounts = fc.integer({ min: -2_000_000_000, max: 2_000_000_000 });
+  check(
+    fc.property(fc.oneof(fc.nat(200_000), amounts), (cents) => formatCents(cents) === format(cents / 100)),
+  );
+});
+
 test('every measure with two decimals reads back exactly', () => {
   const measures = Array.from({ length: 15_001 }, (_, at) => at / 100);
   expect(measures.filter((value) => readMeasure(String(value), 'in').value !== value)).toEqual([]);

@@ -1,7 +1,7 @@
-const dollars = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
-
+/** "$1,234.50". The first `Intl.NumberFormat` loads locale data, which would hold up the app's first screen. */
 export function formatCents(cents: number): string {
-  return dollars.format(cents / 100);
+  const dollars = (Math.abs(cents) / 100).toFixed(2).replace(/\B(?=(\d{3})+\.)/g, ',');
+  return `${cents < 0 ? '-' : ''}$${dollars}`;
 }
 
 export function sum(amounts: readonly number[]): number {
