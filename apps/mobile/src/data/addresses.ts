@@ -7,7 +7,7 @@ import { addressPicked } from './picked-address';
 import { addressesSeen, addressGone, addressSeen } from './saved';
 import { useAppDispatch, useAppSelector } from './store';
 
-const useAddressList = wholeListQuery('listAddresses', { tags: ['Addresses'], keep: addressesSeen });
+const addressList = wholeListQuery('listAddresses', { tags: ['Addresses'], keep: addressesSeen });
 
 export const useAddAddress = mutation('addAddress', { tags: ['Addresses'], keep: addressSeen });
 export const useEditAddress = mutation('editAddress', { tags: ['Addresses'], keep: addressSeen });
@@ -17,7 +17,15 @@ export const useRemoveAddress = mutation('removeAddress', {
 });
 
 export function useAddresses(): Loadable<Address[]> {
-  return { ...useAddressList(), data: useAppSelector((state) => state.saved.addresses) };
+  return { ...addressList.useList(), data: useAppSelector((state) => state.saved.addresses) };
+}
+
+/** Whether the server's list, which `useAddresses` asks for, has come without this address. */
+export function useAddressGone(id: string | null | undefined): boolean {
+  return useAppSelector(
+    (state) =>
+      !!id && !state.saved.addresses?.some((address) => address.id === id) && addressList.selectFresh(state),
+  );
 }
 
 /** Hears of the address that the form saved after being opened with `pickFor`. */

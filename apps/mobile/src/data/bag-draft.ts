@@ -9,6 +9,7 @@ import {
   type Reading,
   readMeasure,
 } from '@luggage/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 /** A bag as it is being typed. An app bag has a `bagModelId`, and its model's sides. */
@@ -66,8 +67,7 @@ export function bagDraftName(bag: BagDraft | undefined, position: number): strin
   return bagName({ nickname: bag?.nickname.trim() || null }, position);
 }
 
-/** The parcel that a quote takes, or else a message for each field at fault. */
-export function readBag(bag: BagDraft): { parcel: ParcelInput | undefined; problems: BagProblems } {
+function checkBag(bag: BagDraft): { parcel: ParcelInput | undefined; problems: BagProblems } {
   const problems: BagProblems = {};
   const number = (field: BagField, reading: Reading): number | undefined => {
     if (reading.ok) return reading.value;
@@ -90,6 +90,9 @@ export function readBag(bag: BagDraft): { parcel: ParcelInput | undefined; probl
   return { parcel: data, problems };
 }
 
+/** The parcel that a quote takes, or else a message for each field at fault. Every step asks on each change, so it is remembered. */
+export const readBag = weakMapMemoize(checkBag);
+
 export type MeasuredBag = Pick<
   Bag,
   'nickname' | 'lengthIn' | 'widthIn' | 'heightIn' | 'weightLb' | 'declaredValueCents'
@@ -98,7 +101,7 @@ export type MeasuredBag = Pick<
 /** The numbers of every bag that has no fault, app bags' sides included. */
 export function measuredBags(bags: BagDraft[]): MeasuredBag[] {
   return bags.flatMap((bag) => {
-    const { parcel } = readBag({ ...bag, bagModelId: null });
+    const { parcel } = readBag(bag.bagModelId ? { ...bag, bagModelId: null } : bag);
     return parcel?.kind === 'own' ? [parcel] : [];
   });
 }

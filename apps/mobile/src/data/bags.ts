@@ -4,16 +4,16 @@ import type { Loadable } from './loadable';
 import { ownedBagsSeen, productsSeen } from './saved';
 import { useAppSelector } from './store';
 
-const useOwnedBagList = wholeListQuery('listOwnedBags', { tags: ['OwnedBags'], keep: ownedBagsSeen });
-const useProductList = wholeListQuery('listProducts', { tags: ['Products'], keep: productsSeen });
+const ownedBagList = wholeListQuery('listOwnedBags', { tags: ['OwnedBags'], keep: ownedBagsSeen });
+const productList = wholeListQuery('listProducts', { tags: ['Products'], keep: productsSeen });
 
 export const useAddOwnedBag = mutation('addOwnedBag', { tags: ['OwnedBags'] });
 export const useRemoveOwnedBag = mutation('removeOwnedBag', { tags: ['OwnedBags'] });
 
 export function useOwnedBags(): Loadable<OwnedBag[]> {
-  return { ...useOwnedBagList(), data: useAppSelector((state) => state.saved.ownedBags) };
+  return { ...ownedBagList.useList(), data: useAppSelector((state) => state.saved.ownedBags) };
 }
 
 export function useProducts(): Loadable<Product[]> {
-  return { ...useProductList(), data: useAppSelector((state) => state.saved.products) };
+  return { ...productList.useList(), data: useAppSelector((state) => state.saved.products) };
 }

@@ -5,8 +5,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { api, type Tag } from './api';
 import { call, type InputOf, type OutputOf, type RouteName } from './client';
 import type { Failure, Outcome } from './failure';
-import { type Loadable, type PagedLoadable, useLoadable } from './loadable';
-import { store } from './store';
+import { type Loadable, type PagedLoadable, shownOf, useLoadable } from './loadable';
+import { pause } from './pause';
+import { type AppState, store } from './store';
 
 type PagedName = { [Name in RouteName]: OutputOf<Name> extends Page<unknown> ? Name : never }[RouteName];
 type ItemOf<Name extends RouteName> = OutputOf<Name> extends Page<infer Item> ? Item : never;
@@ -29,20 +30,41 @@ function answer<Data, Input>(
   return { data: outcome.data };
 }
 
+/** The screen that asks is painted first, with whatever it already has. */
+async function read<Name extends RouteName>(
+  name: Name,
+  input: InputOf<Name>,
+): Promise<Outcome<OutputOf<Name>>> {
+  await pause();
+  return call(name, input);
+}
+
 // Endpoints are keyed by their route's name, which the compiler knows only as this stand-in.
 const keyOf = (kind: string, name: RouteName): 'endpoint' => `${kind}:${name}` as 'endpoint';
+
+interface InjectedQuery {
+  useEndpoint: (input: unknown, options?: { pollMs?: number }) => Loadable<unknown>;
+  isFresh: (state: AppState, input: unknown) => boolean;
+}
 
 function injectQuery(
   key: 'endpoint',
   tags: Tag[] | undefined,
   load: (input: unknown) => Promise<Answer<unknown>>,
-): (input: unknown, options?: { pollMs?: number }) => Loadable<unknown> {
-  const { useQuery } = api.injectEndpoints({
+): InjectedQuery {
+  const { useQuery, select } = api.injectEndpoints({
     overrideExisting: true,
     endpoints: (build) => ({ [key]: build.query<unknown, unknown>({ queryFn: load, providesTags: tags }) }),
   }).endpoints[key];
-  return function useEndpoint(input, options) {
-    return useLoadable<unknown>(useQuery(input ?? skipToken, { pollingInterval: options?.pollMs }));
+  return {
+    useEndpoint(input, options) {
+      const result = useQuery(input ?? skipToken, {
+        pollingInterval: options?.pollMs,
+        selectFromResult: shownOf,
+      });
+      return useLoadable<unknown>(result, input === null ? undefined : result.refetch);
+    },
+    isFresh: (state, input) => select(input)(state).isSuccess,
   };
 }
 
@@ -52,7 +74,7 @@ function callForPage(
   cursor: string | null,
 ): Promise<Outcome<Page<unknown>>> {
   const given = input as { query?: object };
-  return call(name, {
+  return read(name, {
     ...given,
     query: { ...given.query, cursor: cursor ?? undefined },
   });
@@ -63,18 +85,24 @@ export function query<Name extends RouteName>(
   name: Name,
   { tags, keep }: EndpointOptions<OutputOf<Name>, InputOf<Name>> = {},
 ): (input: InputOf<Name> | null, options?: { pollMs?: number }) => Loadable<OutputOf<Name>> {
-  const useEndpoint = injectQuery(keyOf('query', name), tags, async (input) =>
-    answer(await call(name, input as InputOf<Name>), input as InputOf<Name>, keep),
+  const { useEndpoint } = injectQuery(keyOf('query', name), tags, async (input) =>
+    answer(await read(name, input as InputOf<Name>), input as InputOf<Name>, keep),
   );
   return useEndpoint as () => Loadable<OutputOf<Name>>;
+}
+
+interface WholeList<Item> {
+  useList: () => Loadable<Item[]>;
+  /** Whether the list has come and is not being asked for again. */
+  selectFresh: (state: AppState) => boolean;
 }
 
 /** Makes a hook that reads every page of a short list. */
 export function wholeListQuery<Name extends PagedName>(
   name: Name,
   { tags, keep }: EndpointOptions<ItemOf<Name>[], undefined>,
-): () => Loadable<ItemOf<Name>[]> {
-  const useEndpoint = injectQuery(keyOf('list', name), tags, async (input) => {
+): WholeList<ItemOf<Name>> {
+  const { useEndpoint, isFresh } = injectQuery(keyOf('list', name), tags, async (input) => {
     const items: unknown[] = [];
     let cursor: string | null = null;
     do {
@@ -85,8 +113,9 @@ export function wholeListQuery<Name extends PagedName>(
     } while (cursor);
     return answer({ ok: true, accepted: false, data: items as ItemOf<Name>[] }, undefined, keep);
   });
-  return function useWholeList() {
-    return useEndpoint({}) as Loadable<ItemOf<Name>[]>;
+  return {
+    useList: () => useEndpoint({}) as Loadable<ItemOf<Name>[]>,
+    selectFresh: (state) => isFresh(state, {}),
   };
 }
 
@@ -110,14 +139,21 @@ export function pagedQuery<Name extends PagedName>(
     }),
   }).endpoints[key];
   return function usePages(input) {
-    const result = useInfiniteQuery(input);
-    const { data, ...loadable } = useLoadable(result);
+    const result = useInfiniteQuery(input, {
+      selectFromResult: (state) => ({
+        ...shownOf(state),
+        hasMore: state.hasNextPage,
+        loadingMore: state.isFetchingNextPage,
+      }),
+    });
+    const { data, ...loadable } = useLoadable(result, result.refetch);
     return {
       ...loadable,
       data: useMemo(() => data?.pages.flatMap((page) => page.items as ItemOf<Name>[]), [data]),
-      hasMore: result.hasNextPage,
+      hasMore: result.hasMore,
+      loadingMore: result.loadingMore,
       loadMore(): void {
-        if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();
+        if (result.hasMore) void result.fetchNextPage();
       },
     };
   };

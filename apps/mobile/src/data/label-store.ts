@@ -4,15 +4,18 @@ import { call, onSignOut } from './client';
 import { isOnline, onConnectionChange } from './connection';
 import type { Outcome } from './failure';
 import { type LabelFile, labelFilesOf } from './label-files';
+import { pause } from './pause';
 import { tripSeen } from './saved';
 import { persistor, store } from './store';
 
-/** A new device may have hundreds of files to fetch, and the screens come first. */
-const REST_BETWEEN_TRIPS_MS = 1_000;
+/** Before each trip's files. A new device may have hundreds to fetch, and the screens come first. */
+const REST_MS = 1_000;
 
 const WITHDRAWN = unavailable('label_withdrawn', 'This label is no longer available.');
 
 const downloads = new Map<string, Promise<Outcome<unknown>>>();
+
+let holds = 0;
 
 const knownTrips = (): Trip[] => store.getState().saved.trips;
 const allowedKeys = (trips: Trip[]): Set<string> =>
@@ -78,15 +81,20 @@ async function saveMissing(): Promise<void> {
   while (isOnline()) {
     const next = firstMissing(knownTrips().find(firstMissing));
     if (!next) return;
-    if (lastTripId && next.tripId !== lastTripId) {
-      lastTripId = undefined;
-      await new Promise((resolve) => setTimeout(resolve, REST_BETWEEN_TRIPS_MS));
+    if (holds > 0 || next.tripId !== lastTripId) {
+      lastTripId = next.tripId;
+      await pause(REST_MS);
       continue;
     }
     if (!(await save(next)).ok) return;
     saved.add(next.key);
-    lastTripId = next.tripId;
   }
+}
+
+/** Stops background downloads until the function that it gives is called. */
+export function holdLabelDownloads(): () => void {
+  holds += 1;
+  return () => void (holds -= 1);
 }
 
 /** From now on, the labels on this device follow the trips in the store. */

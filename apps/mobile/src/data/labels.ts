@@ -21,7 +21,6 @@ export function useLabelFile(file: LabelFile): Loadable<string> {
   return {
     data: outcome?.ok ? outcome.data : undefined,
     failure: outcome?.ok ? undefined : outcome?.failure,
-    isFetching: !outcome,
     refetch(): Promise<void> {
       setOpened({});
       return open();

@@ -1,33 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
 import type { SerializedError } from '@reduxjs/toolkit';
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { failed, type Failure } from './failure';
 
 /** What every reading hook returns. `data` stays through a failed reload, so both can be set. */
 export interface Loadable<Data> {
   data: Data | undefined;
   failure: Failure | undefined;
-  isFetching: boolean;
   refetch: () => Promise<unknown>;
 }
 
 export interface PagedLoadable<Item> extends Loadable<Item[]> {
   hasMore: boolean;
+  loadingMore: boolean;
   loadMore: () => void;
 }
 
-interface QueryResult<Data> {
-  currentData?: Data;
-  error?: Failure | SerializedError;
-  isFetching: boolean;
-  isUninitialized: boolean;
-  refetch: () => PromiseLike<unknown>;
+interface Shown<Data> {
+  data: Data | undefined;
+  error: Failure | SerializedError | undefined;
 }
 
-/** Also reloads whenever the user comes back to the screen. */
-export function useLoadable<Data>(result: QueryResult<Data>): Loadable<Data> {
-  const { currentData, error, isFetching } = result;
-  const refetch = async (): Promise<unknown> => (result.isUninitialized ? undefined : await result.refetch());
+/** All that a screen watches of a query, so that a reload which brings nothing new draws nothing. */
+export function shownOf<Data>(state: {
+  currentData?: Data;
+  error?: Shown<Data>['error'];
+  isFetching: boolean;
+}): Shown<Data> {
+  return { data: state.currentData, error: state.isFetching ? undefined : state.error };
+}
+
+/** Also reloads whenever the user comes back to the screen. A query that is held off has no `ask`. */
+export function useLoadable<Data>(
+  { data, error }: Shown<Data>,
+  ask?: () => PromiseLike<unknown>,
+): Loadable<Data> {
+  const refetch = useCallback(async (): Promise<unknown> => await ask?.(), [ask]);
   const reload = useEffectEvent(refetch);
   const navigation = useNavigation();
   // Listeners, since `useIsFocused` would render the whole screen again as it is being left.
@@ -43,6 +51,8 @@ export function useLoadable<Data>(result: QueryResult<Data>): Loadable<Data> {
       stopFocus();
     };
   }, [navigation]);
-  const failure = error && ('kind' in error ? error : failed('server').failure);
-  return { data: currentData, failure: isFetching ? undefined : failure, isFetching, refetch };
+  return useMemo(
+    () => ({ data, failure: error && ('kind' in error ? error : failed('server').failure), refetch }),
+    [data, error, refetch],
+  );
 }

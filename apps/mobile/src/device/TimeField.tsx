@@ -5,10 +5,11 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button } from '../kit/Button';
 import { FieldFrame } from '../kit/FieldFrame';
+import { fieldBox } from '../kit/shapes';
 import { Sheet } from '../kit/Sheet';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
-import { color, fieldBox, space } from '../kit/tokens';
+import { color, space } from '../kit/tokens';
 import type { TimeFieldProps } from './time-field';
 
 const MINUTE_INTERVALS = [30, 20, 15, 10, 5] as const;

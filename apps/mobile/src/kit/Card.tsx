@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { outlined, space } from './tokens';
-
-export const cardStyle = { ...outlined, padding: space.lg, gap: space.md } as const;
+import { cardStyle } from './shapes';
 
 export function Card({ style, ...rest }: ViewProps): ReactElement {
   return <View {...rest} style={[cardStyle, style]} />;

@@ -3,10 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Icon } from './icon';
 import { IconWell } from './IconWell';
+import { outlined } from './shapes';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { color, outlined, space } from './tokens';
+import { color, space } from './tokens';
 
 interface Props {
   title: string;

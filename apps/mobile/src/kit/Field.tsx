@@ -4,8 +4,9 @@ import { type ReactElement, useId, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { FieldFrame, type FrameProps } from './FieldFrame';
 import { RoundButton } from './RoundButton';
+import { fieldBox } from './shapes';
 import { Text } from './Text';
-import { color, fieldBox, space } from './tokens';
+import { color, space } from './tokens';
 
 export interface FieldProps extends Omit<TextInputProps, 'style' | 'testID'>, FrameProps {
   label: string;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Icon } from './icon';
 import { color, corner } from './tokens';
 
@@ -17,18 +17,12 @@ export function IconWell({
   tint = color.text,
 }: Props): ReactElement {
   return (
-    <View
-      aria-hidden
-      style={{
-        width: size,
-        height: size,
-        borderRadius: corner.round,
-        backgroundColor: fill,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
+    <View aria-hidden style={[styles.well, { width: size, height: size, backgroundColor: fill }]}>
       <Glyph size={size / 2} color={tint} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  well: { borderRadius: corner.round, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,9 +1,9 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Rule } from './Rule';
+import { outlined } from './shapes';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { outlined } from './tokens';
 
 export function MenuGroup({ title, children }: { title?: string; children: ReactNode }): ReactElement {
   return (

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { color } from './tokens';
 
 export function Rule(): ReactElement {
-  return <View style={{ height: 1, backgroundColor: color.rule }} />;
+  return <View style={styles.rule} />;
 }
+
+const styles = StyleSheet.create({
+  rule: { height: 1, backgroundColor: color.rule },
+});

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Scroller, type ScrollerProps } from './Scroller';
+import { column } from './shapes';
 import { Stack } from './Stack';
-import { color, column, space } from './tokens';
+import { color, space } from './tokens';
 import { TopBar, type TopBarProps } from './TopBar';
 
 export interface ScreenFrameProps extends TopBarProps, ScrollerProps {

@@ -10,7 +10,8 @@ import {
 import { focusedInput } from '../device/focused-input';
 import { usePullToRefresh } from './pull-to-refresh';
 import { RevealContext } from './reveal';
-import { color, column, space } from './tokens';
+import { column } from './shapes';
+import { color, space } from './tokens';
 
 export interface ScrollerProps {
   children?: ReactNode;

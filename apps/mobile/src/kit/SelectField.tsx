@@ -4,10 +4,11 @@ import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { FieldFrame, type FrameProps } from './FieldFrame';
 import type { Option } from './option';
+import { fieldBox } from './shapes';
 import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { color, fieldBox, size, space } from './tokens';
+import { color, size, space } from './tokens';
 
 export interface SelectProps<Value extends string> extends FrameProps {
   label: string;

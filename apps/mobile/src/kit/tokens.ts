@@ -54,27 +54,3 @@ export const typeScale = {
   price: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   bigPrice: { fontSize: 22, lineHeight: 28, fontWeight: '800' },
 } as const;
-
-/** The centred column that every page's content sits in. */
-export const column = {
-  width: '100%',
-  maxWidth: size.content,
-  alignSelf: 'center',
-  paddingHorizontal: space.lg,
-} as const;
-
-export const outlined = {
-  borderWidth: 1,
-  borderColor: color.outline,
-  borderRadius: corner.card,
-  backgroundColor: color.page,
-} as const;
-
-/** The box of a field, and of anything that should look like one. */
-export const fieldBox = {
-  ...outlined,
-  borderColor: color.faint,
-  minHeight: size.control,
-  flexDirection: 'row',
-  alignItems: 'center',
-} as const;

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Loadable, PagedLoadable } from '../data/loadable';
 import { PausedWhileCovered } from '../device/PausedWhileCovered';
 import { usePullToRefresh } from '../kit/pull-to-refresh';
+import { column } from '../kit/shapes';
 import { Skeleton } from '../kit/Skeleton';
 import { Stack } from '../kit/Stack';
-import { column, space } from '../kit/tokens';
+import { space } from '../kit/tokens';
 import { Loaded } from './Loaded';
 
 interface Props<Item> {
@@ -45,9 +46,7 @@ export function LoadedList<Item extends { id: string }>(props: Props<Item>): Rea
           </Stack>
         }
         ListFooterComponent={
-          <View style={[column, styles.row]}>
-            {query.hasMore && query.isFetching && <Skeleton cards={1} />}
-          </View>
+          <View style={[column, styles.row]}>{query.loadingMore && <Skeleton cards={1} />}</View>
         }
       />
     </PausedWhileCovered>

@@ -6,9 +6,10 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TABS } from '../data/navigation';
+import { column } from '../kit/shapes';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
-import { color, column, space } from '../kit/tokens';
+import { color, space } from '../kit/tokens';
 
 const ICONS = { Home: House, Shop: ShoppingBag, Orders: Package, Account: User };
 

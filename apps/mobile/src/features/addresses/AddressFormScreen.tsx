@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAddresses } from '../../data/addresses';
+import { useAddresses, useAddressGone } from '../../data/addresses';
 import { useParams } from '../../data/navigation';
 import { Notice } from '../../kit/Notice';
 import { Loaded } from '../../parts/Loaded';
@@ -9,14 +9,12 @@ import { AddressEditor } from './AddressEditor';
 export function AddressFormScreen(): ReactElement {
   const { addressId, pickFor } = useParams('AddressForm') ?? {};
   const addresses = useAddresses();
+  const gone = useAddressGone(addressId);
   const address = addresses.data?.find(({ id }) => id === addressId);
   if (address || !addressId) return <AddressEditor key={addressId} address={address} pickFor={pickFor} />;
   return (
     <Screen title="Edit address" testID="address-form-screen">
-      <Loaded
-        query={addresses.isFetching ? { ...addresses, data: undefined } : addresses}
-        what="this address"
-      >
+      <Loaded query={gone ? addresses : { ...addresses, data: undefined }} what="this address">
         {() => <Notice kind="info" message="This address is no longer saved." testID="address-missing" />}
       </Loaded>
     </Screen>

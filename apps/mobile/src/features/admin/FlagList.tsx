@@ -23,12 +23,12 @@ export function FlagList({ flags, filter, onShow }: Props): ReactElement {
   const [asking, setAsking] = useState<{ flag: StaffFlag; action: FlagAction }>();
 
   // A retry ends after its request has been answered, so its result has to be fetched.
-  const watching = !flags.isFetching && flags.data?.some((flag) => flag.retrying);
+  const watching = flags.data?.some((flag) => flag.retrying);
   const refetch = useEffectEvent(flags.refetch);
   useEffect(() => {
     if (!watching) return;
-    const timer = setTimeout(() => void refetch(), WATCH_MS);
-    return () => clearTimeout(timer);
+    const timer = setInterval(() => void refetch(), WATCH_MS);
+    return () => clearInterval(timer);
   }, [watching]);
 
   return (

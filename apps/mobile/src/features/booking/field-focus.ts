@@ -1,7 +1,7 @@
 import { type RefCallback, useState } from 'react';
 import type { Focusable } from '../../kit/reveal';
 
-interface FieldFocus<Name> {
+export interface FieldFocus<Name> {
   refOf: (name: Name) => RefCallback<Focusable>;
   focus: (name: Name) => void;
 }

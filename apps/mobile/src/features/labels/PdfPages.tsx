@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LabelFile } from '../../data/label-files';
 import { useLabelFile } from '../../data/labels';
 import type { PdfViewProps } from '../../device/PdfView';
-import { outlined } from '../../kit/tokens';
+import { outlined } from '../../kit/shapes';
 import { Loaded } from '../../parts/Loaded';
 
 interface Props {

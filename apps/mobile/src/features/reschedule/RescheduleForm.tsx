@@ -57,9 +57,8 @@ export function RescheduleForm({ trip, method, phase, refusal, onEdit, onConfirm
   const unchanged = JSON.stringify(input) === JSON.stringify(toCollectionInput(collectionOfTrip(trip)));
   // The estimate depends on none of these, so changing them asks for no new one.
   const timing = toCollectionInput({ ...draft, spot: null, note: '', location: null, noPrinter: false });
-  const preview = useReschedulePreview(
-    timing && check.offered ? { params: { id: trip.id }, body: timing } : null,
-  );
+  const previewed = timing && check.offered ? { params: { id: trip.id }, body: timing } : null;
+  const preview = useReschedulePreview(previewed);
 
   function edit(changed: CollectionDraft): void {
     if (phase !== 'idle') return;
@@ -93,7 +92,7 @@ export function RescheduleForm({ trip, method, phase, refusal, onEdit, onConfirm
       </ScrollView>
       <Button
         label={draft.method === 'pickup' ? 'Confirm new pickup' : 'Confirm drop-off'}
-        busy={phase !== 'idle' || (!preview.data && preview.isFetching)}
+        busy={phase !== 'idle' || (!!previewed && !preview.data && !preview.failure)}
         disabled={!online}
         onPress={confirm}
         testID="confirm-reschedule"

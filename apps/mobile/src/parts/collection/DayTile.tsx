@@ -2,9 +2,10 @@ import { daysBetween, formatFullDay } from '@luggage/core';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { type LayoutChangeEvent, StyleSheet } from 'react-native';
+import { outlined } from '../../kit/shapes';
 import { Tappable } from '../../kit/Tappable';
 import { Text } from '../../kit/Text';
-import { color, outlined, space } from '../../kit/tokens';
+import { color, space } from '../../kit/tokens';
 
 const NEAR_DAYS = ['Today', 'Tomorrow'];
 

@@ -2,8 +2,9 @@ import { type DropoffLocation, formatMiles, formatTown, type RankedLocation } fr
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StreetMap } from '../../device/StreetMap';
+import { outlined } from '../../kit/shapes';
 import { Text } from '../../kit/Text';
-import { color, outlined, space } from '../../kit/tokens';
+import { color, space } from '../../kit/tokens';
 import { MapPin } from './MapPin';
 import { RingMap } from './RingMap';
 import type { SearchArea } from './search-area';

@@ -5,16 +5,17 @@ import Copy from 'lucide-react-native/icons/copy';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Package from 'lucide-react-native/icons/package';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type BagDraft, bagDraftName, measuredBags, readBag } from '../../../data/bag-draft';
 import { useAppSelector } from '../../../data/store';
 import { IconWell } from '../../../kit/IconWell';
+import { outlined } from '../../../kit/shapes';
 import { Stack } from '../../../kit/Stack';
 import { Tappable } from '../../../kit/Tappable';
 import { Text } from '../../../kit/Text';
 import { TextLink } from '../../../kit/TextLink';
-import { color, outlined, space, tones } from '../../../kit/tokens';
+import { color, space, tones } from '../../../kit/tokens';
 import { BagFields, type FocusRequest } from './BagFields';
 
 interface Props {
@@ -23,9 +24,9 @@ interface Props {
   focusOn: FocusRequest | undefined;
   checked: boolean;
   canDuplicate: boolean;
-  onToggle: (bag: BagDraft) => void;
-  onDuplicate: (bag: BagDraft) => void;
-  onRemove: (bag: BagDraft) => void;
+  onToggle: (position: number) => void;
+  onDuplicate: (position: number) => void;
+  onRemove: (position: number) => void;
 }
 
 function summaryOf(bag: BagDraft, open: boolean): { text: string; tint?: string } {
@@ -40,15 +41,38 @@ function summaryOf(bag: BagDraft, open: boolean): { text: string; tint?: string 
 export const BagCard = memo(function BagCard(props: Props): ReactElement | null {
   const { position, focusOn, checked, canDuplicate, onToggle, onDuplicate, onRemove } = props;
   const bag = useAppSelector((state) => state.draft.bags[position - 1]);
-  if (!bag) return null;
-  const name = bagDraftName(bag, position);
-  const summary = summaryOf(bag, !!focusOn);
+  // A typed letter shows first, and the words made from it follow.
+  const described = useDeferredValue(bag);
+  if (!bag || !described) return null;
+  const name = bagDraftName(described, position);
+  const summary = summaryOf(described, !!focusOn);
   const Chevron = focusOn ? ChevronUp : ChevronDown;
+  const actions = (
+    <Stack row spread wrap gap="none">
+      <TextLink
+        icon={Copy}
+        label="Duplicate"
+        spokenLabel={`Duplicate ${name}`}
+        color={color.text}
+        disabled={!canDuplicate}
+        onPress={() => onDuplicate(position)}
+        testID="bag-duplicate"
+      />
+      <TextLink
+        icon={Trash}
+        label="Remove"
+        spokenLabel={`Remove ${name}`}
+        color={tones.trouble.text}
+        onPress={() => onRemove(position)}
+        testID="bag-remove"
+      />
+    </Stack>
+  );
   return (
     <View style={outlined} testID={`bag-${position}`}>
       <Tappable
         aria-expanded={!!focusOn}
-        onPress={() => onToggle(bag)}
+        onPress={() => onToggle(position)}
         style={styles.head}
         testID={`bag-${position}-toggle`}
       >
@@ -64,25 +88,7 @@ export const BagCard = memo(function BagCard(props: Props): ReactElement | null 
       {focusOn && (
         <Stack gap="xs" style={styles.body}>
           <BagFields bag={bag} problems={readBag(bag).problems} checked={checked} focusOn={focusOn} />
-          <Stack row spread wrap gap="none">
-            <TextLink
-              icon={Copy}
-              label="Duplicate"
-              spokenLabel={`Duplicate ${name}`}
-              color={color.text}
-              disabled={!canDuplicate}
-              onPress={() => onDuplicate(bag)}
-              testID="bag-duplicate"
-            />
-            <TextLink
-              icon={Trash}
-              label="Remove"
-              spokenLabel={`Remove ${name}`}
-              color={tones.trouble.text}
-              onPress={() => onRemove(bag)}
-              testID="bag-remove"
-            />
-          </Stack>
+          {actions}
         </Stack>
       )}
     </View>

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Icon } from '../../../kit/icon';
 import { IconWell } from '../../../kit/IconWell';
+import { outlined } from '../../../kit/shapes';
 import { Stack } from '../../../kit/Stack';
 import { Tappable } from '../../../kit/Tappable';
 import { Text } from '../../../kit/Text';
-import { color, outlined, space } from '../../../kit/tokens';
+import { color, space } from '../../../kit/tokens';
 
 interface Props {
   icon: Icon;

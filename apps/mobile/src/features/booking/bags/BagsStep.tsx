@@ -23,6 +23,12 @@ function firstFault(bag: BagDraft): BagField | undefined {
   return BAG_FIELDS.find((field) => problems[field]);
 }
 
+/** Looks the bag up at the tap, so that a card's buttons need no render when it is typed in. */
+function withBagAt(position: number, act: (bag: BagDraft) => void): void {
+  const bag = store.getState().draft.bags[position - 1];
+  if (bag) act(bag);
+}
+
 function spareUnits(owned: OwnedBag[], usedModelIds: (string | null)[]): Product[] {
   return owned.flatMap(({ model, quantity }) => {
     const unused = quantity - usedModelIds.filter((id) => id === model.id).length;
@@ -58,24 +64,29 @@ export function BagsStep(): ReactElement {
     [dispatch],
   );
 
+  const duplicate = useCallback((position: number) => withBagAt(position, add), [add]);
+
   const remove = useCallback(
-    (bag: BagDraft) => {
-      dispatch(bagRemoved(bag.key));
-      setRemoved(bag);
-    },
+    (position: number) =>
+      withBagAt(position, (bag) => {
+        dispatch(bagRemoved(bag.key));
+        setRemoved(bag);
+      }),
     [dispatch],
   );
 
-  const toggle = useCallback(({ key }: BagDraft) => {
-    setOpen((was) => ({ key: was.key === key ? undefined : key, field: undefined }));
+  const toggle = useCallback((position: number) => {
+    withBagAt(position, ({ key }) =>
+      setOpen((was) => ({ key: was.key === key ? undefined : key, field: undefined })),
+    );
   }, []);
 
   function onContinue(): void {
     const { bags } = store.getState().draft;
     const faulty = bags.find(firstFault);
+    if (bags.length > 0 && !faulty) return next();
     setChecked(true);
     if (faulty) setOpen({ key: faulty.key, field: firstFault(faulty) });
-    else if (bags.length > 0) next();
   }
 
   const picker = (
@@ -103,7 +114,7 @@ export function BagsStep(): ReactElement {
               checked={checked}
               canDuplicate={!full && (!modelIds[at] || spareBags.some(({ id }) => id === modelIds[at]))}
               onToggle={toggle}
-              onDuplicate={add}
+              onDuplicate={duplicate}
               onRemove={remove}
             />
           ))}

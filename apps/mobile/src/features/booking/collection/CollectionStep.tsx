@@ -32,7 +32,7 @@ export function CollectionStep(): ReactElement {
 
   // Defaults are shown at once, but stored only by a change or by Continue. A stored day is never replaced.
   const stored = from ? withFromAddress(trip.collection, from) : trip.collection;
-  const draft = { ...stored, date: stored.date ?? options.data?.days[0]?.date ?? null };
+  const draft = stored.date ? stored : { ...stored, date: options.data?.days[0]?.date ?? null };
   const bags = measuredBags(trip.bags);
   const check = useCollectionCheck(draft, options.data, bags);
   const change = (changed: CollectionDraft): void => void dispatch(collectionChanged(changed));

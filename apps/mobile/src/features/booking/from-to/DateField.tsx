@@ -5,10 +5,11 @@ import { Keyboard, StyleSheet, type View } from 'react-native';
 import type { Loadable } from '../../../data/loadable';
 import { Button } from '../../../kit/Button';
 import { FieldFrame, type FrameProps } from '../../../kit/FieldFrame';
+import { fieldBox } from '../../../kit/shapes';
 import { Sheet } from '../../../kit/Sheet';
 import { Tappable } from '../../../kit/Tappable';
 import { Text } from '../../../kit/Text';
-import { color, fieldBox, space } from '../../../kit/tokens';
+import { color, space } from '../../../kit/tokens';
 import { Loaded } from '../../../parts/Loaded';
 import { Calendar } from './Calendar';
 

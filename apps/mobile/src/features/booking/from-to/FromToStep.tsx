@@ -1,6 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useAddresses } from '../../../data/addresses';
+import { useAddresses, useAddressGone } from '../../../data/addresses';
 import { useCollectionOptions } from '../../../data/collection';
 import { draftChanged } from '../../../data/draft';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
@@ -35,8 +35,7 @@ export function FromToStep(): ReactElement {
   }, [dispatch, fromId, defaultId]);
 
   // This step stays mounted behind the others, so it notices for all of them.
-  const upToDate = addresses.data && !addresses.isFetching && !addresses.failure;
-  const gone = Boolean(upToDate && ((fromId && !from) || (toId && !to)));
+  const gone = [useAddressGone(fromId), useAddressGone(toId)].includes(true);
   useEffect(() => {
     if (gone) reportAddressGone();
   }, [gone]);

@@ -5,6 +5,7 @@ import { useUser } from '../../../data/auth';
 import { useOnline } from '../../../data/connection';
 import { draftChanged } from '../../../data/draft';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
+import { BelowTheFold } from '../../../kit/BelowTheFold';
 import { Checkbox } from '../../../kit/Checkbox';
 import { IconWell } from '../../../kit/IconWell';
 import type { Focusable } from '../../../kit/reveal';
@@ -59,28 +60,32 @@ export function ReviewStep(): ReactElement {
         <>
           <TripSummary quote={quote} />
           <PriceCard quote={quote} amounts={amounts} />
-          <PromoField checkout={checkout} />
-          <PaymentMethodChooser
-            value={method}
-            onChange={(paymentMethodRef) => dispatch(draftChanged({ paymentMethodRef }))}
-          />
-          <Stack row>
-            <IconWell icon={Mail} size={36} />
-            <Stack grow gap="none">
-              <Text variant="note">Your labels go to</Text>
-              <Text variant="strong" testID="labels-email">
-                {email}
-              </Text>
+          <BelowTheFold>
+            <PromoField checkout={checkout} />
+            <PaymentMethodChooser
+              value={method}
+              onChange={(paymentMethodRef) => dispatch(draftChanged({ paymentMethodRef }))}
+            />
+            <Stack row>
+              <IconWell icon={Mail} size={36} />
+              <Stack grow gap="none">
+                <Text variant="note">Your labels go to</Text>
+                <Text variant="strong" testID="labels-email">
+                  {email}
+                </Text>
+              </Stack>
             </Stack>
-          </Stack>
-          <Checkbox
-            ref={terms}
-            label={`My bags hold no ${PROHIBITED_ITEMS}.`}
-            value={acceptedTerms}
-            onChange={(value) => dispatch(draftChanged({ acceptedTerms: value }))}
-            error={checked && !acceptedTerms ? 'Confirm that your bags hold no prohibited items' : undefined}
-            testID="accept-terms"
-          />
+            <Checkbox
+              ref={terms}
+              label={`My bags hold no ${PROHIBITED_ITEMS}.`}
+              value={acceptedTerms}
+              onChange={(value) => dispatch(draftChanged({ acceptedTerms: value }))}
+              error={
+                checked && !acceptedTerms ? 'Confirm that your bags hold no prohibited items' : undefined
+              }
+              testID="accept-terms"
+            />
+          </BelowTheFold>
         </>
       )}
     </WizardFrame>
