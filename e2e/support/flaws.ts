@@ -40,6 +40,12 @@ export function layoutFlaws() {
   return [...flaws];
 }
 
+/** Until it has arrived, a toast is faint and partly off the page. */
+export function isToastFadingIn() {
+  const slider = document.querySelector('[data-testid=toastAnimatedContainer]:has([data-testid=toast])');
+  return slider !== null && getComputedStyle(slider).opacity !== '1';
+}
+
 /** What a program would say: `in_transit`, `2027-03-09`, `$1250.5`, `HTTP 500`, `undefined`. */
 export function rawWords() {
   const RAW =

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { layoutFlaws, rawWords, scaleText } from './flaws';
+import { isToastFadingIn, layoutFlaws, rawWords, scaleText } from './flaws';
 
 const SIZES = [
   { label: 'tablet', width: 820, height: 1180, text: 1 },
@@ -30,14 +30,14 @@ async function seriousViolations(page: Page) {
 export async function checkView(page: Page, name: string) {
   // A modal gets its role once it has faded in.
   await expect(page.locator('[aria-modal]:not([role=dialog])')).toHaveCount(0);
+  await expect.poll(() => page.evaluate(isToastFadingIn), { intervals: [30] }).toBe(false);
   await save(page, name);
-  const flaws = async () => [
+  const flaws = [
     ...(await page.evaluate(layoutFlaws)),
     ...(/admin/i.test(name) ? [] : await page.evaluate(rawWords)),
     ...(await seriousViolations(page)),
   ];
-  // A toast caught while it fades looks faint and cut off. A real flaw is still there on the next look.
-  await expect.configure({ soft: true }).poll(flaws, { message: name }).toEqual([]);
+  expect.soft(flaws, name).toEqual([]);
 }
 
 /** Checks the layout on a tablet, on the smallest phone, and on that phone with text at 200%. */
