@@ -4,7 +4,7 @@ import { addMinutes } from '@luggage/core';
 import { expect, test } from 'vitest';
 import { useServer } from '../support/server';
 import { BOSTON, boxes, MIAMI, PASSWORD, PICKUP } from '../support/travellers';
-import { addPasskey, beginHandoff } from './authenticator';
+import { addPasskey, beginHandoff } from './handoffs';
 import { codeSentBy } from './codes';
 import { placesHolding } from './traces';
 

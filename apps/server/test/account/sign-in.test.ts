@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { TOKEN_TRANSPORT_HEADER } from '@luggage/core';
 import { describe, expect, test } from 'vitest';
+import { newAuthenticator } from '../../../../bench/lib/authenticator';
 import { isOwnReturn } from '../../src/features/passkeys/handoffs';
 import { clientOf } from '../support/client';
 import { useServer } from '../support/server';
 import { PASSWORD } from '../support/travellers';
-import { addPasskey, beginHandoff, earnCode, newAuthenticator } from './authenticator';
 import { codeSentBy, otherThan } from './codes';
+import { addPasskey, beginHandoff, earnCode } from './handoffs';
 
 const server = useServer({ RATE_LIMITS: 'on' });
 
