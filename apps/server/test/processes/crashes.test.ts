@@ -1,8 +1,9 @@
 import { describe, test } from 'vitest';
 import { startMailServer } from '../labels/mail-server';
+import { captured, newShopper, WEEKENDER } from '../shop/shoppers';
 import { oneBooking, watchBooks } from '../support/books';
 import { POSTGRES_URL } from '../support/databases';
-import { PASSWORD } from '../support/travellers';
+import { PASSWORD, TODAY } from '../support/travellers';
 import { ALWAYS, CANCELLED_MAIL, LABELS_MAIL, newTrip, startCluster, unanswered } from './cluster';
 
 // Most of each test is a wait for a lease to run out, so they run together, each with its own server.
@@ -99,6 +100,42 @@ describe.concurrent('a server that stops', { timeout: 120_000 }, () => {
     expect(smtp.received).toMatchObject([{ subject: LABELS_MAIL, recipients: [trip.traveller.email] }]);
     expect(smtp.received[0].attachments[0].contentType).toBe('application/pdf');
   });
+
+  test.skipIf(!POSTGRES_URL)(
+    'kill -9 while orders are authorised, captured and refunded: each is charged and refunded once',
+    async ({ expect, onTestFinished }) => {
+      const cluster = await startCluster();
+      onTestFinished(cluster.stop);
+      const shopper = await newShopper(cluster);
+      const now = () => cluster.as(shopper);
+      const stall = (call) => cluster.fault({ call, mode: 'lose_reply', times: ALWAYS });
+      const checkout = await shopper.checkout([WEEKENDER]);
+      const price = checkout.body.expectedTotalCents;
+
+      const [cancelled] = await shopper.buy([WEEKENDER]);
+      await stall('refund');
+      await shopper.cancel(cancelled);
+      const keys = ['capture', 'authorize'];
+      for (const [earlier, key] of keys.entries()) {
+        await stall(key);
+        unanswered(now().try('placeOrder', { ...checkout, key }));
+        const state = key === 'capture' ? 'captured' : 'authorized';
+        await expect.poll(async () => (await shopper.payments())[earlier + 1]).toMatchObject({ state });
+      }
+
+      await cluster.servers[0].stop('SIGKILL');
+      await cluster.startAgain();
+      await cluster.sandbox.call('clearFaults');
+
+      const orders = async () => (await cluster.setClock(TODAY), (await now().call('listOrders')).items);
+      await expect
+        .poll(orders)
+        .toMatchObject([{ status: 'paid' }, { status: 'paid' }, { refund: { state: 'refunded' } }]);
+      for (const key of keys) expect((await now().try('placeOrder', { ...checkout, key })).status).toBe(200);
+      expect(await shopper.payments()).toEqual([captured(price, price), captured(price), captured(price)]);
+      await expect.poll(shopper.subjects).toHaveLength(4);
+    },
+  );
 
   test('SIGTERM finishes what it can, and hands the rest over', async ({ expect, onTestFinished }) => {
     const cluster = await startCluster({ size: POSTGRES_URL ? 2 : 1 });
