@@ -6,12 +6,12 @@ import { invalid, notFound, Refusal } from '../errors';
 const MOST_FIELDS_REPORTED = 50;
 
 /** Checks and tidies a value, or refuses it with a message for each field at fault. */
-export function parsed<Output>(schema: z.ZodType<Output>, value: unknown, name = 'body'): Output {
+function parsed<Output>(schema: z.ZodType<Output>, value: unknown): Output {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const fields: Record<string, string> = {};
   for (const issue of result.error.issues.slice(0, MOST_FIELDS_REPORTED)) {
-    fields[issue.path.join('.') || name] ??= issue.message;
+    fields[issue.path.join('.') || 'body'] ??= issue.message;
   }
   throw invalid(fields);
 }

@@ -96,7 +96,7 @@ test.each([10, -25])('a mark-up of %i%% moves every charge', (markup) => {
 test('a service that cannot take a bag says why, and what no service takes is refused', () => {
   expect(rates({ parcels: [bag(96, 5, 5)] }).unavailable).toEqual([]);
   expect(rates({ parcels: [bag(), bag(5, 108, 5)] }).unavailable).toMatchObject([
-    { serviceCode: 'next_day_early', reason: 'Next-Day Air Early takes nothing over 96 in long' },
+    { serviceCode: 'next_day_early', reason: 'This service takes nothing over 96 in long' },
   ]);
   const refusal = (changes) => quote(rateRequest(changes), createPricing(0)).reason;
   expect(refusal({ parcels: [bag(108.01, 5, 5)] })).toContain('108 in');

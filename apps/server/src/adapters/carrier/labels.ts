@@ -2,6 +2,7 @@ import type { Ledger, Scan } from '@luggage/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
+import { givenColumns } from '../../db/statement';
 import type { CarrierCalls } from '../../ports/carrier';
 import { done, refused, UNKNOWN } from '../../ports/outcome';
 import { IDENTITY } from './identity';
@@ -30,16 +31,18 @@ const SCANNED = refused('The carrier has already scanned this parcel');
 export function createLabelDesk({ orm }: Database, clock: Clock): LabelDesk {
   const insert = orm
     .insert(labels)
-    .values({
-      reference: sql.placeholder('reference'),
-      trackingNumber: sql.placeholder('trackingNumber'),
-      fromZip: sql.placeholder('fromZip'),
-      toZip: sql.placeholder('toZip'),
-      serviceCode: sql.placeholder('serviceCode'),
-      shipDate: sql.placeholder('shipDate'),
-      collection: sql.placeholder('collection'),
-      createdAt: sql.placeholder('createdAt'),
-    })
+    .values(
+      givenColumns(labels, [
+        'reference',
+        'trackingNumber',
+        'fromZip',
+        'toZip',
+        'serviceCode',
+        'shipDate',
+        'collection',
+        'createdAt',
+      ]),
+    )
     // Unlike "do nothing", this waits for a simultaneous first call and returns its row.
     .onConflictDoUpdate({ target: labels.reference, set: { reference: sql`excluded.reference` } })
     .returning({ trackingNumber: labels.trackingNumber })

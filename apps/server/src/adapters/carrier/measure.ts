@@ -63,6 +63,6 @@ export function parcelRefusal(bag: Bag): string | null {
 
 export function serviceRefusal(service: Service, bag: Bag): string | null {
   return longestSide(bag) > service.maxSideIn
-    ? `${service.name} takes nothing over ${service.maxSideIn} in long`
+    ? `This service takes nothing over ${service.maxSideIn} in long`
     : null;
 }

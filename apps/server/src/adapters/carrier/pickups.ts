@@ -2,6 +2,7 @@ import { collectionProblems, type CollectionOptions, type Ledger, type PostalAdd
 import { and, arrayOverlaps, eq, isNull, sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
+import { givenColumns } from '../../db/statement';
 import type { CarrierCalls, PickupRequest } from '../../ports/carrier';
 import { done, refused, UNKNOWN, type Outcome } from '../../ports/outcome';
 import { collectionDays } from './collection-days';
@@ -26,17 +27,19 @@ export function createPickupDesk({ orm }: Database, clock: Clock, pricing: Prici
   const accepted = isNull(pickups.refusal);
   const insert = orm
     .insert(pickups)
-    .values({
-      reference: sql.placeholder('reference'),
-      confirmation: sql.placeholder('confirmation'),
-      refusal: sql.placeholder('refusal'),
-      labelReferences: sql.placeholder('labelReferences'),
-      date: sql.placeholder('date'),
-      readyTime: sql.placeholder('readyTime'),
-      spot: sql.placeholder('spot'),
-      note: sql.placeholder('note'),
-      createdAt: sql.placeholder('createdAt'),
-    })
+    .values(
+      givenColumns(pickups, [
+        'reference',
+        'confirmation',
+        'refusal',
+        'labelReferences',
+        'date',
+        'readyTime',
+        'spot',
+        'note',
+        'createdAt',
+      ]),
+    )
     .onConflictDoUpdate({ target: pickups.reference, set: { reference: sql`excluded.reference` } })
     .returning({ confirmation: pickups.confirmation, refusal: pickups.refusal })
     .prepare('carrier_schedule_pickup');

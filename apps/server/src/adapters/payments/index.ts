@@ -1,6 +1,7 @@
 import { cents, type Ledger, type PAYMENT_METHODS } from '@luggage/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
+import { givenColumns } from '../../db/statement';
 import { done, refused, UNKNOWN, type Outcome } from '../../ports/outcome';
 import type { AuthorizeRequest, PaymentCalls } from '../../ports/payments';
 import { processorHolds as holds } from './tables';
@@ -30,12 +31,7 @@ function refusalOf({ amountCents, paymentMethodRef }: AuthorizeRequest): string 
 export function createPayments({ db: { orm } }: { db: Database }): BuiltInPayments {
   const insert = orm
     .insert(holds)
-    .values({
-      reference: sql.placeholder('reference'),
-      amountCents: sql.placeholder('amountCents'),
-      state: sql.placeholder('state'),
-      refusal: sql.placeholder('refusal'),
-    })
+    .values(givenColumns(holds, ['reference', 'amountCents', 'state', 'refusal']))
     // Unlike "do nothing", this waits for a simultaneous first call and returns its row.
     .onConflictDoUpdate({ target: holds.reference, set: { reference: sql`excluded.reference` } })
     .returning({ refusal: holds.refusal })
