@@ -43,15 +43,15 @@ const SHORT_FORMS: Record<string, string> = {
 };
 const LONG_FORM = new RegExp(`\\b(${Object.keys(SHORT_FORMS).join('|')})\\b`, 'g');
 
-function placeKey({ line1, line2, zip }: Street): string {
-  const lines = `${line1} ${line2 ?? ''}`
+function streetKey({ line1, line2 }: Street): string {
+  return `${line1} ${line2 ?? ''}`
     .toLowerCase()
-    .replace(LONG_FORM, (word) => SHORT_FORMS[word] ?? word);
-  return `${lines}${zip.slice(0, 5)}`.replace(/[\s.,#]/g, '');
+    .replace(LONG_FORM, (word) => SHORT_FORMS[word] ?? word)
+    .replace(/[\s.,#]/g, '');
 }
 
 export function isSamePlace(one: Street, other: Street): boolean {
-  return placeKey(one) === placeKey(other);
+  return one.zip.slice(0, 5) === other.zip.slice(0, 5) && streetKey(one) === streetKey(other);
 }
 
 export function formatStreet({ line1, line2 }: Street): string {

@@ -31,7 +31,8 @@ const accessTokensByServer = new WeakMap<Services, AccessTokens>();
 function accessTokens(services: Services): AccessTokens {
   const tokens = accessTokensByServer.get(services) ?? {
     sign: createSigner({ key: services.secret, algorithm: 'HS256', expiresIn: ACCESS_MS }),
-    verify: createVerifier({ key: services.secret, algorithms: ['HS256'] }),
+    // The cache ends with the token, and holds no more than its signature proves: the sign-in is still looked up.
+    verify: createVerifier({ key: services.secret, algorithms: ['HS256'], cache: true }),
   };
   accessTokensByServer.set(services, tokens);
   return tokens;
