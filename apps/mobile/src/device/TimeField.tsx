@@ -2,14 +2,10 @@ import { formatTime } from '@luggage/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../kit/Button';
-import { FieldFrame } from '../kit/FieldFrame';
-import { fieldBox } from '../kit/shapes';
+import { PickerField } from '../kit/PickerField';
 import { Sheet } from '../kit/Sheet';
-import { Tappable } from '../kit/Tappable';
-import { Text } from '../kit/Text';
-import { color, space } from '../kit/tokens';
 import type { TimeFieldProps } from './time-field';
 
 const MINUTE_INTERVALS = [30, 20, 15, 10, 5] as const;
@@ -29,22 +25,12 @@ export function TimeField({ value, onChange, window: offered, ...frame }: TimeFi
   } as const;
 
   function show(): void {
-    Keyboard.dismiss();
     if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
     else setOpen(true);
   }
 
   return (
-    <FieldFrame {...frame}>
-      <Tappable
-        testID={frame.testID}
-        aria-label={`${frame.label}: ${formatTime(value)}`}
-        onPress={show}
-        style={[fieldBox, styles.box, !!frame.error && { borderColor: color.red }]}
-      >
-        <Text style={styles.time}>{formatTime(value)}</Text>
-        <Clock size={18} color={color.faint} />
-      </Tappable>
+    <PickerField {...frame} chosen={formatTime(value)} icon={Clock} open={open} onOpen={show}>
       <Sheet
         visible={open}
         title={frame.label}
@@ -61,12 +47,10 @@ export function TimeField({ value, onChange, window: offered, ...frame }: TimeFi
           style={styles.wheel}
         />
       </Sheet>
-    </FieldFrame>
+    </PickerField>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'space-between', padding: space.md },
-  time: { flexShrink: 1, fontSize: 16 },
   wheel: { alignSelf: 'center' },
 });

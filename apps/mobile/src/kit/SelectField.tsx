@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { FieldFrame, type FrameProps } from './FieldFrame';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { FrameProps } from './FieldFrame';
 import type { Option } from './option';
-import { fieldBox } from './shapes';
+import { PickerField } from './PickerField';
 import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -20,42 +20,30 @@ export interface SelectProps<Value extends string> extends FrameProps {
 }
 
 export function SelectField<Value extends string>(props: SelectProps<Value>): ReactElement {
-  const { options, value, onChange, placeholder = 'Choose', disabled, ...frame } = props;
-  const control = useRef<View>(null);
+  const { options, value, onChange, ...field } = props;
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   return (
-    <FieldFrame {...frame} control={control}>
-      <Tappable
-        ref={control}
-        testID={frame.testID}
-        aria-label={`${frame.label}: ${chosen?.label ?? placeholder}`}
-        aria-expanded={open}
-        disabled={disabled}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
-        style={[fieldBox, styles.box, !!frame.error && { borderColor: color.red }]}
-      >
-        <Text muted={!chosen} style={styles.value}>
-          {chosen?.label ?? placeholder}
-        </Text>
-        <ChevronDown size={18} color={color.faint} />
-      </Tappable>
+    <PickerField
+      {...field}
+      chosen={chosen?.label}
+      icon={ChevronDown}
+      open={open}
+      onOpen={() => setOpen(true)}
+    >
       <Sheet
         visible={open}
-        title={frame.label}
+        title={field.label}
         onClose={() => setOpen(false)}
-        testID={`${frame.testID}-sheet`}
+        testID={`${field.testID}-sheet`}
       >
-        <View role="radiogroup" aria-label={frame.label}>
+        <View role="radiogroup" aria-label={field.label}>
           {options.map((option) => (
             <Tappable
               key={option.value}
               role="radio"
               aria-checked={option === chosen}
-              testID={`${frame.testID}-${option.value}`}
+              testID={`${field.testID}-${option.value}`}
               onPress={() => {
                 setOpen(false);
                 onChange(option.value);
@@ -68,12 +56,11 @@ export function SelectField<Value extends string>(props: SelectProps<Value>): Re
           ))}
         </View>
       </Sheet>
-    </FieldFrame>
+    </PickerField>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { paddingHorizontal: 14, paddingVertical: space.md, gap: space.xs },
   value: { flex: 1, fontSize: 16 },
   option: {
     minHeight: size.control,

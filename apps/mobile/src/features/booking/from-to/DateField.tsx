@@ -1,15 +1,11 @@
 import { formatFullDay } from '@luggage/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactElement, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, type View } from 'react-native';
+import { type ReactElement, useState } from 'react';
 import type { Loadable } from '../../../data/loadable';
 import { Button } from '../../../kit/Button';
-import { FieldFrame, type FrameProps } from '../../../kit/FieldFrame';
-import { fieldBox } from '../../../kit/shapes';
+import type { FrameProps } from '../../../kit/FieldFrame';
+import { PickerField } from '../../../kit/PickerField';
 import { Sheet } from '../../../kit/Sheet';
-import { Tappable } from '../../../kit/Tappable';
-import { Text } from '../../../kit/Text';
-import { color, space } from '../../../kit/tokens';
 import { Loaded } from '../../../parts/Loaded';
 import { Calendar } from './Calendar';
 
@@ -22,32 +18,21 @@ interface Props extends FrameProps {
 }
 
 export function DateField({ clock, value, onChange, ...frame }: Props): ReactElement {
-  const control = useRef<View>(null);
   const [open, setOpen] = useState(false);
-  const { label, testID, error } = frame;
-  const words = value ? formatFullDay(value) : 'Choose a day';
+  const { label, testID } = frame;
   const choose = (date: string | null): void => {
     setOpen(false);
     onChange(date);
   };
   return (
-    <FieldFrame {...frame} control={control}>
-      <Tappable
-        ref={control}
-        aria-label={`${label}: ${words}`}
-        aria-expanded={open}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
-        style={[fieldBox, styles.box, !!error && { borderColor: color.red }]}
-        testID={testID}
-      >
-        <CalendarDays size={18} color={color.faint} />
-        <Text muted={!value} style={styles.words}>
-          {words}
-        </Text>
-      </Tappable>
+    <PickerField
+      {...frame}
+      chosen={value && formatFullDay(value)}
+      placeholder="Choose a day"
+      icon={CalendarDays}
+      open={open}
+      onOpen={() => setOpen(true)}
+    >
       <Sheet
         visible={open}
         title={label.replace(' (optional)', '')}
@@ -68,11 +53,6 @@ export function DateField({ clock, value, onChange, ...frame }: Props): ReactEle
           {({ today }) => <Calendar first={today} value={value} onChange={choose} />}
         </Loaded>
       </Sheet>
-    </FieldFrame>
+    </PickerField>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { gap: space.sm, padding: space.md },
-  words: { flex: 1, fontSize: 16 },
-});
