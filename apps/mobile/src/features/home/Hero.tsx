@@ -1,18 +1,24 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { color, corner, space, typeScale } from '../../kit/tokens';
 import { HeroArt } from './HeroArt';
 
+/** From here on, the words and the button would lie over the picture. */
+const CROWDED_FONT_SCALE = 1.3;
+
 export function Hero({ onPress }: { onPress: () => void }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.hero}>
-      <View aria-hidden style={styles.art}>
-        <HeroArt />
-      </View>
+      {fontScale < CROWDED_FONT_SCALE && (
+        <View aria-hidden style={styles.art}>
+          <HeroArt />
+        </View>
+      )}
       <Stack gap="xs" style={styles.words}>
         <Text variant="overline" color={color.onDarkSecondary}>
           Door to door
