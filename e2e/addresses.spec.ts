@@ -88,6 +88,8 @@ test('adds, edits, prefers, finds and deletes addresses', async ({ page, travell
   expect((await traveller.call('listAddresses')).items).toHaveLength(3);
 
   await page.getByRole('button', { name: 'Edit Campus' }).click();
+  await expect(page).toHaveURL(/addressId/);
+  const editCampus = page.url();
   await fillAddress(page, { line1: '633 Clark Street', zip: '60208' });
   await expect(page.getByTestId('address-city')).toHaveValue('Evanston');
   await page.getByTestId('address-save').click();
@@ -120,4 +122,6 @@ test('adds, edits, prefers, finds and deletes addresses', async ({ page, travell
   await page.getByRole('button', { name: 'Delete Campus' }).click();
   await page.getByTestId('address-delete-dialog-confirm').click();
   await expect(page.getByText('No address matches')).toBeVisible();
+  await page.goto(editCampus);
+  await expect(page.getByTestId('address-missing')).toBeVisible();
 });

@@ -44,6 +44,8 @@ async function tour(page: Page, rows: Row[], state: string, testId: string) {
   for (const { name, url } of rows) {
     await page.goto(url);
     const screen = page.getByRole('main');
+    await expect(screen.first()).toBeVisible();
+    await expect(page.getByTestId('opening')).toHaveCount(0);
     await expect(screen.getByTestId(testId).first(), `${name}, ${state}`).toBeVisible();
     await expect(screen.getByText(/^No .* yet$|^Nothing |is empty$/)).toHaveCount(0);
     if (process.env.SCREENSHOTS) await checkView(page, `screen-${name}-${state}`);

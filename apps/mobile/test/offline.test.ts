@@ -48,6 +48,24 @@ test('starts offline from the cache with no access token, and comes back by itse
   expect(log.filter(({ path }) => path === '/api/auth/refresh')).toHaveLength(1);
 });
 
+test('saves no labels in the background while the wizard is open', async () => {
+  const traveller = await server.traveller();
+  const app = await launchAs(traveller);
+  await app.find('no-trips');
+  await app.tap('ship-luggage');
+  await app.find('step-FromTo');
+  await traveller.book({ parcels: traveller.quoteBody().parcels.slice(0, 1) });
+  const earlier = timers.length;
+  await app.returnToFront();
+  // It would start after its first rest.
+  await app.until(() =>
+    expect(timers.slice(earlier).filter(({ ms }) => ms === 1_000).length).toBeGreaterThan(1),
+  );
+  expect(filesIn()).toEqual([]);
+  await app.tap('back');
+  await app.until(() => expect(filesIn()).toHaveLength(isIos ? 2 : 3));
+});
+
 test('drops what it cannot read of the cache, and keeps the rest', async () => {
   const traveller = await server.traveller();
   device.storage.set(STORE, '{"user":"{\\"id');
