@@ -5,7 +5,7 @@ import type { RouteGroup } from './route';
 
 /** The codes that prove that someone can read a mailbox. */
 export const MAILED_CODE = { digits: 8, minutes: 30, tries: 5 } as const;
-export const SUPPORT_LIMITS = { subjectLength: 100, messageLength: 5_000 } as const;
+const SUPPORT_LIMITS = { subjectLength: 100, messageLength: 5_000 } as const;
 
 const ASK_FOR_CODE = `Enter the ${MAILED_CODE.digits}-digit code from the e-mail`;
 const mailedCode = z
