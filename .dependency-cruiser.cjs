@@ -34,11 +34,11 @@ module.exports = {
     forbid(
       'kit-knows-no-store',
       { path: `${mobile}kit/` },
-      { path: `${mobile}(data|parts|features|shell)/|redux` },
+      { path: `${mobile}(data|components|features|shell)/|redux` },
     ),
     forbid(
       'shared-layers-know-no-screens',
-      { path: `${mobile}(data|device|parts)/` },
+      { path: `${mobile}(data|device|components)/` },
       { path: `${mobile}(features|shell)/` },
     ),
     forbid(

@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { SetupProblem } from './errors';
 import { features } from './features';
 import { createApp } from './http/app';
-import { startWork } from './jobs/start-work';
+import { startWork } from './start-work';
 import { openServices } from './open-services';
 import type { Services } from './services';
 import type { Settings } from './settings';

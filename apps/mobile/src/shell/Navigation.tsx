@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { useUser } from '../data/auth';
 import { color } from '../kit/tokens';
-import { preloadScreens } from '../parts/lazy-screen';
+import { preloadScreens } from '../components/lazy-screen';
 import { linkingFor } from './linking';
 import { screenLayout } from './screen-layout';
 import { signedOutScreens, stackScreens } from './screens';

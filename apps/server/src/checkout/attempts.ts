@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { conflict, Refusal, signedOut } from '../errors';
 import { newId } from '../ids';
 import type { Services } from '../services';
+import { CLOSED_KEY } from './close-key';
 import { LEASE_SECONDS, runLeased } from './lease';
 import { failureOf, type Attempt, type Procedure } from './procedure';
 import { findProgress, findRelated, insertAttempt, type Progress } from './records';
@@ -57,6 +58,7 @@ export function stillWorking(): Refusal {
 async function findToFollow({ db }: Services, asked: Asked<unknown>): Promise<Progress | undefined> {
   const related = await findRelated(db, { ...asked });
   const repeated = related.find((attempt) => attempt.key === asked.key);
+  if (repeated?.procedure === CLOSED_KEY) return repeated;
   if (repeated && repeated.fingerprint !== asked.fingerprint) {
     throw new Refusal(
       422,
@@ -162,7 +164,7 @@ async function refuseForGood(
 }
 
 /** Opens and runs an attempt, or follows the one that this key or subject already has. Throws its failure. */
-export async function carryOut<Plan>(
+export async function runAttempt<Plan>(
   services: Services,
   request: AttemptRequest<Plan>,
 ): Promise<AttemptAnswer> {

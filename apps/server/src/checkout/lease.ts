@@ -1,7 +1,7 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { TryAgain, type Job } from '../jobs/jobs';
 import type { Services } from '../services';
-import { flagIfOverdue, HandedOver, type Attempt, type Procedure } from './procedure';
+import { tellStaffIfOverdue, HandedOver, type Attempt, type Procedure } from './procedure';
 import { attempts } from './tables';
 
 // The lease only saves repeated calls. Two runners on one attempt still end it once: references and the
@@ -28,7 +28,7 @@ export function runLeased<Plan>(
       if (error instanceof HandedOver) return;
       const reason = `Our server keeps failing to finish ${procedure.name} ${attempt.id}, and goes on trying. Its log has the error`;
       const stuck = { subjectKind: procedure.subjectKind, reason };
-      await flagIfOverdue(services, attempt, stuck).catch(() => undefined);
+      await tellStaffIfOverdue(services, attempt, stuck).catch(() => undefined);
       throw error;
     } finally {
       clearInterval(renewal);

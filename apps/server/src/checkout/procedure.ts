@@ -1,8 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { given, givenColumns, statement } from '../db/statement';
 import type { Refusal } from '../errors';
-import { clearFlag, flagForStaff } from '../features/flags/flags';
-import type { SubjectKind } from '../features/flags/tables';
+import { closeStaffTask, addStaffTask } from '../staff-queue/tasks';
+import type { SubjectKind } from '../staff-queue/tables';
 import type { Outcome } from '../ports/outcome';
 import type { Services } from '../services';
 import { attempts, type AttemptRow } from './tables';
@@ -54,7 +54,7 @@ export interface Stuck {
 }
 
 /** Staff hear of an attempt that is still stuck after two minutes. Settling it clears the flag. */
-export async function flagIfOverdue(
+export async function tellStaffIfOverdue(
   services: Services,
   attempt: Attempt<unknown>,
   stuck: Stuck,
@@ -69,18 +69,18 @@ export async function flagIfOverdue(
       .where(and(eq(attempts.id, id), eq(attempts.status, 'running')))
       .for('share');
     if (running.length === 0) throw new HandedOver();
-    await flagForStaff(services, { ...stuck, kind: 'attempt', sourceId: id, userId, subjectId });
+    await addStaffTask(services, { ...stuck, kind: 'attempt', sourceId: id, userId, subjectId });
   });
 }
 
 /** For a call that may not be given up. */
-export function insist<Value>(
+export function repeatUntilAnswered<Value>(
   services: Services,
   attempt: Attempt<unknown>,
   stuck: Stuck,
   call: () => Promise<Outcome<Value>>,
 ): Promise<Outcome<Value>> {
-  return untilAnswered(services, call, () => flagIfOverdue(services, attempt, stuck).then(() => false));
+  return untilAnswered(services, call, () => tellStaffIfOverdue(services, attempt, stuck).then(() => false));
 }
 
 export function failureOf(refusal: Refusal): AttemptRow['failure'] {
@@ -112,7 +112,7 @@ export function settle<Result>(
       failure,
     });
     if (ended.length === 0) throw new HandedOver();
-    if (isOverdue(services, attempt)) await clearFlag(services, attempt.id);
+    if (isOverdue(services, attempt)) await closeStaffTask(services, attempt.id);
     await jobs.drop('resume-attempt', attempt.id);
     return record();
   });

@@ -2,7 +2,7 @@ import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { given, givenColumns, statement } from '../db/statement';
 import { signedOut } from '../errors';
-import { users } from '../features/auth/tables';
+import { users } from '../users/tables';
 import { newLease } from './lease';
 import { attempts, type AttemptRow } from './tables';
 

@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { clearFlag, flagForStaff } from '../features/flags/flags';
+import { closeStaffTask, addStaffTask } from '../staff-queue/tasks';
 import { recordOrderRefund } from '../features/shop/refunded';
 import { recordTripRefund } from '../features/trips/refunded';
 import { newId } from '../ids';
@@ -35,7 +35,7 @@ export function completeReversal(services: Services, id: string): Promise<void> 
   return db.transaction(async () => {
     const [reversal] = await db.orm.delete(reversals).where(eq(reversals.id, id)).returning();
     if (!reversal) return;
-    await clearFlag(services, id);
+    await closeStaffTask(services, id);
     await jobs.drop('reverse', id);
     const { undo, subjectKind, subjectId } = reversal;
     if (undo.kind !== 'refund') return;
@@ -67,7 +67,7 @@ async function reverse(services: Services, reversal: ReversalRow, tries: number)
       .returning({ id: reversals.id });
     if (stillOpen.length === 0 || (!refusedForGood && tries < QUIET_TRIES)) return;
     const trouble = outcome.state === 'refused' ? `was refused: ${outcome.reason}` : 'gets no answer';
-    await flagForStaff(services, {
+    await addStaffTask(services, {
       ...subject,
       kind: 'reversal',
       sourceId: id,

@@ -1,6 +1,6 @@
 import { rowInserter } from '../db/statement';
 import { Refusal } from '../errors';
-import type { SubjectKind } from '../features/flags/tables';
+import type { SubjectKind } from '../staff-queue/tables';
 import { returnPromoUse } from '../features/promos/promos';
 import type { Label, Pickup } from '../ports/carrier';
 import type { Services } from '../services';

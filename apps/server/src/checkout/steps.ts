@@ -1,12 +1,19 @@
 import { paymentStep, type PaymentStep } from '@luggage/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { given, statement } from '../db/statement';
-import type { SubjectKind } from '../features/flags/tables';
+import type { SubjectKind } from '../staff-queue/tables';
 import type { Label, LabelRequest, Pickup, PickupRequest } from '../ports/carrier';
 import { UNKNOWN, type Outcome } from '../ports/outcome';
 import type { Services } from '../services';
 import type { Charge } from './charge';
-import { HandedOver, insist, isOverdue, referenceFor, untilAnswered, type Attempt } from './procedure';
+import {
+  HandedOver,
+  repeatUntilAnswered,
+  isOverdue,
+  referenceFor,
+  untilAnswered,
+  type Attempt,
+} from './procedure';
 import { attempts } from './tables';
 import type { Undo } from './undo';
 
@@ -109,7 +116,7 @@ export async function buy(
   };
   const ask: Ask = (call, hopeless) =>
     hasReached(attempt, 'capture')
-      ? insist(services, attempt, stuck, () => call().then(doubtRefusal))
+      ? repeatUntilAnswered(services, attempt, stuck, () => call().then(doubtRefusal))
       : untilAnswered(services, call, () => isOverdue(services, attempt) || (hopeless?.() ?? false));
 
   let hold: string | null = null;
@@ -133,7 +140,7 @@ export async function buy(
     await advance(services, attempt, 'capture');
     const request = { reference: referenceFor(attempt.id, 'capture'), handle: hold };
     valueOf(
-      await insist(services, attempt, stuck, () => processor.capture(request)),
+      await repeatUntilAnswered(services, attempt, stuck, () => processor.capture(request)),
       request.reference,
       'payment_declined',
       'The payment didn’t go through',

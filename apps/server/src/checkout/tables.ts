@@ -2,8 +2,8 @@ import type { PaymentStep, Problem } from '@luggage/core';
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { document, moment } from '../db/columns';
-import { users } from '../features/auth/tables';
-import type { SubjectKind } from '../features/flags/tables';
+import { users } from '../users/tables';
+import type { SubjectKind } from '../staff-queue/tables';
 import type { Undo } from './undo';
 
 /** One run of a payment, a change of pickup or a cancellation; or a refusal of one, which keeps its key. */

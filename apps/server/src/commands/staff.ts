@@ -1,5 +1,5 @@
 import { emailAddress, type User } from '@luggage/core';
-import { setRole } from '../features/auth/users';
+import { setRole } from '../users/users';
 import { parse } from './typed-options';
 import { withServices } from './with-services';
 

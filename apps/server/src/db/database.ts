@@ -1,6 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import type { Settings } from '../settings';
-import type { Driver, Orm, Route } from './driver';
+import type { Driver, Orm, CurrentConnection } from './driver';
 
 export interface Database extends Pick<Driver<unknown>, 'runSql' | 'migrate' | 'close'> {
   /** Its statements join the transaction that the calling code is in, if any. */
@@ -21,10 +21,10 @@ interface OpenTransaction<Connection> {
 
 async function assemble<Connection>(
   embedded: boolean,
-  open: (current: Route<Connection>) => Driver<Connection> | Promise<Driver<Connection>>,
+  open: (current: CurrentConnection<Connection>) => Driver<Connection> | Promise<Driver<Connection>>,
 ): Promise<Database> {
   const storage = new AsyncLocalStorage<OpenTransaction<Connection>>();
-  const current: Route<Connection> = () => storage.getStore()?.connection;
+  const current: CurrentConnection<Connection> = () => storage.getStore()?.connection;
   const driver = await open(current);
   return {
     ...driver,

@@ -3,7 +3,7 @@ import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 export type Orm = PgDatabase<PgQueryResultHKT>;
 
 /** Where a statement runs: the pool, or the open transaction. */
-export type Route<Connection> = () => Connection | undefined;
+export type CurrentConnection<Connection> = () => Connection | undefined;
 
 /** What differs between a PostgreSQL server and the embedded database. */
 export interface Driver<Connection> {

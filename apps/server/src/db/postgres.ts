@@ -3,7 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { SetupProblem } from '../errors';
 import { MIGRATIONS_FOLDER } from '../paths';
-import { DatabaseDown, type Driver, type Route } from './driver';
+import { DatabaseDown, type Driver, type CurrentConnection } from './driver';
 
 const START_UP_LOCK = 7_420_001;
 /** A server that vanishes closes no connection. Without a limit, its queries would fill the pool for many minutes. */
@@ -22,7 +22,7 @@ function isDatabaseDown(error: unknown): boolean {
 export function openPostgres(
   url: string,
   poolSize: number,
-  current: Route<pg.PoolClient>,
+  current: CurrentConnection<pg.PoolClient>,
 ): Driver<pg.PoolClient> {
   const connection = { connectionString: url, connectionTimeoutMillis: 5_000, keepAlive: true };
   const pool = new pg.Pool({

@@ -1,7 +1,7 @@
 import type { Procedure } from '../checkout/procedure';
 import type { Endpoint } from '../http/endpoint';
 import type { Services } from '../services';
-import type { MailKind } from './mail/outbox';
+import type { MailKind } from '../mail/outbox';
 
 /** What a feature adds to the server. */
 export interface Feature {

@@ -3,10 +3,15 @@ import { addressesFeature } from './addresses';
 import { adminFeature } from './admin';
 import { authFeature } from './auth';
 import { bagsFeature } from './bags';
+import { bookingFeature } from './booking';
+import { cancellationFeature } from './cancellation';
+import { changesFeature } from './changes';
 import { collectionFeature } from './collection';
+import { keysFeature } from './keys';
 import { labelsFeature } from './labels';
 import { passkeysFeature } from './passkeys';
 import { promosFeature } from './promos';
+import { quotesFeature } from './quotes';
 import { shopFeature } from './shop';
 import { supportFeature } from './support';
 import { trackingFeature } from './tracking';
@@ -22,6 +27,11 @@ export const features: Feature[] = [
   bagsFeature,
   promosFeature,
   tripsFeature,
+  quotesFeature,
+  bookingFeature,
+  keysFeature,
+  changesFeature,
+  cancellationFeature,
   collectionFeature,
   labelsFeature,
   trackingFeature,

@@ -2,7 +2,7 @@ import { hash, timingSafeEqual } from 'node:crypto';
 import type { RouteSpec } from '@luggage/core';
 import type { FastifyRequest } from 'fastify';
 import { Refusal, signedOut } from '../errors';
-import { callerOf, type Caller } from '../features/auth/sign-ins';
+import { callerOf, type Caller } from '../users/sign-ins';
 import type { Services } from '../services';
 
 function isSameText(one: string, other: string): boolean {

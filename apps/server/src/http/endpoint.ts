@@ -1,6 +1,6 @@
 import type { ParsedInput, RouteGroup, RouteOutput, RouteSpec } from '@luggage/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Caller } from '../features/auth/sign-ins';
+import type { Caller } from '../users/sign-ins';
 import type { Services } from '../services';
 
 export type Call<Route extends RouteSpec> = ParsedInput<Route> & {

@@ -1,6 +1,6 @@
 import type {
   Bag,
-  Charge,
+  PriceLine,
   CollectionOptions,
   DropoffLocation,
   HoldFor,
@@ -22,7 +22,7 @@ export interface RateRequest {
 
 export interface ParcelRate {
   /** In plain words. They add up to `rateCents`. */
-  charges: Charge[];
+  charges: PriceLine[];
   rateCents: number;
   /** Why it is billed at more than its weight on the scale. */
   weightNote: string | null;

@@ -53,6 +53,7 @@ export async function wellEquipped(server) {
     confirmEmailChange: { body: { code: '12345678' } },
     askForPasswordReset: { body: { email } },
     resetPassword: { body: { email, code: '12345678', password: PASSWORD } },
+    closeKey: { body: { key: 'never-sent' } },
     deleteAccount: { body: { confirm: 'DELETE' } },
     contactSupport: { body: { subject: 'Help', message: 'Please help', tripId: booked.id } },
     beginAddingPasskey: handoff,

@@ -1,9 +1,9 @@
 import { formatCents } from '@luggage/core';
 import { isNull } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { staffFlags } from '../../src/features/flags/tables';
-import { deliverMail } from '../../src/features/mail/delivery';
-import { mails } from '../../src/features/mail/tables';
+import { staffTasks } from '../../src/staff-queue/tables';
+import { deliverMail } from '../../src/mail/delivery';
+import { mails } from '../../src/mail/tables';
 import { labelsMail } from '../../src/features/labels/trip-mails';
 import { useServer } from '../support/server';
 import { BOX, boxes, DROPOFF, MIAMI } from '../support/travellers';
@@ -24,7 +24,7 @@ const later = (seconds) =>
   server.setClock(new Date(server.services.clock.now().getTime() + seconds * 1000).toISOString());
 
 async function openFlags({ id }) {
-  const flags = await server.services.db.orm.select().from(staffFlags).where(isNull(staffFlags.resolvedAt));
+  const flags = await server.services.db.orm.select().from(staffTasks).where(isNull(staffTasks.resolvedAt));
   return flags.filter((flag) => flag.kind === 'mail' && flag.subjectId === id);
 }
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createMailer } from '../../src/adapters/mail';
-import { layOut } from '../../src/features/mail/layout';
+import { layOut } from '../../src/mail/layout';
 import { startMailServer } from './mail-server';
 
 const HARD = '<b>Zoë</b> "林" &amp;\r\nBcc: other@example.com\n.\nend';

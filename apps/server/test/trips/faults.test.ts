@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { staffFlags } from '../../src/features/flags/tables';
+import { staffTasks } from '../../src/staff-queue/tables';
 import { NOTHING_LIVE, oneBooking, skipMinutes, subjectsOf, watchBooks } from '../support/books';
 import { useServer } from '../support/server';
 
@@ -14,8 +14,8 @@ const secondParcel = (call) => (/Label|track/.test(call) ? { parcel: 2 } : {});
 const openFlags = (tripId) =>
   server.services.db.orm
     .select()
-    .from(staffFlags)
-    .where(and(eq(staffFlags.subjectId, tripId), isNull(staffFlags.resolvedAt)));
+    .from(staffTasks)
+    .where(and(eq(staffTasks.subjectId, tripId), isNull(staffTasks.resolvedAt)));
 
 /** Runs the waiting jobs until `read` gives what is expected. */
 const inTheEnd = (read) => expect.poll(() => server.services.jobs.runWaiting().then(read));

@@ -46,13 +46,13 @@ const adviceSchema = z.object({
 });
 export type SavingAdvice = z.infer<typeof adviceSchema>;
 
-const chargeSchema = z.object({ label: z.string(), cents });
-export type Charge = z.infer<typeof chargeSchema>;
+const priceLineSchema = z.object({ label: z.string(), cents });
+export type PriceLine = z.infer<typeof priceLineSchema>;
 
 const quotedParcelSchema = z.object({
   rateCents: cents.describe('The sum of its charges'),
   coverageCents: cents,
-  charges: z.array(chargeSchema),
+  charges: z.array(priceLineSchema),
   weightNote: z.string().nullable().describe('"Billed as 56 lb because of its size"'),
   advice: z.array(adviceSchema),
 });

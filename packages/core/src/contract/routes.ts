@@ -3,7 +3,10 @@ import { addressRoutes } from './addresses';
 import { adminRoutes } from './admin';
 import { authRoutes } from './auth';
 import { bagRoutes } from './bags';
+import { bookingRoutes } from './booking';
+import { cancellationRoutes } from './cancellation';
 import { collectionRoutes } from './collection';
+import { keyRoutes } from './keys';
 import { labelRoutes } from './labels';
 import { passkeyRoutes } from './passkeys';
 import { quoteRoutes } from './quotes';
@@ -22,6 +25,9 @@ export const routes = {
   ...collectionRoutes,
   ...quoteRoutes,
   ...tripRoutes,
+  ...bookingRoutes,
+  ...keyRoutes,
+  ...cancellationRoutes,
   ...reschedulingRoutes,
   ...labelRoutes,
   ...trackingRoutes,

@@ -7,7 +7,6 @@ import {
   id,
   idParams,
   instant,
-  nothing,
   opaque,
   pageOf,
   pageQuery,
@@ -15,7 +14,6 @@ import {
   problemSchema,
 } from './fields';
 import { bagSchema } from './parcel-input';
-import { optionalPromoCode } from './quotes';
 import type { RouteGroup } from './route';
 
 export const tripStatus = z.enum([
@@ -133,14 +131,6 @@ export type Trip = z.infer<typeof tripSchema>;
 /** What every paying call carries. */
 export const paymentFields = { paymentMethodRef: opaque, expectedTotalCents: cents };
 
-export const payBody = z.object({
-  quoteId: opaque,
-  ...paymentFields,
-  acceptedTerms: z.literal(true, 'Confirm that your bags hold no prohibited items'),
-  promoCode: optionalPromoCode,
-});
-export type PayInput = z.output<typeof payBody>;
-
 export const tripRoutes = {
   listTrips: {
     method: 'GET',
@@ -156,25 +146,6 @@ export const tripRoutes = {
     summary: 'One trip with its parcels',
     access: 'user',
     params: idParams,
-    response: tripSchema,
-  },
-  payForTrip: {
-    method: 'POST',
-    path: '/trips/:id/pay',
-    summary: 'Pay for a quote and buy its labels. Repeat the call with the same key to learn how it ended',
-    access: 'user',
-    keyed: true,
-    params: idParams,
-    body: payBody,
-    response: tripSchema,
-  },
-  cancelTrip: {
-    method: 'POST',
-    path: '/trips/:id/cancel',
-    summary: 'Void the labels, cancel the pickup and refund. Answers 202 while the work goes on',
-    access: 'user',
-    params: idParams,
-    body: nothing,
     response: tripSchema,
   },
 } as const satisfies RouteGroup;

@@ -1,7 +1,7 @@
 import type { CollectionOptions, PickupSpot } from '../contract/collection';
-import { formatDay, formatTime } from './date-words';
+import { formatDay, formatTime } from './format-dates';
 import { minutesOfDay } from './dates';
-import { counted } from './words';
+import { counted } from './text';
 
 export const PICKUP_SPOT_NAMES: Record<PickupSpot, string> = {
   front_door: 'Front door',

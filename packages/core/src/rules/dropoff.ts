@@ -1,9 +1,9 @@
 import type { DropoffLocation } from '../contract/collection';
-import { formatDay, formatTime, formatWindow } from './date-words';
+import { formatDay, formatTime, formatWindow } from './format-dates';
 import { milesBetween, type Position } from './distance';
 import { formatCents } from './money';
 import { longestFirst, type Sides } from './parcel-size';
-import { bagName } from './words';
+import { bagName } from './text';
 
 export interface DropoffBag extends Sides {
   nickname?: string | null;

@@ -23,3 +23,5 @@ export const LIMITS = {
   requestsPerMinute: 1_200,
   requestsInHand: 1_000,
 } as const;
+
+export const CART_LIMITS = { lines: 50, qtyPerLine: 20, subtotalCents: 50_000_000 } as const;

@@ -5,8 +5,6 @@ import { allocate, sum } from './money';
 import { discountOn, type Discount } from './promo';
 import { taxOn } from './totals';
 
-export const CART_LIMITS = { lines: 50, qtyPerLine: 20, subtotalCents: 50_000_000 } as const;
-
 export type OrderEvent =
   'pay' | 'pay_deposit' | 'request_balance' | 'pay_balance' | 'ship' | 'cancel' | 'confirm_refund';
 

@@ -1,6 +1,6 @@
 import type { Quote, QuotedTrip, SavingAdvice } from '../contract/quotes';
 import { formatCents } from './money';
-import { counted } from './words';
+import { counted } from './text';
 
 export interface RankedQuote {
   quote: Quote;

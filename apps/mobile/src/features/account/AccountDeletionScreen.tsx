@@ -7,9 +7,9 @@ import { Button } from '../../kit/Button';
 import { Notice } from '../../kit/Notice';
 import { Text } from '../../kit/Text';
 import { showToast } from '../../kit/toast';
-import { useZodForm } from '../../parts/form';
-import { FormField } from '../../parts/FormField';
-import { Screen } from '../../parts/Screen';
+import { useZodForm } from '../../components/form';
+import { FormField } from '../../components/FormField';
+import { Screen } from '../../components/Screen';
 import { DeletionRefusal } from './DeletionRefusal';
 
 export function AccountDeletionScreen(): ReactElement {

@@ -15,7 +15,7 @@ import { Dialog } from '../../kit/Dialog';
 import { MenuGroup } from '../../kit/MenuGroup';
 import { MenuItem } from '../../kit/MenuItem';
 import { Text } from '../../kit/Text';
-import { Screen } from '../../parts/Screen';
+import { Screen } from '../../components/Screen';
 import { ProfileSummary } from './ProfileSummary';
 
 export function AccountScreen(): ReactElement {

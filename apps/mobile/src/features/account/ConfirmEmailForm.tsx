@@ -5,10 +5,10 @@ import { useOnline } from '../../data/connection';
 import { Button } from '../../kit/Button';
 import { Notice } from '../../kit/Notice';
 import { showToast } from '../../kit/toast';
-import { CODE_INPUT } from '../../parts/code-input';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { useZodForm } from '../../parts/form';
-import { FormField } from '../../parts/FormField';
+import { CODE_INPUT } from '../../components/code-input';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useZodForm } from '../../components/form';
+import { FormField } from '../../components/FormField';
 
 interface Props {
   email: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Failure } from '../../data/failure';
 import { useAppNavigation } from '../../data/navigation';
 import { Notice } from '../../kit/Notice';
-import { FailureNotice } from '../../parts/FailureNotice';
+import { FailureNotice } from '../../components/FailureNotice';
 
 /** Says what stands in the way, and leads to where it can be settled. */
 export function DeletionRefusal({ failure }: { failure: Failure | undefined }): ReactElement {

@@ -4,11 +4,11 @@ import type { z } from 'zod';
 import { useAskForEmailChange } from '../../data/account';
 import { useOnline } from '../../data/connection';
 import { Button } from '../../kit/Button';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { useZodForm } from '../../parts/form';
-import { FormField } from '../../parts/FormField';
-import { EMAIL_INPUT, PASSWORD_INPUT } from '../../parts/input-kinds';
-import { ResendCode } from '../../parts/ResendCode';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useZodForm } from '../../components/form';
+import { FormField } from '../../components/FormField';
+import { EMAIL_INPUT, PASSWORD_INPUT } from '../../components/input-kinds';
+import { ResendCode } from '../../components/ResendCode';
 import { ConfirmEmailForm } from './ConfirmEmailForm';
 
 export function NewEmailForm({ onClose }: { onClose: () => void }): ReactElement {

@@ -11,10 +11,10 @@ import { useOnline } from '../../data/connection';
 import { Button } from '../../kit/Button';
 import { NothingHere } from '../../kit/NothingHere';
 import { showToast } from '../../kit/toast';
-import { ActionDialog } from '../../parts/ActionDialog';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { Loaded } from '../../parts/Loaded';
-import { Screen } from '../../parts/Screen';
+import { ActionDialog } from '../../components/ActionDialog';
+import { FailureNotice } from '../../components/FailureNotice';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
 import { PasskeyCard } from './PasskeyCard';
 
 export function PasskeyListScreen(): ReactElement {

@@ -9,12 +9,12 @@ import { Card } from '../../kit/Card';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { showToast } from '../../kit/toast';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { useZodForm } from '../../parts/form';
-import { FormField } from '../../parts/FormField';
-import { NAME_INPUT } from '../../parts/input-kinds';
-import { LeaveGuard } from '../../parts/LeaveGuard';
-import { Screen } from '../../parts/Screen';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useZodForm } from '../../components/form';
+import { FormField } from '../../components/FormField';
+import { NAME_INPUT } from '../../components/input-kinds';
+import { LeaveGuard } from '../../components/LeaveGuard';
+import { Screen } from '../../components/Screen';
 import { NewEmailForm } from './NewEmailForm';
 
 export function ProfileScreen(): ReactElement {

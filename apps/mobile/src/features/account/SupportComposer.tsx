@@ -7,11 +7,11 @@ import { dropSupportDraft, keepSupportDraft, type SupportDraft } from '../../dat
 import { useOnline } from '../../data/connection';
 import { Button } from '../../kit/Button';
 import { Text } from '../../kit/Text';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { useZodForm } from '../../parts/form';
-import { FormField } from '../../parts/FormField';
-import { FormSelect } from '../../parts/FormSelect';
-import { Screen } from '../../parts/Screen';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useZodForm } from '../../components/form';
+import { FormField } from '../../components/FormField';
+import { FormSelect } from '../../components/FormSelect';
+import { Screen } from '../../components/Screen';
 import { MailAppLink } from './MailAppLink';
 import { NO_TRIP, useTripTopics } from './trip-topics';
 

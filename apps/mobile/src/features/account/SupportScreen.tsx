@@ -5,7 +5,7 @@ import { useUser } from '../../data/auth';
 import { useParams } from '../../data/navigation';
 import { NothingHere } from '../../kit/NothingHere';
 import { Skeleton } from '../../kit/Skeleton';
-import { Screen } from '../../parts/Screen';
+import { Screen } from '../../components/Screen';
 import { SupportComposer } from './SupportComposer';
 
 export function SupportScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import { dropSupportDraft } from '../../data/account-support';
 import { onSignOut } from '../../data/client';
 import type { ScreenSpec } from '../../data/navigation';
-import { lazyScreen } from '../../parts/lazy-screen';
+import { lazyScreen } from '../../components/lazy-screen';
 
 // Here, since the screen that wrote the draft may not have been loaded by the time the user leaves.
 onSignOut(dropSupportDraft);

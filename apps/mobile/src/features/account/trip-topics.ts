@@ -1,6 +1,6 @@
 import { useTrip, useTrips } from '../../data/trips';
 import type { Option } from '../../kit/option';
-import { tripRoute } from '../../parts/trip-words';
+import { tripRoute } from '../../components/trip-text';
 
 export const NO_TRIP = 'none';
 

@@ -9,7 +9,7 @@ import { StateChip } from '../../kit/StateChip';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
 import { color, space } from '../../kit/tokens';
-import { ADDRESS_ICONS } from '../../parts/address-book';
+import { ADDRESS_ICONS } from '../../components/address-book';
 
 interface Props {
   address: Address;

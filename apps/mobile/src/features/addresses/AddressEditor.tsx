@@ -8,10 +8,10 @@ import { addressPicked } from '../../data/picked-address';
 import { useAppDispatch, useAppSelector } from '../../data/store';
 import { Button } from '../../kit/Button';
 import { showToast } from '../../kit/toast';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { useZodForm } from '../../parts/form';
-import { LeaveGuard } from '../../parts/LeaveGuard';
-import { Screen } from '../../parts/Screen';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useZodForm } from '../../components/form';
+import { LeaveGuard } from '../../components/LeaveGuard';
+import { Screen } from '../../components/Screen';
 import { AddressFields } from './AddressFields';
 import { addressSchemaWith, type AddressValues, useZipHelp, useZipTable } from './zip-help';
 

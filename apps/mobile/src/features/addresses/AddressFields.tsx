@@ -5,9 +5,9 @@ import { ADDRESS_AUTOFILL } from '../../device/address-autofill';
 import { FieldFrame } from '../../kit/FieldFrame';
 import { Selector } from '../../kit/Selector';
 import { SwitchRow } from '../../kit/SwitchRow';
-import { FormField } from '../../parts/FormField';
-import { FormSelect } from '../../parts/FormSelect';
-import { NAME_INPUT } from '../../parts/input-kinds';
+import { FormField } from '../../components/FormField';
+import { FormSelect } from '../../components/FormSelect';
+import { NAME_INPUT } from '../../components/input-kinds';
 import type { AddressFormState } from './zip-help';
 
 const STATES = Object.entries(STATE_NAMES)

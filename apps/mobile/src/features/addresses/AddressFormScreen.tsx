@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useAddresses, useAddressGone } from '../../data/addresses';
 import { useParams } from '../../data/navigation';
 import { Notice } from '../../kit/Notice';
-import { Loaded } from '../../parts/Loaded';
-import { Screen } from '../../parts/Screen';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
 import { AddressEditor } from './AddressEditor';
 
 export function AddressFormScreen(): ReactElement {

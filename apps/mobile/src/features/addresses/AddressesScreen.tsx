@@ -10,11 +10,11 @@ import { Button } from '../../kit/Button';
 import { Field } from '../../kit/Field';
 import { NothingHere } from '../../kit/NothingHere';
 import { showToast } from '../../kit/toast';
-import { ActionDialog } from '../../parts/ActionDialog';
-import { ADDRESS_SEARCH_INPUT, SEARCH_FROM, searchAddresses } from '../../parts/address-book';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { LoadedList } from '../../parts/LoadedList';
-import { Screen } from '../../parts/Screen';
+import { ActionDialog } from '../../components/ActionDialog';
+import { ADDRESS_SEARCH_INPUT, SEARCH_FROM, searchAddresses } from '../../components/address-book';
+import { FailureNotice } from '../../components/FailureNotice';
+import { LoadedList } from '../../components/LoadedList';
+import { Screen } from '../../components/Screen';
 import { AddressCard } from './AddressCard';
 
 const defaultFirst = (one: Address, other: Address): number =>

@@ -3,7 +3,7 @@ import type * as Zips from '@luggage/core/zips';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import type { Form } from '../../parts/form';
+import type { Form } from '../../components/form';
 
 type ZipTable = typeof Zips;
 export type AddressValues = z.input<typeof addressBody>;

@@ -5,8 +5,8 @@ import { Card } from '../../kit/Card';
 import { NothingHere } from '../../kit/NothingHere';
 import { Text } from '../../kit/Text';
 import { space } from '../../kit/tokens';
-import { LoadedList } from '../../parts/LoadedList';
-import { actionLine, subjectTitle } from './words';
+import { LoadedList } from '../../components/LoadedList';
+import { actionLine, subjectTitle } from './status-text';
 
 export function ActivityList({ filter }: { filter: ReactNode }): ReactElement {
   return (

@@ -7,7 +7,7 @@ import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
 import { FLAG_BUTTONS } from './flag-questions';
 import { StaffCard } from './StaffCard';
-import { subjectTitle } from './words';
+import { subjectTitle } from './status-text';
 
 interface Props {
   flag: StaffFlag;

@@ -5,8 +5,8 @@ import { useResolveFlag, useRetryFlag, useStopFlag } from '../../data/admin';
 import type { PagedLoadable } from '../../data/loadable';
 import { NothingHere } from '../../kit/NothingHere';
 import { Text } from '../../kit/Text';
-import { ActionDialog } from '../../parts/ActionDialog';
-import { LoadedList } from '../../parts/LoadedList';
+import { ActionDialog } from '../../components/ActionDialog';
+import { LoadedList } from '../../components/LoadedList';
 import { flagQuestion } from './flag-questions';
 import { FlagCard } from './FlagCard';
 

@@ -16,7 +16,7 @@ import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { StaffCard } from './StaffCard';
-import { STAFF_ORDER_CHIPS, subjectTitle } from './words';
+import { STAFF_ORDER_CHIPS, subjectTitle } from './status-text';
 
 interface Props {
   record: OrderRecord;

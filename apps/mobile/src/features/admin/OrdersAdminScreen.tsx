@@ -4,8 +4,8 @@ import { api } from '../../data/api';
 import { useUser } from '../../data/auth';
 import { useAppDispatch } from '../../data/store';
 import { NothingHere } from '../../kit/NothingHere';
-import { RefreshButton } from '../../parts/RefreshButton';
-import { Screen } from '../../parts/Screen';
+import { RefreshButton } from '../../components/RefreshButton';
+import { Screen } from '../../components/Screen';
 import { StaffLists } from './StaffLists';
 
 export function OrdersAdminScreen(): ReactElement {

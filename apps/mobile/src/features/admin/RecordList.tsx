@@ -5,8 +5,8 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useMarkShipped, useRecords, useRequestBalance } from '../../data/admin';
 import { Field } from '../../kit/Field';
 import { NothingHere } from '../../kit/NothingHere';
-import { ActionDialog } from '../../parts/ActionDialog';
-import { LoadedList } from '../../parts/LoadedList';
+import { ActionDialog } from '../../components/ActionDialog';
+import { LoadedList } from '../../components/LoadedList';
 import { OrderRecordCard } from './OrderRecordCard';
 import { TripRecordCard } from './TripRecordCard';
 

@@ -5,7 +5,7 @@ import { Rule } from '../../kit/Rule';
 import { Stack } from '../../kit/Stack';
 import { type Chip, StateChip } from '../../kit/StateChip';
 import { Text } from '../../kit/Text';
-import { actionLine, personLine } from './words';
+import { actionLine, personLine } from './status-text';
 
 interface Props {
   title: string;

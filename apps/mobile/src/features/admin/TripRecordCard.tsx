@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { AmountLine } from '../../kit/AmountLine';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
-import { PARCEL_CHIPS, TRIP_CHIPS } from '../../parts/trip-words';
+import { PARCEL_CHIPS, TRIP_CHIPS } from '../../components/trip-text';
 import { StaffCard } from './StaffCard';
-import { subjectTitle } from './words';
+import { subjectTitle } from './status-text';
 
 export function TripRecordCard({ trip }: { trip: TripRecord }): ReactElement {
   const { reference, refundedCents, pickupConfirmation } = trip;

@@ -14,12 +14,12 @@ import { Stack } from '../../kit/Stack';
 import { Stepper } from '../../kit/Stepper';
 import { Text } from '../../kit/Text';
 import { showToast } from '../../kit/toast';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { useZodForm } from '../../parts/form';
-import { Loaded } from '../../parts/Loaded';
-import { ProductPicture } from '../../parts/ProductPicture';
-import { Screen } from '../../parts/Screen';
-import { modelNote } from './model-words';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useZodForm } from '../../components/form';
+import { Loaded } from '../../components/Loaded';
+import { ProductPicture } from '../../components/ProductPicture';
+import { Screen } from '../../components/Screen';
+import { modelNote } from './model-text';
 
 const choice = z.object({ bagModelId: z.string().min(1, 'Choose the bag that you own'), quantity: z.int() });
 

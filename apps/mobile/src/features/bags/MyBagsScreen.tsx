@@ -11,11 +11,11 @@ import { NothingHere } from '../../kit/NothingHere';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
-import { ActionDialog } from '../../parts/ActionDialog';
-import { LoadedList } from '../../parts/LoadedList';
-import { ProductPicture } from '../../parts/ProductPicture';
-import { Screen } from '../../parts/Screen';
-import { modelNote } from './model-words';
+import { ActionDialog } from '../../components/ActionDialog';
+import { LoadedList } from '../../components/LoadedList';
+import { ProductPicture } from '../../components/ProductPicture';
+import { Screen } from '../../components/Screen';
+import { modelNote } from './model-text';
 
 export function MyBagsScreen(): ReactElement {
   const navigation = useAppNavigation();

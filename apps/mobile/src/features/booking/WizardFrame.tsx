@@ -12,7 +12,7 @@ import { RoundButton } from '../../kit/RoundButton';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { color, corner, space } from '../../kit/tokens';
-import { Screen } from '../../parts/Screen';
+import { Screen } from '../../components/Screen';
 import { Spotlight } from './Spotlight';
 import { STEP_TITLES } from './step-titles';
 import { useStepGuard } from './steps';

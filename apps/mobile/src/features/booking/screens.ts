@@ -1,5 +1,5 @@
 import { type ScreenSpec, WIZARD_STEPS, type WizardStep } from '../../data/navigation';
-import { lazyScreen } from '../../parts/lazy-screen';
+import { lazyScreen } from '../../components/lazy-screen';
 import { STEP_TITLES } from './step-titles';
 
 const PATHS: Record<WizardStep, string> = {

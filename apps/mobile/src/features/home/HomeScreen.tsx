@@ -9,10 +9,10 @@ import { Selector } from '../../kit/Selector';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { space } from '../../kit/tokens';
-import { LoadedList } from '../../parts/LoadedList';
-import { RefreshButton } from '../../parts/RefreshButton';
-import { Screen } from '../../parts/Screen';
-import { TripCard } from '../../parts/TripCard';
+import { LoadedList } from '../../components/LoadedList';
+import { RefreshButton } from '../../components/RefreshButton';
+import { Screen } from '../../components/Screen';
+import { TripCard } from '../../components/TripCard';
 import { Hero } from './Hero';
 import { OpenCallNotice } from './OpenCallNotice';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type LabelFile, labelPicture } from '../../data/label-files';
 import { PdfView } from '../../device/PdfView';
 import { color, corner, space } from '../../kit/tokens';
-import { LabelImage } from '../../parts/LabelImage';
+import { LabelImage } from '../../components/LabelImage';
 import { PdfPages } from './PdfPages';
 
 interface Props {

@@ -9,9 +9,9 @@ import { SelectField } from '../../kit/SelectField';
 import { Selector } from '../../kit/Selector';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
-import { CarrierNote } from '../../parts/CarrierNote';
-import { Loaded } from '../../parts/Loaded';
-import { Screen } from '../../parts/Screen';
+import { CarrierNote } from '../../components/CarrierNote';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
 import { LabelPages } from './LabelPages';
 import { PrintActions } from './PrintActions';
 

@@ -4,7 +4,7 @@ import type { LabelFile } from '../../data/label-files';
 import { useLabelFile } from '../../data/labels';
 import type { PdfViewProps } from '../../device/PdfView';
 import { outlined } from '../../kit/shapes';
-import { Loaded } from '../../parts/Loaded';
+import { Loaded } from '../../components/Loaded';
 
 interface Props {
   file: LabelFile;

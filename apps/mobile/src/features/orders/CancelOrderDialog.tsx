@@ -1,7 +1,7 @@
 import { formatCents, type Order } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { useCancelOrder } from '../../data/orders';
-import { ActionDialog } from '../../parts/ActionDialog';
+import { ActionDialog } from '../../components/ActionDialog';
 
 export function CancelOrderDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
   const cancel = useCancelOrder();

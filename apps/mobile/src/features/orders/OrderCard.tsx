@@ -12,7 +12,7 @@ import { StateChip } from '../../kit/StateChip';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
 import { color, space } from '../../kit/tokens';
-import { OrderLines } from '../../parts/OrderLines';
+import { OrderLines } from '../../components/OrderLines';
 import { ORDER_CHIPS, orderNews } from './order-words';
 import { OrderFacts } from './OrderFacts';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AmountLine } from '../../kit/AmountLine';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
-import { OrderSums } from '../../parts/OrderSums';
+import { OrderSums } from '../../components/OrderSums';
 
 export function OrderFacts({ order }: { order: Order }): ReactElement {
   const { shipTo } = order;

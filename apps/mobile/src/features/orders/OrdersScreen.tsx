@@ -4,9 +4,9 @@ import { useAppNavigation } from '../../data/navigation';
 import { useOrders } from '../../data/orders';
 import { Button } from '../../kit/Button';
 import { NothingHere } from '../../kit/NothingHere';
-import { LoadedList } from '../../parts/LoadedList';
-import { RefreshButton } from '../../parts/RefreshButton';
-import { Screen } from '../../parts/Screen';
+import { LoadedList } from '../../components/LoadedList';
+import { RefreshButton } from '../../components/RefreshButton';
+import { Screen } from '../../components/Screen';
 import { CancelOrderDialog } from './CancelOrderDialog';
 import { OrderCard } from './OrderCard';
 

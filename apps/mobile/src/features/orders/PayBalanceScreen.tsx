@@ -8,11 +8,11 @@ import { AmountLine } from '../../kit/AmountLine';
 import { Card } from '../../kit/Card';
 import { Notice } from '../../kit/Notice';
 import { showToast } from '../../kit/toast';
-import { Loaded } from '../../parts/Loaded';
-import { OrderLines } from '../../parts/OrderLines';
-import { OrderPayButton } from '../../parts/OrderPayButton';
-import { PaymentMethodChooser } from '../../parts/PaymentMethodChooser';
-import { Screen } from '../../parts/Screen';
+import { Loaded } from '../../components/Loaded';
+import { OrderLines } from '../../components/OrderLines';
+import { OrderPayButton } from '../../components/OrderPayButton';
+import { PaymentMethodChooser } from '../../components/PaymentMethodChooser';
+import { Screen } from '../../components/Screen';
 import { orderNews } from './order-words';
 import { OrderFacts } from './OrderFacts';
 

@@ -6,7 +6,7 @@ import { AmountLine } from '../../kit/AmountLine';
 import { useAnnouncement } from '../../kit/announce';
 import { Notice } from '../../kit/Notice';
 import { Stack } from '../../kit/Stack';
-import { FailureNotice } from '../../parts/FailureNotice';
+import { FailureNotice } from '../../components/FailureNotice';
 
 interface Props {
   trip: Trip;

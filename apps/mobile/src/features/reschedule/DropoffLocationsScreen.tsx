@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useParams } from '../../data/navigation';
 import { useTrip } from '../../data/trips';
 import { Text } from '../../kit/Text';
-import { LocationFinder } from '../../parts/collection/LocationFinder';
-import { Loaded } from '../../parts/Loaded';
-import { Screen } from '../../parts/Screen';
+import { LocationFinder } from '../../components/collection/LocationFinder';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
 
 export function DropoffLocationsScreen(): ReactElement {
   const loaded = useTrip(useParams('DropoffLocations').tripId);

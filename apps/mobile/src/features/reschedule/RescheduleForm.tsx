@@ -17,12 +17,12 @@ import { ErrorText } from '../../kit/ErrorText';
 import { Notice } from '../../kit/Notice';
 import { Text } from '../../kit/Text';
 import { space } from '../../kit/tokens';
-import { useCollectionCheck } from '../../parts/collection/collection-check';
-import { CollectionFields } from '../../parts/collection/CollectionFields';
-import { MethodSelector } from '../../parts/collection/MethodSelector';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { Loaded } from '../../parts/Loaded';
-import { Screen } from '../../parts/Screen';
+import { useCollectionCheck } from '../../components/collection/collection-check';
+import { CollectionFields } from '../../components/collection/CollectionFields';
+import { MethodSelector } from '../../components/collection/MethodSelector';
+import { FailureNotice } from '../../components/FailureNotice';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
 import { ChangePreview } from './ChangePreview';
 
 interface Props {

@@ -10,9 +10,9 @@ import { useTrip } from '../../data/trips';
 import { Button } from '../../kit/Button';
 import { NothingHere } from '../../kit/NothingHere';
 import { showToast } from '../../kit/toast';
-import { awaitsCollection } from '../../parts/collection/awaits-collection';
-import { Loaded } from '../../parts/Loaded';
-import { Screen } from '../../parts/Screen';
+import { awaitsCollection } from '../../components/collection/awaits-collection';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
 import { RescheduleForm } from './RescheduleForm';
 
 function whyFixed(trip: Trip): string | null {

@@ -8,7 +8,7 @@ import { Stack } from '../../kit/Stack';
 import { Stepper } from '../../kit/Stepper';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
-import { ProductPicture } from '../../parts/ProductPicture';
+import { ProductPicture } from '../../components/ProductPicture';
 import { preorderWords, shelfPrice } from './product-words';
 
 interface Props {

@@ -4,7 +4,7 @@ import { cartPromoChosen } from '../../data/cart';
 import type { InputOf } from '../../data/client';
 import { useTryCartPromo } from '../../data/orders';
 import { useAppDispatch } from '../../data/store';
-import { PromoEntry } from '../../parts/PromoEntry';
+import { PromoEntry } from '../../components/PromoEntry';
 
 interface Props {
   cart: InputOf<'previewOrder'>['body'];

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useOnline } from '../../data/connection';
-import { Loaded } from '../../parts/Loaded';
-import { OrderPayButton } from '../../parts/OrderPayButton';
-import { PaymentMethodChooser } from '../../parts/PaymentMethodChooser';
-import { Screen } from '../../parts/Screen';
+import { Loaded } from '../../components/Loaded';
+import { OrderPayButton } from '../../components/OrderPayButton';
+import { PaymentMethodChooser } from '../../components/PaymentMethodChooser';
+import { Screen } from '../../components/Screen';
 import { CartPromo } from './CartPromo';
 import { useCheckout } from './checkout';
 import { CheckoutSummary } from './CheckoutSummary';

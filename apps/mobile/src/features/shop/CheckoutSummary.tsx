@@ -6,8 +6,8 @@ import { Card } from '../../kit/Card';
 import { Rule } from '../../kit/Rule';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
-import { OrderLines } from '../../parts/OrderLines';
-import { OrderSums } from '../../parts/OrderSums';
+import { OrderLines } from '../../components/OrderLines';
+import { OrderSums } from '../../components/OrderSums';
 
 function headingOf({ preorder, estShipDate }: OrderAmounts): string {
   if (!preorder) return 'In stock';

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Stack } from '../../kit/Stack';
 import { Tappable } from '../../kit/Tappable';
 import { color, corner } from '../../kit/tokens';
-import { picturesOf } from '../../parts/product-pictures';
-import { ProductPicture } from '../../parts/ProductPicture';
+import { picturesOf } from '../../components/product-pictures';
+import { ProductPicture } from '../../components/ProductPicture';
 
 export function Gallery({ product }: { product: Product }): ReactElement {
   const [view, setView] = useState(0);

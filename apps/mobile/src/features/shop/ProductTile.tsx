@@ -5,7 +5,7 @@ import { Stack } from '../../kit/Stack';
 import { Tappable } from '../../kit/Tappable';
 import { Text } from '../../kit/Text';
 import { space, tones } from '../../kit/tokens';
-import { ProductPicture } from '../../parts/ProductPicture';
+import { ProductPicture } from '../../components/ProductPicture';
 import { preorderWords, SERIES_NAMES, shelfPrice } from './product-words';
 
 export function ProductTile({ product }: { product: Product }): ReactElement {

@@ -9,7 +9,7 @@ import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
 import { color } from '../../kit/tokens';
-import { AddressChoice } from '../../parts/AddressChoice';
+import { AddressChoice } from '../../components/AddressChoice';
 
 interface Props {
   addresses: Address[];

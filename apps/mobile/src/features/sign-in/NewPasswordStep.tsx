@@ -6,13 +6,13 @@ import { Button } from '../../kit/Button';
 import { Notice } from '../../kit/Notice';
 import { Text } from '../../kit/Text';
 import { showToast } from '../../kit/toast';
-import { CODE_INPUT } from '../../parts/code-input';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { useZodForm } from '../../parts/form';
-import { FormField } from '../../parts/FormField';
-import { NEW_PASSWORD_INPUT } from '../../parts/input-kinds';
-import { ResendCode } from '../../parts/ResendCode';
-import { Screen } from '../../parts/Screen';
+import { CODE_INPUT } from '../../components/code-input';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useZodForm } from '../../components/form';
+import { FormField } from '../../components/FormField';
+import { NEW_PASSWORD_INPUT } from '../../components/input-kinds';
+import { ResendCode } from '../../components/ResendCode';
+import { Screen } from '../../components/Screen';
 
 export function NewPasswordStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
   const ask = useAskForPasswordReset();

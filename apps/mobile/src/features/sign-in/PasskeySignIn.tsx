@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { usePasskeySignIn, usePasskeyWindow } from '../../data/account-passkeys';
 import { beginSession } from '../../data/client';
 import { Button } from '../../kit/Button';
-import { FailureNotice } from '../../parts/FailureNotice';
+import { FailureNotice } from '../../components/FailureNotice';
 
 export function PasskeySignIn(): ReactElement {
   const signIn = usePasskeySignIn();

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { useAskForPasswordReset } from '../../data/account';
 import { Button } from '../../kit/Button';
 import { Text } from '../../kit/Text';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { useZodForm } from '../../parts/form';
-import { FormField } from '../../parts/FormField';
-import { EMAIL_INPUT } from '../../parts/input-kinds';
-import { Screen } from '../../parts/Screen';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useZodForm } from '../../components/form';
+import { FormField } from '../../components/FormField';
+import { EMAIL_INPUT } from '../../components/input-kinds';
+import { Screen } from '../../components/Screen';
 import { NewPasswordStep } from './NewPasswordStep';
 
 export function ResetPasswordScreen(): ReactElement {

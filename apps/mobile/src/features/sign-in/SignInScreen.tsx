@@ -10,11 +10,11 @@ import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
 import { color, space } from '../../kit/tokens';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { useZodForm } from '../../parts/form';
-import { FormField } from '../../parts/FormField';
-import { EMAIL_INPUT, PASSWORD_INPUT } from '../../parts/input-kinds';
-import { Screen } from '../../parts/Screen';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useZodForm } from '../../components/form';
+import { FormField } from '../../components/FormField';
+import { EMAIL_INPUT, PASSWORD_INPUT } from '../../components/input-kinds';
+import { Screen } from '../../components/Screen';
 import { PasskeySignIn } from './PasskeySignIn';
 
 export function SignInScreen(): ReactElement {

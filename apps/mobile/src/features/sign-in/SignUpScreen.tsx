@@ -4,11 +4,11 @@ import { useSignUp } from '../../data/auth';
 import { beginSession } from '../../data/client';
 import { Button } from '../../kit/Button';
 import { Text } from '../../kit/Text';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { useZodForm } from '../../parts/form';
-import { FormField } from '../../parts/FormField';
-import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from '../../parts/input-kinds';
-import { Screen } from '../../parts/Screen';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useZodForm } from '../../components/form';
+import { FormField } from '../../components/FormField';
+import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from '../../components/input-kinds';
+import { Screen } from '../../components/Screen';
 
 export function SignUpScreen(): ReactElement {
   const signUp = useSignUp();

@@ -1,5 +1,5 @@
 import type { ScreenSpec } from '../../data/navigation';
-import { lazyScreen } from '../../parts/lazy-screen';
+import { lazyScreen } from '../../components/lazy-screen';
 import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
 

@@ -11,8 +11,8 @@ import { Tappable } from '../../kit/Tappable';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
 import { color, space } from '../../kit/tokens';
-import { LabelImage } from '../../parts/LabelImage';
-import { placeAndTime } from './event-words';
+import { LabelImage } from '../../components/LabelImage';
+import { placeAndTime } from './event-text';
 import { ParcelHeading } from './ParcelHeading';
 import { ResendLink } from './ResendLink';
 

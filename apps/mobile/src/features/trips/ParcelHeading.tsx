@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Stack } from '../../kit/Stack';
 import { StateChip } from '../../kit/StateChip';
 import { Text } from '../../kit/Text';
-import { PARCEL_CHIPS } from '../../parts/trip-words';
+import { PARCEL_CHIPS } from '../../components/trip-text';
 
 export function ParcelHeading({
   parcel,

@@ -2,7 +2,7 @@ import type { Trip } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
-import { CarrierNote } from '../../parts/CarrierNote';
+import { CarrierNote } from '../../components/CarrierNote';
 import { LabelMailStatus } from './LabelMailStatus';
 import { ParcelCard } from './ParcelCard';
 

@@ -4,7 +4,7 @@ import { AmountLine } from '../../kit/AmountLine';
 import { Card } from '../../kit/Card';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
-import { DiscountLine } from '../../parts/DiscountLine';
+import { DiscountLine } from '../../components/DiscountLine';
 
 export function Receipt({ trip }: { trip: Trip }): ReactElement {
   const { pickupCents, coverageCents, discountCents, refund } = trip;

@@ -7,8 +7,8 @@ import { useResendLabels } from '../../data/labels';
 import { TextLink } from '../../kit/TextLink';
 import { showToast } from '../../kit/toast';
 import { color, space } from '../../kit/tokens';
-import { FailureNotice } from '../../parts/FailureNotice';
-import { waitWords } from '../../parts/wait-words';
+import { FailureNotice } from '../../components/FailureNotice';
+import { formatWait } from '../../components/format-wait';
 import { useSecondsLeft } from './seconds-left';
 
 /** One e-mail holds every label of the trip, so all its parcels share one wait. */
@@ -25,7 +25,7 @@ export function ResendLink({ trip, testID }: { trip: Trip; testID: string }): Re
   return (
     <>
       <TextLink
-        label={wait > 0 ? `Resend in ${waitWords(wait)}` : 'Resend label e-mail'}
+        label={wait > 0 ? `Resend in ${formatWait(wait)}` : 'Resend label e-mail'}
 
         icon={Mail}
         color={color.text}

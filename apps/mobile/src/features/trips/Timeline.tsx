@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../kit/Text';
 import { color, corner, space, tones } from '../../kit/tokens';
-import { placeAndTime } from './event-words';
+import { placeAndTime } from './event-text';
 
 const DOT = 12;
 

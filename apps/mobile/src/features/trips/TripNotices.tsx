@@ -6,7 +6,7 @@ import { Notice } from '../../kit/Notice';
 import { RevealContext } from '../../kit/reveal';
 import { space } from '../../kit/tokens';
 import type { Cancellation } from './cancellation';
-import { cancellationNews, exceptionNews } from './trip-news';
+import { cancellationNotice, exceptionNotice } from './trip-notices';
 
 interface Props {
   trip: Trip;
@@ -23,8 +23,8 @@ export function TripNotices({ trip, cancellation }: Props): ReactElement | null 
     if (reply && block.current) reveal?.(block.current);
   }, [reply, reveal]);
 
-  const cancelling = cancellationNews(trip, cancellation);
-  const exception = exceptionNews(trip);
+  const cancelling = cancellationNotice(trip, cancellation);
+  const exception = exceptionNotice(trip);
   if (!cancelling && !exception) return null;
   const help = {
     label: 'Contact support',

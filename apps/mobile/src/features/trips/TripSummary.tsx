@@ -9,7 +9,7 @@ import { Rule } from '../../kit/Rule';
 import { Stack } from '../../kit/Stack';
 import { StateChip } from '../../kit/StateChip';
 import { Text } from '../../kit/Text';
-import { tripChip, tripProgress } from '../../parts/trip-words';
+import { tripChip, tripProgress } from '../../components/trip-text';
 import { CheckedAt } from './CheckedAt';
 
 function arrival({ status, parcels, estDeliveryDate, dueBy }: Trip): string {

@@ -1,6 +1,6 @@
 import { milesBetween } from '@luggage/core';
 import { findZip, type ZipPlace } from '@luggage/core/zips';
-import type { Route } from './route';
+import type { Journey } from './route';
 
 // Downtown ZIPs of the cities where the carrier sorts.
 const HUB_ZIPS = `01608 04101 07102 13202 15222 17101 23219 28202 30303 32202 32801 33130 35203 37203 38103
@@ -8,7 +8,7 @@ const HUB_ZIPS = `01608 04101 07102 13202 15222 17101 23219 28202 30303 32202 32
   79901 80202 83702 84101 85004 87102 89101 90012 95814 97204 98104 99201`.split(/\s+/);
 
 /** The hubs nearest to evenly spaced points on the way, both ends included, each named once. */
-export function hubsAlong({ from, to }: Route, legs: number): ZipPlace[] {
+export function hubsAlong({ from, to }: Journey, legs: number): ZipPlace[] {
   const hubs = HUB_ZIPS.flatMap((zip) => findZip(zip) ?? []);
   const stops = Array.from({ length: legs + 1 }, (_, leg) => {
     const point = {

@@ -1,4 +1,4 @@
-import { fractionOf, type Charge, type PostalAddress } from '@luggage/core';
+import { fractionOf, type PriceLine, type PostalAddress } from '@luggage/core';
 import { feeCents, type Measured } from './measure';
 import { entry, TARIFF, type Service } from './tariff';
 
@@ -8,7 +8,7 @@ export interface Lane {
 }
 
 export interface Pricing {
-  parcel(parcel: Measured, service: Service, lane: Lane): { charges: Charge[]; rateCents: number };
+  parcel(parcel: Measured, service: Service, lane: Lane): { charges: PriceLine[]; rateCents: number };
   pickupCents(address: PostalAddress): number;
 }
 

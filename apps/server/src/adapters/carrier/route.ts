@@ -3,7 +3,7 @@ import { locateZip, type ZipPlace } from '@luggage/core/zips';
 import { refused } from '../../ports/outcome';
 import { TARIFF } from './tariff';
 
-export interface Route {
+export interface Journey {
   from: ZipPlace;
   to: ZipPlace;
   /** A position in the tariff's by-zone lists: 0 is zone 2. */
@@ -21,7 +21,7 @@ export function zoneIndexFor(miles: number): number {
   return TARIFF.zoneBreakMiles.findLastIndex((limit) => miles > limit) + 1;
 }
 
-export function routeBetween(fromZip: string, toZip: string): Route | undefined {
+export function routeBetween(fromZip: string, toZip: string): Journey | undefined {
   const from = servedPlace(fromZip);
   const to = servedPlace(toZip);
   return from && to && { from, to, zoneIndex: zoneIndexFor(milesBetween(from, to)) };

@@ -3,7 +3,7 @@ import type { ZipPlace } from '@luggage/core/zips';
 import { addBusinessDays, dateOf, dayOf } from './calendar';
 import { handoverOf, type Handover } from './handover';
 import { hubsAlong } from './hubs';
-import { routeBetween, type Route } from './route';
+import { routeBetween, type Journey } from './route';
 import type { LabelRecord, PickupRecord } from './tables';
 import { entry, findService, type Service } from './tariff';
 
@@ -30,7 +30,7 @@ function event(name: keyof typeof EVENTS, at: Date, place: ZipPlace | null): Tra
 }
 
 /** The whole journey, future included. */
-function journey(handover: Handover, route: Route, service: Service): TrackingEvent[] {
+function journey(handover: Handover, route: Journey, service: Service): TrackingEvent[] {
   const transitDays = entry(service.businessDays, route.zoneIndex);
   const deliveryDate = dateOf(addBusinessDays(dayOf(handover.date), transitDays));
   const onTheDay = (time: string): Date => instantAt(deliveryDate, time, route.to.timeZone);
@@ -50,7 +50,7 @@ function journey(handover: Handover, route: Route, service: Service): TrackingEv
   ];
 }
 
-function recordedScans({ scans }: LabelRecord, route: Route): TrackingEvent[] {
+function recordedScans({ scans }: LabelRecord, route: Journey): TrackingEvent[] {
   let previous = 0;
   return scans.map(({ kind, at }) => {
     // Scans made within a millisecond still keep their order.

@@ -2,9 +2,9 @@ import { and, eq, sql } from 'drizzle-orm';
 import { attempts, reversals } from '../../checkout/tables';
 import { conflict } from '../../errors';
 import type { Services } from '../../services';
-import { endEverySignIn } from '../auth/sign-ins';
-import { users } from '../auth/tables';
-import { lockUser } from '../auth/users';
+import { endEverySignIn } from '../../users/sign-ins';
+import { users } from '../../users/tables';
+import { lockUser } from '../../users/users';
 import { hasOpenOrders } from '../shop/erasure';
 import { isActive, trips } from '../trips/tables';
 

@@ -4,16 +4,16 @@ import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { attempts } from '../../checkout/tables';
 import type { Services } from '../../services';
 import { addresses } from '../addresses/tables';
-import { signIns, users } from '../auth/tables';
+import { signIns, users } from '../../users/tables';
 import { ownedBags } from '../bags/tables';
-import { staffFlags } from '../flags/tables';
-import { mails } from '../mail/tables';
+import { staffTasks } from '../../staff-queue/tables';
+import { mails } from '../../mail/tables';
 import { passkeyHandoffs, passkeys } from '../passkeys/tables';
 import { eraseOrders } from '../shop/erasure';
 import { isBooked, isUnpaid, parcels, trips } from '../trips/tables';
 import { mailedCodes, strayMails } from './tables';
 
-const USERS_OWN = [addresses, ownedBags, staffFlags, signIns, mailedCodes, passkeys, passkeyHandoffs];
+const USERS_OWN = [addresses, ownedBags, staffTasks, signIns, mailedCodes, passkeys, passkeyHandoffs];
 const ACCOUNTS_PER_SWEEP = 100;
 /** Far longer than one try at sending a mail can last. */
 const STRAY_MAIL_MINUTES = 5;

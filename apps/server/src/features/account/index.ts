@@ -1,7 +1,7 @@
 import { profileRoutes } from '@luggage/core';
 import { acknowledged, implement } from '../../http/endpoint';
 import { handOver, setRefreshCookie } from '../auth/token-transport';
-import { getUser, toUser } from '../auth/users';
+import { getUser, toUser } from '../../users/users';
 import type { Feature } from '../feature';
 import { deleteAccount } from './deletion';
 import { eraseDeletedAccounts, forgetStrayMails } from './erasure';

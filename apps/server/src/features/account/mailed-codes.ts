@@ -3,8 +3,8 @@ import { addMinutes, MAILED_CODE } from '@luggage/core';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { invalid, type Refusal } from '../../errors';
 import type { Services } from '../../services';
-import { layOut } from '../mail/layout';
-import { queueMail, type MailKind } from '../mail/outbox';
+import { layOut } from '../../mail/layout';
+import { queueMail, type MailKind } from '../../mail/outbox';
 import { mailedCodes, type MailedCodeRow } from './tables';
 
 type Purpose = MailedCodeRow['purpose'];

@@ -2,9 +2,9 @@ import { eq } from 'drizzle-orm';
 import type { Services } from '../../services';
 import { ACCOUNT_TRIES, hashPassword, NETWORK_TRIES } from '../auth/passwords';
 import { forgive, spend, type RateLimit } from '../auth/rate-limits';
-import { beginSignIn, endEverySignIn, type Tokens } from '../auth/sign-ins';
-import { users } from '../auth/tables';
-import { findUserByEmail, lockUser } from '../auth/users';
+import { beginSignIn, endEverySignIn, type Tokens } from '../../users/sign-ins';
+import { users } from '../../users/tables';
+import { findUserByEmail, lockUser } from '../../users/users';
 import { checkCode, mailCode, useUpCode, wrongCode } from './mailed-codes';
 
 const ADDRESS_RESETS: RateLimit = { what: 'reset codes for this address', most: 5, minutes: 60 };

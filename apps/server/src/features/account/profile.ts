@@ -4,10 +4,10 @@ import { invalid, signedOut, type Refusal } from '../../errors';
 import type { Services } from '../../services';
 import { ACCOUNT_TRIES, isPassword } from '../auth/passwords';
 import { forgive, spend, type RateLimit } from '../auth/rate-limits';
-import { users } from '../auth/tables';
-import { emailTaken, findUserByEmail, getUser, isLiveUser, lockUser, toUser } from '../auth/users';
-import { layOut } from '../mail/layout';
-import { queueMail, type MailKind } from '../mail/outbox';
+import { users } from '../../users/tables';
+import { emailTaken, findUserByEmail, getUser, isLiveUser, lockUser, toUser } from '../../users/users';
+import { layOut } from '../../mail/layout';
+import { queueMail, type MailKind } from '../../mail/outbox';
 import { checkCode, mailCode, useUpCode } from './mailed-codes';
 
 const USER_CHANGES: RateLimit = { what: 'codes for a new e-mail address', most: 5, minutes: 60 };

@@ -1,6 +1,6 @@
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../../db/columns';
-import { users } from '../auth/tables';
+import { users } from '../../users/tables';
 
 /** The code itself is stored nowhere: it is a keyed hash of the row's id. */
 export const mailedCodes = pgTable(

@@ -15,7 +15,7 @@ import { conflict, invalid, notFound } from '../../errors';
 import { newId } from '../../ids';
 import type { PickupRequest } from '../../ports/carrier';
 import type { Services } from '../../services';
-import { users } from '../auth/tables';
+import { users } from '../../users/tables';
 import { isActive, trips } from '../trips/tables';
 import { addresses, type AddressRow } from './tables';
 

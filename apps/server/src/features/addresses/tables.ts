@@ -2,7 +2,7 @@ import type { PickupSpot, PostalAddress } from '@luggage/core';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { document } from '../../db/columns';
-import { users } from '../auth/tables';
+import { users } from '../../users/tables';
 
 export const addresses = pgTable(
   'addresses',

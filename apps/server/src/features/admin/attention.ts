@@ -6,15 +6,18 @@ import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
 import { conflict, notFound } from '../../errors';
 import type { QueueName } from '../../jobs/jobs';
 import type { Services } from '../../services';
-import { clearFlag } from '../flags/flags';
-import { staffFlags, type FlagRow } from '../flags/tables';
-import { mails } from '../mail/tables';
+import { closeStaffTask } from '../../staff-queue/tasks';
+import { staffTasks, type StaffTaskRow } from '../../staff-queue/tables';
+import { mails } from '../../mail/tables';
 import { historiesOf, recordAction } from './history';
 import { peopleOf, referencesOf } from './names';
 
 type Standing = Pick<StaffFlag, 'retrying' | 'actions'>;
 
-async function standingsOf({ db, jobs }: Services, flags: FlagRow[]): Promise<(flag: FlagRow) => Standing> {
+async function standingsOf(
+  { db, jobs }: Services,
+  flags: StaffTaskRow[],
+): Promise<(flag: StaffTaskRow) => Standing> {
   const ids = flags.map(({ sourceId }) => sourceId);
   const queued = await jobs.queuedAmong('reverse', ids);
   const running = await db.orm
@@ -43,9 +46,9 @@ async function standingsOf({ db, jobs }: Services, flags: FlagRow[]): Promise<(f
 export async function listFlags(services: Services, cursor?: string): Promise<Page<StaffFlag>> {
   const flags = await services.db.orm
     .select()
-    .from(staffFlags)
-    .where(and(isNull(staffFlags.resolvedAt), lt(staffFlags.id, idsBelow(cursor))))
-    .orderBy(desc(staffFlags.id))
+    .from(staffTasks)
+    .where(and(isNull(staffTasks.resolvedAt), lt(staffTasks.id, idsBelow(cursor))))
+    .orderBy(desc(staffTasks.id))
     .limit(PAGE_PROBE);
   const subjectIds = flags.map(({ subjectId }) => subjectId);
   const [person, reference, history, standing] = await Promise.all([
@@ -78,7 +81,10 @@ async function dropIdleJob({ jobs }: Services, queue: QueueName, id: string): Pr
   throw conflict('retry_running', 'A try is under way right now. Wait a moment to see how it ends');
 }
 
-const REMEDIES: Record<FlagAction, (services: Services, flag: FlagRow, staffId: string) => Promise<void>> = {
+const REMEDIES: Record<
+  FlagAction,
+  (services: Services, flag: StaffTaskRow, staffId: string) => Promise<void>
+> = {
   async retry(services, { kind, sourceId }, staffId) {
     const queue = kind === 'mail' ? 'send-mail' : 'reverse';
     await dropIdleJob(services, queue, sourceId);
@@ -86,11 +92,11 @@ const REMEDIES: Record<FlagAction, (services: Services, flag: FlagRow, staffId: 
     if (kind !== 'mail') return;
     await services.db.orm.update(mails).set({ status: 'sending' }).where(eq(mails.id, sourceId));
     // Sending clears no flag, and another failure raises a new one.
-    await clearFlag(services, sourceId, staffId);
+    await closeStaffTask(services, sourceId, staffId);
   },
   stop: (services, { sourceId }) => dropIdleJob(services, 'reverse', sourceId),
   async resolve(services, { kind, sourceId }, staffId) {
-    await clearFlag(services, sourceId, staffId);
+    await closeStaffTask(services, sourceId, staffId);
     if (kind === 'reversal') await completeReversal(services, sourceId);
   },
 };
@@ -109,7 +115,7 @@ export function actOnFlag(
 ): Promise<void> {
   const { db } = services;
   return db.transaction(async () => {
-    const [flag] = await db.orm.select().from(staffFlags).where(eq(staffFlags.id, flagId)).for('update');
+    const [flag] = await db.orm.select().from(staffTasks).where(eq(staffTasks.id, flagId)).for('update');
     if (!flag) throw notFound('item');
     if (flag.resolvedAt)
       throw conflict('already_resolved', 'This has already been put right, so there is nothing more to do');

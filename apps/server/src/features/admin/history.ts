@@ -3,7 +3,7 @@ import { desc, eq, inArray, lt, type SQL } from 'drizzle-orm';
 import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
 import { newId } from '../../ids';
 import type { Services } from '../../services';
-import { staffFlags } from '../flags/tables';
+import { staffTasks } from '../../staff-queue/tables';
 import { peopleOf, referencesOf } from './names';
 import { staffActions, type StaffActionRow } from './tables';
 
@@ -21,9 +21,9 @@ async function newestActions(
   limit?: number,
 ): Promise<{ row: StaffActionRow; shown: StaffAction }[]> {
   const query = services.db.orm
-    .select({ row: staffActions, reason: staffFlags.reason })
+    .select({ row: staffActions, reason: staffTasks.reason })
     .from(staffActions)
-    .leftJoin(staffFlags, eq(staffFlags.id, staffActions.flagId))
+    .leftJoin(staffTasks, eq(staffTasks.id, staffActions.flagId))
     .where(where)
     .orderBy(desc(staffActions.id));
   const found = await (limit ? query.limit(limit) : query);

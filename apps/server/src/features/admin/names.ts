@@ -1,7 +1,7 @@
 import type { Person } from '@luggage/core';
 import { and, inArray, isNull } from 'drizzle-orm';
 import type { Services } from '../../services';
-import { users } from '../auth/tables';
+import { users } from '../../users/tables';
 import { orders } from '../shop/tables';
 import { trips } from '../trips/tables';
 

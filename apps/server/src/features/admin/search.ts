@@ -1,6 +1,6 @@
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import type { Services } from '../../services';
-import { findUserByEmail } from '../auth/users';
+import { findUserByEmail } from '../../users/users';
 import { isPlaced, orders } from '../shop/tables';
 import { isBooked, parcels, trips } from '../trips/tables';
 

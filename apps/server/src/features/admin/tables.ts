@@ -1,7 +1,7 @@
 import type { StaffAction } from '@luggage/core';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../../db/columns';
-import type { SubjectKind } from '../flags/tables';
+import type { SubjectKind } from '../../staff-queue/tables';
 
 /** Who did what. Ids only, so that deleting an account leaves nothing to erase here. */
 export const staffActions = pgTable(

@@ -3,7 +3,7 @@ import { implement } from '../../http/endpoint';
 import type { Feature } from '../feature';
 import { signIn, signUp } from './passwords';
 import { dropLapsedCounts } from './rate-limits';
-import { dropIdleSignIns, endSignIn, renewSignIn } from './sign-ins';
+import { dropIdleSignIns, endSignIn, renewSignIn } from '../../users/sign-ins';
 import { handOver, presentedRefreshToken, setRefreshCookie } from './token-transport';
 
 export const authFeature: Feature = {

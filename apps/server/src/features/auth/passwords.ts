@@ -3,9 +3,9 @@ import { Refusal } from '../../errors';
 import { newId } from '../../ids';
 import type { Services } from '../../services';
 import { forgive, spend, type RateLimit } from './rate-limits';
-import { beginSignIn, type Tokens } from './sign-ins';
-import { users } from './tables';
-import { emailTaken, findUserByEmail } from './users';
+import { beginSignIn, type Tokens } from '../../users/sign-ins';
+import { users } from '../../users/tables';
+import { emailTaken, findUserByEmail } from '../../users/users';
 
 export const ACCOUNT_TRIES: RateLimit = { what: 'sign-in attempts', most: 10, minutes: 15 };
 export const NETWORK_TRIES: RateLimit = {

@@ -1,43 +1,5 @@
-import type { User } from '@luggage/core';
-import { isNotNull, isNull } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { moment } from '../../db/columns';
-
-export const users = pgTable(
-  'users',
-  {
-    id: uuid().primaryKey(),
-    /** What authenticators know the user by, so that a passkey holds neither our id nor an e-mail address. */
-    authSubject: uuid().notNull().defaultRandom(),
-    email: text().notNull(),
-    name: text().notNull(),
-    passwordHash: text().notNull(),
-    role: text().$type<User['role']>().notNull().default('traveller'),
-    createdAt: moment().notNull(),
-    deletedAt: moment(),
-    /** Set from deletion until erasure is done, in the database's own time. */
-    eraseAfter: moment(),
-  },
-  (table) => [
-    uniqueIndex('users_email').on(table.email).where(isNull(table.deletedAt)),
-    index('users_to_erase').on(table.eraseAfter).where(isNotNull(table.eraseAfter)),
-  ],
-);
-export type UserRow = typeof users.$inferSelect;
-
-/** One for each signed-in device. Deleting it ends that sign-in at once. */
-export const signIns = pgTable(
-  'sign_ins',
-  {
-    id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    refreshHash: text().notNull(),
-    rotatedAt: moment().notNull(),
-  },
-  (table) => [index('sign_ins_user').on(table.userId), index('sign_ins_age').on(table.rotatedAt)],
-);
 
 export const rateCounts = pgTable(
   'rate_counts',

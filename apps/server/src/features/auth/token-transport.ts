@@ -2,7 +2,7 @@ import { TOKEN_TRANSPORT_HEADER, type SignedIn } from '@luggage/core';
 import { parse, serialize } from 'cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Services } from '../../services';
-import { IDLE_DAYS, type Tokens } from './sign-ins';
+import { IDLE_DAYS, type Tokens } from '../../users/sign-ins';
 
 const COOKIE = 'luggage_refresh';
 

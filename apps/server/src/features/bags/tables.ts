@@ -1,7 +1,7 @@
 import type { Product } from '@luggage/core';
 import { boolean, date, integer, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../../db/columns';
-import { users } from '../auth/tables';
+import { users } from '../../users/tables';
 
 const MEASURE = { precision: 6, scale: 2, mode: 'number' } as const;
 

@@ -1,15 +1,15 @@
 import { counted, formatCents, formatDay, formatDelivery, formatWindow, type Trip } from '@luggage/core';
 import { collectionFacts } from '../labels/collection-facts';
 import { pickupCalendarEntry } from '../labels/pickup-calendar';
-import { layOut, type Letter } from '../mail/layout';
-import type { MailKind } from '../mail/outbox';
+import { layOut, type Email } from '../../mail/layout';
+import type { MailKind } from '../../mail/outbox';
 import { ownedTrip } from '../trips/queries';
 import { getTrip } from '../trips/view';
 
 /** Each is withdrawn if the collection has changed again, or the bags have gone, before it could be sent. */
 function collectionMail(
   name: string,
-  write: (trip: Trip) => Letter,
+  write: (trip: Trip) => Email,
   withCalendar = false,
 ): MailKind<{ revision: number }> {
   return {
@@ -19,11 +19,11 @@ function collectionMail(
       const { revision, status } = await ownedTrip(services, userId, subjectId);
       if (revision !== data.revision || status !== 'labeled') return null;
       const trip = await getTrip(services, userId, subjectId);
-      const { blocks, ...letter } = write(trip);
+      const { blocks, ...email } = write(trip);
       const entry = withCalendar ? await pickupCalendarEntry(trip) : null;
       return {
         ...layOut({
-          ...letter,
+          ...email,
           blocks: [...blocks, trip.carrierNotice !== null && { kind: 'notice', text: trip.carrierNotice }],
         }),
         attachments: entry ? [entry] : [],

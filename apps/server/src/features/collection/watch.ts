@@ -1,7 +1,7 @@
 import { instantAt } from '@luggage/core';
 import { eq } from 'drizzle-orm';
 import type { Services } from '../../services';
-import { queueMail } from '../mail/outbox';
+import { queueMail } from '../../mail/outbox';
 import { askCarrier } from '../tracking/ask-carrier';
 import { forEachDueBatch } from '../trips/due';
 import { lockTrip } from '../trips/queries';
@@ -10,7 +10,7 @@ import { pickupAlarms } from './choice';
 import { notCollectedMail, reminderMail } from './mails';
 
 /** Acts on an alarm once, unless the pickup was moved after the alarm was claimed. */
-function ring(
+function onAlarm(
   services: Services,
   tripId: string,
   alarm: 'remindAt' | 'missCheckAt',
@@ -39,7 +39,7 @@ function ring(
 export function remindOfPickups(services: Services): Promise<void> {
   return forEachDueBatch(services, 'remindAt', async (tripIds) => {
     for (const tripId of tripIds) {
-      await ring(services, tripId, 'remindAt', async ({ userId, revision }, opens) => {
+      await onAlarm(services, tripId, 'remindAt', async ({ userId, revision }, opens) => {
         // After downtime, a reminder of a window that has already opened would only confuse.
         if (opens > services.clock.now())
           await queueMail(services, reminderMail, { userId, subjectId: tripId, data: { revision } });
@@ -52,7 +52,7 @@ export function remindOfPickups(services: Services): Promise<void> {
 export function noticeMissedPickups(services: Services): Promise<void> {
   return forEachDueBatch(services, 'missCheckAt', async (tripIds) => {
     for (const tripId of await askCarrier(services, tripIds)) {
-      await ring(services, tripId, 'missCheckAt', async ({ userId, revision }) => {
+      await onAlarm(services, tripId, 'missCheckAt', async ({ userId, revision }) => {
         await services.db.orm.update(trips).set({ pickupMissed: true }).where(eq(trips.id, tripId));
         await queueMail(services, notCollectedMail, { userId, subjectId: tripId, data: { revision } });
       });

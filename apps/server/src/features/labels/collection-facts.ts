@@ -7,8 +7,8 @@ import {
   type Trip,
 } from '@luggage/core';
 import { townLine } from '../../printing/address-lines';
-import type { Block } from '../mail/layout';
-import { stacked } from './letter-parts';
+import type { Block } from '../../mail/layout';
+import { stacked } from '../trips/email-blocks';
 
 type Facts = Extract<Block, { kind: 'facts' }>['rows'];
 

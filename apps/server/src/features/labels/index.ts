@@ -5,7 +5,7 @@ import type { Feature } from '../feature';
 import { ownedLabel, printAll, printOne, type NamedPdf } from './label-files';
 import { renderCounterCode, renderPicture } from './printer';
 import { resendLabels, TooSoon } from './resend';
-import { cancellationMail, labelsMail } from './trip-mails';
+import { labelsMail } from './trip-mails';
 
 function named(reply: FastifyReply, { name, pdf }: NamedPdf): Uint8Array {
   reply.header('content-disposition', `inline; filename="${name}"`);
@@ -28,5 +28,5 @@ export const labelsFeature: Feature = {
         throw error;
       }),
   }),
-  mails: [labelsMail, cancellationMail],
+  mails: [labelsMail],
 };

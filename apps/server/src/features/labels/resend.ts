@@ -2,8 +2,8 @@ import { counted, LIMITS, type Trip } from '@luggage/core';
 import { eq } from 'drizzle-orm';
 import { conflict, Refusal } from '../../errors';
 import type { Services } from '../../services';
-import { clearFlag } from '../flags/flags';
-import { queueMail } from '../mail/outbox';
+import { closeStaffTask } from '../../staff-queue/tasks';
+import { queueMail } from '../../mail/outbox';
 import { lockTrip, ownedTrip } from '../trips/queries';
 import { trips } from '../trips/tables';
 import { getTrip } from '../trips/view';
@@ -39,7 +39,7 @@ export async function resendLabels(services: Services, userId: string, tripId: s
     const { labelMailId: earlierMailId } = await lockTrip(services, tripId);
     refuseUnlessDue(await getTrip(services, userId, tripId));
     // The new mail takes over from a failed one, and is flagged itself if it fails too.
-    if (earlierMailId) await clearFlag(services, earlierMailId);
+    if (earlierMailId) await closeStaffTask(services, earlierMailId);
     const labelMailId = await queueMail(services, labelsMail, { userId, subjectId: tripId, data: null });
     await db.orm.update(trips).set({ labelMailId, resentAt: clock.now() }).where(eq(trips.id, tripId));
     return getTrip(services, userId, tripId);

@@ -1,10 +1,9 @@
 import { TryAgain } from '../../jobs/jobs';
-import { layOut } from '../mail/layout';
-import type { MailKind } from '../mail/outbox';
+import { layOut } from '../../mail/layout';
+import type { MailKind } from '../../mail/outbox';
 import { getTrip } from '../trips/view';
-import { cancellationLetter, type Cancellation } from './cancellation-letter';
 import { labelsFileName, liveLabels, printLabels } from './label-files';
-import { labelsLetter } from './labels-letter';
+import { labelsEmail } from './labels-email';
 import { pickupCalendarEntry } from './pickup-calendar';
 
 export const labelsMail: MailKind<null> = {
@@ -21,14 +20,6 @@ export const labelsMail: MailKind<null> = {
     const content = await printLabels(trip, files, 'letter');
     const pdf = { filename: labelsFileName(trip), contentType: 'application/pdf', content };
     const calendarEntry = await pickupCalendarEntry(trip);
-    return { ...layOut(labelsLetter(trip)), attachments: calendarEntry ? [pdf, calendarEntry] : [pdf] };
-  },
-};
-
-export const cancellationMail: MailKind<Cancellation> = {
-  name: 'cancellation',
-  subjectKind: 'trip',
-  async compose(services, { userId, subjectId, data }) {
-    return layOut(cancellationLetter(await getTrip(services, userId, subjectId), data));
+    return { ...layOut(labelsEmail(trip)), attachments: calendarEntry ? [pdf, calendarEntry] : [pdf] };
   },
 };

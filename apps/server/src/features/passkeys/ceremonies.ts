@@ -2,8 +2,8 @@ import type { MadeCredential, UsedCredential } from '@luggage/core';
 import { and, eq, isNull } from 'drizzle-orm';
 import { Refusal } from '../../errors';
 import type { Services } from '../../services';
-import { users } from '../auth/tables';
-import { getUser } from '../auth/users';
+import { users } from '../../users/tables';
+import { getUser } from '../../users/users';
 import { challengeOf, issueCode, ownOrigin, renewChallenge } from './handoffs';
 import { passkeys, type HandoffRow } from './tables';
 

@@ -5,10 +5,10 @@ import { newId } from '../../ids';
 import type { Services } from '../../services';
 import { NETWORK_TRIES } from '../auth/passwords';
 import { spend, type RateLimit } from '../auth/rate-limits';
-import { beginSignIn, type Tokens } from '../auth/sign-ins';
-import { getUser, lockUser } from '../auth/users';
-import { layOut } from '../mail/layout';
-import { queueMail, type MailKind } from '../mail/outbox';
+import { beginSignIn, type Tokens } from '../../users/sign-ins';
+import { getUser, lockUser } from '../../users/users';
+import { layOut } from '../../mail/layout';
+import { queueMail, type MailKind } from '../../mail/outbox';
 import { handoffEnded, openHandoff, redeemCode } from './handoffs';
 import { passkeys, type PasskeyRow } from './tables';
 

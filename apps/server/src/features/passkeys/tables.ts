@@ -1,6 +1,6 @@
 import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { document, moment } from '../../db/columns';
-import { users } from '../auth/tables';
+import { users } from '../../users/tables';
 
 export const passkeys = pgTable(
   'passkeys',

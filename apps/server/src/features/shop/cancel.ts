@@ -3,7 +3,7 @@ import { stillWorking } from '../../checkout/attempts';
 import { queueReversals, tryReversals } from '../../checkout/reversals';
 import type { ReversalRow } from '../../checkout/tables';
 import type { Services } from '../../services';
-import { queueMail } from '../mail/outbox';
+import { queueMail } from '../../mail/outbox';
 import { returnPromoUse } from '../promos/promos';
 import { orderCancelledMail } from './mails';
 import { lockCheckout, moveOrder } from './moves';

@@ -1,10 +1,10 @@
 import { orderAllows, type BalanceInput } from '@luggage/core';
 import { eq } from 'drizzle-orm';
-import { carryOut, Raced, type AttemptAnswer, type Opening } from '../../checkout/attempts';
+import { runAttempt, Raced, type AttemptAnswer, type Opening } from '../../checkout/attempts';
 import { chargeOf, checkExpectedTotal } from '../../checkout/charge';
 import { purchaseProcedure, type PurchasePlan } from '../../checkout/runner';
 import type { Services } from '../../services';
-import { queueMail } from '../mail/outbox';
+import { queueMail } from '../../mail/outbox';
 import { balanceReceiptMail } from './mails';
 import { checkMove, lockOrder, moveOrder } from './moves';
 import { orders, type OrderRow } from './tables';
@@ -57,7 +57,7 @@ export function payBalance(
   key: string,
   input: BalanceInput,
 ): Promise<AttemptAnswer> {
-  return carryOut(services, {
+  return runAttempt(services, {
     procedure: balancePurchase,
     userId,
     key,

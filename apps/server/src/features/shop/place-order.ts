@@ -1,13 +1,13 @@
 import { formatCents, type CheckoutInput, type Order } from '@luggage/core';
 import { eq } from 'drizzle-orm';
-import { carryOut, Raced, type Opening } from '../../checkout/attempts';
+import { runAttempt, Raced, type Opening } from '../../checkout/attempts';
 import { chargeOf, checkExpectedTotal } from '../../checkout/charge';
 import { purchaseProcedure, type PurchasePlan } from '../../checkout/runner';
 import { conflict } from '../../errors';
 import { newId, newReference } from '../../ids';
 import type { Services } from '../../services';
 import { lockAddress, ownedAddress } from '../addresses/addresses';
-import { queueMail } from '../mail/outbox';
+import { queueMail } from '../../mail/outbox';
 import { takePromoUse } from '../promos/promos';
 import { receiptMail } from './mails';
 import { lockCheckout, moveOrder } from './moves';
@@ -88,7 +88,7 @@ export async function placeOrder(
   key: string,
   input: CheckoutInput,
 ): Promise<{ orders: Order[]; running: boolean }> {
-  const { subjectId, running } = await carryOut(services, {
+  const { subjectId, running } = await runAttempt(services, {
     procedure: shopPurchase,
     userId,
     key,

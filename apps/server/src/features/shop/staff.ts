@@ -1,6 +1,6 @@
 import type { Order } from '@luggage/core';
 import type { Services } from '../../services';
-import { queueMail } from '../mail/outbox';
+import { queueMail } from '../../mail/outbox';
 import { balanceNoticeMail, orderShippedMail } from './mails';
 import { lockOrder, moveOrder } from './moves';
 import { toOrder } from './view';

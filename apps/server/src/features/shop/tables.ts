@@ -2,7 +2,7 @@ import type { OrderLine, OrderStatus, PostalAddress } from '@luggage/core';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { document, moment } from '../../db/columns';
-import { users } from '../auth/tables';
+import { users } from '../../users/tables';
 
 /** Leaves out checkouts that are still running or have failed. Written out so that it matches its index. */
 export const isPlaced = sql.raw(`orders.status <> 'pending_payment'`);

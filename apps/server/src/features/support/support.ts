@@ -1,9 +1,9 @@
 import { formatTown, type SupportRequest } from '@luggage/core';
 import type { Services } from '../../services';
 import { spend, type RateLimit } from '../auth/rate-limits';
-import { lockUser } from '../auth/users';
-import { layOut } from '../mail/layout';
-import { queueMail, type MailKind } from '../mail/outbox';
+import { lockUser } from '../../users/users';
+import { layOut } from '../../mail/layout';
+import { queueMail, type MailKind } from '../../mail/outbox';
 import { ownedTrip } from '../trips/queries';
 
 const MESSAGES: RateLimit = { what: 'messages to support', most: 10, minutes: 60 };

@@ -9,7 +9,7 @@ import {
 import { eq, sql } from 'drizzle-orm';
 import { given, givenColumns, statement } from '../../db/statement';
 import type { Services } from '../../services';
-import { queueMail } from '../mail/outbox';
+import { queueMail } from '../../mail/outbox';
 import { parcelsOf } from '../trips/queries';
 import { isActive, parcels, trips, type ParcelRow, type TripRow } from '../trips/tables';
 import { eventsOf, storeEvents } from './events';

@@ -1,11 +1,11 @@
 import { counted, formatMoment, formatTown, type Parcel, type Trip } from '@luggage/core';
 import { locateZip } from '@luggage/core/zips';
-import { bagTitle } from '../labels/letter-parts';
-import { layOut, type Block } from '../mail/layout';
-import type { MailKind } from '../mail/outbox';
+import { bagTitle } from '../trips/email-blocks';
+import { layOut, type Block } from '../../mail/layout';
+import type { MailKind } from '../../mail/outbox';
 import { getTrip } from '../trips/view';
 
-function latestNews(trip: Trip, parcels: Parcel[]): Block {
+function latestScans(trip: Trip, parcels: Parcel[]): Block {
   const news = ({ trackingNumber, lastEvent: event }: Parcel): string => {
     if (!event) return trackingNumber ?? '';
     const place = [event.city, event.state].filter(Boolean).join(', ');
@@ -30,7 +30,7 @@ export const deliveredMail: MailKind<null> = {
           text: `${trip.carrierName} delivered ${counted(delivered.length, 'bag')} to ${trip.to.line1}, ${formatTown(trip.to)}.`,
         },
         trip.carrierNotice !== null && { kind: 'notice', text: trip.carrierNotice },
-        latestNews(trip, delivered),
+        latestScans(trip, delivered),
         {
           kind: 'paragraph',
           text: 'Coming back the same way? Open this trip in the app and choose “Book the return”.',
@@ -55,7 +55,7 @@ export const exceptionMail: MailKind<number[]> = {
           text: `${trip.carrierName} reported an exception for ${counted(positions.length, 'bag')} on the way to ${formatTown(trip.to)}.`,
         },
         trip.carrierNotice !== null && { kind: 'notice', text: trip.carrierNotice },
-        latestNews(
+        latestScans(
           trip,
           trip.parcels.filter(({ position }) => positions.includes(position)),
         ),

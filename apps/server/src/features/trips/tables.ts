@@ -16,7 +16,7 @@ import {
 import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { bytes, document, moment } from '../../db/columns';
-import { users } from '../auth/tables';
+import { users } from '../../users/tables';
 
 // Written out rather than passed as values, so that prepared statements can use the partial indexes.
 export const isActive = sql.raw(

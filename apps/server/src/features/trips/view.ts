@@ -15,7 +15,7 @@ import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
 import { given, statement } from '../../db/statement';
 import { notFound } from '../../errors';
 import type { Services } from '../../services';
-import { mails, type MailRow } from '../mail/tables';
+import { mails, type MailRow } from '../../mail/tables';
 import { parcelsOf } from './queries';
 import { isActive, isBooked, trips, type ParcelRow, type TripRow } from './tables';
 

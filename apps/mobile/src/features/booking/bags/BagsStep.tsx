@@ -11,7 +11,7 @@ import { Notice } from '../../../kit/Notice';
 import { Sheet } from '../../../kit/Sheet';
 import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
-import { FailureNotice } from '../../../parts/FailureNotice';
+import { FailureNotice } from '../../../components/FailureNotice';
 import { useNextStep } from '../steps';
 import { WizardFrame } from '../WizardFrame';
 import { BagCard } from './BagCard';

@@ -4,8 +4,8 @@ import { Field } from '../../../kit/Field';
 import { Sheet } from '../../../kit/Sheet';
 import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
-import { ADDRESS_SEARCH_INPUT, SEARCH_FROM, searchAddresses } from '../../../parts/address-book';
-import { AddressChoice } from '../../../parts/AddressChoice';
+import { ADDRESS_SEARCH_INPUT, SEARCH_FROM, searchAddresses } from '../../../components/address-book';
+import { AddressChoice } from '../../../components/AddressChoice';
 
 const SHOWN = 20;
 

@@ -6,7 +6,7 @@ import { Button } from '../../../kit/Button';
 import type { FrameProps } from '../../../kit/FieldFrame';
 import { PickerField } from '../../../kit/PickerField';
 import { Sheet } from '../../../kit/Sheet';
-import { Loaded } from '../../../parts/Loaded';
+import { Loaded } from '../../../components/Loaded';
 import { Calendar } from './Calendar';
 
 interface Props extends FrameProps {

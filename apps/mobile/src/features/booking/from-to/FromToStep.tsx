@@ -6,7 +6,7 @@ import { draftChanged } from '../../../data/draft';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
 import { TextLink } from '../../../kit/TextLink';
 import { color } from '../../../kit/tokens';
-import { Loaded } from '../../../parts/Loaded';
+import { Loaded } from '../../../components/Loaded';
 import { useFieldFocus } from '../field-focus';
 import { reportAddressGone } from '../quoting';
 import { useNextStep } from '../steps';

@@ -7,7 +7,7 @@ import { Card } from '../../../kit/Card';
 import { Field } from '../../../kit/Field';
 import type { Focusable } from '../../../kit/reveal';
 import { SwitchRow } from '../../../kit/SwitchRow';
-import { NAME_INPUT } from '../../../parts/input-kinds';
+import { NAME_INPUT } from '../../../components/input-kinds';
 import { DateField } from './DateField';
 import type { FromToField, FromToProblems } from './problems';
 

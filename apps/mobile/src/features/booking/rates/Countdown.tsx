@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import type { Rates } from '../../../data/rates';
 import { Text } from '../../../kit/Text';
 import { tones } from '../../../kit/tokens';
-import { waitWords } from '../../../parts/wait-words';
+import { formatWait } from '../../../components/format-wait';
 
 export function Countdown({ rates }: { rates: Rates }): ReactElement {
   const [now, setNow] = useState(Date.now);
@@ -19,7 +19,7 @@ export function Countdown({ rates }: { rates: Rates }): ReactElement {
       style={{ fontVariant: ['tabular-nums'] }}
       testID="countdown"
     >
-      {left > 0 ? `Prices held for ${waitWords(left)}` : 'These prices have expired'}
+      {left > 0 ? `Prices held for ${formatWait(left)}` : 'These prices have expired'}
     </Text>
   );
 }

@@ -18,7 +18,7 @@ import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
 import { TextLink } from '../../../kit/TextLink';
 import { space } from '../../../kit/tokens';
-import { FailureNotice } from '../../../parts/FailureNotice';
+import { FailureNotice } from '../../../components/FailureNotice';
 import { useQuoting } from '../quoting';
 import { useNextStep } from '../steps';
 import { WizardFrame } from '../WizardFrame';

@@ -1,7 +1,7 @@
 import { formatCents } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { Notice } from '../../../kit/Notice';
-import { FailureNotice } from '../../../parts/FailureNotice';
+import { FailureNotice } from '../../../components/FailureNotice';
 import { Spotlight } from '../Spotlight';
 import type { Checkout } from './checkout';
 

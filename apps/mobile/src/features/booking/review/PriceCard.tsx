@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../data/store';
 import { AmountLine } from '../../../kit/AmountLine';
 import { Card } from '../../../kit/Card';
 import { Text } from '../../../kit/Text';
-import { DiscountLine } from '../../../parts/DiscountLine';
+import { DiscountLine } from '../../../components/DiscountLine';
 import { Countdown } from '../rates/Countdown';
 import type { Checkout } from './checkout';
 

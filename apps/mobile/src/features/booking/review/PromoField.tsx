@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useOnline } from '../../../data/connection';
 import { draftChanged } from '../../../data/draft';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
-import { PromoEntry } from '../../../parts/PromoEntry';
+import { PromoEntry } from '../../../components/PromoEntry';
 import { Spotlight } from '../Spotlight';
 import type { Checkout } from './checkout';
 

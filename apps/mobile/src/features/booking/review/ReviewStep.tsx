@@ -11,7 +11,7 @@ import { IconWell } from '../../../kit/IconWell';
 import type { Focusable } from '../../../kit/reveal';
 import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
-import { PaymentMethodChooser } from '../../../parts/PaymentMethodChooser';
+import { PaymentMethodChooser } from '../../../components/PaymentMethodChooser';
 import { WizardFrame } from '../WizardFrame';
 import { useCheckout } from './checkout';
 import { CheckoutNews } from './CheckoutNews';

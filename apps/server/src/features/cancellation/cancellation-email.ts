@@ -1,0 +1,55 @@
+import { counted, formatCents, formatTown, type Refund, type Trip } from '@luggage/core';
+import { layOut, type Email } from '../../mail/layout';
+import type { MailKind } from '../../mail/outbox';
+import { getTrip } from '../trips/view';
+import { trackingNumbers } from '../trips/email-blocks';
+
+export interface Cancellation {
+  refundCents: number;
+  /** Fewer than all when the carrier would not void the rest. */
+  voidedPositions: number[];
+}
+
+function refundText(cents: number, refund: Refund | null): string {
+  if (cents === 0) return 'There is nothing to pay back.';
+  const amount = formatCents(cents);
+  return refund?.state === 'refunded'
+    ? `We have refunded ${amount} to the payment method you used.`
+    : `Your refund of ${amount} is under way, to the payment method you used. The app shows when it is complete.`;
+}
+
+/** For a cancelled trip, and for one where the carrier would void only some labels. */
+export function cancellationEmail(trip: Trip, { refundCents, voidedPositions }: Cancellation): Email {
+  const voided = trip.parcels.filter((parcel) => voidedPositions.includes(parcel.position));
+  const kept = trip.parcels.filter((parcel) => !voided.includes(parcel));
+  const partly = kept.length > 0;
+  const route = `from ${formatTown(trip.from)} to ${formatTown(trip.to)}`;
+  const opening = partly
+    ? `We cancelled ${voided.length} of your ${counted(trip.parcels.length, 'bag')} ${route}. The carrier would not cancel the rest, so our staff are looking into it.`
+    : `Your ${counted(voided.length, 'bag')} ${route} will not be shipped.${trip.collection === 'pickup' ? ' You don’t need to wait for the driver.' : ''}`;
+  return {
+    subject: `Trip ${trip.reference} is ${partly ? 'partly ' : ''}cancelled`,
+    title: partly ? 'Part of your trip is cancelled' : 'Your trip is cancelled',
+    blocks: [
+      { kind: 'paragraph', text: opening },
+      {
+        kind: 'notice',
+        text: 'Please destroy the void labels: take them off your bags, tear up any printouts and delete the PDF.',
+      },
+      { kind: 'heading', text: 'Void labels' },
+      trackingNumbers(voided),
+      partly && { kind: 'heading', text: 'Still booked' },
+      partly && trackingNumbers(kept),
+      { kind: 'heading', text: 'Your money' },
+      { kind: 'paragraph', text: refundText(refundCents, trip.refund) },
+    ],
+  };
+}
+
+export const cancellationMail: MailKind<Cancellation> = {
+  name: 'cancellation',
+  subjectKind: 'trip',
+  async compose(services, { userId, subjectId, data }) {
+    return layOut(cancellationEmail(await getTrip(services, userId, subjectId), data));
+  },
+};

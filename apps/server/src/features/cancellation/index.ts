@@ -1,0 +1,15 @@
+import { cancellationRoutes } from '@luggage/core';
+import { implement } from '../../http/endpoint';
+import type { Feature } from '../feature';
+import { answerWithTrip } from '../trips/answer';
+import { cancellation, cancelTrip } from './cancel';
+import { cancellationMail } from './cancellation-email';
+
+export const cancellationFeature: Feature = {
+  endpoints: implement(cancellationRoutes, {
+    cancelTrip: (services, call) =>
+      answerWithTrip(services, call, cancelTrip(services, call.user.id, call.params.id)),
+  }),
+  mails: [cancellationMail],
+  procedures: [cancellation],
+};

@@ -1,0 +1,134 @@
+import {
+  dueAtCheckout,
+  formatAddress,
+  formatCents,
+  formatShipDate,
+  lineCents,
+  lineTitle,
+  sum,
+  type Order,
+} from '@luggage/core';
+import type { Block, Email } from '../../mail/layout';
+
+function paragraph(text: string): Block {
+  return { kind: 'paragraph', text };
+}
+
+function itemised(order: Order): { label: string; cents: number }[] {
+  const discount = { label: `Promo code ${order.promoCode}`, cents: -order.discountCents };
+  return [
+    ...order.lines.map((line) => ({ label: lineTitle(line), cents: lineCents(line) })),
+    ...(order.discountCents > 0 ? [discount] : []),
+    { label: 'Tax', cents: order.taxCents },
+  ];
+}
+
+function balanceSum(order: Order, totalLabel: string): Block {
+  const deposit = order.depositCents > 0 ? [{ label: 'Deposit paid', cents: -order.depositCents }] : [];
+  return { kind: 'amounts', lines: [...itemised(order), ...deposit], totalLabel };
+}
+
+function destination({ shipTo }: Order): readonly [string, string | null] {
+  return [
+    'Ship to',
+    shipTo && [shipTo.name, shipTo.company, formatAddress(shipTo)].filter(Boolean).join('\n'),
+  ];
+}
+
+function contents(order: Order): readonly [string, string] {
+  return ['Items', order.lines.map(lineTitle).join('\n')];
+}
+
+function receiptPart(order: Order): Block[] {
+  const terms = [
+    ['Deposit paid', formatCents(order.depositCents)],
+    ['Due before it ships', formatCents(order.balanceCents)],
+    ['Estimated ship date', order.estShipDate && formatShipDate(order.estShipDate)],
+  ] as const;
+  return [
+    { kind: 'heading', text: `${order.preorder ? 'Pre-order' : 'Order'} ${order.reference}` },
+    { kind: 'amounts', lines: itemised(order), totalLabel: 'Total' },
+    { kind: 'facts', rows: [...(order.preorder ? terms : []), destination(order)] },
+  ];
+}
+
+/** One receipt for a checkout, even when it made two orders. */
+export function receiptEmail(orders: Order[]): Email {
+  const paidCents = sum(orders.map(dueAtCheckout));
+  return {
+    subject: `Receipt for ${orders.map((order) => order.reference).join(' and ')}`,
+    title: 'Thank you for your order',
+    blocks: [
+      paragraph(paidCents > 0 ? `You paid ${formatCents(paidCents)}.` : 'There was nothing to pay.'),
+      orders.length > 1 &&
+        paragraph('What we have in stock ships first, so your pre-order is a separate order.'),
+      ...orders.flatMap(receiptPart),
+      orders.some((order) => order.balanceCents > 0) &&
+        paragraph(
+          'We will e-mail you when the balance is due. Nothing more is charged until you pay it in the app.',
+        ),
+      paragraph('Until an order ships, you can cancel it under Orders in the app for a full refund.'),
+    ],
+  };
+}
+
+export function balanceNoticeEmail(order: Order): Email {
+  const owed = order.balanceCents > 0;
+  return {
+    subject: owed
+      ? `Balance of ${formatCents(order.balanceCents)} due for pre-order ${order.reference}`
+      : `Pre-order ${order.reference} is ready, with no balance to pay`,
+    title: 'Your pre-order is ready to ship',
+    blocks: [
+      paragraph(
+        owed
+          ? 'Open Orders in the app and tap “Pay balance”. We ship as soon as it is paid.'
+          : 'There is nothing left to pay. We will e-mail you when it ships.',
+      ),
+      balanceSum(order, 'Balance due'),
+      { kind: 'facts', rows: [destination(order)] },
+    ],
+  };
+}
+
+export function balanceReceiptEmail(order: Order): Email {
+  return {
+    subject: `Receipt for the balance of ${order.reference}`,
+    title: 'Your pre-order is paid in full',
+    blocks: [
+      paragraph('Thank you. We will e-mail you when it ships.'),
+      balanceSum(order, 'Balance paid'),
+      { kind: 'facts', rows: [destination(order)] },
+    ],
+  };
+}
+
+export function shippedEmail(order: Order): Email {
+  return {
+    subject: `Order ${order.reference} has shipped`,
+    title: 'Your order is on its way',
+    blocks: [
+      { kind: 'facts', rows: [contents(order), destination(order)] },
+      order.lines.some((line) => line.series !== 'accessory') &&
+        paragraph(
+          'Add your new bag under My bags in the app, and its size is filled in whenever you ship it.',
+        ),
+    ],
+  };
+}
+
+function refundText({ refund }: Order): string {
+  if (!refund) return 'Nothing was charged for it, so there is nothing to pay back.';
+  const amount = formatCents(refund.amountCents);
+  return refund.state === 'refunded'
+    ? `We have refunded ${amount}, the way you paid.`
+    : `Your refund of ${amount} is under way, and goes back the way you paid. Orders in the app shows when it is complete.`;
+}
+
+export function cancelledEmail(order: Order): Email {
+  return {
+    subject: `Order ${order.reference} is cancelled`,
+    title: 'Your order is cancelled',
+    blocks: [paragraph(refundText(order)), { kind: 'facts', rows: [contents(order)] }],
+  };
+}

@@ -1,0 +1,22 @@
+/** What an e-mail is made of. Every string is plain text: the layout does all the escaping. */
+export type Block =
+  | { kind: 'heading'; text: string }
+  /** Line breaks are kept. */
+  | { kind: 'paragraph'; text: string }
+  /** A row without a value is left out. Line breaks in a value are kept. */
+  | { kind: 'facts'; rows: readonly (readonly [label: string, value: string | null])[] }
+  | { kind: 'steps'; steps: readonly string[] }
+  /** The total is the sum of the lines, so the two cannot disagree. A discount is negative. */
+  | { kind: 'amounts'; lines: readonly { label: string; cents: number }[]; totalLabel: string }
+  /** Something to type or read out, shown large. */
+  | { kind: 'code'; text: string }
+  | { kind: 'notice'; text: string };
+
+export interface Email {
+  subject: string;
+  /** The headline. */
+  title: string;
+  /** In place of the offer of help, for a reader who is not a traveller. */
+  footer?: string;
+  blocks: readonly (Block | null | false)[];
+}

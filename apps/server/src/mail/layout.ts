@@ -1,0 +1,128 @@
+import { formatCents, sum } from '@luggage/core';
+import type { MailContent } from '../ports/mail';
+import type { Block, Email } from './blocks';
+
+export type { Block, Email };
+
+const BRAND = 'Luggage Shipping';
+const FOOTER = 'Need a hand? Reply to this e-mail, and a person will answer.';
+
+const MUTED = 'color:#5b6270';
+const RULE = 'border-top:1px solid #e5e7eb';
+const TABLE = '<table role="presentation" width="100%" cellpadding="0" cellspacing="0"';
+
+const ENTITIES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+  '\n': '<br>',
+};
+
+function escape(text: string): string {
+  return text.replace(/[&<>"\n]/g, (character) => ENTITIES[character] ?? '');
+}
+
+function oneLine(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+function element(tag: string, style: string, text: string): string {
+  return `<${tag} style="${style}">${escape(text)}</${tag}>`;
+}
+
+function table(rows: string[]): string {
+  return `${TABLE} style="margin:0 0 16px;font-size:15px">\n<tr>${rows.join('</tr>\n<tr>')}</tr></table>`;
+}
+
+interface Rendered {
+  html: string;
+  text: string;
+}
+
+function facts(all: Extract<Block, { kind: 'facts' }>['rows']): Rendered {
+  const rows = all.flatMap(([label, value]) => (value ? [{ label, value }] : []));
+  const cell = `${RULE};vertical-align:top;padding:9px`;
+  return {
+    html: table(
+      rows.map(
+        ({ label, value }) =>
+          element('td', `${cell} 12px 9px 0;width:32%;${MUTED}`, label) + element('td', `${cell} 0`, value),
+      ),
+    ),
+    text: rows.map(({ label, value }) => `${label}: ${value.replaceAll('\n', '\n  ')}`).join('\n'),
+  };
+}
+
+function amounts({ lines, totalLabel }: Extract<Block, { kind: 'amounts' }>): Rendered {
+  const total = { label: totalLabel, cents: sum(lines.map((line) => line.cents)) };
+  const row = ({ label, cents }: typeof total, style: string, labelStyle = ''): string =>
+    element('td', `${style};${labelStyle}`, label) +
+    element('td', `${style};padding-left:12px;text-align:right;white-space:nowrap`, formatCents(cents));
+  return {
+    html: table([
+      ...lines.map((line) => row(line, 'padding:0 0 8px', MUTED)),
+      row(total, `${RULE};padding:10px 0 0;font-size:20px;font-weight:700`),
+    ]),
+    text: [...lines, total].map(({ label, cents }) => `${label}: ${formatCents(cents)}`).join('\n'),
+  };
+}
+
+function steps(list: readonly string[]): Rendered {
+  const items = list.map((step) => element('li', 'margin:0 0 8px;padding-left:4px', step));
+  return {
+    html: `<ol style="margin:0 0 16px;padding-left:22px">\n${items.join('\n')}</ol>`,
+    text: list.map((step, at) => `${at + 1}. ${step}`).join('\n'),
+  };
+}
+
+const PANEL = 'margin:0 0 16px;padding:12px 16px;border-radius:12px';
+const TEXT_STYLES = {
+  paragraph: 'margin:0 0 16px',
+  code: `${PANEL};background:#f4f4f4;font:700 28px/1.4 Menlo,Consolas,monospace;letter-spacing:3px;text-align:center`,
+  notice: `${PANEL};background:#fef3c7;color:#92400e;font-size:14px;font-weight:600`,
+};
+
+function render(block: Block): Rendered {
+  switch (block.kind) {
+    case 'heading':
+      return {
+        html: element('h2', 'margin:28px 0 10px;font-size:18px', block.text),
+        text: block.text.toUpperCase(),
+      };
+    case 'facts':
+      return facts(block.rows);
+    case 'steps':
+      return steps(block.steps);
+    case 'amounts':
+      return amounts(block);
+    default:
+      return { html: element('p', TEXT_STYLES[block.kind], block.text), text: block.text };
+  }
+}
+
+/** Tables and inline styles, since mail programs drop the rest. Nothing is loaded from elsewhere. */
+function page(title: string, body: string, footer: string): string {
+  return `<!doctype html>
+<html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1">
+<title>${escape(title)}</title></head>
+<body style="margin:0;padding:16px 8px;background:#f4f4f4">
+${TABLE} align="center" style="max-width:600px;table-layout:fixed;background:#fff;border-radius:12px;color:#111;font:16px/1.45 -apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;word-break:break-word">
+<tr>${element('td', 'padding:16px 20px;background:#d62828;border-radius:12px 12px 0 0;color:#fff;font-size:18px;font-weight:700', BRAND)}</tr>
+<tr><td style="padding:24px 20px 8px">
+${element('h1', 'margin:0 0 12px;font-size:26px;line-height:1.2;letter-spacing:-.4px', title)}
+${body}
+</td></tr>
+<tr>${element('td', `${RULE};padding:16px 20px;font-size:13px;${MUTED}`, footer)}</tr>
+</table></body></html>`;
+}
+
+/** The branded e-mail, as HTML and as text. */
+export function layOut({ subject, title, blocks, footer = FOOTER }: Email): MailContent {
+  const parts = blocks.flatMap((block) => (block ? [render(block)] : []));
+  return {
+    subject: oneLine(subject),
+    html: page(title, parts.map((part) => part.html).join('\n'), footer),
+    text: [title, ...parts.map((part) => part.text), `${BRAND}\n${footer}\n`].join('\n\n'),
+  };
+}

@@ -1,0 +1,61 @@
+import { eq, sql } from 'drizzle-orm';
+import { given, givenColumns, statement } from '../db/statement';
+import { newId } from '../ids';
+import type { MailContent } from '../ports/mail';
+import type { Services } from '../services';
+import { users } from '../users/tables';
+import type { SubjectKind } from '../staff-queue/tables';
+import { mails, type MailRow } from './tables';
+
+export interface QueuedMail<Data> extends Omit<MailRow, 'data'> {
+  data: Data;
+}
+
+/** One kind of e-mail. Its feature lists it under `mails`. */
+export interface MailKind<Data> {
+  name: string;
+  subjectKind: SubjectKind;
+  /** `null` when there is no longer anything to say. */
+  compose(services: Services, mail: QueuedMail<Data>): Promise<MailContent | null>;
+}
+
+export interface NewMail<Data> {
+  userId: string;
+  /** The trip, order or user that it is about. */
+  subjectId: string;
+  data: Data;
+  /** The user's own address, unless given. */
+  recipient?: string;
+}
+
+const insertMail = statement((orm) => {
+  const ownAddress = orm
+    .select({ email: users.email })
+    .from(users)
+    .where(eq(users.id, given('userId')));
+  return orm.insert(mails).values({
+    ...givenColumns(mails, ['id', 'userId', 'kind', 'subjectKind', 'subjectId', 'data', 'createdAt']),
+    recipient: sql`coalesce(${given('recipient')}, ${ownAddress})`,
+  });
+});
+
+/** Joins the caller's transaction, so the mail exists exactly when what it tells of does. Returns its id. */
+export function queueMail<Data>(
+  { db, jobs, clock }: Services,
+  kind: MailKind<Data>,
+  mail: NewMail<NoInfer<Data>>,
+): Promise<string> {
+  return db.transaction(async () => {
+    const id = newId();
+    await insertMail(db, {
+      recipient: null,
+      ...mail,
+      id,
+      kind: kind.name,
+      subjectKind: kind.subjectKind,
+      createdAt: clock.now(),
+    });
+    await jobs.enqueue('send-mail', id);
+    return id;
+  });
+}

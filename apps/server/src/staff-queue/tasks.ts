@@ -1,0 +1,32 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { newId } from '../ids';
+import type { Services } from '../services';
+import { staffTasks, type StaffTaskRow } from './tables';
+
+export type NewStaffTask = Pick<
+  StaffTaskRow,
+  'kind' | 'sourceId' | 'userId' | 'subjectKind' | 'subjectId' | 'reason'
+>;
+
+/** A source has one open flag, which carries its latest reason. */
+export async function addStaffTask({ db, clock }: Services, flag: NewStaffTask): Promise<void> {
+  await db.orm
+    .insert(staffTasks)
+    .values({ ...flag, id: newId(), createdAt: clock.now() })
+    .onConflictDoUpdate({
+      target: staffTasks.sourceId,
+      targetWhere: isNull(staffTasks.resolvedAt),
+      set: { reason: flag.reason },
+    });
+}
+
+export async function closeStaffTask(
+  { db, clock }: Services,
+  sourceId: string,
+  staffId: string | null = null,
+): Promise<void> {
+  await db.orm
+    .update(staffTasks)
+    .set({ resolvedAt: clock.now(), resolvedBy: staffId })
+    .where(and(eq(staffTasks.sourceId, sourceId), isNull(staffTasks.resolvedAt)));
+}
