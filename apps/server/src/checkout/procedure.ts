@@ -1,10 +1,10 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { given, givenColumns, statement } from '../db/statement';
+import { statement, type Given } from '../db/statement';
 import type { Refusal } from '../errors';
-import { closeStaffTask, addStaffTask } from '../staff-queue/tasks';
-import type { SubjectKind } from '../staff-queue/tables';
 import type { Outcome } from '../ports/outcome';
 import type { Services } from '../services';
+import type { SubjectKind } from '../staff-queue/tables';
+import { closeStaffTask, addStaffTask } from '../staff-queue/tasks';
 import { attempts, type AttemptRow } from './tables';
 
 export interface Attempt<Plan> extends Pick<AttemptRow, 'id' | 'userId' | 'subjectId' | 'step' | 'openedAt'> {
@@ -87,10 +87,10 @@ export function failureOf(refusal: Refusal): AttemptRow['failure'] {
   return { ...refusal.problem, status: refusal.status };
 }
 
-const endAttempt = statement((orm) =>
+const endAttempt = statement((orm, given: Given<Pick<AttemptRow, 'id' | 'step' | 'status' | 'failure'>>) =>
   orm
     .update(attempts)
-    .set({ ...givenColumns(attempts, ['status', 'failure']), plan: null })
+    .set({ ...given.columns(attempts, ['status', 'failure']), plan: null })
     .where(and(eq(attempts.id, given('id')), sql`status = 'running'`, eq(attempts.step, given('step'))))
     .returning({ id: attempts.id }),
 );

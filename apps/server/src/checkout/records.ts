@@ -1,6 +1,6 @@
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { given, givenColumns, statement } from '../db/statement';
+import { statement, type Given } from '../db/statement';
 import { signedOut } from '../errors';
 import { users } from '../users/tables';
 import { newLease } from './lease';
@@ -11,26 +11,32 @@ export type Progress = Pick<
   'id' | 'key' | 'fingerprint' | 'procedure' | 'subjectId' | 'status' | 'failure'
 >;
 const { id, key, fingerprint, procedure, subjectId, status, failure } = attempts;
-const progress = { id, key, fingerprint, procedure, subjectId, status, failure };
+const progress = { userId: attempts.userId, id, key, fingerprint, procedure, subjectId, status, failure };
 
-/** The user's attempt under this key, and the one that is running on this subject. */
-export const findRelated = statement((orm) =>
+interface Related {
+  userId: string;
+  key: string;
+  subjectId: string | null;
+}
+
+const findByKeyOrSubject = statement((orm, given: Given<Related>) =>
   orm
     .select(progress)
     .from(attempts)
     .where(
       or(
         and(eq(attempts.userId, given('userId')), eq(key, given('key'))),
-        and(
-          eq(subjectId, given('subjectId')),
-          sql`status = 'running'`,
-          sql`(${attempts.userId} = ${given('userId')}) is true`,
-        ),
+        and(eq(subjectId, given('subjectId')), sql`status = 'running'`),
       ),
     ),
 );
 
-export const findProgress = statement((orm) =>
+/** The user's attempt under this key, and the one that is running on this subject. */
+export async function findRelated(db: Database, wanted: Related): Promise<Progress[]> {
+  return (await findByKeyOrSubject(db, wanted)).filter(({ userId }) => userId === wanted.userId);
+}
+
+export const findProgress = statement((orm, given: Given<{ id: string }>) =>
   orm
     .select(progress)
     .from(attempts)
@@ -38,7 +44,7 @@ export const findProgress = statement((orm) =>
 );
 
 /** Deleting an account locks the same row, so the two cannot cross. */
-const holdAccount = statement((orm) =>
+const holdAccount = statement((orm, given: Given<{ userId: string }>) =>
   orm
     .select({ id: users.id })
     .from(users)
@@ -46,11 +52,11 @@ const holdAccount = statement((orm) =>
     .for('key share'),
 );
 
-const insert = statement((orm) =>
+const insert = statement((orm, given: Given<Omit<AttemptRow, 'step' | 'leaseUntil'>>) =>
   orm
     .insert(attempts)
     .values({
-      ...givenColumns(attempts, [
+      ...given.columns(attempts, [
         'id',
         'userId',
         'key',

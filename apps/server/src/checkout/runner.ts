@@ -1,9 +1,9 @@
 import { rowInserter } from '../db/statement';
 import { Refusal } from '../errors';
-import type { SubjectKind } from '../staff-queue/tables';
 import { returnPromoUse } from '../features/promos/promos';
 import type { Label, Pickup } from '../ports/carrier';
 import type { Services } from '../services';
+import type { SubjectKind } from '../staff-queue/tables';
 import { settle, type Attempt, type Procedure } from './procedure';
 import { queueReversals, tryReversals } from './reversals';
 import { buy, StepFailed, undosOf, type AnyAttempt, type PurchasePlan } from './steps';
@@ -34,16 +34,7 @@ export interface Purchase<Detail> {
 
 const NO_CHARGE = 'No charge remains, and you can pay again.';
 
-const insertPayment = rowInserter(payments, [
-  'id',
-  'userId',
-  'purpose',
-  'refId',
-  'processorId',
-  'amountCents',
-  'status',
-  'createdAt',
-]);
+const insertPayment = rowInserter(payments);
 
 async function recordPayment(
   { db, clock }: Services,
@@ -59,6 +50,7 @@ async function recordPayment(
       id,
       userId,
       purpose,
+      refundedCents: 0,
       refId,
       processorId: hold,
       amountCents: request.amountCents,

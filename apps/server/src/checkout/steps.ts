@@ -1,10 +1,10 @@
 import { paymentStep, type PaymentStep } from '@luggage/core';
 import { and, eq, sql } from 'drizzle-orm';
-import { given, statement } from '../db/statement';
-import type { SubjectKind } from '../staff-queue/tables';
+import { statement, type Given } from '../db/statement';
 import type { Label, LabelRequest, Pickup, PickupRequest } from '../ports/carrier';
 import { UNKNOWN, type Outcome } from '../ports/outcome';
 import type { Services } from '../services';
+import type { SubjectKind } from '../staff-queue/tables';
 import type { Charge } from './charge';
 import {
   HandedOver,
@@ -41,7 +41,7 @@ export class StepFailed extends Error {
   }
 }
 
-const moveStep = statement((orm) =>
+const moveStep = statement((orm, given: Given<{ id: string; from: PaymentStep; to: PaymentStep }>) =>
   orm
     .update(attempts)
     .set({ step: given('to') })

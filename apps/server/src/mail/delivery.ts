@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { given, givenColumns, statement } from '../db/statement';
+import { statement, type Given } from '../db/statement';
 import { TryAgain, type Job } from '../jobs/jobs';
 import type { Outcome } from '../ports/outcome';
 import type { Services } from '../services';
@@ -7,17 +7,17 @@ import { addStaffTask } from '../staff-queue/tasks';
 import type { MailKind, QueuedMail } from './outbox';
 import { mails, type MailRow } from './tables';
 
-const findMail = statement((orm) =>
+const findMail = statement((orm, given: Given<{ id: string }>) =>
   orm
     .select()
     .from(mails)
     .where(eq(mails.id, given('id'))),
 );
 
-const markSent = statement((orm) =>
+const markSent = statement((orm, given: Given<Pick<MailRow, 'id' | 'sentAt'>>) =>
   orm
     .update(mails)
-    .set({ status: 'sent', ...givenColumns(mails, ['sentAt']) })
+    .set({ status: 'sent', ...given.columns(mails, ['sentAt']) })
     .where(eq(mails.id, given('id')))
     .returning({ id: mails.id }),
 );

@@ -1,10 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
-import { given, givenColumns, statement } from '../db/statement';
+import { statement, type Given } from '../db/statement';
 import { newId } from '../ids';
 import type { MailContent } from '../ports/mail';
 import type { Services } from '../services';
-import { users } from '../users/tables';
 import type { SubjectKind } from '../staff-queue/tables';
+import { users } from '../users/tables';
 import { mails, type MailRow } from './tables';
 
 export interface QueuedMail<Data> extends Omit<MailRow, 'data'> {
@@ -28,16 +28,18 @@ export interface NewMail<Data> {
   recipient?: string;
 }
 
-const insertMail = statement((orm) => {
-  const ownAddress = orm
-    .select({ email: users.email })
-    .from(users)
-    .where(eq(users.id, given('userId')));
-  return orm.insert(mails).values({
-    ...givenColumns(mails, ['id', 'userId', 'kind', 'subjectKind', 'subjectId', 'data', 'createdAt']),
-    recipient: sql`coalesce(${given('recipient')}, ${ownAddress})`,
-  });
-});
+const insertMail = statement(
+  (orm, given: Given<Omit<MailRow, 'status' | 'sentAt' | 'recipient'> & { recipient: string | null }>) => {
+    const ownAddress = orm
+      .select({ email: users.email })
+      .from(users)
+      .where(eq(users.id, given('userId')));
+    return orm.insert(mails).values({
+      ...given.columns(mails, ['id', 'userId', 'kind', 'subjectKind', 'subjectId', 'data', 'createdAt']),
+      recipient: sql`coalesce(${given('recipient')}, ${ownAddress})`,
+    });
+  },
+);
 
 /** Joins the caller's transaction, so the mail exists exactly when what it tells of does. Returns its id. */
 export function queueMail<Data>(

@@ -3,7 +3,7 @@ import { addMinutes, type SignedIn, type User } from '@luggage/core';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { batched } from '../db/batched';
-import { given, statement } from '../db/statement';
+import { statement, type Given } from '../db/statement';
 import { signedOut } from '../errors';
 import { newId } from '../ids';
 import type { Services } from '../services';
@@ -110,7 +110,7 @@ export async function dropIdleSignIns({ db }: Services): Promise<void> {
   await db.orm.delete(signIns).where(lt(signIns.rotatedAt, idleLimit()));
 }
 
-const findCallers = statement((orm) =>
+const findCallers = statement((orm, given: Given<{ ids: readonly string[] }>) =>
   orm
     .select({ id: users.id, email: users.email, name: users.name, role: users.role, signInId: signIns.id })
     .from(signIns)

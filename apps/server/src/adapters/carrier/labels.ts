@@ -2,7 +2,7 @@ import type { Ledger, Scan } from '@luggage/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
-import { givenColumns } from '../../db/statement';
+import { statement, type Given } from '../../db/statement';
 import type { CarrierCalls } from '../../ports/carrier';
 import { done, refused, UNKNOWN } from '../../ports/outcome';
 import { IDENTITY } from './identity';
@@ -27,12 +27,11 @@ interface LabelDesk extends Pick<CarrierCalls, 'buyLabel' | 'voidLabel' | 'track
 const NO_SUCH_LABEL = refused('The carrier has no such label');
 const SCANNED = refused('The carrier has already scanned this parcel');
 
-/** A label's handle is its tracking number. */
-export function createLabelDesk({ orm }: Database, clock: Clock): LabelDesk {
-  const insert = orm
+const insert = statement((orm, given: Given<Omit<LabelRecord, 'sequence' | 'scans' | 'voidedAt'>>) =>
+  orm
     .insert(labels)
     .values(
-      givenColumns(labels, [
+      given.columns(labels, [
         'reference',
         'trackingNumber',
         'fromZip',
@@ -45,8 +44,12 @@ export function createLabelDesk({ orm }: Database, clock: Clock): LabelDesk {
     )
     // Unlike "do nothing", this waits for a simultaneous first call and returns its row.
     .onConflictDoUpdate({ target: labels.reference, set: { reference: sql`excluded.reference` } })
-    .returning({ trackingNumber: labels.trackingNumber })
-    .prepare('carrier_buy_label');
+    .returning({ trackingNumber: labels.trackingNumber }),
+);
+
+/** A label's handle is its tracking number. */
+export function createLabelDesk(db: Database, clock: Clock): LabelDesk {
+  const { orm } = db;
 
   const withPickups = orm
     .select({ label: labels, pickup: pickups })
@@ -74,7 +77,7 @@ export function createLabelDesk({ orm }: Database, clock: Clock): LabelDesk {
       const refusal = parcelRefusal(parcel) ?? serviceRefusal(service, parcel);
       if (refusal) return refused(refusal);
 
-      const [bought] = await insert.execute({
+      const [bought] = await insert(db, {
         reference,
         trackingNumber: newTrackingNumber(),
         fromZip: route.from.zip,

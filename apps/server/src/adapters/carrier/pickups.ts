@@ -2,14 +2,14 @@ import { collectionProblems, type CollectionOptions, type Ledger, type PostalAdd
 import { and, arrayOverlaps, eq, isNull, sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
-import { givenColumns } from '../../db/statement';
+import { statement, type Given } from '../../db/statement';
 import type { CarrierCalls, PickupRequest } from '../../ports/carrier';
 import { done, refused, UNKNOWN, type Outcome } from '../../ports/outcome';
 import { collectionDays } from './collection-days';
 import { newConfirmation } from './numbers';
 import type { Pricing } from './pricing';
 import { NOT_SERVED, servedPlace } from './route';
-import { carrierPickups as pickups } from './tables';
+import { carrierPickups as pickups, type PickupRecord } from './tables';
 
 interface PickupDesk extends Pick<CarrierCalls, 'pickupOptions' | 'schedulePickup' | 'cancelPickup'> {
   forgetNotes: (labelReferences: readonly string[]) => Promise<void>;
@@ -22,27 +22,31 @@ function refusalOf({ date, readyTime, closeTime }: PickupRequest, options: Colle
   return Object.values(collectionProblems(choice, options))[0] ?? null;
 }
 
+const insert = statement(
+  (orm, given: Given<Omit<PickupRecord, 'sequence' | 'missed' | 'dropoffDate' | 'cancelledAt'>>) =>
+    orm
+      .insert(pickups)
+      .values(
+        given.columns(pickups, [
+          'reference',
+          'confirmation',
+          'refusal',
+          'labelReferences',
+          'date',
+          'readyTime',
+          'spot',
+          'note',
+          'createdAt',
+        ]),
+      )
+      .onConflictDoUpdate({ target: pickups.reference, set: { reference: sql`excluded.reference` } })
+      .returning({ confirmation: pickups.confirmation, refusal: pickups.refusal }),
+);
+
 /** A pickup's handle is the reference that it was scheduled under. */
-export function createPickupDesk({ orm }: Database, clock: Clock, pricing: Pricing): PickupDesk {
+export function createPickupDesk(db: Database, clock: Clock, pricing: Pricing): PickupDesk {
+  const { orm } = db;
   const accepted = isNull(pickups.refusal);
-  const insert = orm
-    .insert(pickups)
-    .values(
-      givenColumns(pickups, [
-        'reference',
-        'confirmation',
-        'refusal',
-        'labelReferences',
-        'date',
-        'readyTime',
-        'spot',
-        'note',
-        'createdAt',
-      ]),
-    )
-    .onConflictDoUpdate({ target: pickups.reference, set: { reference: sql`excluded.reference` } })
-    .returning({ confirmation: pickups.confirmation, refusal: pickups.refusal })
-    .prepare('carrier_schedule_pickup');
 
   function optionsAt(address: PostalAddress): Outcome<CollectionOptions> {
     const place = servedPlace(address.zip);
@@ -60,7 +64,7 @@ export function createPickupDesk({ orm }: Database, clock: Clock, pricing: Prici
       const options = optionsAt(request.address);
       if (options.state !== 'done') return options;
       const refusal = refusalOf(request, options.value);
-      const [first] = await insert.execute({
+      const [first] = await insert(db, {
         ...request,
         // A note may name someone, so it is kept only while a driver might need it.
         note: refusal ? null : request.note,

@@ -1,7 +1,7 @@
 import { cents, type Ledger, type PAYMENT_METHODS } from '@luggage/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { givenColumns } from '../../db/statement';
+import { statement, type Given } from '../../db/statement';
 import { done, refused, UNKNOWN, type Outcome } from '../../ports/outcome';
 import type { AuthorizeRequest, PaymentCalls } from '../../ports/payments';
 import { processorHolds as holds } from './tables';
@@ -27,15 +27,19 @@ function refusalOf({ amountCents, paymentMethodRef }: AuthorizeRequest): string 
   return amountCents > limit ? 'The card was declined' : null;
 }
 
+const insert = statement(
+  (orm, given: Given<Pick<typeof holds.$inferSelect, 'reference' | 'amountCents' | 'state' | 'refusal'>>) =>
+    orm
+      .insert(holds)
+      .values(given.columns(holds, ['reference', 'amountCents', 'state', 'refusal']))
+      // Unlike "do nothing", this waits for a simultaneous first call and returns its row.
+      .onConflictDoUpdate({ target: holds.reference, set: { reference: sql`excluded.reference` } })
+      .returning({ refusal: holds.refusal }),
+);
+
 /** A hold's handle is the reference that it was authorised under. */
-export function createPayments({ db: { orm } }: { db: Database }): BuiltInPayments {
-  const insert = orm
-    .insert(holds)
-    .values(givenColumns(holds, ['reference', 'amountCents', 'state', 'refusal']))
-    // Unlike "do nothing", this waits for a simultaneous first call and returns its row.
-    .onConflictDoUpdate({ target: holds.reference, set: { reference: sql`excluded.reference` } })
-    .returning({ refusal: holds.refusal })
-    .prepare('processor_authorize');
+export function createPayments({ db }: { db: Database }): BuiltInPayments {
+  const { orm } = db;
 
   function ending(state: 'captured' | 'released'): PaymentCalls['capture'] {
     const update = orm
@@ -57,7 +61,7 @@ export function createPayments({ db: { orm } }: { db: Database }): BuiltInPaymen
         if (!chargeable.safeParse(amountCents).success) return BAD_AMOUNT;
         const refusal = refusalOf(request);
         const state = refusal ? 'declined' : 'authorized';
-        const [first] = await insert.execute({ reference, amountCents, state, refusal });
+        const [first] = await insert(db, { reference, amountCents, state, refusal });
         if (!first) return UNKNOWN;
         return first.refusal ? refused(first.refusal) : done({ handle: reference });
       },

@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { addMinutes } from '@luggage/core';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { attempts } from '../../checkout/tables';
-import type { Services } from '../../services';
-import { addresses } from '../addresses/tables';
-import { signIns, users } from '../../users/tables';
-import { ownedBags } from '../bags/tables';
-import { staffTasks } from '../../staff-queue/tables';
 import { mails } from '../../mail/tables';
+import type { Services } from '../../services';
+import { staffTasks } from '../../staff-queue/tables';
+import { signIns, users } from '../../users/tables';
+import { addresses } from '../addresses/tables';
+import { ownedBags } from '../bags/tables';
 import { passkeyHandoffs, passkeys } from '../passkeys/tables';
 import { eraseOrders } from '../shop/erasure';
-import { isBooked, isUnpaid, parcels, trips } from '../trips/tables';
+import { eraseTrips } from '../trips/erasure';
 import { mailedCodes, strayMails } from './tables';
 
 const USERS_OWN = [addresses, ownedBags, staffTasks, signIns, mailedCodes, passkeys, passkeyHandoffs];
@@ -49,15 +49,7 @@ function erase(services: Services, userId: string): Promise<void> {
       })
       .where(eq(users.id, userId));
     await orm.delete(attempts).where(eq(attempts.userId, userId));
-    const labels = await orm
-      .select({ reference: parcels.labelReference })
-      .from(parcels)
-      .innerJoin(trips, eq(trips.id, parcels.tripId))
-      .where(and(eq(trips.userId, userId), isBooked));
-    await services.carrier.forget(labels.map(({ reference }) => reference));
-    // Booked and unpaid trips have an index each.
-    for (const part of [isBooked, isUnpaid])
-      await orm.delete(trips).where(and(eq(trips.userId, userId), part));
+    await eraseTrips(services, userId);
     await eraseOrders(services, userId);
     // After trips and orders, whose own work can queue mail.
     await eraseMails(services, userId);

@@ -8,26 +8,30 @@ import {
   type PostalAddress,
 } from '@luggage/core';
 import { zipState } from '@luggage/core/zips';
-import { and, desc, eq, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
-import { given, givenColumns, statement } from '../../db/statement';
+import { statement, type Given } from '../../db/statement';
 import { conflict, invalid, notFound } from '../../errors';
 import { newId } from '../../ids';
 import type { PickupRequest } from '../../ports/carrier';
 import type { Services } from '../../services';
 import { users } from '../../users/tables';
-import { isActive, trips } from '../trips/tables';
+import { hasOpenTrip, isBeingPaidFor } from '../trips/address-use';
 import { addresses, type AddressRow } from './tables';
 
 function toAddress({ id, userId, postal, isDefault, pickupSpot, driverNote }: AddressRow): Address {
   return { id, userId, ...postal, isDefault, pickupSpot, driverNote };
 }
 
-const owned = and(eq(addresses.id, given('id')), eq(addresses.userId, given('userId')));
-const findOwned = statement((orm) => orm.select().from(addresses).where(owned));
-const lockOwned = statement((orm) => orm.select().from(addresses).where(owned).for('update'));
+type Owned = Pick<AddressRow, 'id' | 'userId'>;
+const owned = (given: Given<Owned>): SQL | undefined =>
+  and(eq(addresses.id, given('id')), eq(addresses.userId, given('userId')));
+const findOwned = statement((orm, given: Given<Owned>) => orm.select().from(addresses).where(owned(given)));
+const lockOwned = statement((orm, given: Given<Owned>) =>
+  orm.select().from(addresses).where(owned(given)).for('update'),
+);
 
-const findPage = statement((orm) =>
+const findPage = statement((orm, given: Given<{ userId: string; below: string }>) =>
   orm
     .select()
     .from(addresses)
@@ -36,16 +40,17 @@ const findPage = statement((orm) =>
     .limit(PAGE_PROBE),
 );
 
-const storePickupHabits = statement((orm) =>
-  orm
-    .update(addresses)
-    .set(givenColumns(addresses, ['pickupSpot', 'driverNote']))
-    .where(
-      and(
-        eq(addresses.id, given('id')),
-        sql`(pickup_spot, driver_note) is distinct from (${given('pickupSpot')}::text, ${given('driverNote')}::text)`,
+const storePickupHabits = statement(
+  (orm, given: Given<Pick<AddressRow, 'id' | 'pickupSpot' | 'driverNote'>>) =>
+    orm
+      .update(addresses)
+      .set(given.columns(addresses, ['pickupSpot', 'driverNote']))
+      .where(
+        and(
+          eq(addresses.id, given('id')),
+          sql`(pickup_spot, driver_note) is distinct from (${given('pickupSpot')}::text, ${given('driverNote')}::text)`,
+        ),
       ),
-    ),
 );
 
 export async function ownedAddress({ db }: Services, userId: string, id: string): Promise<AddressRow> {
@@ -100,23 +105,6 @@ export async function lockAddress({ db }: Services, userId: string, id: string):
   return address;
 }
 
-async function refuseIfUsed(
-  { db }: Services,
-  address: AddressRow,
-  inUse: SQL | undefined,
-  message: string,
-): Promise<void> {
-  const usesIt = or(eq(trips.fromAddressId, address.id), eq(trips.toAddressId, address.id));
-  const [trip] = await db.orm
-    .select({ id: trips.id })
-    .from(trips)
-    .where(and(eq(trips.userId, address.userId), inUse, usesIt))
-    .limit(1);
-  if (trip) throw conflict('address_in_use', message);
-}
-
-const beingPaid = sql`(status = 'quoted' and activity is not null)`;
-
 export function addAddress(
   services: Services,
   userId: string,
@@ -157,11 +145,9 @@ export function editAddress(
   return changingAddresses(services, userId, async () => {
     const before = await lockAddress(services, userId, id);
     const changed = !isDeepStrictEqual(postal, before.postal);
-    if (changed)
-      await refuseIfUsed(
-        services,
-        before,
-        beingPaid,
+    if (changed && (await isBeingPaidFor(services, before)))
+      throw conflict(
+        'address_in_use',
         'A payment for a trip with this address is going through. Try again in a moment',
       );
     if (isDefault) await dropOtherDefault(services, userId, id);
@@ -183,7 +169,8 @@ export function removeAddress(services: Services, userId: string, id: string): P
     const address = await lockAddress(services, userId, id);
     const message =
       'An active trip uses this address. You can delete it once that trip is delivered or cancelled';
-    await refuseIfUsed(services, address, or(isActive, beingPaid), message);
+    if ((await isBeingPaidFor(services, address)) || (await hasOpenTrip(services, address)))
+      throw conflict('address_in_use', message);
     await services.db.orm.delete(addresses).where(eq(addresses.id, id));
   });
 }

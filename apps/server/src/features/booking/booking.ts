@@ -1,11 +1,11 @@
 import { addMinutes, LIMITS, type Quote, type TripTotals } from '@luggage/core';
 import { eq } from 'drizzle-orm';
 import { purchaseProcedure, type PurchasePlan } from '../../checkout/runner';
-import { given, givenColumns, rowInserter, statement } from '../../db/statement';
-import { rememberPickupHabits } from '../addresses/addresses';
-import { pickupAlarms } from '../collection/choice';
-import { labelsMail } from '../labels/trip-mails';
+import { rowInserter, statement, type Given } from '../../db/statement';
 import { queueMail } from '../../mail/outbox';
+import { rememberPickupHabits } from '../addresses/addresses';
+import { pickupAlarms } from '../collection/pickups';
+import { labelsMail } from '../labels/trip-mails';
 import { endActivity } from '../trips/queries';
 import { labelFiles, parcels, trips } from '../trips/tables';
 import { parcelId } from '../trips/view';
@@ -19,23 +19,14 @@ interface FrozenPrice {
 }
 export type BookingPlan = PurchasePlan<FrozenPrice>;
 
-const insertParcels = rowInserter(parcels, [
-  'id',
-  'tripId',
-  'position',
-  'rateCents',
-  'shareCents',
-  'trackingNumber',
-  'labelHandle',
-  'labelReference',
-]);
-const insertLabelFiles = rowInserter(labelFiles, ['parcelId', 'pdf']);
+const insertParcels = rowInserter(parcels);
+const insertLabelFiles = rowInserter(labelFiles);
 
-const markLabeled = statement((orm) =>
+const markLabeled = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .update(trips)
     .set({
-      ...givenColumns(trips, [
+      ...given.columns(trips, [
         'price',
         'estDeliveryDate',
         'discountCents',
@@ -88,6 +79,8 @@ export const booking = purchaseProcedure<FrozenPrice>({
         id: parcelId(tripId, at + 1),
         tripId,
         position: at + 1,
+        status: 'labeled',
+        lastEvent: null,
         rateCents: quote.parcels[at]?.rateCents ?? 0,
         shareCents: shares.parcels[at] ?? 0,
         trackingNumber: label.trackingNumber,

@@ -2,22 +2,23 @@ import { shipDateOf, tripShares, type PayInput } from '@luggage/core';
 import { and, eq, inArray, isNull, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { runAttempt, Raced, type AttemptAnswer, type Opening } from '../../checkout/attempts';
-import { referenceFor } from '../../checkout/procedure';
 import { chargeOf, checkExpectedTotal } from '../../checkout/charge';
-import { given, givenColumns, statement } from '../../db/statement';
+import { referenceFor } from '../../checkout/procedure';
+import { statement, type Given } from '../../db/statement';
 import { conflict } from '../../errors';
 import { newReference } from '../../ids';
 import type { Services } from '../../services';
 import { addresses } from '../addresses/tables';
-import { checkCollection, pickupRequestOf } from '../collection/choice';
+import { checkCollection } from '../collection/choice';
+import { pickupRequestOf } from '../collection/pickups';
 import { takePromoUse } from '../promos/promos';
-import { booking, type BookingPlan } from './booking';
 import { offerOf, quoteExpired } from '../quotes/offer';
 import { ownedTrip } from '../trips/queries';
 import { isUnpaid, trips, type TripRow } from '../trips/tables';
+import { booking, type BookingPlan } from './booking';
 
 /** Editing or deleting an address waits for this lock, and then sees the payment. */
-const holdAddresses = statement((orm) =>
+const holdAddresses = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .select({ id: addresses.id, version: addresses.version })
     .from(addresses)
@@ -26,7 +27,7 @@ const holdAddresses = statement((orm) =>
     .for('key share'),
 );
 
-const takeTrip = statement((orm) => {
+const takeTrip = statement((orm, given: Given<Record<string, unknown>>) => {
   const other = alias(trips, 'other');
   const referenceInUse = orm
     .select({ id: other.id })
@@ -34,7 +35,7 @@ const takeTrip = statement((orm) => {
     .where(and(eq(other.reference, given('reference')), sql`${other.id} <> ${given('id')}`));
   return orm
     .update(trips)
-    .set({ ...givenColumns(trips, ['reference', 'termsAcceptedAt']), activity: 'paying', failure: null })
+    .set({ ...given.columns(trips, ['reference', 'termsAcceptedAt']), activity: 'paying', failure: null })
     .where(
       and(
         eq(trips.id, given('id')),

@@ -5,15 +5,16 @@ import { queueReversals } from '../../checkout/reversals';
 import { purchaseProcedure, type PurchasePlan } from '../../checkout/runner';
 import type { Undo } from '../../checkout/undo';
 import { conflict, type Refusal } from '../../errors';
+import { queueMail } from '../../mail/outbox';
 import { needed } from '../../ports/guard';
 import type { Services } from '../../services';
 import { rememberPickupHabits } from '../addresses/addresses';
-import { queueMail } from '../../mail/outbox';
+import { chooseCollection } from '../collection/choice';
+import { collectionChangedMail } from '../collection/mails';
+import { pickupAlarms, pickupRequestOf } from '../collection/pickups';
 import { confirmUnscanned } from '../tracking/unscanned';
 import { endActivity, lockTrip, ownedTrip } from '../trips/queries';
 import { trips, type TripCollection, type TripRow } from '../trips/tables';
-import { chooseCollection, pickupAlarms, pickupRequestOf } from '../collection/choice';
-import { collectionChangedMail } from '../collection/mails';
 
 export interface ReschedulePreview {
   estDeliveryDate: string;

@@ -1,13 +1,13 @@
 import { instantAt } from '@luggage/core';
 import { eq } from 'drizzle-orm';
-import type { Services } from '../../services';
 import { queueMail } from '../../mail/outbox';
+import type { Services } from '../../services';
 import { askCarrier } from '../tracking/ask-carrier';
 import { forEachDueBatch } from '../trips/due';
 import { lockTrip } from '../trips/queries';
 import { trips, type TripRow } from '../trips/tables';
-import { pickupAlarms } from './choice';
 import { notCollectedMail, reminderMail } from './mails';
+import { pickupAlarms } from './pickups';
 
 /** Acts on an alarm once, unless the pickup was moved after the alarm was claimed. */
 function onAlarm(

@@ -1,6 +1,6 @@
 import type { LabelPaper, Trip } from '@luggage/core';
 import { and, eq } from 'drizzle-orm';
-import { given, statement } from '../../db/statement';
+import { statement, type Given } from '../../db/statement';
 import { conflict, notFound, Refusal } from '../../errors';
 import type { Services } from '../../services';
 import { labelFiles, parcels, trips } from '../trips/tables';
@@ -21,7 +21,7 @@ const FILE = {
   pdf: labelFiles.pdf,
 };
 
-const findOwned = statement((orm) =>
+const findOwned = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .select(FILE)
     .from(parcels)
@@ -30,7 +30,7 @@ const findOwned = statement((orm) =>
     .where(and(eq(parcels.id, given('id')), eq(trips.userId, given('userId')))),
 );
 
-const findOfTrip = statement((orm) =>
+const findOfTrip = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .select(FILE)
     .from(parcels)

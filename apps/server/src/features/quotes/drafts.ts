@@ -1,11 +1,11 @@
 import { addMinutes, LIMITS } from '@luggage/core';
 import { and, count, eq, inArray, isNull, lt } from 'drizzle-orm';
-import { given, statement } from '../../db/statement';
+import { statement, type Given } from '../../db/statement';
 import { Refusal } from '../../errors';
 import type { Services } from '../../services';
 import { isUnpaid, trips } from '../trips/tables';
 
-const countDrafts = statement((orm) =>
+const countDrafts = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .select({ drafts: count() })
     .from(trips)

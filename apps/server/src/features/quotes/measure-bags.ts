@@ -1,11 +1,11 @@
 import { sizeProblem, type Bag, type ParcelInput } from '@luggage/core';
 import { and, ne, sql } from 'drizzle-orm';
-import { given, statement } from '../../db/statement';
+import { statement, type Given } from '../../db/statement';
 import { invalid } from '../../errors';
 import type { Services } from '../../services';
 import { bagModels } from '../bags/tables';
 
-const findModels = statement((orm) =>
+const findModels = statement((orm, given: Given<{ ids: string[] }>) =>
   orm
     .select({
       id: bagModels.id,

@@ -1,9 +1,8 @@
 import { addMinutes, isSamePlace, LIMITS, shipDateOf, type QuotedTrip, type QuoteInput } from '@luggage/core';
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { stillWorking } from '../../checkout/attempts';
+import { eq, sql } from 'drizzle-orm';
 import { batched } from '../../db/batched';
-import { given, givenColumns, rowInserter, statement } from '../../db/statement';
-import { conflict, invalid, notFound } from '../../errors';
+import { statement, type Given } from '../../db/statement';
+import { invalid, notFound } from '../../errors';
 import { newId } from '../../ids';
 import { writtenOnce } from '../../json';
 import { needed } from '../../ports/guard';
@@ -11,30 +10,12 @@ import type { Services } from '../../services';
 import { addresses } from '../addresses/tables';
 import { chooseCollection } from '../collection/choice';
 import { taxRates } from '../taxes/tables';
+import { insertDraft, nextRevision, storeRequote } from '../trips/draft-store';
 import { checkDraftLimit } from './drafts';
 import { measureBags } from './measure-bags';
 import { priceService, timingAdvice } from './pricing';
-import { ownedTrip } from '../trips/queries';
-import { isUnpaid, trips } from '../trips/tables';
 
-const QUOTED = [
-  'fromAddressId',
-  'toAddressId',
-  'fromVersion',
-  'toVersion',
-  'from',
-  'to',
-  'timeZone',
-  'bags',
-  'collection',
-  'needBy',
-  'holdFor',
-  'taxRatePpm',
-  'quotes',
-  'quotedAt',
-] as const;
-
-const findAddresses = statement((orm) =>
+const findAddresses = statement((orm, given: Given<{ ids: string[] }>) =>
   orm
     .select({
       id: addresses.id,
@@ -54,42 +35,6 @@ const findEnds = batched(async (db, routes: readonly string[][]) => {
   const found = await findAddresses(db, { ids: routes.flat() });
   return routes.map((ids) => ids.map((wanted) => found.find(({ id }) => id === wanted)));
 });
-
-const insertTrips = rowInserter(trips, [...QUOTED, 'id', 'userId', 'createdAt']);
-const insertTrip = batched(async (db, rows: readonly Parameters<typeof insertTrips>[1][number][]) => {
-  await insertTrips(db, [...rows]);
-  return rows;
-});
-
-const endQuotes = statement((orm) =>
-  orm
-    .update(trips)
-    .set({ revision: sql`${trips.revision} + 1`, quotes: null, failure: null })
-    .where(
-      and(
-        eq(trips.id, given('id')),
-        sql`(${trips.userId} = ${given('userId')} and ${isUnpaid}) is true`,
-        isNull(trips.activity),
-      ),
-    )
-    .returning({ revision: trips.revision }),
-);
-
-const storeRequote = statement((orm) =>
-  orm
-    .update(trips)
-    .set(givenColumns(trips, QUOTED))
-    .where(and(eq(trips.id, given('id')), eq(trips.revision, given('revision'))))
-    .returning({ id: trips.id }),
-);
-
-/** Ends the trip's earlier quotes before the carrier is asked, so that they end even if it never answers. */
-async function nextRevision(services: Services, userId: string, id: string): Promise<number> {
-  const [ended] = await endQuotes(services.db, { id, userId });
-  if (ended) return ended.revision;
-  const { status } = await ownedTrip(services, userId, id);
-  throw status === 'quoted' ? stillWorking() : conflict('already_booked', 'This trip is already booked');
-}
 
 export async function quoteTrip(services: Services, userId: string, input: QuoteInput): Promise<QuotedTrip> {
   const { db, carrier, clock } = services;
@@ -162,8 +107,6 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
     quotedAt,
     createdAt: quotedAt,
   };
-  if (!input.tripId) await insertTrip(db, row);
-  else if ((await storeRequote(db, row)).length === 0)
-    throw conflict('quote_superseded', 'A newer quote for this trip has replaced this one');
+  await (input.tripId ? storeRequote : insertDraft)(db, row);
   return answer;
 }

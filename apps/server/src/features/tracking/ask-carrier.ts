@@ -7,9 +7,9 @@ import {
   type TrackingEvent,
 } from '@luggage/core';
 import { eq, sql } from 'drizzle-orm';
-import { given, givenColumns, statement } from '../../db/statement';
-import type { Services } from '../../services';
+import { statement, type Given } from '../../db/statement';
 import { queueMail } from '../../mail/outbox';
+import type { Services } from '../../services';
 import { parcelsOf } from '../trips/queries';
 import { isActive, parcels, trips, type ParcelRow, type TripRow } from '../trips/tables';
 import { eventsOf, storeEvents } from './events';
@@ -17,10 +17,10 @@ import { deliveredMail, exceptionMail } from './mails';
 
 type LockedTrip = Pick<TripRow, 'id' | 'userId' | 'status' | 'activity'>;
 
-const listed = sql`${trips.id} = any(${given('tripIds')}::uuid[])`;
+const listed = sql`${trips.id} = any(${sql.placeholder('tripIds')}::uuid[])`;
 
 /** In order of id, so that two overlapping batches cannot deadlock. */
-const lockTrips = statement((orm) =>
+const lockTrips = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .select({ id: trips.id, userId: trips.userId, status: trips.status, activity: trips.activity })
     .from(trips)
@@ -29,21 +29,21 @@ const lockTrips = statement((orm) =>
     .for('no key update'),
 );
 
-const updateParcel = statement((orm) =>
+const updateParcel = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .update(parcels)
-    .set(givenColumns(parcels, ['status', 'lastEvent']))
+    .set(given.columns(parcels, ['status', 'lastEvent']))
     .where(eq(parcels.id, given('id'))),
 );
-const updateStatus = statement((orm) =>
+const updateStatus = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .update(trips)
-    .set(givenColumns(trips, ['status']))
+    .set(given.columns(trips, ['status']))
     .where(eq(trips.id, given('id'))),
 );
 
-const markChecked = statement((orm) => {
-  const { checkedAt, nextPollAt } = givenColumns(trips, ['checkedAt', 'nextPollAt']);
+const markChecked = statement((orm, given: Given<Record<string, unknown>>) => {
+  const { checkedAt, nextPollAt } = given.columns(trips, ['checkedAt', 'nextPollAt']);
   return orm
     .update(trips)
     .set({ checkedAt, nextPollAt: sql`case when ${isActive} then ${nextPollAt}::timestamptz end` })

@@ -1,17 +1,17 @@
 import { oldestFirst, type TrackingEvent } from '@luggage/core';
 import { eq, sql } from 'drizzle-orm';
-import { given, statement } from '../../db/statement';
+import { statement, type Given } from '../../db/statement';
 import type { Services } from '../../services';
 import { trackingEvents } from './tables';
 
-const findEvents = statement((orm) =>
+const findEvents = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .select()
     .from(trackingEvents)
     .where(eq(trackingEvents.parcelId, given('parcelId'))),
 );
 
-const insertEvents = statement((orm) =>
+const insertEvents = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .insert(trackingEvents)
     .select(

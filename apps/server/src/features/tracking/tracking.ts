@@ -1,6 +1,6 @@
 import { addMinutes, LIMITS, type ParcelTracking } from '@luggage/core';
 import { and, eq, gt, isNull, lte, or } from 'drizzle-orm';
-import { given, statement } from '../../db/statement';
+import { statement, type Given } from '../../db/statement';
 import { notFound } from '../../errors';
 import type { Services } from '../../services';
 import { forEachDueBatch } from '../trips/due';
@@ -8,7 +8,7 @@ import { isActive, parcels, trips } from '../trips/tables';
 import { askCarrier } from './ask-carrier';
 import { eventsOf } from './events';
 
-const findParcel = statement((orm) =>
+const findParcel = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .select({ tripId: parcels.tripId, status: parcels.status, checkedAt: trips.checkedAt })
     .from(parcels)

@@ -1,17 +1,17 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { given, statement } from '../../db/statement';
+import { statement, type Given } from '../../db/statement';
 import { notFound, type Refusal } from '../../errors';
 import type { Services } from '../../services';
 import { parcels, trips, type ParcelRow, type TripRow } from './tables';
 
-const findOwned = statement((orm) =>
+const findOwned = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .select()
     .from(trips)
     .where(and(eq(trips.id, given('id')), eq(trips.userId, given('userId')))),
 );
 
-const findParcels = statement((orm) =>
+const findParcels = statement((orm, given: Given<Record<string, unknown>>) =>
   orm
     .select()
     .from(parcels)

@@ -10,12 +10,11 @@ import {
 } from '@luggage/core';
 import { and, desc, eq, getTableColumns, lt, not, sql, type SQL } from 'drizzle-orm';
 import { attempts } from '../../checkout/tables';
-import type { Orm } from '../../db/driver';
 import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
-import { given, statement } from '../../db/statement';
+import { statement, type Given } from '../../db/statement';
 import { notFound } from '../../errors';
-import type { Services } from '../../services';
 import { mails, type MailRow } from '../../mail/tables';
+import type { Services } from '../../services';
 import { parcelsOf } from './queries';
 import { isActive, isBooked, trips, type ParcelRow, type TripRow } from './tables';
 
@@ -26,11 +25,13 @@ interface ViewRow extends Omit<TripRow, 'quotes'> {
   mailSentAt: Date | null;
 }
 
-function viewStatement(where: SQL | undefined): ReturnType<typeof statement<ViewRow[]>> {
+function viewStatement(
+  where: SQL | undefined,
+): ReturnType<typeof statement<Record<string, unknown>, ViewRow[]>> {
   const { quotes, ...columns } = getTableColumns(trips);
   const paymentStep = sql<PaymentStep | null>`case when ${trips.activity} = 'paying' then
     (select step from ${attempts} where ${attempts.subjectId} = ${trips.id} and ${attempts.status} = 'running') end`;
-  return statement((orm: Orm) =>
+  return statement((orm, given: Given<Record<string, unknown>>) =>
     orm
       .select({
         ...columns,
@@ -48,6 +49,7 @@ function viewStatement(where: SQL | undefined): ReturnType<typeof statement<View
   );
 }
 
+const given = (name: string): SQL => sql`${sql.placeholder(name)}`;
 const below = lt(trips.id, given('below'));
 const findOne = viewStatement(eq(trips.id, given('id')));
 const findPage = {
