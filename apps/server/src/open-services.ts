@@ -21,7 +21,12 @@ export async function openServices(settings: Settings): Promise<OpenServices> {
   const background = new Background(log);
   const jobs = new Jobs(db, background);
   const base = { settings, secret: '', db, clock: new Clock(), log, jobs, background };
-  const { sandbox, carrier, payments, mailer, ...providers } = openProviders(base);
+  const { sandbox, carrier, payments, mailer, ...providers } = await openProviders(base).catch(
+    async (error: unknown) => {
+      await db.close();
+      throw error;
+    },
+  );
   const services: Services = { ...base, carrier, payments, mailer };
 
   async function close(): Promise<void> {

@@ -1,8 +1,11 @@
 import { createCarrier } from './adapters/carrier';
+import { loadAdapter } from './adapters/installed';
 import { createMailer } from './adapters/mail';
 import { createPayments } from './adapters/payments';
 import type { Endpoint } from './http/endpoint';
+import type { Carrier } from './ports/carrier';
 import { guard, type Guarded } from './ports/guard';
+import type { Processor } from './ports/payments';
 import { sandboxEndpoints } from './sandbox/routes';
 import { withFaults } from './sandbox/faults';
 import { SandboxState } from './sandbox/state';
@@ -15,15 +18,33 @@ export interface OpenProviders extends Providers {
 }
 
 /** The one place that chooses the carrier, the payment processor and the way mail leaves. */
-export function openProviders({
+export async function openProviders({
   settings,
   db,
   clock,
   log,
   background,
-}: Omit<Services, keyof Providers>): OpenProviders {
-  const carrier = createCarrier({ db, clock, markupPercent: settings.markupPercent });
-  const payments = createPayments({ db });
+}: Omit<Services, keyof Providers>): Promise<OpenProviders> {
+  const builtInCarrier = createCarrier({ db, clock, markupPercent: settings.markupPercent });
+  const builtInProcessor = createPayments({ db });
+  const carrier = await loadAdapter<Carrier>(
+    {
+      setting: 'CARRIER_MODULE',
+      module: settings.carrierModule,
+      factory: 'createCarrier',
+      builtIn: builtInCarrier,
+    },
+    { log },
+  );
+  const payments = await loadAdapter<Processor>(
+    {
+      setting: 'PROCESSOR_MODULE',
+      module: settings.processorModule,
+      factory: 'createProcessor',
+      builtIn: builtInProcessor,
+    },
+    { log },
+  );
   const mailer = createMailer({
     smtpUrl: settings.smtpUrl,
     folder: settings.mailFolder,
@@ -41,9 +62,12 @@ export function openProviders({
       identity: carrier.identity,
       forget: (labels) => carrier.forget(labels),
     },
-    payments: prepare(payments.calls),
+    payments: { ...prepare(payments.calls), identity: payments.identity },
     mailer: { ...prepare(mailer.calls), forget: (ids) => mailer.forget(ids) },
-    sandbox: state && { state, endpoints: sandboxEndpoints(state, carrier.sandbox, payments.sandbox) },
+    sandbox: state && {
+      state,
+      endpoints: sandboxEndpoints(state, builtInCarrier.sandbox, builtInProcessor.sandbox),
+    },
     close: () => mailer.close(),
   };
 }

@@ -6,12 +6,12 @@ import type { Jobs } from './jobs/jobs';
 import type { Carrier, CarrierCalls } from './ports/carrier';
 import type { MailCalls } from './ports/mail';
 import type { Guarded } from './ports/guard';
-import type { PaymentCalls } from './ports/payments';
+import type { PaymentCalls, Processor } from './ports/payments';
 import type { Settings } from './settings';
 
 export interface Providers {
   carrier: Guarded<CarrierCalls> & Omit<Carrier, 'calls'>;
-  payments: Guarded<PaymentCalls>;
+  payments: Guarded<PaymentCalls> & Omit<Processor, 'calls'>;
   mailer: Guarded<MailCalls> & { forget(ids: readonly string[]): Promise<void> };
 }
 

@@ -14,6 +14,10 @@ const choice = <const Options extends readonly string[]>(options: Options): z.Zo
     .toLowerCase()
     .pipe(z.enum(options, `must be ${options.join(' or ')}`));
 const MARKUP = 'must be a percentage from -90 to 500';
+const STAND_IN_RISKS = [
+  ['CARRIER_MODULE', 'the built-in carrier moves no parcels'],
+  ['PROCESSOR_MODULE', 'the built-in processor moves no money'],
+] as const;
 
 const environment = z
   .object({
@@ -34,6 +38,9 @@ const environment = z
     TRUST_PROXY: z.string().optional(),
     SANDBOX_TOKEN: z.string().optional(),
     RATE_LIMITS: choice(['on', 'off']).default('on'),
+    CARRIER_MODULE: z.string().optional(),
+    PROCESSOR_MODULE: z.string().optional(),
+    ALLOW_STAND_INS: choice(['on', 'off']).default('off'),
     TARIFF_MARKUP_PERCENT: z.coerce.number(MARKUP).min(-90, MARKUP).max(500, MARKUP).default(0),
     LOG_LEVEL: choice(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
@@ -46,6 +53,13 @@ const environment = z
     if (!env.PUBLIC_URL?.startsWith('https:')) refuse('PUBLIC_URL', 'must be an https address');
     if (env.SANDBOX_TOKEN) refuse('SANDBOX_TOKEN', 'must not be set');
     if (env.RATE_LIMITS === 'off') refuse('RATE_LIMITS', 'must not be off');
+    for (const [name, risk] of STAND_IN_RISKS)
+      if (!env[name] && env.ALLOW_STAND_INS === 'off')
+        context.addIssue({
+          code: 'custom',
+          path: [name],
+          message: `must be set when MODE is production, because ${risk}. For a trial, set ALLOW_STAND_INS=on`,
+        });
   });
 
 export interface Settings {
@@ -65,6 +79,9 @@ export interface Settings {
   trustedProxies: string | undefined;
   sandboxToken: string | undefined;
   rateLimits: boolean;
+  /** A package's name or a file's path. Without one, the built-in stand-in runs. */
+  carrierModule: string | undefined;
+  processorModule: string | undefined;
   markupPercent: number;
   logLevel: string;
 }
@@ -92,6 +109,8 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     trustedProxies: env.TRUST_PROXY,
     sandboxToken: env.SANDBOX_TOKEN,
     rateLimits: env.RATE_LIMITS === 'on',
+    carrierModule: env.CARRIER_MODULE,
+    processorModule: env.PROCESSOR_MODULE,
     markupPercent: env.TARIFF_MARKUP_PERCENT,
     logLevel: env.LOG_LEVEL,
   };

@@ -11,6 +11,7 @@ export * from './contract/keys';
 export * from './contract/labels';
 export * from './contract/parcel-input';
 export * from './contract/passkeys';
+export * from './contract/payment-methods';
 export * from './contract/promos';
 export * from './contract/quotes';
 export * from './contract/rescheduling';

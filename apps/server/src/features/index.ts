@@ -10,6 +10,7 @@ import { collectionFeature } from './collection';
 import { keysFeature } from './keys';
 import { labelsFeature } from './labels';
 import { passkeysFeature } from './passkeys';
+import { paymentMethodsFeature } from './payment-methods';
 import { promosFeature } from './promos';
 import { quotesFeature } from './quotes';
 import { shopFeature } from './shop';
@@ -30,6 +31,7 @@ export const features: Feature[] = [
   quotesFeature,
   bookingFeature,
   keysFeature,
+  paymentMethodsFeature,
   changesFeature,
   cancellationFeature,
   collectionFeature,

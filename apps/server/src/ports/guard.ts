@@ -13,7 +13,7 @@ export type Guarded<Calls> = {
 export type AnyCall = ProviderCall<object, unknown>;
 
 /** A traveller waits for these, and the app gives up after 15 s. */
-const LOOK_UPS = new Set(['quote', 'pickupOptions', 'findLocations', 'track']);
+const LOOK_UPS = new Set(['quote', 'pickupOptions', 'findLocations', 'track', 'listMethods']);
 const LOOK_UP_MS = 6_000;
 const CHANGE_MS = 20_000;
 

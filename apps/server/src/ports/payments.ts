@@ -1,3 +1,4 @@
+import type { PaymentMethod } from '@luggage/core';
 import type { ProviderCall, Referenced } from './outcome';
 
 export interface AuthorizeRequest extends Referenced {
@@ -11,6 +12,8 @@ export interface AboutHold extends Referenced {
 }
 
 export interface PaymentCalls {
+  /** What this traveller may pay with, the preferred one first. */
+  listMethods: ProviderCall<{ customerId: string; email: string }, PaymentMethod[]>;
   authorize: ProviderCall<AuthorizeRequest, { handle: string }>;
   /** Takes the whole amount. A released hold is refused. */
   capture: ProviderCall<AboutHold, null>;
@@ -18,4 +21,15 @@ export interface PaymentCalls {
   release: ProviderCall<AboutHold, null>;
   /** More than what remains of the capture is refused. */
   refund: ProviderCall<AboutHold & { amountCents: number }, null>;
+}
+
+export interface ProcessorIdentity {
+  name: string;
+  /** Shown with payment methods, on receipts and on staff cards. A real processor has none. */
+  notice: string | null;
+}
+
+export interface Processor {
+  identity: ProcessorIdentity;
+  calls: PaymentCalls;
 }

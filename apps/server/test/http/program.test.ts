@@ -12,6 +12,7 @@ const PRODUCTION = {
   SMTP_URL: 'smtp://127.0.0.1:2525',
   SECRET: 'a-secret-that-only-these-tests-use',
   PUBLIC_URL: 'https://bags.example.com',
+  ALLOW_STAND_INS: 'on',
 };
 
 describe('settings', () => {
@@ -26,6 +27,11 @@ describe('settings', () => {
     ['PUBLIC_URL must be an https address', { ...PRODUCTION, PUBLIC_URL: 'http://bags.example.com' }],
     ['SANDBOX_TOKEN must not be set', { ...PRODUCTION, SANDBOX_TOKEN: 'token' }],
     ['RATE_LIMITS must not be off', { ...PRODUCTION, RATE_LIMITS: 'off' }],
+    [
+      'the built-in carrier moves no parcels',
+      { ...PRODUCTION, ALLOW_STAND_INS: '', PROCESSOR_MODULE: 'ours' },
+    ],
+    ['the built-in processor moves no money', { ...PRODUCTION, ALLOW_STAND_INS: '', CARRIER_MODULE: 'ours' }],
   ])('says that %s', (message, variables) => {
     expect(() => readSettings(variables)).toThrow(message);
   });

@@ -1,6 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { newReference, valueOf, withDeadline } from './requests';
 
+const CUSTOMER_ID = '01900000-0000-7000-8000-000000000000';
+
 /** What the server relies on in any processor. `make` gives `{ calls, approves, declines }`: two methods for $100. */
 export function describePayments(make) {
   describe('the payments contract', () => {
@@ -25,6 +27,13 @@ export function describePayments(make) {
       expect(await ask('capture', handle)).toBe('done');
       return handle;
     }
+
+    test('offers the method that it approves', async () => {
+      const methods = valueOf(
+        await payments.listMethods({ customerId: CUSTOMER_ID, email: 'maya@example.com' }),
+      );
+      expect(methods.map(({ ref }) => ref)).toContain(approves);
+    });
 
     test('holds once for a reference, and gives that answer even after a release', async () => {
       const request = charge(approves);

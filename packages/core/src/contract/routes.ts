@@ -9,6 +9,7 @@ import { collectionRoutes } from './collection';
 import { keyRoutes } from './keys';
 import { labelRoutes } from './labels';
 import { passkeyRoutes } from './passkeys';
+import { paymentMethodRoutes } from './payment-methods';
 import { quoteRoutes } from './quotes';
 import { reschedulingRoutes } from './rescheduling';
 import { shopRoutes } from './shop';
@@ -27,6 +28,7 @@ export const routes = {
   ...tripRoutes,
   ...bookingRoutes,
   ...keyRoutes,
+  ...paymentMethodRoutes,
   ...cancellationRoutes,
   ...reschedulingRoutes,
   ...labelRoutes,

@@ -1,28 +1,32 @@
-import { cents, type Ledger, type PAYMENT_METHODS } from '@luggage/core';
+import { cents, type Ledger } from '@luggage/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { statement, type Given } from '../../db/statement';
 import { done, refused, UNKNOWN, type Outcome } from '../../ports/outcome';
-import type { AuthorizeRequest, PaymentCalls } from '../../ports/payments';
+import type { AuthorizeRequest, PaymentCalls, Processor } from '../../ports/payments';
 import { processorHolds as holds } from './tables';
 
-export interface BuiltInPayments {
-  calls: PaymentCalls;
+export interface BuiltInPayments extends Processor {
   sandbox: { ledger: () => Promise<Ledger['payments']> };
 }
 
-const LIMIT_CENTS = new Map<string, number>(
-  Object.entries({
-    test_card: 10_000_000,
-    test_card_low_limit: 5_000,
-  } satisfies Record<(typeof PAYMENT_METHODS)[number]['ref'], number>),
-);
+const IDENTITY = { name: 'Test processor', notice: 'Test payment: no money moved' };
+
+const METHODS = [
+  { ref: 'test_card', name: 'Test card', note: 'Approves the payment', limitCents: 10_000_000 },
+  {
+    ref: 'test_card_low_limit',
+    name: 'Low-limit test card',
+    note: 'Declines anything over $50',
+    limitCents: 5_000,
+  },
+];
 
 const chargeable = cents.min(1);
 const BAD_AMOUNT = refused('The processor does not take this amount');
 
 function refusalOf({ amountCents, paymentMethodRef }: AuthorizeRequest): string | null {
-  const limit = LIMIT_CENTS.get(paymentMethodRef);
+  const limit = METHODS.find(({ ref }) => ref === paymentMethodRef)?.limitCents;
   if (limit === undefined) return 'This payment method is not known';
   return amountCents > limit ? 'The card was declined' : null;
 }
@@ -55,7 +59,10 @@ export function createPayments({ db }: { db: Database }): BuiltInPayments {
   }
 
   return {
+    identity: IDENTITY,
     calls: {
+      listMethods: () => Promise.resolve(done(METHODS.map(({ ref, name, note }) => ({ ref, name, note })))),
+
       async authorize(request) {
         const { reference, amountCents } = request;
         if (!chargeable.safeParse(amountCents).success) return BAD_AMOUNT;
