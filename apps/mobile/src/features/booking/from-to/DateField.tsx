@@ -2,12 +2,11 @@ import { formatFullDay } from '@luggage/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import type { Loadable } from '../../../data/loadable';
-import { Button } from '../../../kit/Button';
+import { DatePicker } from '../../../device/DatePicker';
 import type { FrameProps } from '../../../kit/FieldFrame';
 import { PickerField } from '../../../kit/PickerField';
 import { Sheet } from '../../../kit/Sheet';
 import { Loaded } from '../../../components/Loaded';
-import { Calendar } from './Calendar';
 
 interface Props extends FrameProps {
   label: string;
@@ -20,10 +19,7 @@ interface Props extends FrameProps {
 export function DateField({ clock, value, onChange, ...frame }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const { label, testID } = frame;
-  const choose = (date: string | null): void => {
-    setOpen(false);
-    onChange(date);
-  };
+  const picker = { title: label.replace(' (optional)', ''), onClose: () => setOpen(false) };
   return (
     <PickerField
       {...frame}
@@ -33,24 +29,19 @@ export function DateField({ clock, value, onChange, ...frame }: Props): ReactEle
       open={open}
       onOpen={() => setOpen(true)}
     >
-      <Sheet
-        visible={open}
-        title={label.replace(' (optional)', '')}
-        onClose={() => setOpen(false)}
-        footer={
-          value && (
-            <Button
-              kind="outlined"
-              label="Clear the date"
-              onPress={() => choose(null)}
-              testID={`${testID}-clear`}
-            />
-          )
-        }
-        testID={`${testID}-sheet`}
-      >
+      {open && clock.data && (
+        <DatePicker
+          {...picker}
+          first={clock.data.today}
+          value={value}
+          onChoose={onChange}
+          onClear={() => onChange(null)}
+          testID={testID}
+        />
+      )}
+      <Sheet {...picker} visible={open && !clock.data} testID={`${testID}-sheet`}>
         <Loaded query={clock} what="the calendar">
-          {({ today }) => <Calendar first={today} value={value} onChange={choose} />}
+          {() => null}
         </Loaded>
       </Sheet>
     </PickerField>

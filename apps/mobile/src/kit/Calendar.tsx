@@ -4,11 +4,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RoundButton } from '../../../kit/RoundButton';
-import { Stack } from '../../../kit/Stack';
-import { Tappable } from '../../../kit/Tappable';
-import { Text } from '../../../kit/Text';
-import { color, corner, size, space } from '../../../kit/tokens';
+import { RoundButton } from './RoundButton';
+import { Stack } from './Stack';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { color, corner, size, space } from './tokens';
 
 const WEEK = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 /** Every month gets six rows, so that the arrows stay under the thumb. */
@@ -17,11 +17,13 @@ const ROWS = [0, 1, 2, 3, 4, 5];
 interface Props {
   /** The earliest day on offer. */
   first: string;
+  last?: string;
+  isOffered?: (date: string) => boolean;
   value: string | null;
   onChange: (date: string) => void;
 }
 
-export function Calendar({ first, value, onChange }: Props): ReactElement {
+export function Calendar({ first, last, isOffered, value, onChange }: Props): ReactElement {
   const [month, setMonth] = useState(dayjs(value && value > first ? value : first).startOf('month'));
 
   function cell(offset: number): ReactElement {
@@ -34,7 +36,7 @@ export function Calendar({ first, value, onChange }: Props): ReactElement {
         role="radio"
         aria-checked={date === value}
         aria-label={formatFullDay(date)}
-        disabled={date < first}
+        disabled={date < first || date > (last ?? date) || isOffered?.(date) === false}
         onPress={() => onChange(date)}
         style={[styles.cell, date === value && styles.chosen]}
         testID={`calendar-${date}`}
@@ -62,6 +64,7 @@ export function Calendar({ first, value, onChange }: Props): ReactElement {
         <RoundButton
           icon={ChevronRight}
           label="Next month"
+          disabled={!!last && month.add(1, 'month').isAfter(last)}
           onPress={() => setMonth(month.add(1, 'month'))}
           testID="calendar-next"
         />
