@@ -40,7 +40,7 @@ test('Check 6: a new user books three bags, and one e-mail holds three labels th
   await wizard.addBag('carry-on', { weightLb: '22,5 lb' });
   await wizard.addBag('medium-box', { weightLb: '35', declaredValueCents: '$1,250.00' });
   await expect(get('bag-3').getByText('$', { exact: true })).toHaveCount(0);
-  await tap('bag-coverage');
+  await expect(get('bag-coverage')).toBeChecked();
   await checkView(page, 'booking-bags');
   await wizard.leave('Bags');
   await wizard.leave('Collection');
@@ -95,6 +95,7 @@ test('Checks 3, 4, 5 and 9: a custom box is checked, priced and covered, and the
   await tap('continue-Bags');
   await expect(get('bag-size-error')).toContainText('Length plus girth is 166 in');
   await wizard.fillBag(TYPED_BOX);
+  await tap('bag-coverage');
   await expect(get('bag-coverage')).toContainText('limited to $100');
   await tap('bag-coverage');
   await wizard.leave('Bags');

@@ -23,12 +23,12 @@ import {
 
 const CLOTHES = ['#F3EDE2', '#8FB0CC', '#D9A066', '#FFFFFF', '#6F8F7B', '#C96F5D'];
 
-function trolleyHandle(middle: number, top: number, bottom: number): string {
+export function trolleyHandle(middle: number, top: number, bottom: number): string {
   const tube = (x: number): string => panel([x - 5, top + 6, 10, bottom - top], 2, STEEL);
   return tube(middle - 46) + tube(middle + 46) + panel([middle - 58, top, 116, 20], 9, INK);
 }
 
-function grip(middle: number, y: number): string {
+export function grip(middle: number, y: number): string {
   return line(`M${middle - 38} ${y}q4 -24 22 -24h32q18 0 22 24`, INK, 11);
 }
 
@@ -43,7 +43,7 @@ function corners([x, y, width, height]: Box, fill: string): string {
   });
 }
 
-function softBody(box: Box, radius: number, depth: number, fill: string): string {
+export function softBody(box: Box, radius: number, depth: number, fill: string): string {
   return (
     sides(box, radius, depth, fill, INK) +
     panel(box, radius, fill, 'weave') +
@@ -115,7 +115,7 @@ export function golfBag(fill: string): string {
   ].join('');
 }
 
-function ribs([x, y, width, height]: Box, count: number, fill: string): string {
+export function ribs([x, y, width, height]: Box, count: number, fill: string): string {
   return repeat(count, (at) => {
     const left = x + (width * (at + 0.5)) / count;
     return (

@@ -29,6 +29,7 @@ export * from './rules/dates';
 export * from './rules/distance';
 export * from './rules/dropoff';
 export * from './rules/limits';
+export * from './rules/lodging';
 export * from './rules/money';
 export * from './rules/orders';
 export * from './rules/parcel-size';

@@ -45,7 +45,9 @@ test.each([
   [{ weightLb: 0.99 }, 'weightLb', '1 to 150 lb'],
   [{ weightLb: 150.01 }, 'weightLb', '1 to 150 lb'],
   [{ weightLb: 160 }, 'weightLb', '1 to 150 lb'],
-  [{ weightLb: 40.123 }, 'weightLb', 'two decimal places'],
+  [{ weightLb: 'heavy' }, 'weightLb', 'like 40'],
+  [{ weightLb: null }, 'weightLb', '1 to 150 lb'],
+  [{ weightLb: '70 kg' }, 'weightLb', '1 to 150 lb'],
   [{ declaredValueCents: 500_001 }, 'declaredValueCents', '$5,000.00'],
   [{ declaredValueCents: -1 }, 'declaredValueCents', '$0.00'],
   [{ heightIn: 0 }, 'heightIn', 'more than 0'],
@@ -56,4 +58,14 @@ test.each([
     path: [field],
     message: expect.stringContaining(words),
   });
+});
+
+test('measures are kept to two decimal places, from numbers and from typed text', () => {
+  const typed = { ...box, ...sides(20.125, '70 cm', '10 3/4'), weightLb: '23 kg' };
+  expect(parcelBody.parse(typed)).toMatchObject({ ...sides(20.13, 27.56, 10.75), weightLb: 50.71 });
+});
+
+test('an oversize box is refused without waiting for its weight', () => {
+  const { issues } = parcelBody.safeParse({ ...box, ...sides(60, 30, 23), weightLb: '' }).error;
+  expect(issues.map(({ path }) => path[0]).sort()).toEqual(['lengthIn', 'weightLb']);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatCents, readCents, readMeasure } from '../src';
+import { conversionNote, formatCents, readCents, readMeasure } from '../src';
 import { check } from './seeded';
 
 test.each([
@@ -15,6 +15,7 @@ test.each([
   ['0', 0],
   ['100.01', 10001],
   ['600 USD', 60000],
+  ['\u200e$1\u202f250\u200b', 125000],
   ['US$600', 60000],
   ['600 dollars', 60000],
 ])('%j is %i cents', (text, value) => {
@@ -31,16 +32,47 @@ test.each([
   ['20"', 'in', 20],
   ['20”', 'in', 20],
   ['20.25 inches', 'in', 20.25],
+  ['10 3/4', 'in', 10.75],
+  ['10-3/4"', 'in', 10.75],
+  ['12¼', 'in', 12.25],
+  ['12 ½ in', 'in', 12.5],
+  ['20.125', 'in', 20.13],
+  ['70 cm', 'in', 27.56],
+  ['508mm', 'in', 20],
+  ['1,8 m', 'in', 70.87],
+  ['5\'10"', 'in', 70],
+  ['5′ 10″', 'in', 70],
+  ['6 ft', 'in', 72],
+  ['2 lb 8 oz', 'lb', 2.5],
+  ['2lbs. 8oz.', 'lb', 2.5],
+  ['23 kg', 'lb', 50.71],
+  ['\u202d４０\u202c', 'lb', 40],
 ])('%j in %s is %d', (text, unit, value) => {
   expect(readMeasure(text, unit)).toEqual({ ok: true, value });
 });
 
-test.each(['', ' ', '.', 'forty', '-5', '1e3', '0x10', '4 0', '1.2.3', '40 kg', '$40', 'Infinity'])(
-  'the weight %j is answered with an example',
-  (text) => {
-    expect(readMeasure(text, 'lb')).toEqual({ ok: false, message: expect.stringContaining('like 40') });
-  },
-);
+test.each([
+  '',
+  ' ',
+  '.',
+  'forty',
+  '-5',
+  '1e3',
+  '0x10',
+  '4 0',
+  '1.2.3',
+  '40 cm',
+  '103/4',
+  '1/0',
+  '20-25',
+  '2 lb 8',
+  '2 lb 20 oz',
+  '50 lb 23 kg',
+  '$40',
+  'Infinity',
+])('the weight %j is answered with an example', (text) => {
+  expect(readMeasure(text, 'lb')).toEqual({ ok: false, message: expect.stringContaining('like 40') });
+});
 
 test.each(['', '$', '-5', '1,25,0', '12.345', '0,500', '€40'])('the amount %j is not guessed at', (text) => {
   expect(readCents(text).ok).toBe(false);
@@ -66,4 +98,10 @@ test('every amount is shown as the standard formatter shows it', () => {
 test('every measure with two decimals reads back exactly', () => {
   const measures = Array.from({ length: 15_001 }, (_, at) => at / 100);
   expect(measures.filter((value) => readMeasure(String(value), 'in').value !== value)).toEqual([]);
+});
+
+test('a converted measure is shown, and a plain one is not', () => {
+  expect(conversionNote('23 kg', 'lb')).toBe('23 kg is 50.71 lb');
+  expect(conversionNote('10 3/4', 'in')).toBe('10 3/4 is 10.75 in');
+  expect(['40', '40,5 lb', '', 'heavy'].filter((text) => conversionNote(text, 'lb'))).toEqual([]);
 });

@@ -1,3 +1,5 @@
+import { Platform, type TextInputProps } from 'react-native';
+
 /** Keyboards and autofill hints, to spread onto a field. */
 export const EMAIL_INPUT = {
   inputMode: 'email',
@@ -15,3 +17,9 @@ export const NEW_PASSWORD_INPUT = {
 } as const;
 
 export const NAME_INPUT = { autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false } as const;
+
+/** The iPhone's decimal pad has no way to a fraction or a unit. */
+export const MEASURE_INPUT: Pick<TextInputProps, 'keyboardType' | 'inputMode' | 'autoCorrect'> =
+  Platform.OS === 'ios'
+    ? { keyboardType: 'numbers-and-punctuation', autoCorrect: false }
+    : { inputMode: 'decimal' };

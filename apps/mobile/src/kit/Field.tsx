@@ -14,16 +14,18 @@ export interface FieldProps extends Omit<TextInputProps, 'style' | 'testID'>, Fr
   prefix?: string;
   /** Shown after the value, like `lb`. */
   unit?: string;
+  /** Marks a field whose error is shown elsewhere. */
+  'aria-invalid'?: boolean;
 }
 
 export function Field(props: FieldProps): ReactElement {
   const { label, hint, error, ref, style, prefix, unit, secureTextEntry, onFocus, onBlur, ...input } = props;
-  const { testID, multiline } = input;
+  const { testID, multiline, 'aria-invalid': invalid } = input;
   const control = useRef<TextInput>(null);
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [shown, setShown] = useState(false);
-  const edge = error ? color.red : focused ? color.text : color.faint;
+  const edge = error || invalid ? color.red : focused ? color.text : color.faint;
   // People type the sign or the unit too, and it should show once.
   const [before, after] = [prefix, unit].map((mark) =>
     mark && !input.value?.toLowerCase().includes(mark) ? mark : null,

@@ -1,28 +1,40 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { formatCents } from '../rules/money';
-import { sizeProblem } from '../rules/parcel-size';
-import { hundredths } from '../rules/typed-numbers';
+import { SIDE_FIELDS, sizeProblem } from '../rules/parcel-size';
+import { hundredths, type MeasureUnit, readMeasure } from '../rules/typed-numbers';
 import { id, optionalText, yesOrNo } from './fields';
 
 const WEIGHT = `Weight must be from ${LIMITS.minWeightLb} to ${LIMITS.maxWeightLb} lb`;
 const SIDE = `Each side must be more than 0 and at most ${LIMITS.maxSideIn} in`;
 const VALUE = `Declared value must be from $0.00 to ${formatCents(LIMITS.maxDeclaredValueCents)}`;
 
-function measure(min: number, max: number, message: string): z.ZodNumber {
-  return z
-    .number(message)
-    .min(min, message)
-    .max(max, message)
-    .refine((value) => Math.abs(hundredths(value) - value * 100) < 1e-6, 'Use at most two decimal places');
+/** A number, or text as a person would type it. Either is kept to two decimal places. */
+function measure(
+  unit: MeasureUnit,
+  min: number,
+  max: number,
+  message: string,
+): z.ZodType<number, number | string> {
+  return z.preprocess(
+    (given: number | string, context) => {
+      if (typeof given === 'number') return hundredths(given) / 100;
+      if (typeof given !== 'string') return given;
+      const reading = readMeasure(given, unit);
+      if (reading.ok) return reading.value;
+      context.addIssue(reading.message);
+      return z.NEVER;
+    },
+    z.number(message).min(min, message).max(max, message),
+  );
 }
 
-const side = measure(0.01, LIMITS.maxSideIn, SIDE);
+const side = measure('in', 0.01, LIMITS.maxSideIn, SIDE);
 export const packaging = z.enum(['box', 'case'], 'Say whether this is a box or a case');
 
 const everyParcel = {
   nickname: optionalText(LIMITS.nicknameLength),
-  weightLb: measure(LIMITS.minWeightLb, LIMITS.maxWeightLb, WEIGHT),
+  weightLb: measure('lb', LIMITS.minWeightLb, LIMITS.maxWeightLb, WEIGHT),
   declaredValueCents: z.int(VALUE).min(0, VALUE).max(LIMITS.maxDeclaredValueCents, VALUE),
 };
 
@@ -36,10 +48,14 @@ const ownParcel = z
     coverage: yesOrNo.transform(Boolean),
     ...everyParcel,
   })
-  .superRefine((parcel, context) => {
-    const message = sizeProblem(parcel);
-    if (message) context.addIssue({ code: 'custom', message, path: ['lengthIn'] });
-  });
+  .superRefine(
+    (parcel, context) => {
+      const message = sizeProblem(parcel);
+      if (message) context.addIssue({ code: 'custom', message, path: ['lengthIn'] });
+    },
+    // As soon as the three sides are known, whatever else is missing.
+    { when: ({ issues }) => !issues.some(({ path }) => SIDE_FIELDS.some((name) => name === path?.[0])) },
+  );
 
 const appBagParcel = z.object({ kind: z.literal('app_bag'), bagModelId: id, ...everyParcel });
 

@@ -7,6 +7,8 @@ export interface Sides {
   heightIn: number;
 }
 
+export const SIDE_FIELDS = ['lengthIn', 'widthIn', 'heightIn'] as const;
+
 /** The longest side counts as the length, whichever field it was typed in. */
 export function longestFirst({ lengthIn, widthIn, heightIn }: Sides): [number, number, number] {
   // Not sorted: a quote measures each bag dozens of times while it looks for savings.

@@ -7,3 +7,8 @@ export function counted(count: number, one: string, many = `${one}s`): string {
 export function bagName(bag: { nickname?: string | null }, position: number): string {
   return bag.nickname ?? `Bag ${position}`;
 }
+
+/** Pasted text brings direction marks, zero-width spaces and variation selectors that nobody can see. */
+export function withoutInvisible(text: string): string {
+  return text.replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu, '');
+}

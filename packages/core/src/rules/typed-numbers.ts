@@ -1,21 +1,57 @@
-export type Reading = { ok: true; value: number } | { ok: false; message: string };
+import { withoutInvisible } from './text';
 
-const UNITS = {
-  lb: { suffix: /(lbs?|pounds?)\.?$/, ask: 'Enter the weight in pounds, like 40 or 40.5' },
-  in: { suffix: /(inch(es)?|in|["”″])\.?$/, ask: 'Enter the length in inches, like 20 or 20.5' },
-  usd: { suffix: /^(us)?\$|(\$|usd|dollars?)$/g, ask: 'Enter an amount in dollars, like 250 or 1,250.00' },
+export type Reading = { ok: true; value: number } | { ok: false; message: string };
+export type MeasureUnit = 'lb' | 'in';
+
+const ASK = {
+  lb: 'Enter the weight, like 40, 40.5 or 18 kg',
+  in: 'Enter the length, like 20, 20 1/2 or 52 cm',
+  usd: 'Enter an amount in dollars, like 250 or 1,250.00',
 };
 
+/** How many pounds or inches each unit is. The first is the field's own, and may be left out. */
+const UNITS: Record<MeasureUnit, [name: RegExp, worth: number][]> = {
+  lb: [
+    [/^(lbs?|pounds?|#|)$/, 1],
+    [/^(oz|ounces?)$/, 1 / 16],
+    [/^(kgs?|kilos?|kilograms?)$/, 1 / 0.45359237],
+    [/^(g|grams?)$/, 1 / 453.59237],
+  ],
+  in: [
+    [/^(in|inch|inches|["”“]|['’′]{2}|)$/, 1],
+    [/^(ft|foot|feet|['’′])$/, 12],
+    [/^(cms?|centimet(er|re)s?)$/, 1 / 2.54],
+    [/^(mm|millimet(er|re)s?)$/, 1 / 25.4],
+    [/^(m|met(er|re)s?)$/, 100 / 2.54],
+  ],
+};
+
+const LONGEST_TEXT = 40;
+const FRACTION = /(?:(?<whole>\d+)[ -]+)?(?<over>\d{1,2})\/(?<under>\d{1,2})/;
+const DECIMAL = /(?<decimal>\d+[.,]?\d*|[.,]\d+)/;
+const QUANTITY = new RegExp(`^(?:${FRACTION.source}|${DECIMAL.source}) ?(?<unit>[a-z#"”“'’′]*)\\.? ?`);
 const THOUSANDS = /^[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/;
 
-/** Reads typed text as a whole number of hundredths, so that no float is involved. */
-function readHundredths(text: string, unit: keyof typeof UNITS): Reading {
-  const { suffix, ask } = UNITS[unit];
-  const bare = text.trim().toLowerCase().replace(suffix, '').trim();
-  const plain = unit === 'usd' && THOUSANDS.test(bare) ? bare.replace(/[, ]/g, '') : bare;
-  const match = /^(\d{0,9})(?:[.,](\d*))?$/.exec(plain);
-  const [, whole = '', decimals = ''] = match ?? [];
-  if (whole === '' && decimals === '') return { ok: false, message: ask };
+/** Lower case, with plain digits, spaces and dashes. `12¼` gives `12 1/4`. */
+function plainText(text: string): string {
+  return withoutInvisible(text)
+    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    .normalize('NFKC')
+    .replace(/ ?[/⁄] ?/g, '/')
+    .replace(/\p{Pd}/gu, '-')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+/** `$1,250.00` gives 125000, with no float involved. */
+export function readCents(text: string): Reading {
+  const bare = plainText(text)
+    .replace(/^(us)?\$|(\$|usd|dollars?)$/g, '')
+    .trim();
+  const plain = THOUSANDS.test(bare) ? bare.replace(/[, ]/g, '') : bare;
+  const [, whole = '', decimals = ''] = /^(\d{0,9})(?:[.,](\d*))?$/.exec(plain) ?? [];
+  if (whole === '' && decimals === '') return { ok: false, message: ASK.usd };
   if (decimals.length > 2) {
     const readings = decimals.length === 3 ? `“${bare}” could mean two things. ` : '';
     return { ok: false, message: `${readings}Use at most two decimal places` };
@@ -23,15 +59,46 @@ function readHundredths(text: string, unit: keyof typeof UNITS): Reading {
   return { ok: true, value: Number(whole) * 100 + Number(decimals.padEnd(2, '0')) };
 }
 
-/** `$1,250.00` gives 125000. */
-export function readCents(text: string): Reading {
-  return readHundredths(text, 'usd');
+/** The number and unit that a text begins with, and the text after them. */
+function firstQuantity(
+  text: string,
+  unit: MeasureUnit,
+): { amount: number; worth: number; rest: string } | null {
+  const match = QUANTITY.exec(text);
+  const { whole = 0, over, under, decimal, unit: name = '' } = match?.groups ?? {};
+  const worth = UNITS[unit].find(([pattern]) => pattern.test(name))?.[1];
+  // `103/4` may be 10 3/4, so only a proper fraction is read.
+  if (!match || !worth || Number(over) >= Number(under)) return null;
+  const amount = decimal ? Number(decimal.replace(',', '.')) : Number(whole) + Number(over) / Number(under);
+  const rest = text.slice(match[0].length);
+  return rest && !name ? null : { amount, worth, rest };
 }
 
-/** `40,5` and `40.5 lb` give 40.5. */
-export function readMeasure(text: string, unit: 'lb' | 'in'): Reading {
-  const reading = readHundredths(text, unit);
-  return reading.ok ? { ok: true, value: reading.value / 100 } : reading;
+/** Pounds or inches to two decimal places, from `40,5`, `10 3/4`, `12¼`, `2 lb 8 oz`, `5'10"`, `70 cm` or `23 kg`. */
+export function readMeasure(text: string, unit: MeasureUnit): Reading {
+  const unread = { ok: false, message: ASK[unit] } as const;
+  if (text.length > LONGEST_TEXT) return unread;
+  const plain = plainText(text);
+  if (/\d,\d{3}(?!\d)/.test(plain))
+    return { ok: false, message: `“${plain}” could mean two things. Use a point for decimals, and no comma` };
+  const first = firstQuantity(plain, unit);
+  if (!first) return unread;
+  let total = first.amount * first.worth;
+  if (first.rest) {
+    const second = firstQuantity(first.rest, unit);
+    // Only a remainder may follow, as ounces follow pounds.
+    if (!second || second.rest || second.worth >= first.worth) return unread;
+    if (second.amount * second.worth >= first.worth) return unread;
+    total += second.amount * second.worth;
+  }
+  return { ok: true, value: hundredths(total) / 100 };
+}
+
+/** "23 kg is 50.71 lb", or nothing for text that already shows its value. */
+export function conversionNote(text: string, unit: MeasureUnit): string | undefined {
+  const reading = readMeasure(text, unit);
+  const shown = Number.parseFloat(text.replace(',', '.'));
+  return reading.ok && reading.value !== shown ? `${text.trim()} is ${reading.value} ${unit}` : undefined;
 }
 
 /** Lengths and weights have two decimal places at most; sums and comparisons use this whole number. */

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../../data/store';
 import { TextLink } from '../../../kit/TextLink';
 import { color } from '../../../kit/tokens';
 import { Loaded } from '../../../components/Loaded';
-import { useFieldFocus } from '../field-focus';
+import { useFieldFocus } from '../../../components/field-focus';
 import { reportAddressGone } from '../quoting';
 import { useNextStep } from '../steps';
 import { WizardFrame } from '../WizardFrame';

@@ -1,11 +1,11 @@
+import { conversionNote, type Product, readMeasure } from '@luggage/core';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { BagDraft, BagField, BagProblems } from '../../../data/bag-draft';
-import { bagChanged } from '../../../data/draft';
-import { useAppDispatch } from '../../../data/store';
-import { FieldFrame } from '../../../kit/FieldFrame';
-import { Selector } from '../../../kit/Selector';
-import { Stack } from '../../../kit/Stack';
+import { type BagDraft, type BagField, type BagValues, isOversize, readBag } from '../../data/bag-draft';
+import { FieldFrame } from '../../kit/FieldFrame';
+import { Notice } from '../../kit/Notice';
+import { Selector } from '../../kit/Selector';
+import { Stack } from '../../kit/Stack';
 import { useFieldFocus } from '../field-focus';
 import { BagInput } from './BagInput';
 import { Coverage } from './Coverage';
@@ -28,14 +28,22 @@ export interface FocusRequest {
 
 interface Props {
   bag: BagDraft;
-  problems: BagProblems;
+  model: Product | undefined;
   /** Shows the problems of empty fields too. */
   checked: boolean;
   focusOn: FocusRequest;
+  onEdit: (key: string, changes: Partial<BagValues>) => void;
 }
 
-export function BagFields({ bag, problems, checked, focusOn }: Props): ReactElement {
-  const dispatch = useAppDispatch();
+/** Below its empty weight, a bag was probably weighed in kilograms or not at all. */
+function weightQuestion(typed: string, model: Product | undefined): string | undefined {
+  const weight = readMeasure(typed, 'lb');
+  if (!model || !weight.ok || weight.value >= model.emptyWeightLb) return undefined;
+  return `${model.name} weighs ${model.emptyWeightLb} lb empty. Is ${weight.value} lb right for the bag and all that is in it?`;
+}
+
+export function BagFields({ bag, model, checked, focusOn, onEdit }: Props): ReactElement {
+  const { problems } = readBag(bag);
   const fields = useFieldFocus<BagField>();
   // Half-typed text is not yet wrong.
   const [typing, setTyping] = useState<{ field: BagField; since: FocusRequest }>();
@@ -44,11 +52,10 @@ export function BagFields({ bag, problems, checked, focusOn }: Props): ReactElem
   }, [fields, focusOn]);
 
   const { key } = bag;
-  const change = (changes: Partial<BagDraft>): unknown => dispatch(bagChanged({ key, ...changes }));
-  const errorOf = (field: BagField): string | undefined => {
-    const midway = typing?.field === field && typing.since === focusOn;
-    return !midway && (checked || bag[field] !== '') ? problems[field] : undefined;
-  };
+  const change = (changes: Partial<BagValues>): void => onEdit(key, changes);
+  const midway = (field: BagField): boolean => typing?.field === field && typing.since === focusOn;
+  const errorOf = (field: BagField): string | undefined =>
+    !midway(field) && (checked || bag[field] !== '') ? problems[field] : undefined;
   const shared = {
     fields,
     onType(field: BagField, text: string): void {
@@ -68,6 +75,10 @@ export function BagFields({ bag, problems, checked, focusOn }: Props): ReactElem
     />
   );
   const wrongSide = SIDES.find(({ field }) => errorOf(field));
+  const sizeError = wrongSide && errorOf(wrongSide.field);
+  const oversize = !!sizeError && isOversize(bag);
+  const converted = SIDES.flatMap(({ field }) => conversionNote(bag[field], 'in') ?? []).join(' · ');
+  const question = !midway('weightLb') && !problems.weightLb && weightQuestion(bag.weightLb, model);
   return (
     <Stack gap="lg">
       {!bag.bagModelId && (
@@ -75,8 +86,8 @@ export function BagFields({ bag, problems, checked, focusOn }: Props): ReactElem
           {packagingSelector}
           {/* The three share one message, which a third of the width could not hold. */}
           <FieldFrame
-            hint="Measure it packed, with wheels and handles."
-            error={wrongSide && errorOf(wrongSide.field)}
+            hint={converted || 'Measure it packed, with wheels and handles.'}
+            error={sizeError}
             testID="bag-size"
           >
             <Stack row wrap gap="sm">
@@ -87,7 +98,7 @@ export function BagFields({ bag, problems, checked, focusOn }: Props): ReactElem
                   field={field}
                   value={bag[field]}
                   label={label}
-                  aria-invalid={!!errorOf(field)}
+                  aria-invalid={oversize || !!errorOf(field)}
                 />
               ))}
             </Stack>
@@ -100,7 +111,8 @@ export function BagFields({ bag, problems, checked, focusOn }: Props): ReactElem
           field="weightLb"
           value={bag.weightLb}
           label="Packed weight"
-          unit="lb"
+          unit={/[a-z]/i.test(bag.weightLb) ? undefined : 'lb'}
+          hint={conversionNote(bag.weightLb, 'lb')}
           error={errorOf('weightLb')}
         />
         <BagInput
@@ -112,6 +124,7 @@ export function BagFields({ bag, problems, checked, focusOn }: Props): ReactElem
           error={errorOf('declaredValueCents')}
         />
       </Stack>
+      {question && <Notice kind="warning" message={question} testID="bag-weight-question" />}
       <Coverage bag={bag} onChange={(coverage) => change({ coverage })} />
       <BagInput
         {...shared}

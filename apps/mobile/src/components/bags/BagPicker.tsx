@@ -1,11 +1,13 @@
 import { formatSides, type Product } from '@luggage/core';
-import Luggage from 'lucide-react-native/icons/luggage';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
-import type { BagValues } from '../../../data/bag-draft';
-import { Stack } from '../../../kit/Stack';
-import { Text } from '../../../kit/Text';
+import type { BagValues } from '../../data/bag-draft';
+import { Button } from '../../kit/Button';
+import { Stack } from '../../kit/Stack';
+import { Text } from '../../kit/Text';
+import { picturesOf } from '../product-pictures';
 import { BagTile } from './BagTile';
+import { BagTileGrid } from './BagTileGrid';
 import { appBag, BLANK_BAG, presetBag, PRESETS } from './presets';
 
 interface Props {
@@ -20,42 +22,42 @@ export function BagPicker({ spareBags, onPick }: Props): ReactElement {
       {spareBags.length > 0 && (
         <Stack gap="sm">
           <Text variant="overline">My bags</Text>
-          <Stack row wrap gap="sm" style={{ alignItems: 'stretch' }}>
+          <BagTileGrid>
             {spareBags.map((model, at) => (
               <BagTile
                 key={at}
-                icon={Luggage}
+                picture={picturesOf(model.sku)[0]}
                 name={model.name}
                 note={formatSides(model)}
                 onPress={() => onPick(appBag(model))}
                 testID={`add-owned-${at + 1}`}
               />
             ))}
-          </Stack>
+          </BagTileGrid>
         </Stack>
       )}
       <Stack gap="sm">
         <Text variant="overline">Your own bag or box</Text>
-        <Stack row wrap gap="sm" style={{ alignItems: 'stretch' }}>
+        <BagTileGrid>
           {PRESETS.map((preset) => (
             <BagTile
               key={preset.id}
-              icon={preset.icon}
+              picture={preset.picture}
               name={preset.name}
               note={formatSides(preset)}
               onPress={() => onPick(presetBag(preset))}
               testID={`add-${preset.id}`}
             />
           ))}
-          <BagTile
-            icon={Ruler}
-            name="Custom size"
-            note="Any box or case"
-            onPress={() => onPick(BLANK_BAG)}
-            testID="add-custom"
-          />
-        </Stack>
+        </BagTileGrid>
       </Stack>
+      <Button
+        kind="outlined"
+        icon={Ruler}
+        label="Custom size"
+        onPress={() => onPick(BLANK_BAG)}
+        testID="add-custom"
+      />
     </Stack>
   );
 }

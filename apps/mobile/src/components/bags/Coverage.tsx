@@ -1,8 +1,8 @@
 import { coverageFeeCents, formatCents, INCLUDED_LIABILITY_CENTS, LIMITS, readCents } from '@luggage/core';
 import type { ReactElement } from 'react';
-import type { BagDraft } from '../../../data/bag-draft';
-import { SwitchRow } from '../../../kit/SwitchRow';
-import { Text } from '../../../kit/Text';
+import type { BagDraft } from '../../data/bag-draft';
+import { SwitchRow } from '../../kit/SwitchRow';
+import { Text } from '../../kit/Text';
 
 const INCLUDED = formatCents(INCLUDED_LIABILITY_CENTS).replace('.00', '');
 

@@ -1,11 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { BAG_FIELDS, type BagField } from '../../../data/bag-draft';
-import { Field, type FieldProps } from '../../../kit/Field';
+import { BAG_FIELDS, type BagField } from '../../data/bag-draft';
+import { Field, type FieldProps } from '../../kit/Field';
 import type { FieldFocus } from '../field-focus';
+import { MEASURE_INPUT } from '../input-kinds';
 
-interface Props extends Pick<FieldProps, 'label' | 'value' | 'prefix' | 'unit' | 'error'> {
-  'aria-invalid'?: boolean;
+interface Props extends Pick<
+  FieldProps,
+  'label' | 'value' | 'prefix' | 'unit' | 'hint' | 'error' | 'aria-invalid'
+> {
   field: BagField;
   fields: FieldFocus<BagField>;
   onType: (field: BagField, text: string) => void;
@@ -24,7 +27,7 @@ export const BagInput = memo(function BagInput({ field, fields, onType, ...input
       testID={`bag-${field}`}
       {...(next
         ? {
-            inputMode: 'decimal',
+            ...(field === 'declaredValueCents' ? { inputMode: 'decimal' } : MEASURE_INPUT),
             selectTextOnFocus: true,
             returnKeyType: 'next',
             submitBehavior: 'submit',

@@ -1,5 +1,5 @@
 import { type RefCallback, useState } from 'react';
-import type { Focusable } from '../../kit/reveal';
+import type { Focusable } from '../kit/reveal';
 
 export interface FieldFocus<Name> {
   refOf: (name: Name) => RefCallback<Focusable>;

@@ -1,32 +1,35 @@
-import { formatSides } from '@luggage/core';
+import { formatSides, type Product } from '@luggage/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Copy from 'lucide-react-native/icons/copy';
-import Luggage from 'lucide-react-native/icons/luggage';
-import Package from 'lucide-react-native/icons/package';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type BagDraft, bagDraftName, measuredBags, readBag } from '../../../data/bag-draft';
-import { useAppSelector } from '../../../data/store';
-import { IconWell } from '../../../kit/IconWell';
-import { outlined } from '../../../kit/shapes';
-import { Stack } from '../../../kit/Stack';
-import { Tappable } from '../../../kit/Tappable';
-import { Text } from '../../../kit/Text';
-import { TextLink } from '../../../kit/TextLink';
-import { color, space, tones } from '../../../kit/tokens';
+import { type BagDraft, bagDraftName, type BagValues, measuredBags, readBag } from '../../data/bag-draft';
+import { outlined } from '../../kit/shapes';
+import { Stack } from '../../kit/Stack';
+import { Tappable } from '../../kit/Tappable';
+import { Text } from '../../kit/Text';
+import { TextLink } from '../../kit/TextLink';
+import { color, corner, space, tones } from '../../kit/tokens';
+import { picturesOf } from '../product-pictures';
 import { BagFields, type FocusRequest } from './BagFields';
+import { BagPicture } from './BagPicture';
+import { presetOf } from './presets';
 
 interface Props {
+  bag: BagDraft;
+  /** Set for one of our bags. */
+  model: Product | undefined;
   position: number;
   /** Set while this is the open bag. */
   focusOn: FocusRequest | undefined;
   checked: boolean;
   canDuplicate: boolean;
-  onToggle: (position: number) => void;
-  onDuplicate: (position: number) => void;
-  onRemove: (position: number) => void;
+  onEdit: (key: string, changes: Partial<BagValues>) => void;
+  onToggle: (key: string) => void;
+  onDuplicate: (bag: BagDraft) => void;
+  onRemove: (bag: BagDraft, position: number) => void;
 }
 
 function summaryOf(bag: BagDraft, open: boolean): { text: string; tint?: string } {
@@ -37,13 +40,13 @@ function summaryOf(bag: BagDraft, open: boolean): { text: string; tint?: string 
   return { text: unweighed ? formatSides(unweighed) : 'Enter its size and weight' };
 }
 
-/** Reads its own bag from the store, so that typing in one bag renders no other. */
-export const BagCard = memo(function BagCard(props: Props): ReactElement | null {
-  const { position, focusOn, checked, canDuplicate, onToggle, onDuplicate, onRemove } = props;
-  const bag = useAppSelector((state) => state.draft.bags[position - 1]);
+/** Typing in one bag renders no other. */
+export const BagCard = memo(function BagCard(props: Props): ReactElement {
+  const { bag, model, position, focusOn, checked, canDuplicate, onEdit, onToggle, onDuplicate, onRemove } =
+    props;
   // A typed letter shows first, and the words made from it follow.
   const described = useDeferredValue(bag);
-  if (!bag || !described) return null;
+  const picture = model ? picturesOf(model.sku)[0] : presetOf(described)?.picture;
   const name = bagDraftName(described, position);
   const summary = summaryOf(described, !!focusOn);
   const Chevron = focusOn ? ChevronUp : ChevronDown;
@@ -55,7 +58,7 @@ export const BagCard = memo(function BagCard(props: Props): ReactElement | null 
         spokenLabel={`Duplicate ${name}`}
         color={color.text}
         disabled={!canDuplicate}
-        onPress={() => onDuplicate(position)}
+        onPress={() => onDuplicate(bag)}
         testID="bag-duplicate"
       />
       <TextLink
@@ -63,7 +66,7 @@ export const BagCard = memo(function BagCard(props: Props): ReactElement | null 
         label="Remove"
         spokenLabel={`Remove ${name}`}
         color={tones.trouble.text}
-        onPress={() => onRemove(position)}
+        onPress={() => onRemove(bag, position)}
         testID="bag-remove"
       />
     </Stack>
@@ -72,11 +75,11 @@ export const BagCard = memo(function BagCard(props: Props): ReactElement | null 
     <View style={outlined} testID={`bag-${position}`}>
       <Tappable
         aria-expanded={!!focusOn}
-        onPress={() => onToggle(position)}
+        onPress={() => onToggle(bag.key)}
         style={styles.head}
         testID={`bag-${position}-toggle`}
       >
-        <IconWell icon={bag.packaging === 'box' ? Package : Luggage} />
+        <BagPicture picture={picture} packaging={bag.packaging} style={styles.picture} />
         <Stack grow gap="none">
           <Text variant="heading">{name}</Text>
           <Text variant="note" color={summary.tint}>
@@ -87,7 +90,7 @@ export const BagCard = memo(function BagCard(props: Props): ReactElement | null 
       </Tappable>
       {focusOn && (
         <Stack gap="xs" style={styles.body}>
-          <BagFields bag={bag} problems={readBag(bag).problems} checked={checked} focusOn={focusOn} />
+          <BagFields bag={bag} model={model} checked={checked} focusOn={focusOn} onEdit={onEdit} />
           {actions}
         </Stack>
       )}
@@ -96,6 +99,13 @@ export const BagCard = memo(function BagCard(props: Props): ReactElement | null 
 });
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  picture: { width: 48, height: 48, borderRadius: corner.card },
   body: { paddingHorizontal: space.lg, paddingBottom: space.xs },
 });
