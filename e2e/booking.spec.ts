@@ -173,7 +173,7 @@ test('a resumed draft leads back to the day that has passed and the address that
   await server.setClock('2027-03-18T15:00:00Z');
   await tap('refresh-rates');
   await wizard.at('Collection');
-  await expect(get('setback')).toContainText('Choose a business day from Fri, Mar 19');
+  await expect(get('sent-back')).toContainText('Choose a business day from Fri, Mar 19');
   await tap('pickup-day-2027-03-19');
   await wizard.leave('Collection');
 
@@ -184,7 +184,7 @@ test('a resumed draft leads back to the day that has passed and the address that
   }
   await page.reload();
   await wizard.at('FromTo');
-  await expect(get('setback')).toContainText('no longer saved');
+  await expect(get('sent-back')).toContainText('no longer saved');
   await tap('to-change');
   await get('address-search').fill('harbor 17 MARINA');
   await checkView(page, 'booking-addresses-search');

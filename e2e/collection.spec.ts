@@ -156,7 +156,7 @@ test('the list follows a typed ZIP or a granted location, and outlasts one that 
   );
   await page.clock.install();
   await page.goto(`/trips/${trip.id}/locations`);
-  const [caption, setback, zip] = ['map-caption', 'location-setback', 'search-zip'].map((id) =>
+  const [caption, locateProblem, zip] = ['map-caption', 'location-problem', 'search-zip'].map((id) =>
     page.getByTestId(id),
   );
   await expect(caption).toContainText('Boston, MA 02108');
@@ -165,7 +165,9 @@ test('the list follows a typed ZIP or a granted location, and outlasts one that 
   // Granting nothing denies everything else.
   await context.grantPermissions([]);
   await page.getByTestId('use-my-location').click();
-  await expect(setback).toHaveText('Location access is off. These locations are near Boston, MA 02108.');
+  await expect(locateProblem).toHaveText(
+    'Location access is off. These locations are near Boston, MA 02108.',
+  );
   await expect(rows(page).first()).toContainText(', MA');
   await checkView(page, 'collection-locations-denied');
 
@@ -197,7 +199,9 @@ test('the list follows a typed ZIP or a granted location, and outlasts one that 
   await rows(page).nth(1).click();
   await expect(rows(page).nth(1)).toBeChecked();
   await page.clock.fastForward(10_000);
-  await expect(setback).toContainText('We couldn’t find your location. These locations are near Boston');
+  await expect(locateProblem).toContainText(
+    'We couldn’t find your location. These locations are near Boston',
+  );
   await expect(page.getByTestId('use-my-location')).toBeEnabled();
 });
 

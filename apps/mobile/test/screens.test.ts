@@ -17,7 +17,7 @@ test('finds drop-off locations with location refused and granted, on the app’s
   await app.tap(/^pin-/);
 
   await app.tap('use-my-location');
-  await app.find('location-setback');
+  await app.find('location-problem');
   await app.read(/ from .*02108/);
   device.position = { latitude: 41.88, longitude: -87.63 };
   await app.tap('use-my-location');

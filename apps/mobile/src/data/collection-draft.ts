@@ -12,6 +12,8 @@ import { z } from 'zod';
 export const collectionDraftSchema = z.object({
   method: z.enum(['pickup', 'dropoff']),
   date: z.string().nullable(),
+  /** The day is the app's suggestion, so it moves with the recommendation. */
+  dateSuggested: z.boolean().default(false),
   readyTime: z.string(),
   closeTime: z.string(),
   spot: pickupSpot.nullable(),
@@ -26,6 +28,7 @@ export type CollectionDraft = z.infer<typeof collectionDraftSchema>;
 export const EMPTY_COLLECTION: CollectionDraft = {
   method: 'pickup',
   date: null,
+  dateSuggested: false,
   readyTime: '09:00',
   closeTime: '17:00',
   spot: null,
@@ -57,7 +60,11 @@ export function toCollectionInput(draft: CollectionDraft): CollectionInput | nul
 }
 
 export function withShipDate(draft: CollectionDraft, date: string): CollectionDraft {
-  return { ...draft, date };
+  return { ...draft, date, dateSuggested: false };
+}
+
+export function withoutAddress(draft: CollectionDraft): CollectionDraft {
+  return { ...draft, addressId: null, spot: null, note: '', location: null };
 }
 
 /** Another From address brings its own spot and note: a gate code must never follow the traveller elsewhere. */
@@ -71,6 +78,7 @@ export function collectionOfTrip(trip: Trip): CollectionDraft {
   return {
     method: trip.collection,
     date: trip.shipDate,
+    dateSuggested: false,
     readyTime: trip.readyTime ?? EMPTY_COLLECTION.readyTime,
     closeTime: trip.closeTime ?? EMPTY_COLLECTION.closeTime,
     spot: trip.pickupSpot,

@@ -1,67 +1,38 @@
-import { LIMITS, PAYMENT_METHODS, quotedTripSchema, quoteRoutes, type Trip } from '@luggage/core';
+import { isSamePlace, LIMITS } from '@luggage/core';
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
-import { type BagDraft, bagDraftSchema, type BagValues, bagValuesOf, freeNickname } from './bag-draft';
-import { type CollectionDraft, collectionDraftSchema, EMPTY_COLLECTION } from './collection-draft';
-import { WIZARD_STEPS } from './navigation';
+import { type BagDraft, type BagValues, freeNickname } from './bag-draft';
+import { type CollectionDraft, withoutAddress } from './collection-draft';
+import { type Door, type Draft, EMPTY_DRAFT, NO_HOLD } from './draft-schema';
 
-/** The trip being put together in the wizard. A stored draft that does not fit this is dropped. */
-export const draftSchema = z.object({
-  fromAddressId: z.string().nullable(),
-  toAddressId: z.string().nullable(),
-  holdFor: z.object({ wanted: z.boolean(), guestName: z.string(), arrivalDate: z.string().nullable() }),
-  needBy: z.string().nullable(),
-  bags: z.array(bagDraftSchema),
-  collection: collectionDraftSchema,
-  /** The latest quote, the request that it answers, and when it came by this device's clock. */
-  rates: z.object({ request: z.string(), answer: quotedTripSchema, receivedAt: z.number() }).nullable(),
-  serviceCode: z.string().nullable(),
-  /** The delivery date that the traveller accepted although it is after `needBy`. */
-  acceptedLateDate: z.string().nullable(),
-  promoText: z.string(),
-  /** The applied code, and what it makes of one quote. */
-  promo: quoteRoutes.tryPromo.response.extend({ quoteId: z.string() }).nullable(),
-  acceptedTerms: z.boolean(),
-  paymentMethodRef: z.string(),
-  /** Why the server sent the traveller back to a step. */
-  setback: z.object({ step: z.enum(WIZARD_STEPS), message: z.string() }).nullable(),
-});
-export type Draft = z.infer<typeof draftSchema>;
+export { type Draft, draftSchema } from './draft-schema';
 
-const initialState: Draft = {
-  fromAddressId: null,
-  toAddressId: null,
-  holdFor: { wanted: false, guestName: '', arrivalDate: null },
-  needBy: null,
-  bags: [],
-  collection: EMPTY_COLLECTION,
-  rates: null,
-  serviceCode: null,
-  acceptedLateDate: null,
-  promoText: '',
-  promo: null,
-  acceptedTerms: false,
-  paymentMethodRef: PAYMENT_METHODS[0].ref,
-  setback: null,
-};
+/** Whether replacing the draft would lose something that the traveller entered. */
+export function isBegun({ bags, toAddressId }: Draft): boolean {
+  return bags.length > 0 || toAddressId !== null;
+}
+
+function hasMoved(was: Door, now: Door): boolean {
+  return was !== null && (now === null || !isSamePlace(was, now));
+}
 
 export const draftSlice = createSlice({
   name: 'draft',
-  initialState,
+  initialState: EMPTY_DRAFT,
   reducers: {
     draftChanged(draft, { payload }: PayloadAction<Partial<Draft>>) {
       Object.assign(draft, payload);
     },
-    draftCleared: () => initialState,
-    /** Copies a trip's addresses, bags and way of collection. Its dates are left for the traveller to choose. */
-    draftFromTrip(_draft, { payload: { trip, reversed } }: PayloadAction<{ trip: Trip; reversed: boolean }>) {
-      return {
-        ...initialState,
-        fromAddressId: reversed ? trip.toAddressId : trip.fromAddressId,
-        toAddressId: reversed ? trip.fromAddressId : trip.toAddressId,
-        bags: trip.parcels.map((parcel) => ({ ...bagValuesOf(parcel), key: parcel.id })),
-        collection: { ...EMPTY_COLLECTION, method: trip.collection },
-      };
+    draftCleared: () => EMPTY_DRAFT,
+    /** Takes a draft made by `draft-starts.ts`. */
+    draftStarted: (_draft, { payload }: PayloadAction<Draft>) => payload,
+    /** A gate code, a counter and "Hold for" belong to a door, so they go when it is swapped or edited. */
+    doorsSeen(draft, { payload: doors }: PayloadAction<Draft['doors']>) {
+      if (hasMoved(draft.doors.from, doors.from)) draft.collection = withoutAddress(draft.collection);
+      if (hasMoved(draft.doors.to, doors.to)) {
+        draft.holdFor = NO_HOLD;
+        if (draft.returnLeg) draft.returnLeg.collection = withoutAddress(draft.returnLeg.collection);
+      }
+      draft.doors = doors;
     },
     collectionChanged(draft, { payload }: PayloadAction<CollectionDraft>) {
       draft.collection = payload;
@@ -85,7 +56,8 @@ export const draftSlice = createSlice({
 export const {
   draftChanged,
   draftCleared,
-  draftFromTrip,
+  draftStarted,
+  doorsSeen,
   collectionChanged,
   bagAdded,
   bagChanged,

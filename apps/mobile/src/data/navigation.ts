@@ -33,7 +33,7 @@ export type RootParams = Record<(typeof SIGNED_OUT_SCREENS)[number], undefined> 
   PayBalance: { orderId: string };
   OrdersAdmin: undefined;
   Addresses: undefined;
-  AddressForm: { addressId?: string; pickFor?: AddressPurpose } | undefined;
+  AddressForm: { addressId?: string; pickFor?: AddressPurpose; zip?: string } | undefined;
   MyBags: undefined;
   AddBag: undefined;
   Profile: undefined;

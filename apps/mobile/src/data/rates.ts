@@ -69,7 +69,8 @@ export async function requestRates(): Promise<Failure | undefined> {
   const request = selectQuoteRequest(store.getState());
   if (!request) return undefined;
   const { body, signature } = request;
-  const tripId = store.getState().draft.rates?.answer.tripId;
+  const { rates, scheduledTripId } = store.getState().draft;
+  const tripId = rates?.answer.tripId ?? scheduledTripId;
   const ticket = ++requestsSent;
   const overtaken = (): boolean =>
     ticket !== requestsSent || selectQuoteRequest(store.getState())?.signature !== signature;

@@ -36,11 +36,11 @@ export function AreaSearchBar({ search }: { search: AreaSearch }): ReactElement 
         />
       </Stack>
       <ErrorText message={search.zipError} testID="search-zip-error" />
-      {search.setback && (
+      {search.locateProblem && (
         <Notice
           kind="info"
-          message={`${search.setback} These locations are near ${search.area.name}.`}
-          testID="location-setback"
+          message={`${search.locateProblem} These locations are near ${search.area.name}.`}
+          testID="location-problem"
         />
       )}
     </Stack>

@@ -7,7 +7,7 @@ const PATIENCE_MS = 10_000;
 /** No road in the service area is this far from every ZIP. */
 const ABROAD_MILES = 100;
 
-const SETBACKS = {
+const LOCATE_PROBLEMS = {
   denied: 'Location access is off.',
   unavailable: 'We couldn’t find your location.',
   abroad: 'You seem to be outside the service area.',
@@ -32,7 +32,7 @@ export interface AreaSearch {
   locate: () => void;
   locating: boolean;
   /** Why the traveller's own position is not in use. */
-  setback: string | undefined;
+  locateProblem: string | undefined;
 }
 
 /** The table is large, so it loads on demand. Without it the list still shows, but with no miles. */
@@ -52,11 +52,11 @@ async function areaOfZip(zip: string): Promise<SearchArea | string> {
 
 async function areaOfDevice(): Promise<SearchArea | string> {
   const origin = await findPosition();
-  if (typeof origin === 'string') return SETBACKS[origin];
+  if (typeof origin === 'string') return LOCATE_PROBLEMS[origin];
   const place = (await loadZips())?.nearestZip(origin);
-  if (!place) return SETBACKS.unavailable;
+  if (!place) return LOCATE_PROBLEMS.unavailable;
   return milesBetween(origin, place) > ABROAD_MILES
-    ? SETBACKS.abroad
+    ? LOCATE_PROBLEMS.abroad
     : { zip: place.zip, origin, name: 'you' };
 }
 
@@ -67,7 +67,7 @@ export function useAreaSearch(startZip: string): AreaSearch {
   const [typedZip, setTypedZip] = useState(firstZip);
   const [zipError, setZipError] = useState<string>();
   const [locating, setLocating] = useState(false);
-  const [setback, setSetback] = useState<string>();
+  const [locateProblem, setLocateProblem] = useState<string>();
   const latestSearch = useRef(0);
 
   useEffect(() => {
@@ -82,7 +82,7 @@ export function useAreaSearch(startZip: string): AreaSearch {
     // A fix that comes later still counts, since the wait may have been the permission dialog.
     const timer = setTimeout(() => {
       setLocating(false);
-      setSetback(SETBACKS.unavailable);
+      setLocateProblem(LOCATE_PROBLEMS.unavailable);
     }, PATIENCE_MS);
     return () => clearTimeout(timer);
   }, [locating]);
@@ -95,7 +95,7 @@ export function useAreaSearch(startZip: string): AreaSearch {
     const found = await finding;
     if (turn !== latestSearch.current) return null;
     setLocating(false);
-    setSetback(undefined);
+    setLocateProblem(undefined);
     setZipError(undefined);
     if (typeof found === 'string') {
       onProblem(found);
@@ -110,7 +110,7 @@ export function useAreaSearch(startZip: string): AreaSearch {
     typedZip,
     zipError,
     locating,
-    setback,
+    locateProblem,
     typeZip(text): void {
       setTypedZip(text);
       setZipError(undefined);
@@ -123,8 +123,8 @@ export function useAreaSearch(startZip: string): AreaSearch {
     },
     locate(): void {
       setLocating(true);
-      setSetback(undefined);
-      void search(areaOfDevice(), setSetback).then((found) => found && setTypedZip(found.zip));
+      setLocateProblem(undefined);
+      void search(areaOfDevice(), setLocateProblem).then((found) => found && setTypedZip(found.zip));
     },
   };
 }

@@ -13,8 +13,8 @@ import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { color, corner, space } from '../../kit/tokens';
 import { Screen } from '../../components/Screen';
-import { Spotlight } from './Spotlight';
-import { STEP_TITLES } from './step-titles';
+import { ScrollIntoView } from './ScrollIntoView';
+import { STEP_TITLES } from '../../components/step-titles';
 import { useStepGuard } from './steps';
 
 interface Props {
@@ -50,7 +50,7 @@ export function WizardFrame(props: Props): ReactElement {
     children,
   } = props;
   const navigation = useAppNavigation();
-  const setback = useAppSelector((state) => state.draft.setback);
+  const sentBack = useAppSelector((state) => state.draft.sentBack);
   const paying = useAppSelector(selectPaying);
   useStepGuard(step);
   const position = WIZARD_STEPS.indexOf(step) + 1;
@@ -99,10 +99,10 @@ export function WizardFrame(props: Props): ReactElement {
         </>
       }
     >
-      {setback?.step === step && (
-        <Spotlight>
-          <Notice kind="warning" message={setback.message} testID="setback" />
-        </Spotlight>
+      {sentBack?.step === step && (
+        <ScrollIntoView>
+          <Notice kind="warning" message={sentBack.message} testID="sent-back" />
+        </ScrollIntoView>
       )}
       {news}
       <Stack gap="xs">

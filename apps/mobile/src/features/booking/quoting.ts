@@ -3,7 +3,7 @@ import { draftChanged } from '../../data/draft';
 import type { Failure } from '../../data/failure';
 import { requestRates } from '../../data/rates';
 import { store } from '../../data/store';
-import { setbackFor } from './setback';
+import { sentBackBy } from './sent-back';
 
 const ADDRESS_GONE = 'An address of this trip is no longer saved. Choose another.';
 
@@ -15,7 +15,7 @@ interface Quoting {
 }
 
 export function reportAddressGone(): void {
-  store.dispatch(draftChanged({ setback: { step: 'FromTo', message: ADDRESS_GONE } }));
+  store.dispatch(draftChanged({ sentBack: { step: 'FromTo', message: ADDRESS_GONE } }));
 }
 
 /** Asks for fresh rates. A refusal that an earlier step can put right leads back to that step. */
@@ -29,7 +29,7 @@ export function useQuoting(): Quoting {
     if (ticket !== runs.current) return false;
     setState({ busy: false, failure });
     if (failure?.code === 'not_found') reportAddressGone();
-    else if (failure) store.dispatch(draftChanged({ setback: setbackFor(failure) }));
+    else if (failure) store.dispatch(draftChanged({ sentBack: sentBackBy(failure) }));
     return !failure;
   }, []);
   return { ...state, run };

@@ -1,6 +1,6 @@
 import { type ScreenSpec, WIZARD_STEPS, type WizardStep } from '../../data/navigation';
 import { lazyScreen } from '../../components/lazy-screen';
-import { STEP_TITLES } from './step-titles';
+import { STEP_TITLES } from '../../components/step-titles';
 
 const PATHS: Record<WizardStep, string> = {
   FromTo: 'book/addresses',

@@ -21,19 +21,24 @@ const IS_DONE: Record<WizardStep, (state: AppState) => boolean> = {
 function detour(state: AppState, step: WizardStep): WizardStep | undefined {
   if (selectPaying(state)) return step === 'Review' ? undefined : 'Review';
   return WIZARD_STEPS.slice(0, WIZARD_STEPS.indexOf(step)).find(
-    (earlier) => state.draft.setback?.step === earlier || !IS_DONE[earlier](state),
+    (earlier) => state.draft.sentBack?.step === earlier || !IS_DONE[earlier](state),
   );
 }
 
-/** However a step was reached, leads to an open payment or back to the first step that needs attention. */
+/**
+ * However a step was reached, leads to an open payment or back to the first step that needs attention.
+ * Otherwise it notes the step, for Home to continue at.
+ */
 export function useStepGuard(step: WizardStep): void {
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const focused = useIsFocused();
   const target = useAppSelector((state) => (focused ? detour(state, step) : undefined));
   useEffect(() => {
     if (target === 'Review') navigation.reset(wizardAt(target).state);
     else if (target) navigation.popTo(target);
-  }, [navigation, target]);
+    else if (focused) dispatch(draftChanged({ step }));
+  }, [dispatch, navigation, focused, step, target]);
 }
 
 /** Gives the function that opens the step after this one. */
@@ -42,7 +47,7 @@ export function useNextStep(step: WizardStep): () => void {
   const dispatch = useAppDispatch();
   return () => {
     const next = WIZARD_STEPS[WIZARD_STEPS.indexOf(step) + 1];
-    dispatch(draftChanged({ setback: null }));
+    dispatch(draftChanged({ sentBack: null }));
     if (next) navigation.navigate(next);
   };
 }

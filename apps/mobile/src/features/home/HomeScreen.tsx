@@ -13,6 +13,7 @@ import { LoadedList } from '../../components/LoadedList';
 import { RefreshButton } from '../../components/RefreshButton';
 import { Screen } from '../../components/Screen';
 import { TripCard } from '../../components/TripCard';
+import { DraftCard } from './DraftCard';
 import { Hero } from './Hero';
 import { OpenCallNotice } from './OpenCallNotice';
 
@@ -49,6 +50,7 @@ export function HomeScreen(): ReactElement {
         header={
           <>
             <OpenCallNotice />
+            <DraftCard />
             <Hero onPress={() => navigation.navigate('Booking')} />
             <Stack style={{ marginTop: space.sm }}>
               <Text variant="section">Your trips</Text>

@@ -1,46 +1,65 @@
-import { formatTown, type Trip } from '@luggage/core';
+import { formatStreet, formatTown, type Trip } from '@luggage/core';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { useStartDraft } from '../../components/start-draft';
+import { useAddresses } from '../../data/addresses';
 import { useOnline } from '../../data/connection';
-import { draftFromTrip } from '../../data/draft';
-import { useAppNavigation, wizardAt } from '../../data/navigation';
+import type { Draft } from '../../data/draft';
+import { draftOfReturn, draftToShipAgain } from '../../data/draft-starts';
+import { useAppNavigation } from '../../data/navigation';
 import { selectPaying } from '../../data/rates';
-import { useAppDispatch, useAppSelector } from '../../data/store';
+import { useAppSelector } from '../../data/store';
 import { MenuGroup } from '../../kit/MenuGroup';
 import { MenuItem } from '../../kit/MenuItem';
 
 export function TripMenu({ trip }: { trip: Trip }): ReactElement {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const online = useOnline();
-  // The draft belongs to that payment until its outcome is known.
+  const addresses = useAddresses().data;
+  const { start, dialog } = useStartDraft();
   const paying = useAppSelector(selectPaying);
 
-  const rebooking = (reversed: boolean): { note: string; disabled: boolean; onPress: () => void } => ({
-    note: paying
-      ? 'Available once your open payment ends'
-      : `The same ${trip.parcels.length > 1 ? 'bags' : 'bag'}, to ${formatTown(reversed ? trip.from : trip.to)}`,
+  /** Names the saved address as it is now, which may differ from this trip's copy of it. */
+  function describe({ bags, toAddressId }: Draft): string {
+    const same = `The same ${bags.length > 1 ? 'bags' : 'bag'}`;
+    const to = addresses?.find(({ id }) => id === toAddressId);
+    if (to) return `${same}, to ${formatStreet(to)}, ${formatTown(to)}`;
+    return addresses ? `${same}, to an address that you choose` : same;
+  }
+
+  const rebooking = (draft: Draft): { note: string; disabled: boolean; onPress: () => void } => ({
+    note: paying ? 'Available once your open payment ends' : describe(draft),
     disabled: paying || !online,
-    onPress(): void {
-      dispatch(draftFromTrip({ trip, reversed }));
-      navigation.navigate('Booking', wizardAt('Collection'));
-    },
+    onPress: () => start(draft),
   });
 
   return (
-    <MenuGroup>
-      {trip.status !== 'cancelled' && (
-        <MenuItem icon={Undo2} label="Book the return" {...rebooking(true)} testID="book-return" />
-      )}
-      <MenuItem icon={Repeat} label="Ship again" {...rebooking(false)} testID="ship-again" />
-      <MenuItem
-        icon={LifeBuoy}
-        label="Get help with this trip"
-        onPress={() => navigation.navigate('Support', { tripId: trip.id })}
-        testID="trip-support"
-      />
-    </MenuGroup>
+    <>
+      <MenuGroup>
+        {trip.status !== 'cancelled' && (
+          <MenuItem
+            icon={Undo2}
+            label="Book the return"
+            {...rebooking(draftOfReturn(trip))}
+            testID="book-return"
+          />
+        )}
+        <MenuItem
+          icon={Repeat}
+          label="Ship again"
+          {...rebooking(draftToShipAgain(trip))}
+          testID="ship-again"
+        />
+        <MenuItem
+          icon={LifeBuoy}
+          label="Get help with this trip"
+          onPress={() => navigation.navigate('Support', { tripId: trip.id })}
+          testID="trip-support"
+        />
+      </MenuGroup>
+      {dialog}
+    </>
   );
 }

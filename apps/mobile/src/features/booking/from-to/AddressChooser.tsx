@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { usePickedAddress } from '../../../data/addresses';
 import { useOnline } from '../../../data/connection';
 import { useAppNavigation } from '../../../data/navigation';
+import { useAppSelector } from '../../../data/store';
 import { FieldFrame } from '../../../kit/FieldFrame';
 import { MenuGroup } from '../../../kit/MenuGroup';
 import { MenuItem } from '../../../kit/MenuItem';
@@ -38,15 +39,17 @@ export function AddressChooser(props: Props): ReactElement {
   const navigation = useAppNavigation();
   const online = useOnline();
   const [browsing, setBrowsing] = useState(false);
+  const zip = useAppSelector((state) => state.draft.zips?.[end]);
   usePickedAddress(end, onChoose);
   const title = TITLES[end];
   const others = addresses.filter(({ id }) => id !== otherId);
-  const shown = chosen ? [chosen] : others.slice(0, SUGGESTIONS);
+  // An estimate's ZIP code with no saved address in it calls for a new one.
+  const shown = chosen ? [chosen] : others.slice(0, zip ? 0 : SUGGESTIONS);
   const adding = {
     icon: Plus,
-    label: 'Add an address',
+    label: zip && !chosen ? `Add the address in ${zip}` : 'Add an address',
     disabled: !online,
-    onPress: () => navigation.navigate('AddressForm', { pickFor: end }),
+    onPress: () => navigation.navigate('AddressForm', { pickFor: end, zip: chosen ? undefined : zip }),
     testID: `${end}-add`,
   };
   return (
@@ -78,7 +81,7 @@ export function AddressChooser(props: Props): ReactElement {
         {shown.length > 0 && <TextLink {...adding} spokenLabel={`Add an address to ship ${end}`} />}
         {(chosen ? addresses : others).length > shown.length && (
           <TextLink
-            label={chosen ? 'Change' : `See all ${addresses.length}`}
+            label={chosen ? 'Change' : zip ? 'Use a saved address' : `See all ${addresses.length}`}
             spokenLabel={chosen && `Change the ${title} address`}
             color={color.text}
             onPress={() => setBrowsing(true)}

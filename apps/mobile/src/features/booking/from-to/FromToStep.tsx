@@ -1,6 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { type ReactElement, useEffect, useState } from 'react';
-import { useAddresses, useAddressGone } from '../../../data/addresses';
+import { type ReactElement, useState } from 'react';
+import { useAddresses } from '../../../data/addresses';
 import { useCollectionOptions } from '../../../data/collection';
 import { draftChanged } from '../../../data/draft';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
@@ -8,10 +8,10 @@ import { TextLink } from '../../../kit/TextLink';
 import { color } from '../../../kit/tokens';
 import { Loaded } from '../../../components/Loaded';
 import { useFieldFocus } from '../../../components/field-focus';
-import { reportAddressGone } from '../quoting';
 import { useNextStep } from '../steps';
 import { WizardFrame } from '../WizardFrame';
 import { AddressChooser } from './AddressChooser';
+import { useEnds } from './ends';
 import { FROM_TO_FIELDS, type FromToField, fromToProblems } from './problems';
 import { StartOver } from './StartOver';
 import { TimingFields } from './TimingFields';
@@ -24,27 +24,16 @@ export function FromToStep(): ReactElement {
   const toId = useAppSelector((state) => state.draft.toAddressId);
   const holdFor = useAppSelector((state) => state.draft.holdFor);
   const needBy = useAppSelector((state) => state.draft.needBy);
-  const [from, to] = [fromId, toId].map((id) => addresses.data?.find((address) => address.id === id));
+  const { from, to } = useEnds(addresses.data);
   const clock = useCollectionOptions(from ? { query: { addressId: from.id } } : null);
   const { refOf, focus } = useFieldFocus<FromToField>();
   const [checked, setChecked] = useState(false);
-
-  const defaultId = addresses.data?.find((address) => address.isDefault && address.id !== toId)?.id;
-  useEffect(() => {
-    if (!fromId && defaultId) dispatch(draftChanged({ fromAddressId: defaultId }));
-  }, [dispatch, fromId, defaultId]);
-
-  // This step stays mounted behind the others, so it notices for all of them.
-  const gone = [useAddressGone(fromId), useAddressGone(toId)].includes(true);
-  useEffect(() => {
-    if (gone) reportAddressGone();
-  }, [gone]);
 
   const problems = fromToProblems({ from, to, holdFor, needBy }, clock.data?.today);
   const shown = checked ? problems : {};
 
   function setEnds(fromAddressId: string | null, toAddressId: string | null): void {
-    dispatch(draftChanged({ fromAddressId, toAddressId, setback: null }));
+    dispatch(draftChanged({ fromAddressId, toAddressId, sentBack: null }));
   }
 
   function onContinue(): void {

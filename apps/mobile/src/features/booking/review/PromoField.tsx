@@ -3,7 +3,7 @@ import { useOnline } from '../../../data/connection';
 import { draftChanged } from '../../../data/draft';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
 import { PromoEntry } from '../../../components/PromoEntry';
-import { Spotlight } from '../Spotlight';
+import { ScrollIntoView } from '../ScrollIntoView';
 import type { Checkout } from './checkout';
 
 export function PromoField({ checkout }: { checkout: Checkout }): ReactElement {
@@ -17,7 +17,7 @@ export function PromoField({ checkout }: { checkout: Checkout }): ReactElement {
     dispatch(draftChanged({ promoText }));
   };
   return (
-    <Spotlight when={!!promo.error}>
+    <ScrollIntoView when={!!promo.error}>
       <PromoEntry
         typed={text}
         onType={type}
@@ -29,6 +29,6 @@ export function PromoField({ checkout }: { checkout: Checkout }): ReactElement {
         disabled={!online || repricing}
         testID="promo"
       />
-    </Spotlight>
+    </ScrollIntoView>
   );
 }

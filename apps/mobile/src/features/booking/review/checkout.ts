@@ -10,7 +10,7 @@ import { selectChosenQuote, selectPaying } from '../../../data/rates';
 import { tripSeen } from '../../../data/saved';
 import { store, useAppSelector } from '../../../data/store';
 import { useQuoting } from '../quoting';
-import { setbackFor } from '../setback';
+import { sentBackBy } from '../sent-back';
 import { type PromoCheck, usePromoCheck } from './promo';
 
 /** Refusals that a fresh quote answers. */
@@ -72,7 +72,7 @@ export function useCheckout(): Checkout {
       if (STALE.includes(failure.code)) return void requote(body.promoCode);
       if (failure.fields?.promoCode) promo.drop(failure.message);
       setRefusal(failure);
-      store.dispatch(draftChanged({ setback: setbackFor(failure) }));
+      store.dispatch(draftChanged({ sentBack: sentBackBy(failure) }));
     },
   });
   const paying = payment.phase !== 'idle';

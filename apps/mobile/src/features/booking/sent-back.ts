@@ -5,7 +5,7 @@ const COLLECTION_FIELDS = /^(collection|pickup|shipDate|readyTime|closeTime|driv
 const FROM_TO_FIELDS = /^(fromAddressId|toAddressId|needBy|holdFor)/;
 
 /** The step that can put right what the server refused. */
-export function setbackFor({ fields = {} }: Failure): Draft['setback'] {
+export function sentBackBy({ fields = {} }: Failure): Draft['sentBack'] {
   const [path = '', message = ''] = Object.entries(fields)[0] ?? [];
   const bagIndex = /^parcels\.(\d+)/.exec(path)?.[1];
   if (bagIndex) return { step: 'Bags', message: `Bag ${Number(bagIndex) + 1}: ${message}` };

@@ -3,7 +3,13 @@ import { View } from 'react-native';
 import { RevealContext } from '../../kit/reveal';
 
 /** Scrolls to its content when it appears or `when` turns true, for news that a tap on the pinned button brought. */
-export function Spotlight({ when = true, children }: { when?: boolean; children: ReactNode }): ReactElement {
+export function ScrollIntoView({
+  when = true,
+  children,
+}: {
+  when?: boolean;
+  children: ReactNode;
+}): ReactElement {
   const view = useRef<View>(null);
   const reveal = use(RevealContext);
   useEffect(() => {

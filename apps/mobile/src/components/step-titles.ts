@@ -1,4 +1,4 @@
-import type { WizardStep } from '../../data/navigation';
+import type { WizardStep } from '../data/navigation';
 
 export const STEP_TITLES: Record<WizardStep, string> = {
   FromTo: 'From and to',
