@@ -74,7 +74,7 @@ test('drops what it cannot read of the cache, and keeps the rest', async () => {
   await app.read('No trips yet');
 
   const whole = JSON.parse(device.storage.get(ANSWERS));
-  const damaged = JSON.stringify({ ...whole, saved: { trips: [{ id: 7 }] } });
+  const damaged = JSON.stringify({ ...whole, answers: { activeTrips: { items: [7] } } });
   const anothers = JSON.stringify({ ...whole, userId: 'someone else' });
   for (const answers of [damaged, anothers, '{"userId']) {
     device.storage = new Map([...device.storage, [ANSWERS, answers]]);

@@ -2,13 +2,24 @@ import type { HandoffProof } from '@luggage/core';
 import { useEffect, useRef, useState } from 'react';
 import { type PasskeyPurpose, type PasskeyWindow, preparePasskeyWindow } from '../device/passkey-window';
 import { call } from './client';
-import { mutation, query } from './endpoints';
+import { api } from './api';
+import { request } from './endpoints';
+import { mutationHook, queryHook } from './hooks';
 import type { Failure, Outcome } from './failure';
 
-export const useOwnPasskeys = query('listOwnPasskeys', { tags: ['Passkeys'] });
-export const useAddPasskey = mutation('addPasskey', { tags: ['Passkeys'] });
-export const useRemovePasskey = mutation('removePasskey', { tags: ['Passkeys'] });
-export const usePasskeySignIn = mutation('signInWithPasskey');
+const accountPasskeysApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listOwnPasskeys: build.query({ queryFn: request('listOwnPasskeys'), providesTags: ['Passkeys'] }),
+    addPasskey: build.mutation({ queryFn: request('addPasskey'), invalidatesTags: ['Passkeys'] }),
+    removePasskey: build.mutation({ queryFn: request('removePasskey'), invalidatesTags: ['Passkeys'] }),
+    signInWithPasskey: build.mutation({ queryFn: request('signInWithPasskey') }),
+  }),
+});
+
+export const useOwnPasskeys = queryHook(accountPasskeysApi.useListOwnPasskeysQuery);
+export const useAddPasskey = mutationHook(accountPasskeysApi.useAddPasskeyMutation);
+export const useRemovePasskey = mutationHook(accountPasskeysApi.useRemovePasskeyMutation);
+export const usePasskeySignIn = mutationHook(accountPasskeysApi.useSignInWithPasskeyMutation);
 
 type Redeem = (proof: HandoffProof) => Promise<Outcome<unknown>>;
 

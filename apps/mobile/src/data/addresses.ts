@@ -1,31 +1,69 @@
 import type { Address } from '@luggage/core';
 import { useEffect, useEffectEvent } from 'react';
-import { mutation, wholeListQuery } from './endpoints';
-import type { Loadable } from './loadable';
+import { api } from './api';
+import { everyPage, request } from './endpoints';
+import { mutationHook, queryHook } from './hooks';
 import type { AddressPurpose } from './navigation';
 import { addressPicked } from './picked-address';
-import { addressesSeen, addressGone, addressSeen } from './saved';
-import { useAppDispatch, useAppSelector } from './store';
+import { type AppState, useAppDispatch, useAppSelector } from './store';
 
-const addressList = wholeListQuery('listAddresses', { tags: ['Addresses'], keep: addressesSeen });
-
-export const useAddAddress = mutation('addAddress', { tags: ['Addresses'], keep: addressSeen });
-export const useEditAddress = mutation('editAddress', { tags: ['Addresses'], keep: addressSeen });
-export const useRemoveAddress = mutation('removeAddress', {
-  tags: ['Addresses'],
-  keep: (_nothing, { params }) => addressGone(params.id),
+export const addressListApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listAddresses: build.query({ queryFn: everyPage(request('listAddresses')), providesTags: ['Addresses'] }),
+  }),
 });
 
-export function useAddresses(): Loadable<Address[]> {
-  return { ...addressList.useList(), data: useAppSelector((state) => state.saved.addresses) };
+type ListEdit = ReturnType<typeof addressListApi.util.updateQueryData>;
+
+/** The list changes at once, since the screen behind a form needs it before any reload. */
+function addressSaved(address: Address): ListEdit {
+  return addressListApi.util.updateQueryData('listAddresses', undefined, (list) => {
+    const index = list.findIndex(({ id }) => id === address.id);
+    if (index < 0) list.unshift(address);
+    else list[index] = address;
+  });
 }
 
-/** Whether the server's list, which `useAddresses` asks for, has come without this address. */
-export function useAddressGone(id: string | null | undefined): boolean {
-  return useAppSelector(
-    (state) =>
-      !!id && !state.saved.addresses?.some((address) => address.id === id) && addressList.selectFresh(state),
+function addressRemoved(id: string): ListEdit {
+  return addressListApi.util.updateQueryData('listAddresses', undefined, (list) =>
+    list.filter((address) => address.id !== id),
   );
+}
+
+const addressesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    addAddress: build.mutation({
+      queryFn: request('addAddress', addressSaved),
+      invalidatesTags: ['Addresses'],
+    }),
+    editAddress: build.mutation({
+      queryFn: request('editAddress', addressSaved),
+      invalidatesTags: ['Addresses'],
+    }),
+    removeAddress: build.mutation({
+      queryFn: request('removeAddress', (_nothing, { params }) => addressRemoved(params.id)),
+      invalidatesTags: ['Addresses'],
+    }),
+  }),
+});
+
+export const useAddresses = queryHook(addressListApi.useListAddressesQuery);
+export const useAddAddress = mutationHook(addressesApi.useAddAddressMutation);
+export const useEditAddress = mutationHook(addressesApi.useEditAddressMutation);
+export const useRemoveAddress = mutationHook(addressesApi.useRemoveAddressMutation);
+
+const selectList = addressListApi.endpoints.listAddresses.select();
+
+export function selectAddresses(state: AppState): Address[] | undefined {
+  return selectList(state).data;
+}
+
+/** Whether the server's list has come without this address, and is not being asked for again. */
+export function useAddressGone(id: string | null | undefined): boolean {
+  return useAppSelector((state) => {
+    const { isSuccess, data } = selectList(state);
+    return !!id && isSuccess && !data.some((address) => address.id === id);
+  });
 }
 
 /** Hears of the address that the form saved after being opened with `pickFor`. */

@@ -1,11 +1,32 @@
-import { mutation, pagedQuery } from './endpoints';
+import { api } from './api';
+import { inPages, request } from './endpoints';
+import { mutationHook, pagesHook } from './hooks';
 
-export const useRecords = pagedQuery('listRecords', { tags: ['Admin'] });
-export const useFlags = pagedQuery('listFlags', { tags: ['Admin'] });
-export const useStaffActivity = pagedQuery('listStaffActivity', { tags: ['Admin'] });
+const adminApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listRecords: build.infiniteQuery({ ...inPages(request('listRecords')), providesTags: ['Admin'] }),
+    listFlags: build.infiniteQuery({ ...inPages(request('listFlags')), providesTags: ['Admin'] }),
+    listStaffActivity: build.infiniteQuery({
+      ...inPages(request('listStaffActivity')),
+      providesTags: ['Admin'],
+    }),
+    markShipped: build.mutation({ queryFn: request('markShipped'), invalidatesTags: ['Admin', 'Orders'] }),
+    requestBalance: build.mutation({
+      queryFn: request('requestBalance'),
+      invalidatesTags: ['Admin', 'Orders'],
+    }),
+    retryFlag: build.mutation({ queryFn: request('retryFlag'), invalidatesTags: ['Admin'] }),
+    stopFlag: build.mutation({ queryFn: request('stopFlag'), invalidatesTags: ['Admin'] }),
+    resolveFlag: build.mutation({ queryFn: request('resolveFlag'), invalidatesTags: ['Admin'] }),
+  }),
+});
 
-export const useMarkShipped = mutation('markShipped', { tags: ['Admin', 'Orders'] });
-export const useRequestBalance = mutation('requestBalance', { tags: ['Admin', 'Orders'] });
-export const useRetryFlag = mutation('retryFlag', { tags: ['Admin'] });
-export const useStopFlag = mutation('stopFlag', { tags: ['Admin'] });
-export const useResolveFlag = mutation('resolveFlag', { tags: ['Admin'] });
+export const useRecords = pagesHook(adminApi.useListRecordsInfiniteQuery);
+export const useFlags = pagesHook(adminApi.useListFlagsInfiniteQuery);
+export const useStaffActivity = pagesHook(adminApi.useListStaffActivityInfiniteQuery);
+
+export const useMarkShipped = mutationHook(adminApi.useMarkShippedMutation);
+export const useRequestBalance = mutationHook(adminApi.useRequestBalanceMutation);
+export const useRetryFlag = mutationHook(adminApi.useRetryFlagMutation);
+export const useStopFlag = mutationHook(adminApi.useStopFlagMutation);
+export const useResolveFlag = mutationHook(adminApi.useResolveFlagMutation);

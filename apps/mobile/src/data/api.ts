@@ -13,12 +13,12 @@ const TAGS = [
 ] as const;
 export type Tag = (typeof TAGS)[number];
 
-/** Endpoints are added by the helpers in `endpoints.ts`. */
+/** The app's one cache. Each topic's file adds its endpoints with `api.injectEndpoints`. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
   tagTypes: TAGS,
   refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
-  refetchOnReconnect: true,
+  // Otherwise one slow request would hold back every reload.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

@@ -1,9 +1,18 @@
 import type { User } from '@luggage/core';
-import { mutation } from './endpoints';
+import { api } from './api';
+import { request } from './endpoints';
+import { mutationHook } from './hooks';
 import { useAppSelector } from './store';
 
-export const useSignIn = mutation('signIn');
-export const useSignUp = mutation('signUp');
+const authApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    signIn: build.mutation({ queryFn: request('signIn') }),
+    signUp: build.mutation({ queryFn: request('signUp') }),
+  }),
+});
+
+export const useSignIn = mutationHook(authApi.useSignInMutation);
+export const useSignUp = mutationHook(authApi.useSignUpMutation);
 
 export function useUser(): User | null {
   return useAppSelector((state) => state.user);

@@ -1,19 +1,17 @@
-import type { OwnedBag, Product } from '@luggage/core';
-import { mutation, wholeListQuery } from './endpoints';
-import type { Loadable } from './loadable';
-import { ownedBagsSeen, productsSeen } from './saved';
-import { useAppSelector } from './store';
+import { api } from './api';
+import { everyPage, request } from './endpoints';
+import { mutationHook, queryHook } from './hooks';
 
-const ownedBagList = wholeListQuery('listOwnedBags', { tags: ['OwnedBags'], keep: ownedBagsSeen });
-const productList = wholeListQuery('listProducts', { tags: ['Products'], keep: productsSeen });
+export const bagsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listOwnedBags: build.query({ queryFn: everyPage(request('listOwnedBags')), providesTags: ['OwnedBags'] }),
+    listProducts: build.query({ queryFn: everyPage(request('listProducts')), providesTags: ['Products'] }),
+    addOwnedBag: build.mutation({ queryFn: request('addOwnedBag'), invalidatesTags: ['OwnedBags'] }),
+    removeOwnedBag: build.mutation({ queryFn: request('removeOwnedBag'), invalidatesTags: ['OwnedBags'] }),
+  }),
+});
 
-export const useAddOwnedBag = mutation('addOwnedBag', { tags: ['OwnedBags'] });
-export const useRemoveOwnedBag = mutation('removeOwnedBag', { tags: ['OwnedBags'] });
-
-export function useOwnedBags(): Loadable<OwnedBag[]> {
-  return { ...ownedBagList.useList(), data: useAppSelector((state) => state.saved.ownedBags) };
-}
-
-export function useProducts(): Loadable<Product[]> {
-  return { ...productList.useList(), data: useAppSelector((state) => state.saved.products) };
-}
+export const useOwnedBags = queryHook(bagsApi.useListOwnedBagsQuery);
+export const useProducts = queryHook(bagsApi.useListProductsQuery);
+export const useAddOwnedBag = mutationHook(bagsApi.useAddOwnedBagMutation);
+export const useRemoveOwnedBag = mutationHook(bagsApi.useRemoveOwnedBagMutation);

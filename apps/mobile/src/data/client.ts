@@ -6,11 +6,12 @@ import {
   type RouteSpec,
   type SignedIn,
 } from '@luggage/core';
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { tokenVault } from '../device/token-vault';
 import { api } from './api';
 import { failed, type Outcome } from './failure';
 import { type CallInput, send } from './http';
-import { userChanged } from './session';
+import { selectOwnerId, signInEnded, userChanged } from './session';
 import { persistor, store } from './store';
 
 export type RouteName = keyof Routes;
@@ -23,39 +24,41 @@ let renewal: Promise<Outcome<unknown>> | undefined;
 let generation = 0;
 const cleanUps = new Set<() => unknown>();
 
-/** Registers work, such as deleting saved labels, for when the user leaves this device. */
+/** Registers work, such as deleting an unsent message, for when its user signs out or another signs in. */
 export function onSignOut(cleanUp: () => unknown): void {
   cleanUps.add(cleanUp);
 }
 
-async function switchTo(signedIn: SignedIn | null): Promise<void> {
-  const previous = store.getState().user;
-  const changed = previous?.id !== signedIn?.user.id;
-  tokens = { accessToken: signedIn?.accessToken, refreshToken: signedIn?.refreshToken };
-  store.dispatch(userChanged(signedIn?.user ?? null));
-  if (changed) {
+async function changeSession(change: UnknownAction, newTokens: typeof tokens): Promise<void> {
+  const before = store.getState();
+  tokens = newTokens;
+  const userId = userChanged.match(change) ? change.payload?.id : undefined;
+  // The cache is emptied first, so that no listener sees one user with another's answers.
+  if (userId !== before.user?.id) {
     generation += 1;
     renewal = undefined;
     store.dispatch(api.util.resetApiState());
   }
+  store.dispatch(change);
+  const ownerId = selectOwnerId(before);
   const chores = [
     () => tokenVault.keep(tokens.refreshToken),
     () => persistor.flush(),
-    ...(changed && previous ? cleanUps : []),
+    ...(ownerId && ownerId !== selectOwnerId(store.getState()) ? cleanUps : []),
   ];
   // Storage can fail. The tokens in memory still serve until the app closes.
   await Promise.allSettled(chores.map(async (chore) => await chore()));
 }
 
 /** Takes the answer of any call that signs in. */
-export function beginSession(signedIn: SignedIn): Promise<void> {
-  return switchTo(signedIn);
+export function beginSession({ user, accessToken, refreshToken }: SignedIn): Promise<void> {
+  return changeSession(userChanged(user), { accessToken, refreshToken });
 }
 
 /** Forgets the user on this device at once, then tells the server. */
 export async function signOut(): Promise<void> {
   const refreshToken = tokens.refreshToken ?? (await tokenVault.load().catch(() => undefined));
-  await switchTo(null);
+  await changeSession(userChanged(null), {});
   await send(routes.signOut, { body: { refreshToken } });
 }
 
@@ -70,8 +73,13 @@ async function renewTokens(): Promise<Outcome<unknown>> {
   }
   const outcome = await send(routes.refresh, { body: { refreshToken } });
   if (started !== generation) return failed('dropped');
-  if (outcome.ok) await switchTo(outcome.data as SignedIn);
-  else if (outcome.failure.kind === 'refused' && outcome.failure.status === 401) await switchTo(null);
+  const { user } = store.getState();
+  if (outcome.ok) await beginSession(outcome.data as SignedIn);
+  else if (user && outcome.failure.kind === 'refused' && outcome.failure.status === 401)
+    await changeSession(
+      signInEnded({ userId: user.id, email: user.email, reason: outcome.failure.message }),
+      {},
+    );
   return outcome;
 }
 

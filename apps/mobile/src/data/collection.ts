@@ -1,5 +1,18 @@
-import { query } from './endpoints';
+import { api } from './api';
+import { request } from './endpoints';
+import { queryHook } from './hooks';
 
-export const useCollectionOptions = query('getCollectionOptions', { tags: ['Addresses'] });
-export const useLocations = query('listLocations');
-export const useReschedulePreview = query('previewReschedule');
+const collectionApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getCollectionOptions: build.query({
+      queryFn: request('getCollectionOptions'),
+      providesTags: ['Addresses'],
+    }),
+    listLocations: build.query({ queryFn: request('listLocations') }),
+    previewReschedule: build.query({ queryFn: request('previewReschedule') }),
+  }),
+});
+
+export const useCollectionOptions = queryHook(collectionApi.useGetCollectionOptionsQuery);
+export const useLocations = queryHook(collectionApi.useListLocationsQuery);
+export const useReschedulePreview = queryHook(collectionApi.usePreviewRescheduleQuery);

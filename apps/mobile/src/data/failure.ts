@@ -11,8 +11,8 @@ export interface Failure {
   status?: number;
 }
 
-/** How a call ended. `accepted` marks a 202: the server is still working. */
-export type Outcome<Data> = { ok: true; data: Data; accepted: boolean } | { ok: false; failure: Failure };
+/** How a call ended. `call` marks a 202 as `accepted`: the server is still working. */
+export type Outcome<Data> = { ok: true; data: Data; accepted?: boolean } | { ok: false; failure: Failure };
 
 const MESSAGES: Record<Failure['kind'], string> = {
   refused: 'That could not be done.',

@@ -1,12 +1,12 @@
 import { isActiveTrip, type Trip } from '@luggage/core';
 import { labelShelf } from '../device/label-shelf';
-import { call, onSignOut } from './client';
 import { isOnline, onConnectionChange } from './connection';
 import type { Outcome } from './failure';
+import { selectKnownTrips } from './known-trips';
 import { type LabelFile, labelFilesOf } from './label-files';
 import { pause } from './pause';
-import { tripSeen } from './saved';
-import { persistor, store } from './store';
+import { store } from './store';
+import { loadTrip } from './trips';
 
 /** Before each trip's files. A new device may have hundreds to fetch, and the screens come first. */
 const REST_MS = 1_000;
@@ -17,7 +17,7 @@ const downloads = new Map<string, Promise<Outcome<unknown>>>();
 
 let holds = 0;
 
-const knownTrips = (): Trip[] => store.getState().saved.trips;
+const knownTrips = (): Trip[] => selectKnownTrips(store.getState());
 const allowedKeys = (trips: Trip[]): Set<string> =>
   new Set(trips.flatMap(labelFilesOf).map(({ key }) => key));
 
@@ -25,15 +25,10 @@ function unavailable(code: string, message: string): Outcome<string> {
   return { ok: false, failure: { kind: 'refused', code, message } };
 }
 
-async function reloadTrip(id: string): Promise<void> {
-  const outcome = await call('getTrip', { params: { id } });
-  if (outcome.ok) store.dispatch(tripSeen(outcome.data));
-}
-
 async function downloadToShelf({ tripId, key, download }: LabelFile): Promise<Outcome<unknown>> {
   const outcome = await download();
   if (!outcome.ok) {
-    if (outcome.failure.code === 'label_voided') await reloadTrip(tripId);
+    if (outcome.failure.code === 'label_voided') await loadTrip(tripId);
     return outcome;
   }
   if (!allowedKeys(knownTrips().filter(({ id }) => id === tripId)).has(key)) return WITHDRAWN;
@@ -55,7 +50,7 @@ async function findOrDownload(file: LabelFile): Promise<Outcome<string>> {
     if (!outcome.ok) return outcome;
     uri = await labelShelf.find(file.key);
   }
-  return uri ? { ok: true, accepted: false, data: uri } : WITHDRAWN;
+  return uri ? { ok: true, data: uri } : WITHDRAWN;
 }
 
 /** The URI of a file on this device, which is downloaded first if need be. It never throws. */
@@ -97,27 +92,18 @@ export function holdLabelDownloads(): () => void {
   return () => void (holds -= 1);
 }
 
-/** From now on, the labels on this device follow the trips in the store. */
+/** From now on, the labels on this device follow the trips in the store, which must have been restored. */
 export function keepLabelsSaved(): void {
   let followed: Trip[] | undefined;
-  let listed: string[] = [];
   let saving: Promise<unknown> | undefined;
   const follow = (): void => {
-    // Until the store is restored it has no trips, and every label would look withdrawn.
-    if (!persistor.getState().bootstrapped) return;
     followed = knownTrips();
-    // A trip that has left the active list may be cancelled, and too far down the past list to be seen there.
-    const active = store.getState().saved.tripIds.active ?? [];
-    for (const { id, status } of followed)
-      if (isActiveTrip(status) && listed.includes(id) && !active.includes(id)) void reloadTrip(id);
-    listed = active;
     void Promise.allSettled([removeWithdrawn()]);
     saving ??= Promise.allSettled([saveMissing()]).finally(() => (saving = undefined));
   };
   store.subscribe(() => {
     if (knownTrips() !== followed) follow();
   });
-  persistor.subscribe(follow);
   onConnectionChange(follow);
-  onSignOut(removeWithdrawn);
+  follow();
 }

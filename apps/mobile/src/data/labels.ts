@@ -1,13 +1,21 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useOnline } from './connection';
-import { mutation } from './endpoints';
+import { api } from './api';
+import { request } from './endpoints';
+import { mutationHook } from './hooks';
 import type { Outcome } from './failure';
 import type { LabelFile } from './label-files';
 import { openLabelFile } from './label-store';
 import type { Loadable } from './loadable';
-import { tripSeen } from './saved';
+import { tripSeen } from './known-trips';
 
-export const useResendLabels = mutation('resendLabels', { tags: ['Trips'], keep: tripSeen });
+const labelsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    resendLabels: build.mutation({ queryFn: request('resendLabels', tripSeen), invalidatesTags: ['Trips'] }),
+  }),
+});
+
+export const useResendLabels = mutationHook(labelsApi.useResendLabelsMutation);
 
 /** The URI of a file on this device. One that could not be fetched is tried again when the connection returns. */
 export function useLabelFile(file: LabelFile): Loadable<string> {

@@ -16,6 +16,11 @@ export interface PagedLoadable<Item> extends Loadable<Item[]> {
   loadMore: () => void;
 }
 
+/** RTK Query reports an exception as a `SerializedError`. */
+export function failureOf(error: Failure | SerializedError): Failure {
+  return 'kind' in error ? error : failed('server').failure;
+}
+
 interface Shown<Data> {
   data: Data | undefined;
   error: Failure | SerializedError | undefined;
@@ -51,8 +56,5 @@ export function useLoadable<Data>(
       stopFocus();
     };
   }, [navigation]);
-  return useMemo(
-    () => ({ data, failure: error && ('kind' in error ? error : failed('server').failure), refetch }),
-    [data, error, refetch],
-  );
+  return useMemo(() => ({ data, failure: error && failureOf(error), refetch }), [data, error, refetch]);
 }

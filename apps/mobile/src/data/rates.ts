@@ -7,6 +7,7 @@ import {
   type QuoteInput,
 } from '@luggage/core';
 import { createSelector } from '@reduxjs/toolkit';
+import { selectAddresses } from './addresses';
 import { readBag } from './bag-draft';
 import { call } from './client';
 import { toCollectionInput } from './collection-draft';
@@ -37,7 +38,7 @@ function quoteRequestOf(draft: Draft, addresses: Address[] | undefined): QuoteRe
 
 /** null while the draft is incomplete. */
 export const selectQuoteRequest = createSelector(
-  [(state: AppState) => state.draft, (state: AppState) => state.saved.addresses],
+  [(state: AppState) => state.draft, selectAddresses],
   quoteRequestOf,
 );
 

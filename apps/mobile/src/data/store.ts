@@ -3,21 +3,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore, type UnknownAction } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { type PersistedState, persistReducer, persistStore } from 'redux-persist';
-import { readAnswers, writeAnswers } from './answer-cache';
 import { api } from './api';
 import { cartSchema, cartSlice } from './cart';
 import { draftSchema, draftSlice } from './draft';
 import { pendingSchema, pendingSlice } from './pending';
 import { pickedAddressSlice } from './picked-address';
-import { type Saved, savedSlice } from './saved';
-import { sessionSlice, userChanged } from './session';
-
-/** Raise this when stored data keeps its shape but changes its meaning. */
-const STORAGE_VERSION = 1;
+import { endedSignInSchema, endedSignInSlice, selectOwnerId, sessionSlice, userChanged } from './session';
+import { STORAGE_VERSION, upgradeAccount } from './upgrade';
 
 /** What survives a restart, beside the saved answers. It is written as one record with its user, so no account can read another's. */
 const STORED = {
   user: userSchema,
+  endedSignIn: endedSignInSchema,
   draft: draftSchema,
   cart: cartSchema,
   pending: pendingSchema,
@@ -26,7 +23,7 @@ const STORED = {
 const slices = combineSlices(
   api,
   sessionSlice,
-  savedSlice,
+  endedSignInSlice,
   draftSlice,
   cartSlice,
   pendingSlice,
@@ -35,24 +32,20 @@ const slices = combineSlices(
 export type AppState = ReturnType<typeof slices>;
 
 function reducer(state: AppState | undefined, action: UnknownAction): AppState {
-  const newUser = userChanged.match(action) && action.payload?.id !== state?.user?.id;
-  return slices(newUser ? { api: state?.api } : state, action);
+  const newOwner = state && userChanged.match(action) && action.payload?.id !== selectOwnerId(state);
+  return slices(newOwner ? { api: state.api } : state, action);
 }
 
-let answersOnDisk: Saved | undefined;
-
-/** Keeps each stored part that still fits its schema. */
-async function readableParts(stored: PersistedState): Promise<PersistedState> {
-  if (stored?._persist?.version !== STORAGE_VERSION) return undefined;
-  const parts: Record<string, unknown> = stored;
+/** Keeps each stored part that fits its schema. */
+function readableParts(stored: PersistedState): PersistedState {
+  if (!stored?._persist) return undefined;
+  const parts = upgradeAccount(stored, stored._persist.version);
   const readable = Object.entries(STORED).flatMap(([name, schema]) => {
     const { success, data } = schema.safeParse(parts[name]);
     return success ? [[name, data] as const] : [];
   });
   const state: Partial<AppState> = Object.fromEntries(readable);
-  if (!state.user) return undefined;
-  answersOnDisk = await readAnswers(state.user.id);
-  return { ...state, ...(answersOnDisk && { saved: answersOnDisk }), _persist: stored._persist };
+  return state.user || state.endedSignIn ? { ...state, _persist: stored._persist } : undefined;
 }
 
 export const store = configureStore({
@@ -62,7 +55,7 @@ export const store = configureStore({
       version: STORAGE_VERSION,
       storage: AsyncStorage,
       whitelist: Object.keys(STORED),
-      migrate: readableParts,
+      migrate: (stored) => Promise.resolve(stored).then(readableParts),
       // Giving up on a slow read would overwrite an open payment's key.
       timeout: 0,
     },
@@ -74,13 +67,6 @@ export const store = configureStore({
 });
 
 export const persistor = persistStore(store);
-
-store.subscribe(() => {
-  const { user, saved, _persist } = store.getState();
-  if (!_persist.rehydrated || saved === answersOnDisk) return;
-  answersOnDisk = saved;
-  writeAnswers(user?.id, saved);
-});
 
 export const useAppSelector = useSelector.withTypes<AppState>();
 export const useAppDispatch = useDispatch.withTypes<typeof store.dispatch>();

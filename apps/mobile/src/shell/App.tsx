@@ -5,7 +5,9 @@ import { type ReactElement, useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import { restoreAnswers } from '../data/answer-cache';
 import { keepLabelsSaved } from '../data/label-store';
+import { keepReadyForOffline } from '../data/prefetch';
 import { persistor, store } from '../data/store';
 import { keepDataFresh } from '../data/watch';
 import { GestureRoot } from '../device/GestureRoot';
@@ -15,8 +17,14 @@ import { Navigation } from './Navigation';
 import { Splash } from './Splash';
 
 void SplashScreen.preventAutoHideAsync();
-// Before the store is restored, so that the labels follow its first trips too.
-keepLabelsSaved();
+
+/** Runs once the user is known, and before the first screen. */
+async function startUp(): Promise<void> {
+  await restoreAnswers();
+  keepLabelsSaved();
+  keepReadyForOffline();
+  SplashScreen.hide();
+}
 
 export function App(): ReactElement {
   useEffect(() => keepDataFresh(), []);
@@ -25,7 +33,7 @@ export function App(): ReactElement {
       <SafeAreaProvider>
         <StatusBar style="dark" />
         <Provider store={store}>
-          <PersistGate persistor={persistor} loading={<Splash />} onBeforeLift={SplashScreen.hide}>
+          <PersistGate persistor={persistor} loading={<Splash />} onBeforeLift={startUp}>
             <ErrorBoundary>
               <Navigation />
             </ErrorBoundary>

@@ -1,6 +1,6 @@
 import { type Address, formatPhone } from '@luggage/core';
 import { type ReactElement, useState } from 'react';
-import { useAddAddress, useEditAddress } from '../../data/addresses';
+import { selectAddresses, useAddAddress, useEditAddress } from '../../data/addresses';
 import { useUser } from '../../data/auth';
 import { useOnline } from '../../data/connection';
 import { type AddressPurpose, useAppNavigation } from '../../data/navigation';
@@ -28,7 +28,7 @@ export function AddressEditor({ address, pickFor }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const online = useOnline();
   const name = useUser()?.name ?? '';
-  const isFirst = useAppSelector((state) => state.saved.addresses?.length === 0);
+  const isFirst = useAppSelector((state) => selectAddresses(state)?.length === 0);
   const add = useAddAddress();
   const edit = useEditAddress();
   const table = useZipTable();

@@ -2,8 +2,7 @@ import Luggage from 'lucide-react-native/icons/luggage';
 import { type ReactElement, useState } from 'react';
 import { useUser } from '../../data/auth';
 import { useAppNavigation } from '../../data/navigation';
-import type { TripScope } from '../../data/saved';
-import { useTrips } from '../../data/trips';
+import { type TripScope, useTrips } from '../../data/trips';
 import { NothingHere } from '../../kit/NothingHere';
 import { Selector } from '../../kit/Selector';
 import { Stack } from '../../kit/Stack';
@@ -34,8 +33,15 @@ export function HomeScreen(): ReactElement {
   const [scope, setScope] = useState<TripScope>('active');
   const active = useTrips('active');
   const past = useTrips('past');
-  const trips = scope === 'active' ? active : past;
-  const empty = EMPTY[scope === 'active' && !past.data?.length && !past.failure ? 'never' : scope];
+  const [shown, other] = scope === 'active' ? [active, past] : [past, active];
+  // Which empty message is true depends on the other list, so an empty list waits for it.
+  const waiting = shown.data?.length === 0 && !other.data && !other.failure;
+  const trips = {
+    ...shown,
+    data: waiting ? undefined : shown.data,
+    refetch: () => Promise.all([active.refetch(), past.refetch()]),
+  };
+  const empty = EMPTY[scope === 'active' && past.data?.length === 0 ? 'never' : scope];
   return (
     <Screen
       title={`Hello, ${firstName}`}

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import type { Failure } from '../../data/failure';
 import { useKeyedCall } from '../../data/keyed-call';
 import { useAppNavigation, useParams } from '../../data/navigation';
-import { tripSeen } from '../../data/saved';
+import { tripSeen } from '../../data/known-trips';
 import { useAppDispatch } from '../../data/store';
 import { useTrip } from '../../data/trips';
 import { Button } from '../../kit/Button';

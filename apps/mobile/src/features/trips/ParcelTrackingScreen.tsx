@@ -19,20 +19,25 @@ import { Timeline } from './Timeline';
 const NO_SCANS = { title: 'No scans yet', message: 'The first one appears when the carrier has the bag.' };
 const VOIDED = { title: 'Nothing to track', message: 'This label was voided before it was used.' };
 
-/** The trip holds each parcel's last event, which is what can be shown offline. */
-function lastKnown(parcel: Parcel | undefined): ParcelTracking | undefined {
-  return parcel?.status && parcel.lastEvent
-    ? { status: parcel.status, events: [parcel.lastEvent], checkedAt: null }
-    : undefined;
+/** A trip holds each parcel's last event, and may be newer than the saved timeline. */
+function withLastEvent(timeline: ParcelTracking | undefined, parcel: Parcel): ParcelTracking | undefined {
+  const { status, lastEvent } = parcel;
+  const events = timeline?.events ?? [];
+  const newest = events.at(-1)?.occurredAt ?? '';
+  if (!status || (lastEvent && lastEvent.occurredAt < newest)) return timeline;
+  const missing = lastEvent && lastEvent.occurredAt > newest ? [lastEvent] : [];
+  return { status, events: [...events, ...missing], checkedAt: timeline?.checkedAt ?? null };
 }
 
 export function ParcelTrackingScreen(): ReactElement {
   const { tripId, parcelId } = useParams('ParcelTracking');
   const trip = useTrip(tripId).data;
-  const tracking = useParcelTracking({ params: { id: parcelId } });
+  const tracking = useParcelTracking(parcelId);
   const parcel = trip?.parcels.find(({ id }) => id === parcelId);
-  const standIn = !tracking.data && tracking.failure ? lastKnown(parcel) : undefined;
-  const status = tracking.data?.status ?? parcel?.status ?? null;
+  const settled = tracking.data ?? tracking.failure;
+  const timeline = parcel && settled ? withLastEvent(tracking.data, parcel) : tracking.data;
+  const mayHaveGaps = tracking.failure && timeline?.events.length !== tracking.data?.events.length;
+  const status = timeline?.status ?? parcel?.status ?? null;
   return (
     <Screen
       title="Tracking"
@@ -56,7 +61,7 @@ export function ParcelTrackingScreen(): ReactElement {
           <CheckedAt instant={tracking.data?.checkedAt ?? trip.checkedAt} />
         </Card>
       )}
-      <Loaded query={{ ...tracking, data: tracking.data ?? standIn }} what="the tracking">
+      <Loaded query={{ ...tracking, data: timeline }} what="the tracking">
         {({ events }) =>
           events.length === 0 ? (
             <NothingHere
@@ -68,7 +73,8 @@ export function ParcelTrackingScreen(): ReactElement {
             <Stack gap="none">
               <Timeline events={events} />
               <Text variant="small">
-                {standIn && 'Only the latest event is saved on this device. '}Times are in your time zone.
+                {mayHaveGaps && 'Some earlier events may not be saved on this device. '}Times are in your time
+                zone.
               </Text>
             </Stack>
           )

@@ -15,7 +15,7 @@ import { useSecondsLeft } from './seconds-left';
 export function ResendLink({ trip, testID }: { trip: Trip; testID: string }): ReactElement {
   const online = useOnline();
   const { run, busy, failure } = useResendLabels();
-  const wait = useSecondsLeft(trip.labelMail?.resendAt, trip.asOf);
+  const wait = useSecondsLeft(trip.labelMail?.resendAt, trip);
 
   async function resend(): Promise<void> {
     const outcome = await run({ params: { id: trip.id }, body: {} });

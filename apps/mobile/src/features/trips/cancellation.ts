@@ -1,10 +1,18 @@
 import { useState } from 'react';
-import { mutation } from '../../data/endpoints';
+import { api } from '../../data/api';
+import { request } from '../../data/endpoints';
+import { mutationHook } from '../../data/hooks';
 import type { Failure } from '../../data/failure';
-import { tripSeen } from '../../data/saved';
+import { selectTrip, tripSeen } from '../../data/known-trips';
 import { store } from '../../data/store';
 
-const useCancelTrip = mutation('cancelTrip', { tags: ['Trips'], keep: tripSeen });
+const cancellationApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    cancelTrip: build.mutation({ queryFn: request('cancelTrip', tripSeen), invalidatesTags: ['Trips'] }),
+  }),
+});
+
+const useCancelTrip = mutationHook(cancellationApi.useCancelTripMutation);
 
 interface CancelReply {
   failure: Failure | undefined;
@@ -31,7 +39,7 @@ export function useCancellation(tripId: string): Cancellation {
     async request(): Promise<void> {
       setReply(undefined);
       const outcome = await run({ params: { id: tripId }, body: {} });
-      const known = store.getState().saved.trips.find((trip) => trip.id === tripId);
+      const known = selectTrip(store.getState(), tripId);
       setReply({ failure: outcome.ok ? undefined : outcome.failure, asOf: known?.asOf });
     },
   };

@@ -1,6 +1,7 @@
 import type { Trip } from '@luggage/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useOnline } from '../../data/connection';
+import { selectTrip } from '../../data/known-trips';
 import type { Loadable } from '../../data/loadable';
 import { useAppSelector } from '../../data/store';
 import { useTrip } from '../../data/trips';
@@ -13,9 +14,10 @@ function isSettling({ activity, labelMail, refund }: Trip): boolean {
 
 /** A trip that reloads by itself while the server is working on it, or while its state is `inDoubt`. */
 export function useFollowedTrip(tripId: string, inDoubt: boolean): Loadable<Trip> {
-  const settling = useAppSelector((state) =>
-    state.saved.trips.some((trip) => trip.id === tripId && isSettling(trip)),
-  );
+  const settling = useAppSelector((state) => {
+    const trip = selectTrip(state, tripId);
+    return trip !== undefined && isSettling(trip);
+  });
   const focused = useIsFocused();
   const online = useOnline();
   return useTrip(tripId, { pollMs: focused && online && (settling || inDoubt) ? POLL_MS : 0 });

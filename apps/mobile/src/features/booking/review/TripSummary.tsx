@@ -16,6 +16,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { measuredBags } from '../../../data/bag-draft';
+import { selectAddresses } from '../../../data/addresses';
 import { useAppSelector } from '../../../data/store';
 import { Card } from '../../../kit/Card';
 import { Text } from '../../../kit/Text';
@@ -26,7 +27,7 @@ export function TripSummary({ quote }: { quote: Quote }): ReactElement {
   const { fromAddressId, toAddressId, holdFor, needBy, bags, collection } = useAppSelector(
     (state) => state.draft,
   );
-  const addresses = useAppSelector((state) => state.saved.addresses);
+  const addresses = useAppSelector(selectAddresses);
   const [from, to] = [fromAddressId, toAddressId].map((id) =>
     addresses?.find((address) => address.id === id),
   );

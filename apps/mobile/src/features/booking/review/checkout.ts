@@ -7,7 +7,7 @@ import type { Failure } from '../../../data/failure';
 import { type KeyedCall, useKeyedCall } from '../../../data/keyed-call';
 import { useAppNavigation } from '../../../data/navigation';
 import { selectChosenQuote, selectPaying } from '../../../data/rates';
-import { tripSeen } from '../../../data/saved';
+import { tripSeen } from '../../../data/known-trips';
 import { store, useAppSelector } from '../../../data/store';
 import { useQuoting } from '../quoting';
 import { sentBackBy } from '../sent-back';
