@@ -67,7 +67,7 @@ test.each(['2027-02-29', '2027-13-01', '03/10/2027', '0027-03-10'])('%s is not a
 const offered = {
   days: [{ date: '2027-05-28' }, { date: '2027-06-01' }],
   dropoffDays: [{ date: '2027-05-27' }, { date: '2027-05-28' }, { date: '2027-06-01' }],
-  holidays: [{ date: '2027-05-31', name: 'Memorial Day' }],
+  closedDays: [{ date: '2027-05-31', name: 'Memorial Day' }],
   window: { earliest: '08:00', latest: '19:00', stepMinutes: 30, minMinutes: 120 },
 };
 

@@ -26,6 +26,7 @@ function addEndpoints(api: FastifyInstance, services: Services, endpoints: Endpo
     api.route({
       method: route.method,
       url: route.path,
+      config: { rateLimit: route.requestsPerMinute ? { max: route.requestsPerMinute } : undefined },
       handler: unlessOverloaded(async (request, reply) => {
         reply.header('cache-control', 'no-store');
         const user = await admit(services, route, request);

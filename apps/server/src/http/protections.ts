@@ -30,12 +30,12 @@ export function addSecurityHeaders(app: FastifyInstance, { production }: Setting
 
 /** Counted in each process's memory: it guards that process. Sign-in and mail limits are in the database. */
 export async function limitRequestRate(api: FastifyInstance): Promise<void> {
-  const message = `Too many requests: the limit is ${LIMITS.requestsPerMinute} a minute. Try again shortly`;
   await api.register(rateLimit, {
     max: LIMITS.requestsPerMinute,
     timeWindow: 60_000,
     allowList: (request) => request.routeOptions.url?.startsWith('/api/sandbox/') ?? false,
-    errorResponseBuilder: () => new Refusal(429, 'rate_limited', message),
+    errorResponseBuilder: (_request, { max }) =>
+      new Refusal(429, 'rate_limited', `Too many requests: the limit is ${max} a minute. Try again shortly`),
   });
 }
 

@@ -11,13 +11,17 @@ import type {
 } from '@luggage/core';
 import type { ProviderCall, Referenced } from './outcome';
 
+/** An estimate knows only the ZIP code and the kind of address. A quote gives the rest too. */
+export type RatedPlace = Pick<PostalAddress, 'zip' | 'kind'> & Partial<PostalAddress>;
+
 export interface RateRequest {
   parcels: Bag[];
-  from: PostalAddress;
-  to: PostalAddress;
+  from: RatedPlace;
+  to: RatedPlace;
   collection: 'pickup' | 'dropoff';
-  shipDate: string;
-  needBy: string | null;
+  /** In order. They may include days on which the carrier is closed. */
+  shipDates: string[];
+  deadline: string | null;
 }
 
 export interface ParcelRate {
@@ -38,20 +42,15 @@ export interface ServiceRate {
   dueBy: string | null;
   parcels: ParcelRate[];
   pickupCents: number;
-  /** Present when the request has a `needBy`. */
-  timing: {
-    /** Business days after delivery up to and including `needBy`; negative when it arrives later. */
-    spareBusinessDays: number;
-    /** The last ship date that leaves a business day to spare. It may lie in the past. */
-    lastSafeShipDate: string;
-    /** The last ship date that arrives by `needBy` at all. It may lie in the past. */
-    lastShipDate: string;
-  } | null;
+  /** Business days after delivery up to and including the deadline: negative when late, `null` without one. */
+  spareBusinessDays: number | null;
 }
 
 export interface Rates {
-  /** Slowest first. */
-  services: ServiceRate[];
+  /** Each day asked for on which the carrier works, as far ahead as it plans. Services come slowest first. */
+  days: { shipDate: string; services: ServiceRate[] }[];
+  /** The first day on which it could still take these parcels. Earlier days are rated for changes to a booking. */
+  firstShipDate: string;
   unavailable: { serviceCode: string; serviceName: string; reason: string }[];
 }
 

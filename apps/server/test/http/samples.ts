@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PASSKEY_APP_RETURN } from '@luggage/core';
 import { passkeys } from '../../src/features/passkeys/tables';
-import { BOSTON, PASSWORD, PICKUP, TODAY } from '../support/travellers';
+import { BOSTON, BOX, PASSWORD, PICKUP, TODAY } from '../support/travellers';
 
 /** A user who owns one of everything, and a well-formed input for each route that takes any. */
 export async function wellEquipped(server) {
@@ -76,10 +76,22 @@ export async function wellEquipped(server) {
 
     getCollectionOptions: { query: { addressId: fromAddressId, tripId: booked.id } },
     listLocations: { query: { zip: '02108' } },
+    estimate: {
+      body: {
+        fromZip: '02108',
+        toZip: '33132',
+        fromKind: 'business',
+        collection: 'pickup',
+        parcels: [BOX],
+        needBy: '2027-03-19',
+        shipDates: ['2027-03-11'],
+      },
+    },
     quoteTrip: {
       body: owner.quoteBody({
         tripId: quoted.tripId,
         needBy: '2027-03-19',
+        planAhead: true,
         holdFor: { guestName: 'Guest', arrivalDate: '2027-03-20' },
       }),
     },

@@ -1,4 +1,4 @@
-import { addDays, daysBetween } from '@luggage/core';
+import { addDays, booksOnFor, canShipOn, daysBetween } from '@luggage/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { collectionDays } from '../../src/adapters/carrier/collection-days';
@@ -21,7 +21,10 @@ const DATES = Array.from({ length: 1520 }, (_, days) => addDays('2026-01-01', da
 const OPEN = DATES.filter((date) => new Date(date).getUTCDay() % 6 !== 0 && !CLOSED.includes(date));
 
 const datesOf = (days) => days.map(({ date }) => date);
-const services = (changes) => valueOf(quote(rateRequest(changes), createPricing(0))).services;
+function services({ shipDate = '2027-03-10', deadline = null }) {
+  const request = rateRequest({ shipDates: [shipDate], deadline });
+  return valueOf(quote(request, createPricing(0), new Date(shipDate))).days[0].services;
+}
 
 test('at 19:30 on Tuesday 9 March in Los Angeles, pickups run from the 10th to the 23rd', () => {
   const { today, days } = collectionDays(new Date('2027-03-10T03:30Z'), 'America/Los_Angeles');
@@ -62,28 +65,44 @@ test('exactly the next ten open days are offered, at any moment in any zone', ()
   );
 });
 
+test('the calendar’s answer tells every day that can be planned, and the day on which each goes on sale', () => {
+  check(
+    fc.property(fc.constantFrom(...DATES.slice(2, 1100)), fc.nat(380), (today, daysAhead) => {
+      const offered = (date) => collectionDays(new Date(`${date}T17:00Z`), 'America/Chicago');
+      const options = offered(today);
+      const yearOn = `${Number(today.slice(0, 4)) + 1}${today.slice(4)}`;
+      expect(options.lastPlanDate).toBe(OPEN.findLast((open) => open <= yearOn));
+
+      const date = addDays(today, daysAhead);
+      const plannable = OPEN.includes(date) && date > today && date <= yearOn;
+      expect(canShipOn(date, 'pickup', options)).toBe(plannable);
+      if (!plannable) return;
+      const onSale = DATES.find(
+        (day) => day >= today && day >= addDays(date, -25) && datesOf(offered(day).days).includes(date),
+      );
+      expect(booksOnFor(date, options)).toBe(onSale === today ? null : onSale);
+    }),
+  );
+});
+
 test('next-day air shipped on the Friday before Memorial Day arrives on Tuesday', () => {
   expect(services({ shipDate: '2027-05-28' })[5]).toMatchObject({
     serviceCode: 'next_day',
     estDeliveryDate: '2027-06-01',
     dueBy: '10:30',
-    timing: null,
+    spareBusinessDays: null,
   });
 });
 
-test('delivery, days to spare and last ship dates follow the open days', () => {
+test('delivery and days to spare follow the open days', () => {
   check(
     fc.property(fc.integer({ min: 10, max: 980 }), fc.nat(30), (shipAt, daysAhead) => {
       const needBy = addDays(OPEN[shipAt], daysAhead);
       const needAt = OPEN.findLastIndex((open) => open <= needBy);
-      expect(services({ shipDate: OPEN[shipAt], needBy })).toMatchObject(
+      expect(services({ shipDate: OPEN[shipAt], deadline: needBy })).toMatchObject(
         [5, 3, 2, 2, 1, 1, 1].map((days) => ({
           estDeliveryDate: OPEN[shipAt + days],
-          timing: {
-            spareBusinessDays: needAt - shipAt - days,
-            lastShipDate: OPEN[needAt - days],
-            lastSafeShipDate: OPEN[needAt - days - 1],
-          },
+          spareBusinessDays: needAt - shipAt - days,
         })),
       );
     }),
@@ -92,7 +111,7 @@ test('delivery, days to spare and last ship dates follow the open days', () => {
 });
 
 test('a need-by date centuries away is counted too', () => {
-  const [{ estDeliveryDate, timing }] = services({ needBy: '2427-03-17' });
+  const [{ estDeliveryDate, spareBusinessDays }] = services({ deadline: '2427-03-17' });
   expect(estDeliveryDate).toBe('2027-03-17');
-  expect(timing.spareBusinessDays).toBe((daysBetween(estDeliveryDate, '2427-03-17') / 7) * 5 - 400 * 7);
+  expect(spareBusinessDays).toBe((daysBetween(estDeliveryDate, '2427-03-17') / 7) * 5 - 400 * 7);
 });

@@ -1,4 +1,11 @@
-import { collectionOptionsSchema, dropoffLocationSchema, sum, trackingEventSchema } from '@luggage/core';
+import {
+  addDays,
+  canShipOn,
+  collectionOptionsSchema,
+  dropoffLocationSchema,
+  sum,
+  trackingEventSchema,
+} from '@luggage/core';
 import { PDFDocument } from 'pdf-lib';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
@@ -25,7 +32,8 @@ export function describeCarrier(make) {
       [carrier, scan] = [withDeadline(made.calls), made.scan];
       options = valueOf(await carrier.pickupOptions({ address: boston }));
       shipDate = options.days[0].date;
-      serviceCode = valueOf(await carrier.quote(rateRequest({ shipDate }))).services[0].serviceCode;
+      serviceCode = valueOf(await carrier.quote(rateRequest({ shipDates: [shipDate] }))).days[0].services[0]
+        .serviceCode;
     });
 
     async function buy(request = labelRequest({ shipDate, serviceCode })) {
@@ -42,8 +50,12 @@ export function describeCarrier(make) {
     });
 
     test('rates every parcel, slowest service first, with the pickup fee that it announced', async () => {
-      const request = rateRequest({ shipDate, collection: 'pickup', parcels: [bag(), bag(30, 20, 12, 53)] });
-      const { services } = valueOf(await carrier.quote(request));
+      const request = rateRequest({
+        shipDates: [shipDate],
+        collection: 'pickup',
+        parcels: [bag(), bag(30, 20, 12, 53)],
+      });
+      const [{ services }] = valueOf(await carrier.quote(request)).days;
       const dates = services.map((service) => service.estDeliveryDate);
       expect(dates.length).toBeGreaterThan(1);
       expect(dates).toEqual(dates.toSorted().reverse());
@@ -54,6 +66,18 @@ export function describeCarrier(make) {
         for (const { charges, rateCents } of parcels)
           expect(sum(charges.map(({ cents }) => cents))).toBe(rateCents);
       }
+    });
+
+    test('rates many days in one call: those of its own calendar, as far as it plans', async () => {
+      const shipDates = Array.from({ length: 24 }, (_, at) => addDays(shipDate, at));
+      shipDates.push(options.lastPlanDate, addDays(options.lastPlanDate, 7));
+      const from = { zip: boston.zip, kind: boston.kind };
+      const rates = valueOf(await carrier.quote(rateRequest({ from, shipDates, collection: 'pickup' })));
+      expect(rates.firstShipDate).toBe(shipDate);
+      expect(rates.days.map((day) => day.shipDate)).toEqual(
+        shipDates.filter((date) => canShipOn(date, 'pickup', options)),
+      );
+      expect(rates.days.at(-1).shipDate).toBe(options.lastPlanDate);
     });
 
     test('finds drop-off locations', async () => {

@@ -35,7 +35,13 @@ export function bag(lengthIn = 20, widthIn = 16, heightIn = 12, weightLb = 40, p
 }
 
 export function rateRequest(changes = {}) {
-  const trip = { from: boston, to: seattle, collection: 'dropoff', shipDate: '2027-03-10', needBy: null };
+  const trip = {
+    from: boston,
+    to: seattle,
+    collection: 'dropoff',
+    shipDates: ['2027-03-10'],
+    deadline: null,
+  };
   return { parcels: [bag()], ...trip, ...changes };
 }
 

@@ -11,12 +11,17 @@ import { bag, boston, check, rateRequest, seattle, valueOf } from './requests';
 const ZIPS = ['02903', '10007', '20500', '60607', '33130', '75201', '98104'];
 const { large, size, weight, packaging } = TARIFF.fees;
 
-const rates = (changes, markup = 0) => valueOf(quote(rateRequest(changes), createPricing(markup)));
+const NOW = new Date('2027-03-08T15:00Z');
+
+function rates(changes, markup = 0) {
+  const { days, unavailable } = valueOf(quote(rateRequest(changes), createPricing(markup), NOW));
+  return { services: days[0].services, unavailable };
+}
 const ground = (parcel, changes) => rates({ parcels: [parcel], ...changes }).services[0].parcels[0];
 const feesOf = (rate) => rate.charges.slice(1, -1);
 
 test('an ordinary box gets all seven services in every zone, with the zone’s ground days', () => {
-  const quoted = ZIPS.map((zip) => rates({ to: { ...seattle, zip }, shipDate: '2027-03-08' }));
+  const quoted = ZIPS.map((zip) => rates({ to: { ...seattle, zip }, shipDates: ['2027-03-08'] }));
   expect(quoted.map(({ services }) => services.length)).toEqual([7, 7, 7, 7, 7, 7, 7]);
   expect(quoted.map(({ services }) => services[0].estDeliveryDate.slice(8)).join()).toBe(
     '09,10,10,11,12,12,15',
@@ -98,7 +103,7 @@ test('a service that cannot take a bag says why, and what no service takes is re
   expect(rates({ parcels: [bag(), bag(5, 108, 5)] }).unavailable).toMatchObject([
     { serviceCode: 'next_day_early', reason: 'This service takes nothing over 96 in long' },
   ]);
-  const refusal = (changes) => quote(rateRequest(changes), createPricing(0)).reason;
+  const refusal = (changes) => quote(rateRequest(changes), createPricing(0), NOW).reason;
   expect(refusal({ parcels: [bag(108.01, 5, 5)] })).toContain('108 in');
   expect(refusal({ parcels: [bag(20, 16, 12, 150.01)] })).toContain('150 lb');
   expect(refusal({ parcels: [bag(60, 30, 23)] })).toContain('165 in');

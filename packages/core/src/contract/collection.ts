@@ -7,6 +7,7 @@ export const pickupSpot = z.enum(['front_door', 'front_desk', 'side_door', 'mail
 export type PickupSpot = z.infer<typeof pickupSpot>;
 
 const days = z.array(z.object({ date: plainDate }));
+const namedDays = z.array(z.object({ date: plainDate, name: z.string() }));
 
 export const collectionOptionsSchema = z.object({
   timeZone: z.string().describe('Of the address; days and times are its own'),
@@ -14,9 +15,10 @@ export const collectionOptionsSchema = z.object({
   timeNow: clockTime,
   days: days.describe('Pickup days'),
   dropoffDays: days,
-  holidays: z
-    .array(z.object({ date: plainDate, name: z.string() }))
-    .describe('Weekdays skipped in these days'),
+  holidays: namedDays.describe('Weekdays skipped in these days'),
+  lastPlanDate: plainDate.describe('The last ship day that can be planned ahead'),
+  workingWeekdays: z.array(z.int()).describe('Days of the week on which the carrier works; 0 is Sunday'),
+  closedDays: namedDays.describe('Holidays from today to lastPlanDate'),
   window: z.object({ earliest: clockTime, latest: clockTime, stepMinutes: z.int(), minMinutes: z.int() }),
   pickupFeeCents: cents.describe('Once a trip, fuel included'),
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { dropoffChoice, pickupChoice } from './collection';
-import { cents, clockTime, id, instant, opaque, plainDate, requiredText } from './fields';
+import { cents, clockTime, id, instant, opaque, plainDate, requiredText, yesOrNo } from './fields';
 import { packaging, parcelBody } from './parcel-input';
 import type { RouteGroup } from './route';
 
@@ -13,13 +13,19 @@ export const holdForSchema = z.object({
 });
 export type HoldFor = z.output<typeof holdForSchema>;
 
+export const parcelList = z
+  .array(parcelBody, BAG_COUNT)
+  .min(1, BAG_COUNT)
+  .max(LIMITS.parcelsPerTrip, BAG_COUNT);
+
 const everyQuote = {
   tripId: id.nullish().describe('Re-quotes this unpaid trip, which ends its earlier quotes'),
   fromAddressId: id,
   toAddressId: id,
-  parcels: z.array(parcelBody, BAG_COUNT).min(1, BAG_COUNT).max(LIMITS.parcelsPerTrip, BAG_COUNT),
+  parcels: parcelList,
   needBy: plainDate.nullish(),
   holdFor: holdForSchema.nullish(),
+  planAhead: yesOrNo.describe('Admits a ship day that is not on sale yet, up to lastPlanDate'),
 };
 
 export const quoteBody = z.discriminatedUnion(
@@ -64,7 +70,7 @@ export const quoteSchema = z.object({
   serviceName: z.string(),
   estDeliveryDate: plainDate,
   dueBy: clockTime.nullable().describe('null means end of day'),
-  spareBusinessDays: z.int().nullable().describe('Before needBy: negative when late, null without a needBy'),
+  spareBusinessDays: z.int().nullable().describe('Before the deadline: negative when late, null without one'),
   expiresAt: instant,
   parcels: z.array(quotedParcelSchema),
   pickupCents: cents,
@@ -75,24 +81,51 @@ export const quoteSchema = z.object({
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
+/** A quote's figures, without what makes it an offer for one trip. */
+export type ServicePrice = Omit<Quote, 'id' | 'tripId' | 'expiresAt'>;
+
+export const unavailableServices = z.array(
+  z.object({ serviceCode: z.string(), serviceName: z.string(), reason: z.string() }),
+);
+
+const booksOn = plainDate
+  .nullable()
+  .describe('The first day on which the ship day is on sale; null if it can be paid for now');
+
+const otherDaySchema = quoteSchema
+  .pick({
+    serviceCode: true,
+    serviceName: true,
+    totalCents: true,
+    estDeliveryDate: true,
+    dueBy: true,
+    spareBusinessDays: true,
+  })
+  .extend({ shipDate: plainDate, booksOn });
+export type OtherDay = z.infer<typeof otherDaySchema>;
+
 export const quotedTripSchema = z.object({
   tripId: id,
   quotedAt: instant.describe('The server’s time, for counting down to expiresAt on any device clock'),
   quotes: z.array(quoteSchema),
-  unavailable: z.array(z.object({ serviceCode: z.string(), serviceName: z.string(), reason: z.string() })),
+  unavailable: unavailableServices,
+  deadline: plainDate.nullable().describe('The earlier of needBy and the guest’s arrival'),
+  booksOn,
   recommendedQuoteId: z
     .string()
     .nullable()
-    .describe('With a needBy: the cheapest with a business day to spare'),
-  earlierShipping: z
-    .object({
-      shipDate: plainDate,
-      serviceCode: z.string(),
-      serviceName: z.string(),
-      savingCents: cents.nullable(),
+    .describe(
+      'With a deadline: the cheapest on time, or one with a business day to spare for at most 20% more',
+    ),
+  earlierShipping: otherDaySchema
+    .extend({
+      savingCents: cents.nullable().describe('Against the recommended quote; null if none is on time'),
     })
     .nullable()
-    .describe('An earlier ship date on which a cheaper service is in time; no saving if none is in time now'),
+    .describe('An earlier ship day on which a cheaper service is on time'),
+  laterShipping: otherDaySchema
+    .nullable()
+    .describe('A better, later ship day, when some service would arrive over 7 days before the deadline'),
 });
 export type QuotedTrip = z.infer<typeof quotedTripSchema>;
 

@@ -8,6 +8,8 @@ export interface RouteSpec {
   summary: string;
   /** `sandbox` routes exist only with `SANDBOX_TOKEN`, and take it as their Bearer token. */
   access: 'public' | 'user' | 'staff' | 'sandbox';
+  /** Its own limit for each network address, in place of the general one. */
+  requestsPerMinute?: number;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

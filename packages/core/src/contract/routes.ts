@@ -6,6 +6,7 @@ import { bagRoutes } from './bags';
 import { bookingRoutes } from './booking';
 import { cancellationRoutes } from './cancellation';
 import { collectionRoutes } from './collection';
+import { estimateRoutes } from './estimates';
 import { keyRoutes } from './keys';
 import { labelRoutes } from './labels';
 import { passkeyRoutes } from './passkeys';
@@ -24,6 +25,7 @@ export const routes = {
   ...addressRoutes,
   ...bagRoutes,
   ...collectionRoutes,
+  ...estimateRoutes,
   ...quoteRoutes,
   ...tripRoutes,
   ...bookingRoutes,

@@ -1,6 +1,7 @@
 import type { CollectionOptions, PickupSpot } from '../contract/collection';
-import { formatDay, formatTime } from './format-dates';
+import { formatDay, formatFullDay, formatTime } from './format-dates';
 import { minutesOfDay } from './dates';
+import { canShipOn, daysOnSale } from './ship-days';
 import { counted } from './text';
 
 export const PICKUP_SPOT_NAMES: Record<PickupSpot, string> = {
@@ -18,17 +19,19 @@ export function shipDateOf(choice: CollectionChoice): string {
   return choice.collection === 'pickup' ? choice.pickupDate : choice.shipDate;
 }
 
-function dayProblem(
-  date: string,
-  open: CollectionOptions['days'],
-  options: CollectionOptions,
-): string | null {
-  if (open.some((day) => day.date === date)) return null;
-  const holiday = options.holidays.find((day) => day.date === date);
+function dayProblem(choice: CollectionChoice, options: CollectionOptions, planAhead: boolean): string | null {
+  const date = shipDateOf(choice);
+  const onSale = daysOnSale(choice.collection, options);
+  const offered = planAhead
+    ? canShipOn(date, choice.collection, options)
+    : onSale.some((day) => day.date === date);
+  if (offered) return null;
+  const holiday = options.closedDays.find((day) => day.date === date);
   if (holiday) return `The carrier is closed on ${formatDay(date)} for ${holiday.name}`;
-  const [first, last] = [open[0], open.at(-1)];
+  const [first, last] = [onSale[0], onSale.at(-1)];
   if (!first || !last) return 'The carrier offers no days at this address';
-  return `Choose a business day from ${formatDay(first.date)} to ${formatDay(last.date)}`;
+  const end = planAhead ? formatFullDay(options.lastPlanDate) : formatDay(last.date);
+  return `Choose a business day from ${formatDay(first.date)} to ${end}`;
 }
 
 function timeProblem(
@@ -40,18 +43,19 @@ function timeProblem(
   return minutesOfDay(time) % stepMinutes === 0 ? null : `Choose a time in steps of ${stepMinutes} minutes`;
 }
 
-/** Messages by field name; empty when the choice fits what the carrier offers. */
+/** Messages by field name; empty when the choice fits. `planAhead` admits days that are not on sale yet. */
 export function collectionProblems(
   choice: CollectionChoice,
   options: CollectionOptions,
+  { planAhead = false } = {},
 ): Record<string, string> {
   const found: Record<string, string | null> = {};
   if (choice.collection === 'dropoff') {
-    found.shipDate = dayProblem(choice.shipDate, options.dropoffDays, options);
+    found.shipDate = dayProblem(choice, options, planAhead);
   } else {
     const { window } = options;
     const tooShort = minutesOfDay(choice.closeTime) - minutesOfDay(choice.readyTime) < window.minMinutes;
-    found.pickupDate = dayProblem(choice.pickupDate, options.days, options);
+    found.pickupDate = dayProblem(choice, options, planAhead);
     found.readyTime = timeProblem(choice.readyTime, window);
     found.closeTime =
       timeProblem(choice.closeTime, window) ??

@@ -1,4 +1,5 @@
 // A plain date is `YYYY-MM-DD` and a time of day is `HH:MM`. Neither depends on the machine's zone.
+import dayjs from 'dayjs';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
@@ -44,6 +45,11 @@ export function instantAt(date: string, time: string, timeZone: string): Date {
 
 export function addDays(date: string, days: number): string {
   return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** The same day of the month, or the month's last if it is shorter. */
+export function addMonths(date: string, months: number): string {
+  return dayjs(date).add(months, 'month').format('YYYY-MM-DD');
 }
 
 export function daysBetween(from: string, to: string): number {

@@ -42,8 +42,11 @@ export function holidayOn(day: number): string | undefined {
   return holidaysFrom(roughYear(day)).find((holiday) => holiday.day === day)?.name;
 }
 
+/** From Sunday, which is 0. */
+export const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
+
 export function isBusinessDay(day: number): boolean {
-  return (day + 3) % 7 < 5 && !holidayOn(day);
+  return WORKING_WEEKDAYS.includes((day + 4) % 7) && !holidayOn(day);
 }
 
 /** Counts forward, or back when `count` is negative. */

@@ -1,26 +1,39 @@
-import { localMoment, type CollectionOptions } from '@luggage/core';
-import { dateOf, dayOf, holidayOn, isBusinessDay } from './calendar';
-import { TARIFF } from './tariff';
+import { addMonths, localMoment, type CollectionOptions } from '@luggage/core';
+import { addBusinessDays, dateOf, dayOf, holidayOn, isBusinessDay, WORKING_WEEKDAYS } from './calendar';
+import { entry, TARIFF } from './tariff';
 
 type CollectionDays = Omit<CollectionOptions, 'pickupFeeCents'>;
 
-const { pickup, lastDropoff } = TARIFF;
+const { pickup, lastDropoff, planMonthsAhead } = TARIFF;
 
 // Every quote asks, and the answer for a time zone cannot change within a minute.
 const latest = new Map<string, { minute: number; offered: CollectionDays }>();
 
 function workOut(now: Date, timeZone: string): CollectionDays {
   const { date: today, time } = localMoment(now, timeZone);
-  const days = [];
-  const holidays = [];
-  for (let day = dayOf(today); days.length < pickup.businessDaysAhead; day += 1) {
-    const [date, name] = [dateOf(day), holidayOn(day)];
-    if (name) holidays.push({ date, name });
-    if (date !== today && isBusinessDay(day)) days.push({ date });
-  }
+  const days = Array.from({ length: pickup.businessDaysAhead }, (_, at) => ({
+    date: dateOf(addBusinessDays(dayOf(today), at + 1)),
+  }));
   const stillOpen = isBusinessDay(dayOf(today)) && time < lastDropoff;
-  const dropoffDays = stillOpen ? [{ date: today }, ...days] : days;
-  return { timeZone, today, timeNow: time, days, dropoffDays, holidays, window: pickup.window };
+
+  const lastPlanDay = addBusinessDays(dayOf(addMonths(today, planMonthsAhead)) + 1, -1);
+  const closedDays = [];
+  for (let day = dayOf(today); day < lastPlanDay; day += 1) {
+    const name = holidayOn(day);
+    if (name) closedDays.push({ date: dateOf(day), name });
+  }
+  return {
+    timeZone,
+    today,
+    timeNow: time,
+    days,
+    dropoffDays: stillOpen ? [{ date: today }, ...days] : days,
+    holidays: closedDays.filter(({ date }) => date < entry(days, days.length - 1).date),
+    lastPlanDate: dateOf(lastPlanDay),
+    workingWeekdays: WORKING_WEEKDAYS,
+    closedDays,
+    window: pickup.window,
+  };
 }
 
 export function collectionDays(now: Date, timeZone: string): CollectionDays {

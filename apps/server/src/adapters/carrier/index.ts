@@ -25,7 +25,7 @@ export function createCarrier(setup: { db: Database; clock: Clock; markupPercent
   return {
     identity: IDENTITY,
     calls: {
-      quote: (request) => Promise.resolve(quote(request, pricing)),
+      quote: (request) => Promise.resolve(quote(request, pricing, setup.clock.now())),
       pickupOptions: pickups.pickupOptions,
       findLocations: ({ zip }) => findLocations(zip),
       buyLabel: labels.buyLabel,

@@ -9,7 +9,7 @@ export interface Lane {
 
 export interface Pricing {
   parcel(parcel: Measured, service: Service, lane: Lane): { charges: PriceLine[]; rateCents: number };
-  pickupCents(address: PostalAddress): number;
+  pickupCents(address: Pick<PostalAddress, 'kind'>): number;
 }
 
 const { anchorsLb, fuelBasisPoints, pickup } = TARIFF;

@@ -1,7 +1,8 @@
 import type { ParcelRate, RateRequest, Rates, ServiceRate } from '../../ports/carrier';
 import { done, refused, type Outcome } from '../../ports/outcome';
 import { cheaperAlternative, type Alternative } from './advice';
-import { addBusinessDays, businessDaysBetween, dateOf, dayOf } from './calendar';
+import { addBusinessDays, businessDaysBetween, dateOf, dayOf, isBusinessDay } from './calendar';
+import { collectionDays } from './collection-days';
 import { measure, parcelRefusal, serviceRefusal, type Measured } from './measure';
 import type { Lane, Pricing } from './pricing';
 import { NOT_SERVED, routeBetween } from './route';
@@ -23,17 +24,7 @@ function rateParcel(parcel: Assessed, service: Service, lane: Lane, pricing: Pri
   return { charges, rateCents, weightNote: parcel.measured.weightNote, advice };
 }
 
-function timingFor(needByDay: number, deliveryDay: number, transitDays: number): ServiceRate['timing'] {
-  // Counting from the day after also finds the last delivery day when the need-by day is a closed one.
-  const lastShipDay = addBusinessDays(needByDay + 1, -1 - transitDays);
-  return {
-    spareBusinessDays: businessDaysBetween(deliveryDay, needByDay),
-    lastSafeShipDate: dateOf(addBusinessDays(lastShipDay, -1)),
-    lastShipDate: dateOf(lastShipDay),
-  };
-}
-
-export function quote(request: RateRequest, pricing: Pricing): Outcome<Rates> {
+export function quote(request: RateRequest, pricing: Pricing, now: Date): Outcome<Rates> {
   const route = routeBetween(request.from.zip, request.to.zip);
   if (!route) return NOT_SERVED;
   const refusal = request.parcels.map(parcelRefusal).find(Boolean);
@@ -41,32 +32,43 @@ export function quote(request: RateRequest, pricing: Pricing): Outcome<Rates> {
 
   const { zoneIndex } = route;
   const lane = { zoneIndex, toHome: request.to.kind === 'residential' };
-  const parcels = request.parcels.map((bag) => {
+  const assessed = request.parcels.map((bag) => {
     const measured = measure(bag, zoneIndex);
     return { measured, alternative: cheaperAlternative(bag, measured, zoneIndex) };
   });
   const pickupCents = request.collection === 'pickup' ? pricing.pickupCents(request.from) : 0;
-  const shipDay = dayOf(request.shipDate);
-  const needByDay = request.needBy === null ? null : dayOf(request.needBy);
 
-  const rates: Rates = { services: [], unavailable: [] };
+  // The tariff is the same on every day, so each service is rated once.
+  const rated: { service: Service; parcels: ParcelRate[] }[] = [];
+  const unavailable: Rates['unavailable'] = [];
   for (const service of TARIFF.services) {
     const reason = request.parcels.map((bag) => serviceRefusal(service, bag)).find(Boolean);
-    if (reason) {
-      rates.unavailable.push({ serviceCode: service.code, serviceName: service.name, reason });
-      continue;
-    }
-    const transitDays = entry(service.businessDays, zoneIndex);
-    const deliveryDay = addBusinessDays(shipDay, transitDays);
-    rates.services.push({
-      serviceCode: service.code,
-      serviceName: service.name,
-      estDeliveryDate: dateOf(deliveryDay),
-      dueBy: service.dueBy,
-      parcels: parcels.map((parcel) => rateParcel(parcel, service, lane, pricing)),
-      pickupCents,
-      timing: needByDay === null ? null : timingFor(needByDay, deliveryDay, transitDays),
-    });
+    if (reason) unavailable.push({ serviceCode: service.code, serviceName: service.name, reason });
+    else rated.push({ service, parcels: assessed.map((each) => rateParcel(each, service, lane, pricing)) });
   }
-  return done(rates);
+
+  const deadlineDay = request.deadline === null ? null : dayOf(request.deadline);
+  const servicesOn = (shipDay: number): ServiceRate[] =>
+    rated.map(({ service, parcels }) => {
+      const deliveryDay = addBusinessDays(shipDay, entry(service.businessDays, zoneIndex));
+      return {
+        serviceCode: service.code,
+        serviceName: service.name,
+        estDeliveryDate: dateOf(deliveryDay),
+        dueBy: service.dueBy,
+        spareBusinessDays: deadlineDay === null ? null : businessDaysBetween(deliveryDay, deadlineDay),
+        parcels,
+        pickupCents,
+      };
+    });
+
+  const offered = collectionDays(now, route.from.timeZone);
+  const onSale = request.collection === 'pickup' ? offered.days : offered.dropoffDays;
+  return done({
+    days: request.shipDates
+      .filter((date) => date <= offered.lastPlanDate && isBusinessDay(dayOf(date)))
+      .map((shipDate) => ({ shipDate, services: servicesOn(dayOf(shipDate)) })),
+    firstShipDate: entry(onSale, 0).date,
+    unavailable,
+  });
 }

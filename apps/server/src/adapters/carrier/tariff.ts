@@ -44,6 +44,7 @@ const shape = z.object({
     businessDaysAhead: count,
     window: z.object({ earliest: clockTime, latest: clockTime, stepMinutes: count, minMinutes: count }),
   }),
+  planMonthsAhead: count,
   lastDropoff: clockTime,
   /** Our names for the federal holidays on which the carrier closes, by their official names. */
   holidays: z.record(z.string(), z.string()),

@@ -1,4 +1,4 @@
-import { shipDateOf, type CollectionInput } from '@luggage/core';
+import { type CollectionInput } from '@luggage/core';
 import { eq } from 'drizzle-orm';
 import { runAttempt, Raced, type AttemptAnswer, type Opening } from '../../checkout/attempts';
 import { queueReversals } from '../../checkout/reversals';
@@ -6,12 +6,12 @@ import { purchaseProcedure, type PurchasePlan } from '../../checkout/runner';
 import type { Undo } from '../../checkout/undo';
 import { conflict, type Refusal } from '../../errors';
 import { queueMail } from '../../mail/outbox';
-import { needed } from '../../ports/guard';
 import type { Services } from '../../services';
 import { rememberPickupHabits } from '../addresses/addresses';
 import { chooseCollection } from '../collection/choice';
 import { collectionChangedMail } from '../collection/mails';
 import { pickupAlarms, pickupRequestOf } from '../collection/pickups';
+import { priceShipDay } from '../quotes/price-trip';
 import { confirmUnscanned } from '../tracking/unscanned';
 import { endActivity, lockTrip, ownedTrip } from '../trips/queries';
 import { trips, type TripCollection, type TripRow } from '../trips/tables';
@@ -34,23 +34,14 @@ function tooLate(): Refusal {
 }
 
 async function planChange(services: Services, trip: TripRow, input: CollectionInput): Promise<Change> {
-  const { price, from, to, bags } = trip;
+  const { price, from, bags } = trip;
   if (!price || trip.status === 'cancelled' || trip.collection.collection !== 'pickup') {
     throw conflict('no_pickup', 'This trip has no pickup to change');
   }
   if (trip.status !== 'labeled') throw tooLate();
   const { collection } = await chooseCollection(services, input, { from, bags, remembered: trip.collection });
-  const request = {
-    parcels: bags,
-    from,
-    to,
-    collection: input.collection,
-    shipDate: shipDateOf(input),
-    needBy: null,
-  };
-  const service = needed(await services.carrier.quote(request)).services.find(
-    ({ serviceCode }) => serviceCode === price.serviceCode,
-  );
+  const { prices } = await priceShipDay(services, { ...trip, collection });
+  const service = prices.find(({ serviceCode }) => serviceCode === price.serviceCode);
   if (!service)
     throw conflict('service_unavailable', `${price.serviceName} doesn’t run on that day. Choose another`);
   return {

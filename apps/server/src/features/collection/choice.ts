@@ -18,27 +18,37 @@ export async function checkCollection(
   { carrier }: Services,
   address: PostalAddress,
   choice: CollectionChoice,
+  { planAhead = false } = {},
 ): Promise<CollectionOptions> {
   const options = needed(await carrier.pickupOptions({ address }));
-  const problems = collectionProblems(choice, options);
+  const problems = collectionProblems(choice, options, { planAhead });
   if (Object.keys(problems).length > 0) throw invalid(problems, 'collection_unavailable');
   return options;
 }
+
+export interface DriverNotes {
+  pickupSpot: PickupSpot | null;
+  driverNote: string | null;
+}
+
+const NO_NOTES: DriverNotes = { pickupSpot: null, driverNote: null };
 
 interface Shipment {
   from: PostalAddress;
   bags: Bag[];
   /** Stands in for a spot or a note that the request leaves out. */
-  remembered: { pickupSpot: PickupSpot | null; driverNote: string | null };
+  remembered?: DriverNotes;
+  /** Admits a day that is not on sale yet. */
+  planAhead?: boolean;
 }
 
 /** Checks a request against what the carrier offers, and fills it out as the trip will store it. */
 export async function chooseCollection(
   services: Services,
   input: CollectionInput,
-  { from, bags, remembered }: Shipment,
+  { from, bags, remembered = NO_NOTES, planAhead }: Shipment,
 ): Promise<{ collection: TripCollection; options: CollectionOptions }> {
-  const options = await checkCollection(services, from, input);
+  const options = await checkCollection(services, from, input, { planAhead });
   if (input.collection === 'pickup') {
     const { collection, pickupDate, readyTime, closeTime } = input;
     const { pickupSpot = remembered.pickupSpot, driverNote = remembered.driverNote } = input;

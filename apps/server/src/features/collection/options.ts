@@ -16,10 +16,19 @@ export async function collectionOptionsAt(
   return needed(await services.carrier.pickupOptions({ address }));
 }
 
+/** Refuses each named ZIP code that does not exist or lies outside the service area. */
+export function checkZips(zips: Record<string, string>): void {
+  const problems = Object.entries(zips).flatMap(([field, zip]) => {
+    const state = zipState(zip);
+    // There is no typed state to compare with, so only the ZIP can be at fault.
+    const problem = serviceAreaProblem(state ?? 'DC', state);
+    return problem ? [{ ...problem, field }] : [];
+  });
+  const fields = Object.fromEntries(problems.map(({ field, message }) => [field, message]));
+  if (problems[0]) throw invalid(fields, problems[0].code);
+}
+
 export async function locationsNear({ carrier }: Services, zip: string): Promise<DropoffLocation[]> {
-  const state = zipState(zip);
-  // There is no typed state to compare with, so only the ZIP can be at fault.
-  const problem = serviceAreaProblem(state ?? 'DC', state);
-  if (problem) throw invalid({ zip: problem.message }, problem.code);
+  checkZips({ zip });
   return needed(await carrier.findLocations({ zip }));
 }

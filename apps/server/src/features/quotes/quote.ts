@@ -1,19 +1,17 @@
-import { addMinutes, isSamePlace, LIMITS, shipDateOf, type QuotedTrip, type QuoteInput } from '@luggage/core';
+import { addMinutes, isSamePlace, LIMITS, recommend, type QuotedTrip, type QuoteInput } from '@luggage/core';
 import { eq, sql } from 'drizzle-orm';
 import { batched } from '../../db/batched';
 import { statement, type Given } from '../../db/statement';
 import { invalid, notFound } from '../../errors';
 import { newId } from '../../ids';
 import { writtenOnce } from '../../json';
-import { needed } from '../../ports/guard';
 import type { Services } from '../../services';
 import { addresses } from '../addresses/tables';
-import { chooseCollection } from '../collection/choice';
 import { taxRates } from '../taxes/tables';
 import { insertDraft, nextRevision, storeRequote } from '../trips/draft-store';
 import { checkDraftLimit } from './drafts';
 import { measureBags } from './measure-bags';
-import { priceService, timingAdvice } from './pricing';
+import { priceTrip } from './price-trip';
 
 const findAddresses = statement((orm, given: Given<{ ids: string[] }>) =>
   orm
@@ -37,7 +35,7 @@ const findEnds = batched(async (db, routes: readonly string[][]) => {
 });
 
 export async function quoteTrip(services: Services, userId: string, input: QuoteInput): Promise<QuotedTrip> {
-  const { db, carrier, clock } = services;
+  const { db, clock } = services;
   const { fromAddressId, toAddressId, needBy = null, holdFor = null } = input;
   const [from, to] = await findEnds(db, [fromAddressId, toAddressId]);
   if (from?.userId !== userId || to?.userId !== userId) throw notFound('address');
@@ -49,42 +47,27 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
   if (!input.tripId) await checkDraftLimit(services, userId);
   const revision = input.tripId ? await nextRevision(services, userId, id) : 1;
 
-  const shipDate = shipDateOf(input);
-  const [{ options, collection }, rated] = await Promise.all([
-    chooseCollection(services, input, { from: from.postal, bags, remembered: from }),
-    carrier.quote({
-      from: from.postal,
-      to: to.postal,
-      parcels: bags,
-      collection: input.collection,
-      shipDate,
-      needBy,
-    }),
-  ]);
-  const { services: rates, unavailable } = needed(rated);
+  const taxRatePpm = from.taxRatePpm ?? 0;
+  const { prices, collection, options, ...details } = await priceTrip(
+    services,
+    { from: from.postal, to: to.postal, bags, collection: input, needBy, holdFor, taxRatePpm },
+    { planAhead: input.planAhead ?? false, remembered: from },
+  );
 
   const quotedAt = clock.now();
-  const taxRatePpm = from.taxRatePpm ?? 0;
-  const terms = {
+  const expiresAt = addMinutes(quotedAt, LIMITS.quoteMinutes).toISOString();
+  const quotes = prices.map((price) => ({
+    id: `${id}.${revision}.${price.serviceCode}`,
     tripId: id,
-    revision,
-    bags,
-    taxRatePpm,
-    expiresAt: addMinutes(quotedAt, LIMITS.quoteMinutes).toISOString(),
-  };
-  const quotes = rates.map((rate) => priceService(rate, terms));
-
-  const openDays = input.collection === 'pickup' ? options.days : options.dropoffDays;
-  const { recommendedQuoteId = null, earlierShipping = null } = needBy
-    ? timingAdvice(quotes, rates, openDays, shipDate)
-    : {};
+    expiresAt,
+    ...price,
+  }));
   const answer = writtenOnce({
     tripId: id,
     quotedAt: quotedAt.toISOString(),
     quotes,
-    unavailable,
-    recommendedQuoteId,
-    earlierShipping,
+    recommendedQuoteId: (details.deadline && recommend(quotes)?.id) ?? null,
+    ...details,
   });
 
   const row = {

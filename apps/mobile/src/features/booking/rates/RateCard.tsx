@@ -22,7 +22,7 @@ import { ChargeList } from './ChargeList';
 import { SavingTips } from './SavingTips';
 
 interface Props {
-  ranked: RankedQuote;
+  ranked: RankedQuote<Quote>;
   chosen: boolean;
   recommended: boolean;
   needBy: string | null;

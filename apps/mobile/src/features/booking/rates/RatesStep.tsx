@@ -1,4 +1,4 @@
-import { formatDay, formatDelivery, type Quote, secondsLeft, suggestedQuote } from '@luggage/core';
+import { formatDay, formatDelivery, type Quote, recommend, secondsLeft } from '@luggage/core';
 import { useIsFocused } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
@@ -52,7 +52,7 @@ export function RatesStep(): ReactElement {
 
   // Asking again ends the earlier quotes, whether or not an answer comes.
   const rates = quoting.busy || quoting.failure ? null : stored;
-  const chosen = rates ? (picked ?? suggestedQuote(rates.answer)) : undefined;
+  const chosen = rates ? (picked ?? recommend(rates.answer.quotes)) : undefined;
 
   function choose(quote: Quote): void {
     if (needsLateConsent(quote, { acceptedLateDate })) setLate(quote);
