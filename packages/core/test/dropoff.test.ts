@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { formatMiles, formatOpening, layOutBearingMap, milesBetween, rankLocations, refusalAt } from '../src';
+import {
+  dropoffAreaAround,
+  formatMiles,
+  formatOpening,
+  layOutBearingMap,
+  milesBetween,
+  rankLocations,
+  refusalAt,
+} from '../src';
 import { check } from './seeded';
 
 const ORIGIN = { latitude: 42.36, longitude: -71.06 };
@@ -38,10 +46,29 @@ describe('whether a location takes the bags', () => {
 
   it('refuses on a closed day, and without a printer at either end', () => {
     expect(refusalAt(COUNTER, needs([], { date: '2027-03-13' }))).toMatch(/closed/);
-    const at = (today, timeNow) => refusalAt(COUNTER, needs([], { now: { today, timeNow } }));
+    const at = (today, timeNow) =>
+      refusalAt(COUNTER, needs([], { now: { today, timeNow, timeZone: 'America/New_York' } }));
     expect(at('2027-03-11', '23:00')).toMatch(/last drop-off here has passed/);
     expect([at('2027-03-11', '09:00'), at('2027-03-10', '23:00')]).toEqual([null, null]);
     expect(refusalAt(COUNTER, needs([], { noPrinter: true }))).toMatch(/doesn’t print/);
+  });
+
+  it('judges the cut-off by the counter’s own clock', () => {
+    const at = (timeNow, timeZone, counterZone) =>
+      refusalAt(
+        { ...COUNTER, timeZone: counterZone },
+        needs([], { now: { today: '2027-03-11', timeNow, timeZone } }),
+      );
+    expect(at('15:30', 'America/Chicago', 'America/New_York')).toMatch(/has passed/);
+    expect(at('15:29', 'America/Chicago', 'America/New_York')).toBeNull();
+    expect(at('17:29', 'America/New_York', 'America/Chicago')).toBeNull();
+  });
+
+  it('reaches an hour’s drive from the From address, or as far as the listed locations', () => {
+    const albany = { ...COUNTER, latitude: 42.65, longitude: -73.76 };
+    const at = (listed) => refusalAt(albany, needs([], { area: dropoffAreaAround(ORIGIN, listed) }));
+    expect(at([COUNTER])).toMatch(/139 mi from the From address, too far/);
+    expect(at([COUNTER, albany])).toBeNull();
   });
 
   it('gives the hours of the chosen weekday', () => {
@@ -99,6 +126,11 @@ describe('the bearing map', () => {
       [75, true],
       [150, true],
     ]);
+  });
+
+  it('has no negative radius while it is out of sight', () => {
+    const { rings } = layOutBearingMap(ORIGIN, [COUNTER], { width: 0, height: 0, pinSize: 44 });
+    expect(new Set(rings.map(({ radius }) => radius))).toEqual(new Set([0]));
   });
 
   it('keeps twelve pins on the map and a thumb apart, however they crowd', () => {

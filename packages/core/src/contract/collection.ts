@@ -34,6 +34,7 @@ export const dropoffLocationSchema = z.object({
   zip: z.string(),
   latitude: z.number(),
   longitude: z.number(),
+  timeZone: z.string().optional().describe('Of its hours. Where it is missing, the From address’s is meant'),
   hours: z
     .array(z.object({ opens: clockTime, closes: clockTime, lastDropoff: clockTime }).nullable())
     .describe('Seven days from Sunday; null when closed'),
@@ -44,6 +45,9 @@ export const dropoffLocationSchema = z.object({
   printsLabels: z.boolean(),
 });
 export type DropoffLocation = z.infer<typeof dropoffLocationSchema>;
+
+export const dropoffAreaSchema = z.object({ latitude: z.number(), longitude: z.number(), miles: z.number() });
+export type DropoffArea = z.infer<typeof dropoffAreaSchema>;
 
 const REMEMBERED = 'If left out, the last one given is used; null means none';
 
@@ -62,7 +66,7 @@ export const dropoffChoice = z.object({
   location: z
     .object({ id: opaque, zip: zipCode })
     .nullish()
-    .describe('Advice only: the labels work anywhere'),
+    .describe('Must be within the From address’s dropoffArea. The labels work at any location there'),
   noPrinter: yesOrNo,
 });
 
@@ -93,6 +97,10 @@ export const collectionRoutes = {
     summary: 'Drop-off locations near a ZIP code, nearest first',
     access: 'user',
     query: z.object({ zip: zipCode }),
-    response: z.object({ items: z.array(dropoffLocationSchema), notice: z.string().nullable() }),
+    response: z.object({
+      items: z.array(dropoffLocationSchema),
+      dropoffArea: dropoffAreaSchema.describe('Where a trip from this ZIP code can be dropped off'),
+      notice: z.string().nullable(),
+    }),
   },
 } as const satisfies RouteGroup;

@@ -60,7 +60,8 @@ export function layOutBearingMap(
   places: readonly Position[],
   { width, height, pinSize }: { width: number; height: number; pinSize: number },
 ): BearingMap {
-  const reach = { x: (width - pinSize) / 2, y: (height - pinSize) / 2 };
+  // A map that is out of sight measures 0 by 0.
+  const reach = { x: Math.max(0, width - pinSize) / 2, y: Math.max(0, height - pinSize) / 2 };
   const scale = ringMiles(Math.max(1, ...places.map((place) => milesBetween(origin, place))));
   const radiusOf = (miles: number): number =>
     Math.min(reach.x, reach.y) * Math.sqrt(miles / Math.max(...scale));

@@ -1,9 +1,13 @@
-import type { DropoffLocation } from '../contract/collection';
+import type { DropoffArea, DropoffLocation } from '../contract/collection';
 import { formatDay, formatTime, formatWindow } from './format-dates';
 import { milesBetween, type Position } from './distance';
 import { formatCents } from './money';
 import { longestFirst, type Sides } from './parcel-size';
 import { bagName } from './text';
+import { instantAt } from './dates';
+
+/** About an hour's drive. */
+const NEARBY_MILES = 60;
 
 export interface DropoffBag extends Sides {
   nickname?: string | null;
@@ -17,7 +21,9 @@ export interface DropoffNeeds {
   bags: readonly DropoffBag[];
   noPrinter: boolean;
   /** The date and time at the From address, where known. */
-  now?: { today: string; timeNow: string };
+  now?: { today: string; timeNow: string; timeZone: string };
+  /** Where the From address's price and delivery date hold, where known. */
+  area?: DropoffArea;
 }
 
 export interface RankedLocation {
@@ -41,7 +47,7 @@ export function formatOpening(location: DropoffLocation, date: string): string {
 }
 
 export function formatMiles(miles: number): string {
-  return `${miles < 9.95 ? Math.max(miles, 0.1).toFixed(1) : Math.round(miles)} mi`;
+  return `${miles < 9.95 ? Math.max(miles, 0.1).toFixed(1) : Math.round(miles).toLocaleString('en-US')} mi`;
 }
 
 function limitPassed(bag: DropoffBag, limits: NonNullable<DropoffLocation['limits']>): string | null {
@@ -51,14 +57,31 @@ function limitPassed(bag: DropoffBag, limits: NonNullable<DropoffLocation['limit
   return `${formatCents(limits.declaredValueCents)} value`;
 }
 
+/** An hour's drive round the From address, or as far as the locations that the carrier lists for it. */
+export function dropoffAreaAround(from: Position, listed: readonly Position[]): DropoffArea {
+  const miles = Math.max(NEARBY_MILES, ...listed.map((place) => Math.ceil(milesBetween(from, place))));
+  return { latitude: from.latitude, longitude: from.longitude, miles };
+}
+
+export function isOutsideArea(location: Position, area: DropoffArea | undefined): boolean {
+  return !!area && milesBetween(area, location) > area.miles;
+}
+
+/** Judged by the location's own clock, which may be an hour from the From address's. */
+function hasCutOffPassed(location: DropoffLocation, cutOff: string, { date, now }: DropoffNeeds): boolean {
+  if (!now) return false;
+  const cutOffAt = instantAt(date, cutOff, location.timeZone ?? now.timeZone);
+  return instantAt(now.today, now.timeNow, now.timeZone) >= cutOffAt;
+}
+
 /** Why a location will not do, or null if it will. */
-export function refusalAt(
-  location: DropoffLocation,
-  { date, bags, noPrinter, now }: DropoffNeeds,
-): string | null {
+export function refusalAt(location: DropoffLocation, needs: DropoffNeeds): string | null {
+  const { date, bags, noPrinter, area } = needs;
+  if (area && isOutsideArea(location, area))
+    return `This location is ${formatMiles(milesBetween(area, location))} from the From address, too far for its price and dates`;
   const hours = hoursOn(location, date);
   if (!hours) return 'This location is closed that day';
-  if (now?.today === date && now.timeNow >= hours.lastDropoff) return 'Today’s last drop-off here has passed';
+  if (hasCutOffPassed(location, hours.lastDropoff, needs)) return 'The day’s last drop-off here has passed';
   for (const [index, bag] of bags.entries()) {
     const limit = location.limits && limitPassed(bag, location.limits);
     // A nickname may be singular or plural, so the sentence gives it no verb.

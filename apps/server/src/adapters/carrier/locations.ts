@@ -68,6 +68,10 @@ function nearestFirst(all: DropoffLocation[], origin: Position, radiusMiles: num
     .map(({ location }) => location);
 }
 
+function withTimeZone(location: DropoffLocation): DropoffLocation {
+  return { ...location, timeZone: servedPlace(location.zip)?.timeZone };
+}
+
 /** The nearest, where the two nearest staffed depots always have a place: they take any bag and print labels. */
 export async function findLocations(zip: string): Promise<Outcome<DropoffLocation[]>> {
   const origin = servedPlace(zip);
@@ -78,6 +82,6 @@ export async function findLocations(zip: string): Promise<Outcome<DropoffLocatio
     const staffed = near.filter(({ kind }) => kind === 'staffed').slice(0, STAFFED_RESULTS);
     if (near.length < RESULTS || staffed.length < STAFFED_RESULTS) continue;
     const chosen = new Set([...new Set([...staffed, ...near])].slice(0, RESULTS));
-    return done(near.filter((location) => chosen.has(location)));
+    return done(near.filter((location) => chosen.has(location)).map(withTimeZone));
   }
 }

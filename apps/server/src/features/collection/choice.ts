@@ -1,6 +1,9 @@
 import {
   collectionProblems,
+  isOutsideArea,
   refusalAt,
+  type DropoffLocation,
+  type DropoffNeeds,
   type Bag,
   type PickupSpot,
   type CollectionChoice,
@@ -12,9 +15,9 @@ import { invalid } from '../../errors';
 import { needed } from '../../ports/guard';
 import type { Services } from '../../services';
 import type { TripCollection } from '../trips/tables';
+import { locationsNear } from './options';
 
-/** Refuses a day or window that the carrier does not offer at this address just now. */
-export async function checkCollection(
+async function checkDay(
   { carrier }: Services,
   address: PostalAddress,
   choice: CollectionChoice,
@@ -23,6 +26,40 @@ export async function checkCollection(
   const options = needed(await carrier.pickupOptions({ address }));
   const problems = collectionProblems(choice, options, { planAhead });
   if (Object.keys(problems).length > 0) throw invalid(problems, 'collection_unavailable');
+  return options;
+}
+
+/** The carrier's location as it is now, unless it is gone, too far from `from`, or will not do. */
+async function usableLocation(
+  services: Services,
+  wanted: { id: string; zip: string },
+  from: PostalAddress,
+  needs: DropoffNeeds,
+): Promise<DropoffLocation> {
+  const { items: nearby, dropoffArea: area } = await locationsNear(services, from.zip);
+  const isWanted = ({ id }: DropoffLocation): boolean => id === wanted.id;
+  const location =
+    nearby.find(isWanted) ?? needed(await services.carrier.findLocations({ zip: wanted.zip })).find(isWanted);
+  const refusal = location ? refusalAt(location, { ...needs, area }) : 'That location is no longer listed';
+  if (location && !refusal) return location;
+  throw location && isOutsideArea(location, area)
+    ? invalid({ location: `${refusal}. Choose a nearer one, or change From` }, 'location_too_far')
+    : invalid({ location: `${refusal}. Choose another location` });
+}
+
+/** Refuses a stored choice whose day, window or counter is no longer on offer. `planAhead` admits later days. */
+export async function checkCollection(
+  services: Services,
+  from: PostalAddress,
+  stored: TripCollection,
+  { planAhead = false } = {},
+): Promise<CollectionOptions> {
+  const options = await checkDay(services, from, stored, { planAhead });
+  if (stored.collection === 'dropoff' && stored.location) {
+    // The bags were held to the counter's limits when it was chosen.
+    const needs = { date: stored.shipDate, bags: [], noPrinter: stored.noPrinter, now: options };
+    await usableLocation(services, stored.location, from, needs);
+  }
   return options;
 }
 
@@ -48,7 +85,7 @@ export async function chooseCollection(
   input: CollectionInput,
   { from, bags, remembered = NO_NOTES, planAhead }: Shipment,
 ): Promise<{ collection: TripCollection; options: CollectionOptions }> {
-  const options = await checkCollection(services, from, input, { planAhead });
+  const options = await checkDay(services, from, input, { planAhead });
   if (input.collection === 'pickup') {
     const { collection, pickupDate, readyTime, closeTime } = input;
     const { pickupSpot = remembered.pickupSpot, driverNote = remembered.driverNote } = input;
@@ -68,12 +105,11 @@ export async function chooseCollection(
   const { collection, shipDate, location: wanted } = input;
   const noPrinter = input.noPrinter ?? false;
   if (!wanted) return { options, collection: { collection, shipDate, location: null, noPrinter } };
-  const location = needed(await services.carrier.findLocations({ zip: wanted.zip })).find(
-    ({ id }) => id === wanted.id,
-  );
-  const refusal = location
-    ? refusalAt(location, { date: shipDate, bags, noPrinter, now: options })
-    : 'That location is no longer listed';
-  if (!location || refusal) throw invalid({ location: `${refusal}. Choose another location` });
+  const location = await usableLocation(services, wanted, from, {
+    date: shipDate,
+    bags,
+    noPrinter,
+    now: options,
+  });
   return { options, collection: { collection, shipDate, location, noPrinter } };
 }

@@ -9,7 +9,7 @@ export const collectionFeature: Feature = {
   endpoints: implement(collectionRoutes, {
     getCollectionOptions: (services, { user, query }) => collectionOptionsAt(services, user.id, query),
     listLocations: async (services, { query }) => ({
-      items: await locationsNear(services, query.zip),
+      ...(await locationsNear(services, query.zip)),
       notice: services.carrier.identity.notice,
     }),
   }),

@@ -1,6 +1,12 @@
-import { serviceAreaProblem, type CollectionOptions, type DropoffLocation } from '@luggage/core';
-import { zipState } from '@luggage/core/zips';
-import { invalid } from '../../errors';
+import {
+  dropoffAreaAround,
+  type DropoffArea,
+  serviceAreaProblem,
+  type CollectionOptions,
+  type DropoffLocation,
+} from '@luggage/core';
+import { locateZip, zipState } from '@luggage/core/zips';
+import { invalid, notFound } from '../../errors';
 import { needed } from '../../ports/guard';
 import type { Services } from '../../services';
 import { ownedAddress } from '../addresses/addresses';
@@ -28,7 +34,13 @@ export function checkZips(zips: Record<string, string>): void {
   if (problems[0]) throw invalid(fields, problems[0].code);
 }
 
-export async function locationsNear({ carrier }: Services, zip: string): Promise<DropoffLocation[]> {
+export async function locationsNear(
+  { carrier }: Services,
+  zip: string,
+): Promise<{ items: DropoffLocation[]; dropoffArea: DropoffArea }> {
   checkZips({ zip });
-  return needed(await carrier.findLocations({ zip }));
+  const place = locateZip(zip);
+  if (!place) throw notFound('ZIP code');
+  const items = needed(await carrier.findLocations({ zip }));
+  return { items, dropoffArea: dropoffAreaAround(place, items) };
 }
