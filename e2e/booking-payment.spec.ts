@@ -171,13 +171,14 @@ test('a lost reply, a double tap and a reload during a slow payment each charge 
   await wizard.toReview(traveller);
   const total = await wizard.total();
   const loseReply = (route) => route.fetch().then(() => route.abort());
-  await page.route('**/pay', loseReply);
+  await page.route(/\/(pay|keys\/close)$/, loseReply);
   await get('accept-terms').check();
   await get('continue-Review').dblclick();
   await expect(page.getByRole('heading', { name: 'Checking your payment' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^(Back|Close|Edit)/ })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /^(Back|Edit)/ })).toHaveCount(0);
   await checkView(page, 'booking-review-checking');
   await page.evaluate(() => history.back());
+  await tap('open-call-action');
   await expect(get('payment-progress')).toBeVisible();
   await page.unrouteAll({ behavior: 'wait' });
   await wizard.booked();

@@ -16,6 +16,11 @@ export const cartSchema = z.object({
   promoCode: z.string().nullable(),
 });
 
+interface BoughtCart {
+  lines: { bagModelId: string; qty: number }[];
+  promoCode?: string | null;
+}
+
 const initialState: z.infer<typeof cartSchema> = { lines: [], addressId: null, promoCode: null };
 
 export const cartSlice = createSlice({
@@ -35,14 +40,14 @@ export const cartSlice = createSlice({
     cartPromoChosen(cart, { payload }: PayloadAction<string | null>) {
       cart.promoCode = payload;
     },
-    /** Whatever was added while the payment ran stays in the cart. */
-    cartBought(cart, { payload }: PayloadAction<{ bagModelId: string; qty: number }[]>) {
-      const bought = new Map(payload.map((line) => [line.bagModelId, line.qty]));
-      const left = cart.lines.map(({ product, qty }) => ({
-        product,
-        qty: qty - (bought.get(product.id) ?? 0),
-      }));
-      return { ...initialState, lines: left.filter((line) => line.qty > 0) };
+    /** Whatever was added or chosen while the payment ran stays in the cart. */
+    cartBought(cart, { payload: order }: PayloadAction<BoughtCart>) {
+      const bought = new Map(order.lines.map((line) => [line.bagModelId, line.qty]));
+      const lines = cart.lines
+        .map(({ product, qty }) => ({ product, qty: qty - (bought.get(product.id) ?? 0) }))
+        .filter((line) => line.qty > 0);
+      if (lines.length === 0) return initialState;
+      return { ...cart, lines, promoCode: cart.promoCode === order.promoCode ? null : cart.promoCode };
     },
   },
 });

@@ -20,6 +20,8 @@ export const draftSlice = createSlice({
   initialState: EMPTY_DRAFT,
   reducers: {
     draftChanged(draft, { payload }: PayloadAction<Partial<Draft>>) {
+      // The traveller vouched for the bags as they were.
+      if (payload.bags && JSON.stringify(payload.bags) !== JSON.stringify(draft.bags)) draft.acceptedTerms = false;
       Object.assign(draft, payload);
     },
     draftCleared: () => EMPTY_DRAFT,

@@ -26,6 +26,11 @@ export function failed(kind: Failure['kind']): { ok: false; failure: Failure } {
   return { ok: false, failure: { kind, code: kind, message: MESSAGES[kind] } };
 }
 
+/** A no to the request itself. A 401 or a 429 was given without looking at it. */
+export function isDefinite({ kind, status }: Failure): boolean {
+  return kind === 'refused' && status !== 401 && status !== 429;
+}
+
 export function failedWith(status: number, body: unknown): { ok: false; failure: Failure } {
   const problem = problemSchema.safeParse(body).data;
   // A 4xx that is not in our shape came from a proxy, and says nothing of what our server did.

@@ -1,95 +1,102 @@
-import type { Routes } from '@luggage/core';
-import { useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
-import uuid from 'react-native-uuid';
-import { api, type Tag } from './api';
-import { call, type InputOf, type OutputOf, type RouteName } from './client';
-import type { Failure, Outcome } from './failure';
-import { callClosed, callOpened } from './pending';
-import { persistor, store, useAppSelector } from './store';
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import type { OutputOf } from './client';
+import type { Failure } from './failure';
+import { type KeyedName, type RequestOf, slotOf } from './keyed-routes';
+import { openCall, watchCall, type Watcher } from './open-calls';
+import { callClosed, isOpen } from './pending';
+import { store, useAppSelector } from './store';
 
-const FIRST_WAIT_MS = 1_000;
-const LONGEST_WAIT_MS = 5_000;
-
-type KeyedName = { [Name in RouteName]: Routes[Name] extends { keyed: true } ? Name : never }[RouteName];
-type RequestOf<Name extends KeyedName> = Omit<InputOf<Name>, 'idempotencyKey'>;
-
-interface Options<Name extends KeyedName> {
+/** The callbacks run only while the screen is in front. What must always happen belongs in `KEYED_ROUTES`. */
+interface Options<Name extends KeyedName> extends Watcher<Name> {
   /** Tells apart calls to one route that may be open together, such as an order's id. */
   scope?: string;
-  /** Reloaded once the answer is known. */
-  tags: Tag[];
-  onDone: (data: OutputOf<Name>, request: RequestOf<Name>) => void;
-  /** The server's definite no. */
-  onRefused: (failure: Failure, request: RequestOf<Name>) => void;
+  /**
+   * The call has ended without effect. If the traveller was away, it runs when they come back. `handled` keeps
+   * the failure out of `refusal`.
+   */
+  onRefused?: (failure: Failure, request: RequestOf<Name>) => 'handled' | void;
 }
 
+/** `checking`: the first try has not brought the outcome. */
+export type CallPhase = 'idle' | 'sending' | 'checking';
+
 export interface KeyedCall<Name extends KeyedName> {
-  /** `checking`: the outcome is unknown, and the call is being repeated. */
-  phase: 'idle' | 'sending' | 'checking';
+  phase: CallPhase;
+  /** What the open call asked for, which may no longer be what the screen shows. */
+  request: RequestOf<Name> | undefined;
   /** The latest 202 answer. */
   progress: OutputOf<Name> | undefined;
+  /** Why the last call had no effect. */
+  refusal: Failure | undefined;
+  clearRefusal: () => void;
   /** Does nothing while a call is open. */
   start: (request: RequestOf<Name>) => void;
 }
 
-function isDefinite(outcome: Outcome<unknown>): boolean {
-  if (outcome.ok) return !outcome.accepted;
-  const { kind, status } = outcome.failure;
-  return kind === 'refused' && status !== 401 && status !== 429;
-}
-
-/**
- * A call that must happen exactly once. Its key and request are stored before it is sent, and it is repeated
- * under that key, across restarts too, until the server gives a definite answer.
- */
+/** A screen's view of a call that must happen at most once. The call goes on to its end without the screen. */
 export function useKeyedCall<Name extends KeyedName>(name: Name, options: Options<Name>): KeyedCall<Name> {
-  const slot = `${name}:${options.scope ?? ''}`;
+  const { scope, quiet } = options;
+  const slot = slotOf(name, scope);
   const route = useRoute();
+  const focused = useIsFocused();
   const pending = useAppSelector((state) => state.pending[slot]);
   const [firstTry, setFirstTry] = useState(false);
   const [progress, setProgress] = useState<OutputOf<Name>>();
+  const [refusal, setRefusal] = useState<Failure>();
+  const timesLookedAway = useRef(0);
 
-  const finish = useEffectEvent((outcome: Outcome<OutputOf<Name>>, request: RequestOf<Name>) => {
-    setProgress(undefined);
-    store.dispatch(callClosed(slot));
-    store.dispatch(api.util.invalidateTags(options.tags));
-    if (outcome.ok) options.onDone(outcome.data, request);
-    else options.onRefused(outcome.failure, request);
-    void persistor.flush();
-  });
-
+  const onDone = useEffectEvent(options.onDone);
   useEffect(() => {
-    if (!pending) return;
-    const request = pending.input as RequestOf<Name>;
-    let watching = true;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const attempt = async (waitMs: number): Promise<void> => {
-      await persistor.flush();
-      const keyed: unknown = { ...request, idempotencyKey: pending.idempotencyKey };
-      const outcome = await call(name, keyed as InputOf<Name>);
-      if (!watching || store.getState().pending[slot] !== pending) return;
-      setFirstTry(false);
-      if (isDefinite(outcome)) return finish(outcome, request);
-      if (outcome.ok) setProgress(outcome.data);
-      timer = setTimeout(() => void attempt(Math.min(2 * waitMs, LONGEST_WAIT_MS)), waitMs);
-    };
-    void attempt(FIRST_WAIT_MS);
+    if (!focused) return;
+    const lookAway = (): void => void (timesLookedAway.current += 1);
+    const stopWatching = watchCall<Name>(slot, { quiet, onDone: (request) => onDone(request) });
+    const appState = AppState.addEventListener('change', (state) => state === 'background' && lookAway());
     return () => {
-      watching = false;
-      clearTimeout(timer);
+      lookAway();
+      stopWatching();
+      appState.remove();
     };
-  }, [name, slot, pending]);
+  }, [focused, slot, quiet]);
 
+  const takeRefusal = useEffectEvent(() => {
+    if (!pending?.refusal) return;
+    store.dispatch(callClosed(slot));
+    const handled = options.onRefused?.(pending.refusal, pending.input as RequestOf<Name>);
+    if (!handled) setRefusal(pending.refusal);
+  });
+  useEffect(() => {
+    if (focused) takeRefusal();
+  }, [focused, pending]);
+
+  function start(request: RequestOf<Name>): void {
+    // The store is asked, not this render, so that a second tap in the same frame is ignored too.
+    if (isOpen(store.getState().pending[slot])) return;
+    setFirstTry(true);
+    setProgress(undefined);
+    setRefusal(undefined);
+    const atStart = timesLookedAway.current;
+    openCall(
+      { name, slot, request },
+      {
+        screen: { name: route.name, params: route.params && { ...route.params } },
+        isWatching: () => timesLookedAway.current === atStart,
+        onWait(answer) {
+          setFirstTry(false);
+          if (answer) setProgress(answer);
+        },
+      },
+    );
+  }
+
+  const open = isOpen(pending);
   return {
-    phase: pending ? (firstTry ? 'sending' : 'checking') : 'idle',
+    phase: open ? (firstTry ? 'sending' : 'checking') : 'idle',
+    request: open ? (pending?.input as RequestOf<Name>) : undefined,
     progress,
-    start(input): void {
-      // The store is asked, not this render, so that a second tap in the same frame is ignored too.
-      if (store.getState().pending[slot]) return;
-      setFirstTry(true);
-      const screen = { name: route.name, params: route.params && { ...route.params } };
-      store.dispatch(callOpened({ slot, call: { idempotencyKey: uuid.v4(), input, screen } }));
-    },
+    refusal,
+    clearRefusal: () => setRefusal(undefined),
+    start,
   };
 }

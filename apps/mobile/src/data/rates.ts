@@ -13,6 +13,8 @@ import { call } from './client';
 import { toCollectionInput } from './collection-draft';
 import { type Draft, draftChanged } from './draft';
 import type { Failure } from './failure';
+import { slotOf } from './keyed-routes';
+import { isOpen } from './pending';
 import { type AppState, store } from './store';
 
 export type Rates = NonNullable<Draft['rates']>;
@@ -59,7 +61,7 @@ export function selectChosenQuote({ draft }: AppState): Quote | undefined {
 }
 
 export function selectPaying(state: AppState): boolean {
-  return 'payForTrip:' in state.pending;
+  return isOpen(state.pending[slotOf('payForTrip')]);
 }
 
 const TRIP_OVER = ['not_found', 'already_booked'];

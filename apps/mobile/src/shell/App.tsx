@@ -7,6 +7,7 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { restoreAnswers } from '../data/answer-cache';
 import { keepLabelsSaved } from '../data/label-store';
+import { settleStoredCalls } from '../data/open-calls';
 import { keepReadyForOffline } from '../data/prefetch';
 import { persistor, store } from '../data/store';
 import { keepDataFresh } from '../data/watch';
@@ -28,6 +29,7 @@ async function startUp(): Promise<void> {
 
 export function App(): ReactElement {
   useEffect(() => keepDataFresh(), []);
+  useEffect(() => settleStoredCalls(), []);
   return (
     <GestureRoot style={{ flex: 1 }}>
       <SafeAreaProvider>

@@ -17,38 +17,34 @@ import { ScrollIntoView } from './ScrollIntoView';
 import { STEP_TITLES } from '../../components/step-titles';
 import { useStepGuard } from './steps';
 
-interface Props {
+interface ContinueProps {
+  /** Checks the step, then calls the function that `useNextStep` gave. */
+  onContinue: () => void;
+  continueLabel?: string;
+  disabled?: boolean;
+  busy?: boolean;
+}
+
+interface FrameProps {
   step: WizardStep;
   question: string;
   /** A sentence under the question. */
   note?: string;
-  /** Checks the step, then calls the function that `useNextStep` gave. */
-  onContinue: () => void;
-  continueLabel?: string;
   /** What is missing, shown above the button. */
   problem?: string;
   /** Above the question. */
   news?: ReactNode;
   /** Pinned above the button. */
   summary?: ReactNode;
-  disabled?: boolean;
-  busy?: boolean;
   children: ReactNode;
 }
 
+/** A step may bring a `button` of its own in place of Continue. */
+type Props = FrameProps & (ContinueProps | { button: ReactElement });
+
 /** The frame of a step. Its test id is `step-<step>`, and its button's is `continue-<step>`. */
 export function WizardFrame(props: Props): ReactElement {
-  const {
-    step,
-    question,
-    note,
-    onContinue,
-    continueLabel = 'Continue',
-    problem,
-    news,
-    summary,
-    children,
-  } = props;
+  const { step, question, note, problem, news, summary, children } = props;
   const navigation = useAppNavigation();
   const sentBack = useAppSelector((state) => state.draft.sentBack);
   const paying = useAppSelector(selectPaying);
@@ -61,12 +57,11 @@ export function WizardFrame(props: Props): ReactElement {
       closes={position === 1}
       {...(paying && { onBack: undefined })}
       right={
-        position > 1 &&
-        !paying && (
+        position > 1 && (
           <RoundButton
             bare
             icon={X}
-            label="Close and finish later"
+            label={paying ? 'Close' : 'Close and finish later'}
             onPress={() => navigation.getParent()?.goBack()}
             testID={`close-${step}`}
           />
@@ -89,13 +84,17 @@ export function WizardFrame(props: Props): ReactElement {
         <>
           {summary}
           <ErrorText message={problem} testID="step-problem" />
-          <Button
-            label={continueLabel}
-            onPress={onContinue}
-            disabled={props.disabled}
-            busy={props.busy}
-            testID={`continue-${step}`}
-          />
+          {'button' in props ? (
+            props.button
+          ) : (
+            <Button
+              label={props.continueLabel ?? 'Continue'}
+              onPress={props.onContinue}
+              disabled={props.disabled}
+              busy={props.busy}
+              testID={`continue-${step}`}
+            />
+          )}
         </>
       }
     >

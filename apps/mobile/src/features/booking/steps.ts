@@ -1,6 +1,6 @@
 import { holdForSchema } from '@luggage/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { readBag } from '../../data/bag-draft';
 import { toCollectionInput } from '../../data/collection-draft';
 import { draftChanged } from '../../data/draft';
@@ -26,19 +26,22 @@ function detour(state: AppState, step: WizardStep): WizardStep | undefined {
 }
 
 /**
- * However a step was reached, leads to an open payment or back to the first step that needs attention.
- * Otherwise it notes the step, for Home to continue at.
+ * However a step was reached, leads to an open payment or back to the first step that needs attention. The draft
+ * cannot be edited during its payment, so going back from that leaves the wizard. A step that stays is noted,
+ * for Home to continue at.
  */
 export function useStepGuard(step: WizardStep): void {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const focused = useIsFocused();
   const target = useAppSelector((state) => (focused ? detour(state, step) : undefined));
+  const [openedDuringPayment] = useState(target === 'Review');
   useEffect(() => {
-    if (target === 'Review') navigation.reset(wizardAt(target).state);
+    if (target === 'Review' && openedDuringPayment) navigation.reset(wizardAt(target).state);
+    else if (target === 'Review') navigation.getParent()?.goBack();
     else if (target) navigation.popTo(target);
     else if (focused) dispatch(draftChanged({ step }));
-  }, [dispatch, navigation, focused, step, target]);
+  }, [dispatch, navigation, focused, step, target, openedDuringPayment]);
 }
 
 /** Gives the function that opens the step after this one. */

@@ -1,30 +1,65 @@
-import { CommonActions, useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { CommonActions, useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useCallback, useRef } from 'react';
+import { KEYED_ROUTES, nameInSlot, slotOf } from '../../data/keyed-routes';
 import { isWizardStep, useAppNavigation, wizardAt } from '../../data/navigation';
-import { useAppSelector } from '../../data/store';
+import { watchCall } from '../../data/open-calls';
+import { callClosed, type PendingCall } from '../../data/pending';
+import { useAppDispatch, useAppSelector } from '../../data/store';
 import { Notice } from '../../kit/Notice';
 
-/** Leads back to a payment or change whose outcome is unknown. When the app starts, it goes there by itself. */
+/** A booking that a restart cut short still ends on its trip, unless the traveller has gone elsewhere since. */
+function useTripAfterRestart(): void {
+  const navigation = useAppNavigation();
+  const justStarted = useRef(useIsFocused());
+  useFocusEffect(
+    useCallback(() => {
+      if (!justStarted.current) return;
+      justStarted.current = false;
+      return watchCall<'payForTrip'>(slotOf('payForTrip'), {
+        quiet: true,
+        onDone: ({ params }) => navigation.navigate('TripDetail', { tripId: params.id, justBooked: true }),
+      });
+    }, [navigation]),
+  );
+}
+
+/** Each payment or change whose outcome is unknown, or which failed while the traveller was elsewhere. */
 export function OpenCallNotice(): ReactElement | null {
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const focused = useIsFocused();
-  const screen = useAppSelector((state) => Object.values(state.pending)[0]?.screen);
+  const pending = useAppSelector((state) => state.pending);
+  useTripAfterRestart();
 
-  function open(): void {
-    if (!screen || !focused) return;
-    if (isWizardStep(screen.name)) navigation.navigate('Booking', wizardAt(screen.name));
-    else navigation.dispatch(CommonActions.navigate(screen.name, screen.params));
+  function open({ name, params }: PendingCall['screen']): void {
+    if (isWizardStep(name)) navigation.navigate('Booking', wizardAt(name));
+    else navigation.dispatch(CommonActions.navigate(name, params));
   }
-  const resume = useEffectEvent(open);
-  useEffect(() => resume(), []);
 
-  if (!screen || !focused) return null;
+  if (!focused) return null;
   return (
-    <Notice
-      kind="info"
-      message={`We don’t know yet how your ${screen.name === 'Reschedule' ? 'collection change' : 'payment'} ended.`}
-      action={{ label: 'Check now', onPress: open }}
-      testID="open-call"
-    />
+    <>
+      {Object.entries(pending).map(([slot, { screen, refusal }]) => {
+        const { what } = KEYED_ROUTES[nameInSlot(slot)];
+        return refusal ? (
+          <Notice
+            key={slot}
+            kind="trouble"
+            title={`Your ${what} didn’t go through`}
+            message={refusal.message}
+            action={{ label: 'Dismiss', onPress: () => dispatch(callClosed(slot)) }}
+            testID="failed-call"
+          />
+        ) : (
+          <Notice
+            key={slot}
+            kind="info"
+            message={`We don’t know yet how your ${what} ended. We’re checking, and will tell you here.`}
+            action={{ label: 'View', onPress: () => open(screen) }}
+            testID="open-call"
+          />
+        );
+      })}
+    </>
   );
 }

@@ -1,16 +1,15 @@
 import { formatCents, PAYMENT_METHODS } from '@luggage/core';
 import { type ReactElement, useState } from 'react';
-import type { Failure } from '../../data/failure';
 import { useKeyedCall } from '../../data/keyed-call';
 import { useAppNavigation, useParams } from '../../data/navigation';
 import { useOrder } from '../../data/orders';
 import { AmountLine } from '../../kit/AmountLine';
 import { Card } from '../../kit/Card';
 import { Notice } from '../../kit/Notice';
-import { showToast } from '../../kit/toast';
+import { CheckingNotice } from '../../components/CheckingNotice';
 import { Loaded } from '../../components/Loaded';
 import { OrderLines } from '../../components/OrderLines';
-import { OrderPayButton } from '../../components/OrderPayButton';
+import { PayButton } from '../../components/PayButton';
 import { PaymentMethodChooser } from '../../components/PaymentMethodChooser';
 import { Screen } from '../../components/Screen';
 import { orderNews } from './order-words';
@@ -21,15 +20,9 @@ export function PayBalanceScreen(): ReactElement {
   const params = { id: useParams('PayBalance').orderId };
   const loaded = useOrder({ params });
   const [method, setMethod] = useState<string>(PAYMENT_METHODS[0].ref);
-  const [refusal, setRefusal] = useState<Failure>();
-  const { phase, start } = useKeyedCall('payBalance', {
+  const { phase, refusal, start } = useKeyedCall('payBalance', {
     scope: params.id,
-    tags: ['Orders'],
-    onDone() {
-      showToast('Balance paid. Your receipt is on its way');
-      navigation.popTo('Tabs', { screen: 'Orders' });
-    },
-    onRefused: setRefusal,
+    onDone: () => navigation.popTo('Tabs', { screen: 'Orders' }),
   });
   const dueCents = loaded.data?.status === 'balance_due' ? loaded.data.balanceCents : undefined;
   const paying = phase !== 'idle';
@@ -46,13 +39,17 @@ export function PayBalanceScreen(): ReactElement {
       testID="pay-balance-screen"
       footer={
         (dueCents !== undefined || paying) && (
-          <OrderPayButton
-            phase={phase}
-            cents={dueCents}
-            refusal={refusal}
-            onPress={pay}
-            testID="pay-balance-now"
-          />
+          <>
+            <CheckingNotice phase={phase} what="payment" testID="checking-payment" />
+            <PayButton
+              cents={dueCents}
+              label={paying ? 'Paying…' : dueCents === 0 ? 'Place order' : undefined}
+              busy={paying}
+              refusal={refusal}
+              onPress={pay}
+              testID="pay-balance-now"
+            />
+          </>
         )
       }
     >

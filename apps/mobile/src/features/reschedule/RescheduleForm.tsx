@@ -9,26 +9,24 @@ import {
   toCollectionInput,
   withShipDate,
 } from '../../data/collection-draft';
-import { useOnline } from '../../data/connection';
 import type { Failure } from '../../data/failure';
-import type { KeyedCall } from '../../data/keyed-call';
-import { Button } from '../../kit/Button';
+import type { CallPhase } from '../../data/keyed-call';
 import { ErrorText } from '../../kit/ErrorText';
-import { Notice } from '../../kit/Notice';
 import { Text } from '../../kit/Text';
 import { space } from '../../kit/tokens';
+import { CheckingNotice } from '../../components/CheckingNotice';
 import { useCollectionCheck } from '../../components/collection/collection-check';
 import { CollectionFields } from '../../components/collection/CollectionFields';
 import { MethodSelector } from '../../components/collection/MethodSelector';
-import { FailureNotice } from '../../components/FailureNotice';
 import { Loaded } from '../../components/Loaded';
+import { PayButton } from '../../components/PayButton';
 import { Screen } from '../../components/Screen';
 import { ChangePreview } from './ChangePreview';
 
 interface Props {
   trip: Trip;
   method: CollectionDraft['method'];
-  phase: KeyedCall<'reschedule'>['phase'];
+  phase: CallPhase;
   refusal: Failure | undefined;
   onEdit: () => void;
   onConfirm: (body: CollectionInput) => void;
@@ -46,7 +44,6 @@ function startingDraft(
 }
 
 export function RescheduleForm({ trip, method, phase, refusal, onEdit, onConfirm }: Props): ReactElement {
-  const online = useOnline();
   const { height } = useWindowDimensions();
   const options = useCollectionOptions({ query: { addressId: trip.fromAddressId, tripId: trip.id } });
   const [edited, setEdited] = useState<CollectionDraft>();
@@ -80,20 +77,14 @@ export function RescheduleForm({ trip, method, phase, refusal, onEdit, onConfirm
       {/* Capped, so that large text cannot push the form off a small screen. */}
       <ScrollView tabIndex={0} style={{ maxHeight: height / 4 }} contentContainerStyle={styles.outcome}>
         <ErrorText message={problem} testID="reschedule-problem" />
-        {phase === 'checking' && (
-          <Notice
-            kind="info"
-            message="Still waiting to hear from the carrier. We’ll keep checking."
-            testID="reschedule-checking"
-          />
-        )}
-        <FailureNotice failure={refusal} />
+        <CheckingNotice phase={phase} what="change" testID="reschedule-checking" />
         {check.offered && phase === 'idle' && <ChangePreview trip={trip} preview={preview} />}
       </ScrollView>
-      <Button
+      <PayButton
+        cents={preview.data?.refundCents}
         label={draft.method === 'pickup' ? 'Confirm new pickup' : 'Confirm drop-off'}
         busy={phase !== 'idle' || (!!previewed && !preview.data && !preview.failure)}
-        disabled={!online}
+        refusal={refusal}
         onPress={confirm}
         testID="confirm-reschedule"
       />

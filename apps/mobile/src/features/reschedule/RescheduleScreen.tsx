@@ -1,15 +1,11 @@
-import { formatDay, type Trip } from '@luggage/core';
+import type { Trip } from '@luggage/core';
 import PackageCheck from 'lucide-react-native/icons/package-check';
-import { type ReactElement, useState } from 'react';
-import type { Failure } from '../../data/failure';
+import type { ReactElement } from 'react';
 import { useKeyedCall } from '../../data/keyed-call';
 import { useAppNavigation, useParams } from '../../data/navigation';
-import { tripSeen } from '../../data/known-trips';
-import { useAppDispatch } from '../../data/store';
 import { useTrip } from '../../data/trips';
 import { Button } from '../../kit/Button';
 import { NothingHere } from '../../kit/NothingHere';
-import { showToast } from '../../kit/toast';
 import { awaitsCollection } from '../../components/collection/awaits-collection';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -24,25 +20,9 @@ function whyFixed(trip: Trip): string | null {
 export function RescheduleScreen(): ReactElement {
   const { tripId, to } = useParams('Reschedule');
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const loaded = useTrip(tripId);
-  const [refusal, setRefusal] = useState<Failure>();
   const backToTrip = (): void => navigation.popTo('TripDetail', { tripId });
-  // It lives here rather than in the form, so that an open call is settled whatever state the trip is in.
-  const change = useKeyedCall('reschedule', {
-    scope: tripId,
-    tags: ['Trips', 'Addresses'],
-    onRefused: setRefusal,
-    onDone(changed) {
-      dispatch(tripSeen(changed));
-      showToast(
-        changed.collection === 'pickup'
-          ? `Pickup booked for ${formatDay(changed.shipDate)}`
-          : 'Switched to drop-off',
-      );
-      backToTrip();
-    },
-  });
+  const change = useKeyedCall('reschedule', { scope: tripId, onDone: backToTrip });
 
   const trip = loaded.data;
   if (trip && (!whyFixed(trip) || change.phase !== 'idle')) {
@@ -51,12 +31,9 @@ export function RescheduleScreen(): ReactElement {
         trip={trip}
         method={to === 'dropoff' ? 'dropoff' : 'pickup'}
         phase={change.phase}
-        refusal={refusal}
-        onEdit={() => setRefusal(undefined)}
-        onConfirm={(body) => {
-          setRefusal(undefined);
-          change.start({ params: { id: tripId }, body });
-        }}
+        refusal={change.refusal}
+        onEdit={change.clearRefusal}
+        onConfirm={(body) => change.start({ params: { id: tripId }, body })}
       />
     );
   }

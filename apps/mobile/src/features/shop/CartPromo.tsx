@@ -12,13 +12,20 @@ interface Props {
   lapsed: string | undefined;
   typed: string;
   onType: (text: string) => void;
+  /** A code was applied or removed. */
+  onChange: () => void;
   disabled: boolean;
 }
 
-export function CartPromo({ cart, lapsed, typed, onType, disabled }: Props): ReactElement {
+export function CartPromo({ cart, lapsed, typed, onType, onChange, disabled }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const trial = useTryCartPromo();
   const [error, setError] = useState<string>();
+
+  function choose(code: string | null): void {
+    dispatch(cartPromoChosen(code));
+    onChange();
+  }
 
   async function apply(): Promise<void> {
     const code = promoCodeText.safeParse(typed);
@@ -27,7 +34,7 @@ export function CartPromo({ cart, lapsed, typed, onType, disabled }: Props): Rea
     if (!outcome.ok) return setError(outcome.failure.message);
     setError(undefined);
     onType('');
-    dispatch(cartPromoChosen(code.data));
+    choose(code.data);
   }
 
   return (
@@ -38,7 +45,7 @@ export function CartPromo({ cart, lapsed, typed, onType, disabled }: Props): Rea
         onType(text);
       }}
       onApply={() => void apply()}
-      onRemove={() => dispatch(cartPromoChosen(null))}
+      onRemove={() => choose(null)}
       applied={cart.promoCode}
       error={cart.promoCode ? lapsed : error}
       busy={trial.busy}

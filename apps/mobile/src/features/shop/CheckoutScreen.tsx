@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useOnline } from '../../data/connection';
+import { CheckingNotice } from '../../components/CheckingNotice';
 import { Loaded } from '../../components/Loaded';
-import { OrderPayButton } from '../../components/OrderPayButton';
+import { PayButton } from '../../components/PayButton';
 import { PaymentMethodChooser } from '../../components/PaymentMethodChooser';
 import { Screen } from '../../components/Screen';
 import { CartPromo } from './CartPromo';
@@ -15,6 +16,7 @@ export function CheckoutScreen(): ReactElement {
   const { cart, price, phase, refusal } = checkout;
   const paying = phase !== 'idle';
   const locked = !useOnline() || paying;
+  const cents = price.data?.dueNowCents;
   const hasLines = cart.lines.length > 0;
   // A running payment may itself have taken the code's last use.
   const codeRefusal = price.failure?.fields?.promoCode;
@@ -24,13 +26,21 @@ export function CheckoutScreen(): ReactElement {
       testID="checkout-screen"
       footer={
         (hasLines || paying) && (
-          <OrderPayButton
-            phase={phase}
-            cents={price.data?.dueNowCents}
-            refusal={refusal}
-            onPress={checkout.pay}
-            testID="pay-order"
-          />
+          <>
+            <CheckingNotice
+              phase={phase}
+              what={checkout.payingEarlierCart ? 'earlier payment' : 'payment'}
+              testID="checking-payment"
+            />
+            <PayButton
+              cents={cents}
+              label={paying ? 'Paying…' : cents === 0 ? 'Place order' : undefined}
+              busy={paying}
+              refusal={refusal}
+              onPress={checkout.pay}
+              testID="pay-order"
+            />
+          </>
         )
       }
     >
@@ -44,6 +54,7 @@ export function CheckoutScreen(): ReactElement {
                 lapsed={paying ? undefined : codeRefusal}
                 typed={checkout.typedCode}
                 onType={checkout.setTypedCode}
+                onChange={checkout.clearRefusal}
                 disabled={locked}
               />
               {!codeRefusal && (
@@ -51,7 +62,7 @@ export function CheckoutScreen(): ReactElement {
                   {(data) => <CheckoutSummary price={data} promoCode={cart.promoCode ?? null} />}
                 </Loaded>
               )}
-              {price.data?.dueNowCents !== 0 && (
+              {cents !== 0 && (
                 <PaymentMethodChooser
                   value={checkout.method}
                   onChange={checkout.setMethod}

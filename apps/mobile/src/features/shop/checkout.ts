@@ -2,15 +2,13 @@ import { type Address, type CartPrice, PAYMENT_METHODS } from '@luggage/core';
 import { useState } from 'react';
 import { useAddresses } from '../../data/addresses';
 import { useProducts } from '../../data/bags';
-import { cartBought } from '../../data/cart';
 import type { InputOf } from '../../data/client';
 import type { Failure } from '../../data/failure';
-import { type KeyedCall, useKeyedCall } from '../../data/keyed-call';
+import { type CallPhase, useKeyedCall } from '../../data/keyed-call';
 import type { Loadable } from '../../data/loadable';
 import { useAppNavigation } from '../../data/navigation';
 import { useCartPrice } from '../../data/orders';
-import { useAppDispatch, useAppSelector } from '../../data/store';
-import { showToast } from '../../kit/toast';
+import { store, useAppSelector } from '../../data/store';
 import { linesOnSale } from './cart-lines';
 
 interface Checkout {
@@ -23,21 +21,22 @@ interface Checkout {
   setTypedCode: (text: string) => void;
   method: string;
   setMethod: (paymentMethodRef: string) => void;
-  phase: KeyedCall<'placeOrder'>['phase'];
+  phase: CallPhase;
+  /** The open payment is for the cart as it was before. */
+  payingEarlierCart: boolean;
   /** The server's no, or what is missing. */
   refusal: Failure | undefined;
+  clearRefusal: () => void;
   pay: () => void;
 }
 
 export function useCheckout(): Checkout {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const products = useProducts();
   const addresses = useAddresses();
   const { lines, addressId, promoCode } = useAppSelector((state) => state.cart);
   const [typedCode, setTypedCode] = useState('');
   const [method, setMethod] = useState<string>(PAYMENT_METHODS[0].ref);
-  const [refusal, setRefusal] = useState<Failure>();
   const [triedToPay, setTriedToPay] = useState(false);
 
   const saved = addresses.data ?? [];
@@ -50,16 +49,10 @@ export function useCheckout(): Checkout {
   const price = useCartPrice(cart.lines.length > 0 ? { body: cart } : null);
 
   const payment = useKeyedCall('placeOrder', {
-    tags: ['Orders', 'Products', 'Addresses'],
-    onDone(_placed, { body }) {
-      dispatch(cartBought(body.lines));
-      showToast('Order placed. Your receipt is on its way');
-      navigation.popTo('Tabs', { screen: 'Orders' });
+    onDone() {
+      if (store.getState().cart.lines.length === 0) navigation.popTo('Tabs', { screen: 'Orders' });
     },
-    onRefused(failure) {
-      setRefusal(failure);
-      void price.refetch();
-    },
+    onRefused: () => void price.refetch(),
   });
 
   function whatIsMissing(): string | undefined {
@@ -79,11 +72,14 @@ export function useCheckout(): Checkout {
     method,
     setMethod,
     phase: payment.phase,
-    refusal: triedToPay && missing ? { kind: 'refused', code: 'incomplete', message: missing } : refusal,
+    payingEarlierCart:
+      !!payment.request && JSON.stringify(payment.request.body.lines) !== JSON.stringify(cart.lines),
+    refusal:
+      triedToPay && missing ? { kind: 'refused', code: 'incomplete', message: missing } : payment.refusal,
+    clearRefusal: payment.clearRefusal,
     pay(): void {
       setTriedToPay(missing !== undefined);
       if (missing || !address || !price.data) return;
-      setRefusal(undefined);
       payment.start({
         body: {
           ...cart,

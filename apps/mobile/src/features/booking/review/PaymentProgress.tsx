@@ -38,8 +38,7 @@ export function PaymentProgress({ payment }: { payment: Checkout['payment'] }): 
         />
       )}
       <Text muted>
-        You can’t be charged twice. If you lose signal or close the app, we’ll find out how it ended when
-        you’re back.
+        You can’t be charged twice. You can close this and open your other trips: Home will say how it ended.
       </Text>
     </Card>
   );

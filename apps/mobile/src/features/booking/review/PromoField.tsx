@@ -7,13 +7,14 @@ import { ScrollIntoView } from '../ScrollIntoView';
 import type { Checkout } from './checkout';
 
 export function PromoField({ checkout }: { checkout: Checkout }): ReactElement {
-  const { promo, applyCode, repricing } = checkout;
+  const { promo, applyCode, repricing, codeUnchecked } = checkout;
   const dispatch = useAppDispatch();
   const online = useOnline();
   const text = useAppSelector((state) => state.draft.promoText);
   const code = useAppSelector((state) => state.draft.promo?.code);
   const type = (promoText: string): void => {
     promo.drop();
+    checkout.payment.clearRefusal();
     dispatch(draftChanged({ promoText }));
   };
   return (
@@ -24,7 +25,7 @@ export function PromoField({ checkout }: { checkout: Checkout }): ReactElement {
         onApply={() => void applyCode(text)}
         onRemove={() => type('')}
         applied={code}
-        error={promo.error}
+        error={codeUnchecked && code ? 'We couldn’t check this code just now' : promo.error}
         busy={promo.busy}
         disabled={!online || repricing}
         testID="promo"

@@ -1,8 +1,7 @@
-import { formatCents, PROHIBITED_ITEMS } from '@luggage/core';
+import { PROHIBITED_ITEMS } from '@luggage/core';
 import Mail from 'lucide-react-native/icons/mail';
 import { type ReactElement, useRef, useState } from 'react';
 import { useUser } from '../../../data/auth';
-import { useOnline } from '../../../data/connection';
 import { draftChanged } from '../../../data/draft';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
 import { BelowTheFold } from '../../../kit/BelowTheFold';
@@ -11,13 +10,14 @@ import { IconWell } from '../../../kit/IconWell';
 import type { Focusable } from '../../../kit/reveal';
 import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
+import { PayButton } from '../../../components/PayButton';
 import { PaymentMethodChooser } from '../../../components/PaymentMethodChooser';
 import { WizardFrame } from '../WizardFrame';
-import { useCheckout } from './checkout';
-import { CheckoutNews } from './CheckoutNews';
+import { type Checkout, useCheckout } from './checkout';
 import { PaymentProgress } from './PaymentProgress';
 import { PriceCard } from './PriceCard';
 import { PromoField } from './PromoField';
+import { RepricingNotice } from './RepricingNotice';
 import { TripSummary } from './TripSummary';
 
 const HEADINGS = {
@@ -26,9 +26,15 @@ const HEADINGS = {
   checking: 'Checking your payment',
 };
 
+/** The button names an amount only when a tap would charge it. */
+function labelUnlessPayable({ payment, repricing, codeUnchecked }: Checkout): string | undefined {
+  if (payment.phase !== 'idle') return 'Paying';
+  if (repricing) return 'Updating the price';
+  return codeUnchecked ? 'Check your code again' : undefined;
+}
+
 export function ReviewStep(): ReactElement {
   const dispatch = useAppDispatch();
-  const online = useOnline();
   const email = useUser()?.email;
   const acceptedTerms = useAppSelector((state) => state.draft.acceptedTerms);
   const method = useAppSelector((state) => state.draft.paymentMethodRef);
@@ -44,16 +50,21 @@ export function ReviewStep(): ReactElement {
     else terms.current?.focus();
   }
 
-  const label = repricing ? 'Updating the price' : `Pay ${formatCents(amounts.totalCents)}`;
   return (
     <WizardFrame
       step="Review"
       question={HEADINGS[payment.phase]}
-      continueLabel={paying ? 'Paying' : label}
-      news={!paying && <CheckoutNews checkout={checkout} />}
-      busy={paying || repricing}
-      disabled={!online}
-      onContinue={onPay}
+      news={!paying && <RepricingNotice checkout={checkout} />}
+      button={
+        <PayButton
+          cents={amounts.totalCents}
+          label={labelUnlessPayable(checkout)}
+          busy={paying || repricing}
+          refusal={payment.refusal}
+          onPress={onPay}
+          testID="continue-Review"
+        />
+      }
     >
       {paying && <PaymentProgress payment={payment} />}
       {!paying && quote && (

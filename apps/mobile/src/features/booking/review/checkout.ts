@@ -1,13 +1,11 @@
 import type { Quote } from '@luggage/core';
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useOnline } from '../../../data/connection';
-import { draftChanged, draftCleared } from '../../../data/draft';
+import { draftChanged } from '../../../data/draft';
 import type { Failure } from '../../../data/failure';
 import { type KeyedCall, useKeyedCall } from '../../../data/keyed-call';
 import { useAppNavigation } from '../../../data/navigation';
-import { selectChosenQuote, selectPaying } from '../../../data/rates';
-import { tripSeen } from '../../../data/known-trips';
+import { selectChosenQuote } from '../../../data/rates';
 import { store, useAppSelector } from '../../../data/store';
 import { useQuoting } from '../quoting';
 import { sentBackBy } from '../sent-back';
@@ -26,11 +24,19 @@ export interface Checkout {
   repricing: boolean;
   /** The total that expired, until the new one is paid. */
   oldTotalCents: number | undefined;
-  failure: Failure | undefined;
+  /** Why the quote or the code could not be priced. */
+  pricingFailure: Failure | undefined;
+  /** The traveller's code is not in the total, since checking it failed. */
+  codeUnchecked: boolean;
   applyCode: (code: string) => Promise<void>;
-  /** Repeats a re-quote that failed. */
-  retry: () => Promise<void>;
+  retryPricing: () => Promise<void>;
   pay: () => void;
+}
+
+/** The code in force, or else the one typed. */
+function wantedCode(): string {
+  const { promo, promoText } = store.getState().draft;
+  return promo?.code ?? promoText.trim();
 }
 
 export function useCheckout(): Checkout {
@@ -41,7 +47,6 @@ export function useCheckout(): Checkout {
   const quoting = useQuoting();
   const promo = usePromoCheck();
   const [oldTotalCents, setOldTotalCents] = useState<number>();
-  const [refusal, setRefusal] = useState<Failure>();
   const priced = applied?.quoteId === quote?.id ? applied : null;
   const amounts = priced ?? {
     discountCents: 0,
@@ -50,7 +55,6 @@ export function useCheckout(): Checkout {
   };
 
   async function requote(code: string | null | undefined): Promise<void> {
-    setRefusal(undefined);
     setOldTotalCents(amounts.totalCents);
     if ((await quoting.run()) && code) await promo.apply(code);
   }
@@ -62,25 +66,21 @@ export function useCheckout(): Checkout {
   }
 
   const payment = useKeyedCall('payForTrip', {
-    tags: ['Trips', 'Addresses'],
-    onDone(trip) {
-      store.dispatch(tripSeen(trip));
-      store.dispatch(draftCleared());
-      navigation.replace('TripDetail', { tripId: trip.id, justBooked: true });
-    },
+    quiet: true,
+    onDone: ({ params }) => navigation.replace('TripDetail', { tripId: params.id, justBooked: true }),
     onRefused(failure, { body }) {
-      if (STALE.includes(failure.code)) return void requote(body.promoCode);
+      // The draft may have moved on while the traveller was away.
+      if (body.quoteId !== quote?.id) return 'handled';
+      if (STALE.includes(failure.code)) {
+        void requote(body.promoCode);
+        return 'handled';
+      }
       if (failure.fields?.promoCode) promo.drop(failure.message);
-      setRefusal(failure);
       store.dispatch(draftChanged({ sentBack: sentBackBy(failure) }));
+      return undefined;
     },
   });
   const paying = payment.phase !== 'idle';
-
-  // The store is asked because a finished payment leaves before this screen has rendered again.
-  usePreventRemove(paying, ({ data }) => {
-    if (!selectPaying(store.getState())) navigation.dispatch(data.action);
-  });
 
   // A code applied on an earlier visit was priced for another quote.
   const carryCodeOver = useEffectEvent(() => {
@@ -91,11 +91,10 @@ export function useCheckout(): Checkout {
   }, [online]);
 
   function pay(): void {
-    const { rates, paymentMethodRef, promoText } = store.getState().draft;
+    const { rates, paymentMethodRef } = store.getState().draft;
     if (!quote || !rates) return;
     // Whoever typed a code expects it to count, so it is applied and shown before any charge.
-    if (!priced && promoText.trim() && !promo.error) return void applyCode(promoText);
-    setRefusal(undefined);
+    if (!priced && wantedCode() && !promo.error) return void applyCode(wantedCode());
     setOldTotalCents(undefined);
     payment.start({
       params: { id: rates.answer.tripId },
@@ -109,8 +108,17 @@ export function useCheckout(): Checkout {
     });
   }
 
-  const repricing = quoting.busy || promo.busy;
-  const failure = refusal ?? quoting.failure;
-  const retry = (): Promise<void> => requote(applied?.code);
-  return { quote, amounts, promo, payment, repricing, oldTotalCents, failure, applyCode, retry, pay };
+  return {
+    quote,
+    amounts,
+    promo,
+    payment,
+    repricing: quoting.busy || promo.busy,
+    oldTotalCents,
+    pricingFailure: quoting.failure ?? promo.failure,
+    codeUnchecked: !priced && !!promo.failure,
+    applyCode,
+    retryPricing: () => (quoting.failure ? requote(applied?.code) : applyCode(wantedCode())),
+    pay,
+  };
 }

@@ -2,12 +2,16 @@ import { promoCodeText } from '@luggage/core';
 import { useState } from 'react';
 import { call } from '../../../data/client';
 import { draftChanged } from '../../../data/draft';
+import { type Failure, isDefinite } from '../../../data/failure';
 import { selectChosenQuote } from '../../../data/rates';
 import { store } from '../../../data/store';
 
 export interface PromoCheck {
   busy: boolean;
+  /** Why the code was refused. */
   error: string | undefined;
+  /** Why the code could not be checked. It is kept. */
+  failure: Failure | undefined;
   /** Prices the chosen quote with a code. `expired` means that the quote has. */
   apply: (code: string) => Promise<'expired' | 'done'>;
   /** Takes the code off, with the reason if it was refused. */
@@ -17,10 +21,12 @@ export interface PromoCheck {
 export function usePromoCheck(): PromoCheck {
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<string>();
+  const [failure, setFailure] = useState<Failure>();
 
   function drop(reason?: string): void {
     store.dispatch(draftChanged({ promo: null }));
     setError(reason);
+    setFailure(undefined);
   }
 
   async function apply(typed: string): Promise<'expired' | 'done'> {
@@ -32,14 +38,16 @@ export function usePromoCheck(): PromoCheck {
     }
     setBusy(true);
     setError(undefined);
+    setFailure(undefined);
     const outcome = await call('tryPromo', { body: { code: code.data, quoteId } });
     setBusy(false);
     if (selectChosenQuote(store.getState())?.id !== quoteId) return 'done';
     if (outcome.ok) store.dispatch(draftChanged({ promo: { ...outcome.data, quoteId } }));
     else if (outcome.failure.code === 'quote_expired') return 'expired';
-    else drop(outcome.failure.message);
+    else if (isDefinite(outcome.failure)) drop(outcome.failure.message);
+    else setFailure(outcome.failure);
     return 'done';
   }
 
-  return { busy, error, apply, drop };
+  return { busy, error, failure, apply, drop };
 }

@@ -5,14 +5,14 @@ import { FailureNotice } from '../../../components/FailureNotice';
 import { ScrollIntoView } from '../ScrollIntoView';
 import type { Checkout } from './checkout';
 
-/** Why the last tap on Pay booked nothing. */
-export function CheckoutNews({ checkout }: { checkout: Checkout }): ReactElement | null {
-  const { failure, repricing, oldTotalCents, amounts, retry } = checkout;
+/** What came of working out the price again: the new total, or why there is none. */
+export function RepricingNotice({ checkout }: { checkout: Checkout }): ReactElement | null {
+  const { pricingFailure, repricing, oldTotalCents, amounts, retryPricing } = checkout;
   if (repricing) return null;
-  if (failure) {
+  if (pricingFailure) {
     return (
       <ScrollIntoView>
-        <FailureNotice failure={failure} onRetry={retry} />
+        <FailureNotice failure={pricingFailure} onRetry={retryPricing} />
       </ScrollIntoView>
     );
   }
