@@ -2,6 +2,7 @@ import { type Address, type CartPrice, PAYMENT_METHODS } from '@luggage/core';
 import { useState } from 'react';
 import { useAddresses } from '../../data/addresses';
 import { useProducts } from '../../data/bags';
+import { cartQuantitySet } from '../../data/cart';
 import type { InputOf } from '../../data/client';
 import type { Failure } from '../../data/failure';
 import { type CallPhase, useKeyedCall } from '../../data/keyed-call';
@@ -80,6 +81,10 @@ export function useCheckout(): Checkout {
     pay(): void {
       setTriedToPay(missing !== undefined);
       if (missing || !address || !price.data) return;
+      // What is no longer sold goes now, so that whatever is in the cart afterwards was added since.
+      for (const { product } of lines)
+        if (!products.data?.some(({ id }) => id === product.id))
+          store.dispatch(cartQuantitySet({ product, qty: 0 }));
       payment.start({
         body: {
           ...cart,
