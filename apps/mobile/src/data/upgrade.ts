@@ -16,8 +16,13 @@ function userFromV1(user: Stored): Stored {
   return { ...user };
 }
 
+function ratesFromV1(rates: Stored, deadline: unknown): Stored {
+  const gained = { deadline, booksOn: null, earlierShipping: null, laterShipping: null };
+  return { ...rates, answer: { ...record(rates.answer), ...gained } };
+}
+
 function draftFromV1(draft: Stored): Stored {
-  return { ...draft };
+  return { ...draft, rates: draft.rates && ratesFromV1(record(draft.rates), draft.needBy) };
 }
 
 function cartFromV1(cart: Stored): Stored {
