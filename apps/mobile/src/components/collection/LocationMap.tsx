@@ -6,7 +6,7 @@ import { outlined } from '../../kit/shapes';
 import { Text } from '../../kit/Text';
 import { color, space } from '../../kit/tokens';
 import { MapPin } from './MapPin';
-import { RingMap } from './RingMap';
+import { DistanceMap } from './DistanceMap';
 import type { SearchArea } from './search-area';
 
 interface Props {
@@ -34,7 +34,7 @@ export function LocationMap({ area, locations, chosen, onChoose }: Props): React
       <View role="radiogroup" aria-label="Map of locations" style={styles.map}>
         <StreetMap
           pins={pins}
-          fallback={area.origin ? <RingMap origin={area.origin} pins={pins} /> : waiting}
+          fallback={area.origin ? <DistanceMap origin={area.origin} pins={pins} /> : waiting}
         />
       </View>
       <View aria-live="polite" testID="map-caption" style={styles.caption}>

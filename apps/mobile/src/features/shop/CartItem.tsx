@@ -9,7 +9,7 @@ import { Stepper } from '../../kit/Stepper';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
 import { ProductPicture } from '../../components/ProductPicture';
-import { preorderWords, shelfPrice } from './product-words';
+import { preorderLabel, shelfPrice } from './product-text';
 
 interface Props {
   line: CartLine;
@@ -30,7 +30,7 @@ export function CartItem({ line, onSale }: Props): ReactElement {
           <Text variant="heading">{name}</Text>
           {onSale && (
             <>
-              <Text variant="note">{product.isPreorder ? preorderWords(product) : 'In stock'}</Text>
+              <Text variant="note">{product.isPreorder ? preorderLabel(product) : 'In stock'}</Text>
               <Text variant="price">{formatCents(priceCents * line.qty)}</Text>
             </>
           )}

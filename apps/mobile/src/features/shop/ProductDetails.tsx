@@ -6,7 +6,7 @@ import { Stack } from '../../kit/Stack';
 import { StateChip } from '../../kit/StateChip';
 import { Text } from '../../kit/Text';
 import { Gallery } from './Gallery';
-import { preorderWords, SERIES_NAMES, shelfPrice } from './product-words';
+import { preorderLabel, SERIES_NAMES, shelfPrice } from './product-text';
 
 export function ProductDetails({ product }: { product: Product }): ReactElement {
   const { isPreorder, estShipDate, priceCents } = product;
@@ -19,7 +19,7 @@ export function ProductDetails({ product }: { product: Product }): ReactElement 
             {shelfPrice(priceCents)}
           </Text>
           <StateChip
-            label={isPreorder ? preorderWords(product) : 'In stock'}
+            label={isPreorder ? preorderLabel(product) : 'In stock'}
             tone={isPreorder ? 'waiting' : 'good'}
             testID="availability"
           />

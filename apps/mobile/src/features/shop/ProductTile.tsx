@@ -6,7 +6,7 @@ import { Tappable } from '../../kit/Tappable';
 import { Text } from '../../kit/Text';
 import { space, tones } from '../../kit/tokens';
 import { ProductPicture } from '../../components/ProductPicture';
-import { preorderWords, SERIES_NAMES, shelfPrice } from './product-words';
+import { preorderLabel, SERIES_NAMES, shelfPrice } from './product-text';
 
 export function ProductTile({ product }: { product: Product }): ReactElement {
   const navigation = useAppNavigation();
@@ -23,7 +23,7 @@ export function ProductTile({ product }: { product: Product }): ReactElement {
         <Text>{shelfPrice(product.priceCents)}</Text>
         {product.isPreorder && (
           <Text variant="chip" color={tones.waiting.text}>
-            {preorderWords(product)}
+            {preorderLabel(product)}
           </Text>
         )}
       </Stack>

@@ -10,7 +10,7 @@ import { size } from '../../kit/tokens';
 import { LoadedList } from '../../components/LoadedList';
 import { Screen } from '../../components/Screen';
 import { CartButton } from './CartButton';
-import { SERIES_NAMES } from './product-words';
+import { SERIES_NAMES } from './product-text';
 import { ProductTile } from './ProductTile';
 
 type Filter = Product['series'] | 'all';

@@ -1,7 +1,7 @@
 import { bagName, formatCents, type Refund, type Trip } from '@luggage/core';
 import type { Cancellation } from './cancellation';
 
-interface News {
+interface TripNotice {
   kind: 'info' | 'good' | 'warning' | 'trouble';
   title: string;
   message: string;
@@ -11,7 +11,7 @@ function refundSentence({ amountCents, state }: Refund): string {
   return `${formatCents(amountCents)} ${state === 'refunded' ? 'has been refunded' : 'is on its way back to you'}.`;
 }
 
-function unansweredNotice(trip: Trip, { reply }: Cancellation): News {
+function unansweredNotice(trip: Trip, { reply }: Cancellation): TripNotice {
   if (trip.asOf === reply?.asOf) {
     const message = 'We don’t know yet whether it went through. This page will say as soon as we do.';
     return { kind: 'warning', title: 'Checking your cancellation', message };
@@ -22,7 +22,7 @@ function unansweredNotice(trip: Trip, { reply }: Cancellation): News {
 }
 
 /** Where a cancellation stands. The trip, as the server last gave it, outranks the reply to our own request. */
-export function cancellationNotice(trip: Trip, cancellation: Cancellation): News | null {
+export function cancellationNotice(trip: Trip, cancellation: Cancellation): TripNotice | null {
   const { status, activity, failure, refund } = trip;
   if (activity === 'cancelling') {
     const message = 'The carrier is voiding your labels. This carries on if you leave the page.';
@@ -49,7 +49,7 @@ export function cancellationNotice(trip: Trip, cancellation: Cancellation): News
   return cancellation.unanswered ? unansweredNotice(trip, cancellation) : null;
 }
 
-export function exceptionNotice(trip: Trip): News | null {
+export function exceptionNotice(trip: Trip): TripNotice | null {
   const held = trip.parcels.filter((parcel) => parcel.status === 'exception');
   if (held.length === 0) return null;
   const lines = held.map(

@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** The map that needs no map service: north is up, and a pin moved aside has a line to its true place. */
-export function RingMap({ origin, pins }: Props): ReactElement {
+export function DistanceMap({ origin, pins }: Props): ReactElement {
   const [frame, setFrame] = useState<{ width: number; height: number }>();
   const places = pins.map((pin) => pin.position);
   const layout = frame && layOutBearingMap(origin, places, { ...frame, pinSize: size.target });

@@ -7,6 +7,6 @@ export function shelfPrice(cents: number): string {
   return formatCents(cents).replace(/\.00$/, '');
 }
 
-export function preorderWords(product: Product): string {
+export function preorderLabel(product: Product): string {
   return `Pre-order: deposit ${shelfPrice(depositOf(product))}`;
 }
