@@ -25,6 +25,7 @@ export * from './contract/trips';
 export * from './rules/address';
 export * from './rules/bearing-map';
 export * from './rules/collection';
+export * from './rules/coverage-text';
 export * from './rules/format-dates';
 export * from './rules/dates';
 export * from './rules/distance';

@@ -1,9 +1,26 @@
 import { hash, timingSafeEqual } from 'node:crypto';
-import type { RouteSpec } from '@luggage/core';
+import { routes, type RouteSpec } from '@luggage/core';
 import type { FastifyRequest } from 'fastify';
 import { Refusal, signedOut } from '../errors';
 import { callerOf, type Caller } from '../users/sign-ins';
 import type { Services } from '../services';
+
+/** Beside reading, all that an account can do before it confirms its address. */
+const OPEN_TO_UNCONFIRMED = new Set<RouteSpec>([
+  routes.askForEmailChange,
+  routes.resendConfirmation,
+  routes.confirmEmailChange,
+  routes.deleteAccount,
+  routes.previewOrder,
+]);
+
+function needsConfirmedEmail(route: RouteSpec): boolean {
+  return route.access === 'staff' || (route.method !== 'GET' && !OPEN_TO_UNCONFIRMED.has(route));
+}
+
+export function bearerToken(request: FastifyRequest): string | undefined {
+  return /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
 
 function isSameText(one: string, other: string): boolean {
   return timingSafeEqual(hash('sha256', one, 'buffer'), hash('sha256', other, 'buffer'));
@@ -15,7 +32,7 @@ export async function admit(
   request: FastifyRequest,
 ): Promise<Caller | null> {
   if (route.access === 'public') return null;
-  const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const token = bearerToken(request);
   if (!token) throw signedOut();
   if (route.access === 'sandbox') {
     if (isSameText(token, services.settings.sandboxToken ?? '')) return null;
@@ -24,5 +41,11 @@ export async function admit(
   const caller = await callerOf(services, token);
   if (route.access === 'staff' && caller.role !== 'staff')
     throw new Refusal(403, 'staff_only', 'This is for staff only');
+  if (!caller.emailConfirmed && needsConfirmedEmail(route))
+    throw new Refusal(
+      403,
+      'email_unconfirmed',
+      'Confirm your e-mail address first, with the code that we sent to it',
+    );
   return caller;
 }

@@ -91,7 +91,7 @@ export async function createApp(services: Services, endpoints: Endpoint[]): Prom
 
   await app.register(
     async (api) => {
-      if (settings.rateLimits) await limitRequestRate(api);
+      if (settings.rateLimits) await limitRequestRate(api, services);
       addEndpoints(api, services, withServiceRoutes(endpoints));
     },
     { prefix: '/api' },

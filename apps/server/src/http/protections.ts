@@ -1,9 +1,13 @@
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@luggage/core';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
 import { Refusal } from '../errors';
+import type { Services } from '../services';
 import type { Settings } from '../settings';
+import { claimsOf } from '../users/sign-ins';
+import { bearerToken } from './access';
+import { networkOf } from './network';
 
 export function addSecurityHeaders(app: FastifyInstance, { production }: Settings): void {
   // Fastify's own plugin would work the policy out again for every request.
@@ -28,11 +32,18 @@ export function addSecurityHeaders(app: FastifyInstance, { production }: Setting
   app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
 
+/** A signed-in user has a count of their own, so that a neighbour on their network cannot use it up. */
+function senderOf(services: Services, request: FastifyRequest): string {
+  const token = bearerToken(request);
+  return (token && claimsOf(services, token)?.sub) || networkOf(request);
+}
+
 /** Counted in each process's memory: it guards that process. Sign-in and mail limits are in the database. */
-export async function limitRequestRate(api: FastifyInstance): Promise<void> {
+export async function limitRequestRate(api: FastifyInstance, services: Services): Promise<void> {
   await api.register(rateLimit, {
     max: LIMITS.requestsPerMinute,
     timeWindow: 60_000,
+    keyGenerator: (request) => senderOf(services, request),
     allowList: (request) => request.routeOptions.url?.startsWith('/api/sandbox/') ?? false,
     errorResponseBuilder: (_request, { max }) =>
       new Refusal(429, 'rate_limited', `Too many requests: the limit is ${max} a minute. Try again shortly`),

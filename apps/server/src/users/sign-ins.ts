@@ -21,9 +21,16 @@ export interface Caller extends Omit<User, 'createdAt'> {
 
 export type Tokens = Required<SignedIn>;
 
+interface Claims {
+  /** The sign-in. */
+  sid: string;
+  /** The user. */
+  sub: string;
+}
+
 interface AccessTokens {
-  sign(claims: { sid: string }): string;
-  verify(token: string): { sid: string };
+  sign(claims: Claims): string;
+  verify(token: string): Claims;
 }
 
 const accessTokensByServer = new WeakMap<Services, AccessTokens>();
@@ -39,7 +46,11 @@ function accessTokens(services: Services): AccessTokens {
 }
 
 function issue(services: Services, user: UserRow, signInId: string, refreshToken: string): Tokens {
-  return { accessToken: accessTokens(services).sign({ sid: signInId }), refreshToken, user: toUser(user) };
+  return {
+    accessToken: accessTokens(services).sign({ sid: signInId, sub: user.id }),
+    refreshToken,
+    user: toUser(user),
+  };
 }
 
 function signatureOf({ secret }: Services, text: string): string {
@@ -112,7 +123,14 @@ export async function dropIdleSignIns({ db }: Services): Promise<void> {
 
 const findCallers = statement((orm, given: Given<{ ids: readonly string[] }>) =>
   orm
-    .select({ id: users.id, email: users.email, name: users.name, role: users.role, signInId: signIns.id })
+    .select({
+      id: users.id,
+      email: users.email,
+      emailConfirmed: users.emailConfirmed,
+      name: users.name,
+      role: users.role,
+      signInId: signIns.id,
+    })
     .from(signIns)
     .innerJoin(users, and(eq(users.id, signIns.userId), isNull(users.deletedAt)))
     .where(sql`${signIns.id} = any(${given('ids')}::uuid[])`),
@@ -123,15 +141,19 @@ const findCaller = batched(async (db, ids: readonly string[]) => {
   return ids.map((id) => callers.find(({ signInId }) => signInId === id));
 });
 
+/** What a genuine, unexpired access token says. Its sign-in may have ended since. */
+export function claimsOf(services: Services, accessToken: string): Claims | undefined {
+  try {
+    return accessTokens(services).verify(accessToken);
+  } catch {
+    return undefined;
+  }
+}
+
 /** Asks the database every time, so that signing out, a reset or a lost role takes effect at once. */
 export async function callerOf(services: Services, accessToken: string): Promise<Caller> {
-  let signInId: string;
-  try {
-    signInId = accessTokens(services).verify(accessToken).sid;
-  } catch {
-    throw signedOut();
-  }
-  const caller = await findCaller(services.db, signInId);
+  const claims = claimsOf(services, accessToken);
+  const caller = claims && (await findCaller(services.db, claims.sid));
   if (!caller) throw signedOut();
   return caller;
 }

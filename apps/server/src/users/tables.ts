@@ -1,6 +1,6 @@
 import type { User } from '@luggage/core';
 import { isNotNull, isNull } from 'drizzle-orm';
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../db/columns';
 
 export const users = pgTable(
@@ -10,6 +10,8 @@ export const users = pgTable(
     /** What authenticators know the user by, so that a passkey holds neither our id nor an e-mail address. */
     authSubject: uuid().notNull().defaultRandom(),
     email: text().notNull(),
+    /** False from sign-up until a mailed code is entered, where mail really goes out. */
+    emailConfirmed: boolean().notNull().default(true),
     name: text().notNull(),
     passwordHash: text().notNull(),
     role: text().$type<User['role']>().notNull().default('traveller'),

@@ -1,14 +1,14 @@
 import type { User } from '@luggage/core';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { notFound, Refusal, signedOut } from '../errors';
 import type { Services } from '../services';
 import { users, type UserRow } from './tables';
 
-export function toUser({ id, email, name, role, createdAt }: UserRow): User {
-  return { id, email, name, role, createdAt: createdAt.toISOString() };
+export function toUser({ id, email, emailConfirmed, name, role, createdAt }: UserRow): User {
+  return { id, email, emailConfirmed, name, role, createdAt: createdAt.toISOString() };
 }
 
-function hasEmail(email: string): SQL | undefined {
+export function hasEmail(email: string): SQL | undefined {
   return and(eq(users.email, email), isNull(users.deletedAt));
 }
 
@@ -32,6 +32,16 @@ export async function lockUser({ db }: Services, id: string): Promise<UserRow> {
   const [user] = await db.orm.select().from(users).where(isLiveUser(id)).for('update');
   if (!user) throw signedOut();
   return user;
+}
+
+/** Frees their addresses at once, and leaves the rest to erasure. Returns their ids. */
+export async function markDeleted({ db, clock }: Services, which: SQL | undefined): Promise<string[]> {
+  const marked = await db.orm
+    .update(users)
+    .set({ deletedAt: clock.now(), eraseAfter: sql`now()` })
+    .where(which ?? sql`false`)
+    .returning({ id: users.id });
+  return marked.map(({ id }) => id);
 }
 
 export function emailTaken(advice: string): Refusal {

@@ -117,7 +117,7 @@ test('erasure leaves no name, address or phone anywhere, and keeps the amounts',
   expect(before.filter((place) => place.startsWith('mail/')).length).toBeGreaterThanOrEqual(5);
 
   await server.fault({ call: 'sendMail', mode: 'fail', times: 100 });
-  await traveller.call('contactSupport', { body: { message: 'This one is still queued' } });
+  await server.anonymous.call('askForPasswordReset', { body: { email } });
   const paymentsOfUser = () => rows('select * from payments where user_id = $1 order by id', [user.id]);
   const payments = await paymentsOfUser();
   expect(payments.map((payment) => payment.amount_cents)).toEqual([trip.totalCents, expect.any(Number)]);
@@ -159,7 +159,7 @@ test('a mail that lands during erasure, and a write that lands after it, are era
   const rowsOfUser = (table) => rows(`select id from ${table} where user_id = $1`, [id]);
   await server.fault({ call: 'sendMail', mode: 'delay', ms: 1_500, times: 1 });
   await server.fault({ call: 'sendMail', mode: 'lose_reply' });
-  await traveller.call('contactSupport', { body: { message: 'Goodbye' } });
+  await server.anonymous.call('askForPasswordReset', { body: { email: traveller.email } });
   const [mail] = await rowsOfUser('mails');
   await expect.poll(() => rows('select id from sandbox.faults where times_left > 0')).toEqual([]);
   await remove(traveller);

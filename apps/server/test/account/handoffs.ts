@@ -1,9 +1,10 @@
 import { newAuthenticator, newProofKey } from '../../../../bench/lib/authenticator';
+import { PASSWORD } from '../support/travellers';
 
 /** Opens a handoff as the app does, and fetches its options as the window does. */
 export async function beginHandoff(client, route, redirectUri = 'luggageshipping://passkey') {
   const { codeVerifier, codeChallenge } = newProofKey();
-  await client.call(route, { body: { codeChallenge, redirectUri, state: 'a&b=c' } });
+  await client.call(route, { body: { codeChallenge, redirectUri, state: 'a&b=c', password: PASSWORD } });
   const { options } = await client.call('getPasskeyOptions', { body: { codeChallenge } });
   return { codeVerifier, codeChallenge, options };
 }

@@ -246,6 +246,31 @@ describe('passkeys', () => {
     await expect(earnCode(server.anonymous, 'sign_in', authenticator)).rejects.toThrow('unknown_passkey');
   });
 
+  test('need the password, and go at a reset, which says so', async () => {
+    const user = await newUser();
+    const body = { codeChallenge: 'c'.repeat(43), state: 'state', redirectUri: 'luggageshipping://passkey' };
+    expect((await user.try('beginAddingPasskey', { body })).body.fields).toHaveProperty('password');
+    const guess = () => user.try('beginAddingPasskey', { body: { ...body, password: 'a guess' } });
+    expect((await guess()).body.code).toBe('wrong_password');
+    expect((await post('getPasskeyOptions', body)).body.code).toBe('handoff_ended');
+
+    const { authenticator } = await addPasskey(user);
+    const halfAdded = await earnCode(user, 'add', newAuthenticator(server.url));
+    const halfUsed = await earnCode(server.anonymous, 'sign_in', authenticator);
+    expect(await statusesOf(11, guess)).toEqual([...Array(10).fill(400), 429]);
+    const { email } = user;
+    const code = await codeSentBy(server, email, () => post('askForPasswordReset', { email }));
+    const reset = (await post('resetPassword', { email, code, password: PASSWORD })).body;
+    expect(reset.passkeysRemoved).toBe(1);
+
+    const owner = clientOf(server.url, reset.accessToken);
+    expect((await owner.try('addPasskey', { body: halfAdded.proof })).status).toBe(400);
+    expect((await post('signInWithPasskey', halfUsed.proof)).status).toBe(400);
+    await expect(earnCode(server.anonymous, 'sign_in', authenticator)).rejects.toThrow('unknown_passkey');
+    await expect.poll(async () => (await server.mailsTo(email)).at(-1).text).toContain('removed 1 passkey');
+    await addPasskey(owner);
+  });
+
   test('the window alone adds nothing, and its code serves no other user or purpose', async () => {
     const user = await newUser();
     const { proof } = await earnCode(user, 'add', newAuthenticator(server.url));

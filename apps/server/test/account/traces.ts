@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
 
@@ -20,7 +20,7 @@ export async function placesHolding(server, words: string[]) {
   }
 
   const folder = join(server.dataDir, 'mail');
-  for (const name of readdirSync(folder)) {
+  for (const name of existsSync(folder) ? readdirSync(folder) : []) {
     const file = readFileSync(join(folder, name));
     const { subject, text, html, attachments } = await simpleParser(file);
     if (holds([file, subject, text, html, ...attachments.map(({ content }) => content)].join('\n')))

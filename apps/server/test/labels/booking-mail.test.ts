@@ -117,8 +117,8 @@ describe('the label e-mail', () => {
 
 describe('delivery', () => {
   test('outlasts a mail server that is down', async () => {
-    await smtp.stop();
     const traveller = await server.traveller();
+    await smtp.stop();
     const trip = await traveller.book();
     await later(3600);
     expect((await traveller.trip(trip.id)).labelMail.state).toBe('sending');
@@ -136,8 +136,8 @@ describe('delivery', () => {
   });
 
   test('shows and flags a permanent refusal; a failed resend starts no wait', async () => {
-    smtp.refuse.recipient = 550;
     const traveller = await server.traveller();
+    smtp.refuse.recipient = 550;
     const trip = await traveller.book();
     await mailState(traveller, trip, 'failed');
     expect(await openFlags(trip)).toMatchObject([{ reason: expect.stringContaining('550') }]);
@@ -153,8 +153,8 @@ describe('delivery', () => {
   });
 
   test('flags a mail whose retries have run out', async () => {
-    smtp.refuse.recipient = 451;
     const traveller = await server.traveller();
+    smtp.refuse.recipient = 451;
     const trip = await traveller.book();
     const { id } = (await server.services.db.orm.select().from(mails)).find(
       (mail) => mail.subjectId === trip.id,
@@ -237,8 +237,8 @@ describe('cancelling', () => {
   });
 
   test('stops a label e-mail that was still waiting', async () => {
-    smtp.refuse.recipient = 451;
     const traveller = await server.traveller();
+    smtp.refuse.recipient = 451;
     const trip = await traveller.book();
     await later(1);
     await traveller.call('cancelTrip', about(trip));

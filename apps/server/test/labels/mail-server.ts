@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { inboxes } from '../support/inboxes';
 
 const refusal = (responseCode) => responseCode && Object.assign(new Error('No'), { responseCode });
 
 /** A real SMTP server on loopback. Set a code in `refuse` to have that step answered with it. */
 export async function startMailServer() {
   const received = [];
+  inboxes.push(received);
   const refuse = { signIn: 0, sender: 0, recipient: 0, message: 0 };
   let server;
   let port = 0;

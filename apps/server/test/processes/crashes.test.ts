@@ -72,10 +72,10 @@ describe.concurrent('a server that stops', { timeout: 120_000 }, () => {
     onTestFinished,
   }) => {
     const smtp = await startMailServer();
-    await smtp.stop();
     const cluster = await startCluster({ env: () => ({ SMTP_URL: smtp.url }) });
     onTestFinished(() => cluster.stop().then(smtp.stop));
     const trip = await newTrip(cluster);
+    await smtp.stop();
     const { asOf, ...booked } = (await trip.pay()).body;
     const belongings = () =>
       Promise.all([

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { clientOf } from './client';
+import { takeCode } from './inboxes';
 
 /** A Tuesday, 10:00 in Boston. Pickup days then run from 03-10 to 03-23. */
 export const TODAY = '2027-03-09T15:00:00Z';
@@ -49,10 +50,14 @@ export const boxes = (count: number) => Array.from({ length: count }, () => BOX)
 /** A signed-up user with two addresses, and short ways to quote and pay as them. */
 export async function newTraveller(url: string, { from = BOSTON, to = MIAMI, name = 'Dana Whitlock' } = {}) {
   const email = `traveller-${randomUUID()}@example.com`;
-  const { accessToken, refreshToken, user } = await clientOf(url).call('signUp', {
+  const signedUp = await clientOf(url).call('signUp', {
     body: { email, password: PASSWORD, name },
   });
+  const { accessToken, refreshToken } = signedUp;
   const client = clientOf(url, accessToken);
+  const user = signedUp.user.emailConfirmed
+    ? signedUp.user
+    : await client.call('confirmEmailChange', { body: { code: await takeCode(email) } });
   const fromAddressId = (await client.call('addAddress', { body: from })).id;
   const toAddressId = (await client.call('addAddress', { body: to })).id;
 

@@ -35,6 +35,8 @@ export const supportBody = z.object({
   subject: optionalText(SUPPORT_LIMITS.subjectLength),
   message: supportText,
   tripId: id.nullish(),
+  parcelId: id.nullish().describe('A bag of that trip'),
+  orderId: id.nullish(),
 });
 export type SupportRequest = z.output<typeof supportBody>;
 
@@ -57,15 +59,23 @@ export const profileRoutes = {
   askForEmailChange: {
     method: 'POST',
     path: '/account/email',
-    summary: 'Send a code to a new e-mail address',
+    summary: 'Send a code to a new e-mail address. An unconfirmed account moves there at once',
     access: 'user',
     body: newEmailBody,
+    response: userSchema,
+  },
+  resendConfirmation: {
+    method: 'POST',
+    path: '/account/email/resend',
+    summary: 'Send an unconfirmed account a new code',
+    access: 'user',
+    body: nothing,
     response: nothing,
   },
   confirmEmailChange: {
     method: 'POST',
     path: '/account/email/confirm',
-    summary: 'Move the account to the address that got this code',
+    summary: 'Confirm a new account’s address, or move the account to the address that got this code',
     access: 'user',
     body: confirmEmailBody,
     response: userSchema,
@@ -81,10 +91,10 @@ export const profileRoutes = {
   resetPassword: {
     method: 'POST',
     path: '/auth/reset/confirm',
-    summary: 'Set a new password with that code, end every other sign-in, and sign in',
+    summary: 'Set a new password with that code, end every other sign-in, remove the passkeys, and sign in',
     access: 'public',
     body: resetPasswordBody,
-    response: signedInSchema,
+    response: signedInSchema.extend({ passkeysRemoved: z.int() }),
   },
   deleteAccount: {
     method: 'DELETE',

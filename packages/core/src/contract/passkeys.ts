@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { signedInSchema } from './auth';
+import { currentPassword, signedInSchema } from './auth';
 import { id, idParams, instant, nothing, opaque } from './fields';
 import type { RouteGroup } from './route';
 
@@ -21,6 +21,8 @@ const base64url = z.string().regex(/^[\w-]+$/, 'Send this as base64url');
 
 const handoffBody = z.object({ codeChallenge, state: opaque, redirectUri: opaque });
 export type HandoffRequest = z.infer<typeof handoffBody>;
+
+export const passwordBody = z.object({ password: currentPassword });
 
 const redeemBody = z.object({ code: opaque, codeVerifier });
 export type HandoffProof = z.infer<typeof redeemBody>;
@@ -96,9 +98,9 @@ export const passkeyRoutes = {
   beginAddingPasskey: {
     method: 'POST',
     path: '/passkeys/handoff',
-    summary: 'Open a handoff in which the passkey window makes a passkey',
+    summary: 'Check the password, and open a handoff in which the passkey window makes a passkey',
     access: 'user',
-    body: handoffBody,
+    body: handoffBody.extend(passwordBody.shape),
     response: nothing,
   },
   addPasskey: {

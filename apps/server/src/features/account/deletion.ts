@@ -1,10 +1,10 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { attempts, reversals } from '../../checkout/tables';
 import { conflict } from '../../errors';
 import type { Services } from '../../services';
 import { endEverySignIn } from '../../users/sign-ins';
 import { users } from '../../users/tables';
-import { lockUser } from '../../users/users';
+import { lockUser, markDeleted } from '../../users/users';
 import { hasOpenOrders } from '../shop/erasure';
 import { isActive, trips } from '../trips/tables';
 
@@ -46,14 +46,10 @@ async function refuseUnfinishedBusiness(services: Services, userId: string): Pro
 
 /** Opening a payment needs the row that this locks, so no new business can slip past the checks. */
 export function deleteAccount(services: Services, userId: string): Promise<void> {
-  const { db, clock } = services;
-  return db.transaction(async () => {
+  return services.db.transaction(async () => {
     await lockUser(services, userId);
     await refuseUnfinishedBusiness(services, userId);
-    await db.orm
-      .update(users)
-      .set({ deletedAt: clock.now(), eraseAfter: sql`now()` })
-      .where(eq(users.id, userId));
+    await markDeleted(services, eq(users.id, userId));
     await endEverySignIn(services, userId);
   });
 }

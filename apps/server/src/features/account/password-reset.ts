@@ -1,40 +1,70 @@
+import { counted } from '@luggage/core';
 import { eq } from 'drizzle-orm';
+import { layOut } from '../../mail/layout';
+import { queueMail, type MailKind } from '../../mail/outbox';
 import type { Services } from '../../services';
-import { ACCOUNT_TRIES, hashPassword, NETWORK_TRIES } from '../auth/passwords';
-import { forgive, spend, type RateLimit } from '../auth/rate-limits';
 import { beginSignIn, endEverySignIn, type Tokens } from '../../users/sign-ins';
 import { users } from '../../users/tables';
 import { findUserByEmail, lockUser } from '../../users/users';
-import { checkCode, mailCode, useUpCode, wrongCode } from './mailed-codes';
+import { forgetNetworks, rememberNetwork, spendTry, type TryLimits } from '../auth/anonymous-tries';
+import { checkCode, mailCode, useUpCode, wrongCode } from '../auth/mailed-codes';
+import { forgiveWrongPasswords, hashPassword } from '../auth/passwords';
+import { removeEveryPasskey } from '../passkeys/passkeys';
 
-const ADDRESS_RESETS: RateLimit = { what: 'reset codes for this address', most: 5, minutes: 60 };
-const NETWORK_RESETS: RateLimit = { what: 'reset codes from this network', most: 50, minutes: 60 };
+const RESETS: TryLimits = { what: 'reset codes', minutes: 60, perAsker: 5, perNetwork: 100, perAddress: 20 };
+
+export const passwordChangedMail: MailKind<{ passkeysRemoved: number }> = {
+  name: 'password changed',
+  subjectKind: 'account',
+  compose: (_services, { data: { passkeysRemoved } }) =>
+    Promise.resolve(
+      layOut({
+        subject: 'Your password was changed',
+        title: 'Your password was changed',
+        blocks: [
+          {
+            kind: 'paragraph',
+            text: 'Every other device is now signed out of your Luggage Shipping account.',
+          },
+          passkeysRemoved > 0 && {
+            kind: 'paragraph',
+            text: `We also removed ${counted(passkeysRemoved, 'passkey')}. You can add a new one under Account, Passkeys.`,
+          },
+          { kind: 'notice', text: 'If you didn’t make this change, reply to this e-mail right away.' },
+        ],
+      }),
+    ),
+};
 
 export async function askForPasswordReset(services: Services, email: string, network: string): Promise<void> {
-  await spend(services, NETWORK_RESETS, network);
-  await spend(services, ADDRESS_RESETS, email);
+  await spendTry(services, RESETS, { email, network });
   const user = await findUserByEmail(services, email);
-  if (user) await mailCode(services, user.id, 'reset_password', email);
+  if (user) await mailCode(services, { userId: user.id, purpose: 'reset_password', network }, email);
 }
 
+/** Takes away every other way in, since the reason for a reset may be that someone else has one. */
 export async function resetPassword(
   services: Services,
   { email, code, password }: { email: string; code: string; password: string },
   network: string,
-): Promise<Tokens> {
+): Promise<Tokens & { passkeysRemoved: number }> {
   const { db } = services;
-  await spend(services, NETWORK_TRIES, network);
-  const found = await findUserByEmail(services, email);
-  if (!found) throw wrongCode();
-  const checked = await checkCode(services, found.id, 'reset_password', code);
-  const passwordHash = await hashPassword(password);
+  const userId = (await findUserByEmail(services, email))?.id;
+  if (!userId) throw wrongCode();
+  const checked = await checkCode(services, { userId, purpose: 'reset_password', network }, code);
+  // The code proves the address as well as a confirmation code would.
+  const changes = { passwordHash: await hashPassword(password), emailConfirmed: true };
   return db.transaction(async () => {
-    const user = await lockUser(services, found.id);
+    const user = await lockUser(services, userId);
     if (user.email !== checked.sentTo) throw wrongCode();
     await useUpCode(services, checked);
-    await db.orm.update(users).set({ passwordHash }).where(eq(users.id, user.id));
-    await endEverySignIn(services, user.id);
-    await forgive(services, ACCOUNT_TRIES, email);
-    return beginSignIn(services, user);
+    await db.orm.update(users).set(changes).where(eq(users.id, userId));
+    await endEverySignIn(services, userId);
+    const passkeysRemoved = await removeEveryPasskey(services, userId);
+    await queueMail(services, passwordChangedMail, { userId, subjectId: userId, data: { passkeysRemoved } });
+    await forgetNetworks(services, userId);
+    await rememberNetwork(services, userId, network);
+    await forgiveWrongPasswords(services, user, network);
+    return { ...(await beginSignIn(services, { ...user, ...changes })), passkeysRemoved };
   });
 }

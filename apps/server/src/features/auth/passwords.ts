@@ -1,48 +1,32 @@
 import { hash, verify } from '@node-rs/argon2';
-import { Refusal } from '../../errors';
-import { newId } from '../../ids';
+import { invalid, Refusal } from '../../errors';
 import type { Services } from '../../services';
-import { forgive, spend, type RateLimit } from './rate-limits';
 import { beginSignIn, type Tokens } from '../../users/sign-ins';
-import { users } from '../../users/tables';
-import { emailTaken, findUserByEmail } from '../../users/users';
+import type { UserRow } from '../../users/tables';
+import { findUserByEmail, lockUser } from '../../users/users';
+import { forgiveTries, rememberNetwork, spendTry, type TryLimits } from './anonymous-tries';
+import { forgive, spend, type RateLimit } from './rate-limits';
 
-export const ACCOUNT_TRIES: RateLimit = { what: 'sign-in attempts', most: 10, minutes: 15 };
-export const NETWORK_TRIES: RateLimit = {
-  what: 'sign-in attempts from this network',
-  most: 300,
+const SIGN_INS: TryLimits = {
+  what: 'sign-in attempts',
   minutes: 15,
+  perAsker: 10,
+  perNetwork: 300,
+  perAddress: 50,
 };
-const NETWORK_SIGN_UPS: RateLimit = { what: 'new accounts from this network', most: 200, minutes: 60 };
+const SIGNED_IN_TRIES: RateLimit = { what: 'wrong passwords', most: 10, minutes: 15 };
 
 /** The library's defaults are Argon2id with 19 MiB and two passes. */
 export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFKC'));
 }
 
-export function isPassword(passwordHash: string, password: string): Promise<boolean> {
+function isPassword(passwordHash: string, password: string): Promise<boolean> {
   return verify(passwordHash, password.normalize('NFKC'));
 }
 
-export async function signUp(
-  services: Services,
-  { email, password, name }: { email: string; password: string; name: string },
-  network: string,
-): Promise<Tokens> {
-  await spend(services, NETWORK_SIGN_UPS, network);
-  const [user] = await services.db.orm
-    .insert(users)
-    .values({
-      id: newId(),
-      email,
-      name,
-      passwordHash: await hashPassword(password),
-      createdAt: services.clock.now(),
-    })
-    .onConflictDoNothing()
-    .returning();
-  if (user) return beginSignIn(services, user);
-  throw emailTaken('Sign in instead');
+function wrongCredentials(): Refusal {
+  return new Refusal(401, 'wrong_credentials', 'That e-mail address and password don’t match');
 }
 
 export async function signIn(
@@ -50,13 +34,35 @@ export async function signIn(
   { email, password }: { email: string; password: string },
   network: string,
 ): Promise<Tokens> {
-  await spend(services, NETWORK_TRIES, network);
-  await spend(services, ACCOUNT_TRIES, email);
-  const user = await findUserByEmail(services, email);
+  const takeTryBack = await spendTry(services, SIGN_INS, { email, network });
+  const found = await findUserByEmail(services, email);
   // An unknown address costs a hash too, so that the time taken tells nothing.
-  const matches = user ? await isPassword(user.passwordHash, password) : await hashPassword(password);
-  if (!user || !matches)
-    throw new Refusal(401, 'wrong_credentials', 'That e-mail address and password don’t match');
-  await forgive(services, ACCOUNT_TRIES, email);
-  return beginSignIn(services, user);
+  const matches = found ? await isPassword(found.passwordHash, password) : await hashPassword(password);
+  if (!found || !matches) throw wrongCredentials();
+  await takeTryBack();
+  return services.db.transaction(async () => {
+    // A reset that came while the password was being checked must end this sign-in too.
+    const user = await lockUser(services, found.id);
+    if (user.passwordHash !== found.passwordHash) throw wrongCredentials();
+    await rememberNetwork(services, user.id, network);
+    return beginSignIn(services, user);
+  });
+}
+
+/** For changes that someone holding an unlocked phone must not be able to make. */
+export async function requirePassword(services: Services, user: UserRow, password: string): Promise<void> {
+  await spend(services, SIGNED_IN_TRIES, user.id);
+  // Not a 401, which would tell the app that its sign-in has ended.
+  if (!(await isPassword(user.passwordHash, password)))
+    throw invalid({ password: 'That isn’t your password' }, 'wrong_password');
+  await forgive(services, SIGNED_IN_TRIES, user.id);
+}
+
+export async function forgiveWrongPasswords(
+  services: Services,
+  { id, email }: UserRow,
+  network: string,
+): Promise<void> {
+  await forgiveTries(services, SIGN_INS, { email, network });
+  await forgive(services, SIGNED_IN_TRIES, id);
 }

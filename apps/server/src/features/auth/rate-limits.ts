@@ -12,9 +12,13 @@ export interface RateLimit {
   minutes: number;
 }
 
-/** Hashed, so that the table holds no e-mail or network address. */
-function keyOf({ secret }: Services, limit: RateLimit, who: string): string {
-  return createHmac('sha256', secret).update(`${limit.what}\n${who}`).digest('base64url');
+/** A keyed hash, so that no table of limits holds an e-mail or network address. */
+export function fingerprint({ secret }: Services, text: string): string {
+  return createHmac('sha256', secret).update(`fingerprint\n${text}`).digest('base64url');
+}
+
+function keyOf(services: Services, limit: RateLimit, who: string): string {
+  return fingerprint(services, `${limit.what}\n${who}`);
 }
 
 /** Counts one use, across all processes, and refuses it past the limit. */
@@ -37,6 +41,14 @@ export async function spend(services: Services, limit: RateLimit, who: string): 
   const wait = counted(Math.max(1, Math.ceil((row.resetsAt.getTime() - Date.now()) / 60_000)), 'minute');
   const message = `Too many ${limit.what}: the limit is ${limit.most} in ${limit.minutes} minutes. Try again in ${wait}`;
   throw new Refusal(429, 'rate_limited', message);
+}
+
+/** Uncounts one use. */
+export async function giveBack(services: Services, limit: RateLimit, who: string): Promise<void> {
+  await services.db.orm
+    .update(rateCounts)
+    .set({ count: sql`greatest(${rateCounts.count} - 1, 0)` })
+    .where(eq(rateCounts.key, keyOf(services, limit, who)));
 }
 
 export async function forgive(services: Services, limit: RateLimit, who: string): Promise<void> {

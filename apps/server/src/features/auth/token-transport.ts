@@ -1,4 +1,4 @@
-import { TOKEN_TRANSPORT_HEADER, type SignedIn } from '@luggage/core';
+import { TOKEN_TRANSPORT_HEADER } from '@luggage/core';
 import { parse, serialize } from 'cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Services } from '../../services';
@@ -31,7 +31,11 @@ export function setRefreshCookie(
 }
 
 /** In a browser the refresh token goes into a cookie that page scripts cannot read. */
-export function handOver(services: Services, exchange: Exchange, tokens: Tokens): SignedIn {
+export function handOver<Answer extends Tokens>(
+  services: Services,
+  exchange: Exchange,
+  tokens: Answer,
+): Omit<Answer, 'refreshToken'> {
   const { refreshToken, ...readable } = tokens;
   setRefreshCookie(services, exchange, refreshToken);
   return wantsCookie(exchange.request) ? readable : tokens;

@@ -115,7 +115,7 @@ export async function checkUsedPasskey(
       'This passkey is no longer on an account. Sign in with your password',
     );
 
-  const { id, userId, publicKey, counter } = found.passkey;
+  const { id, userId, credentialId, publicKey, counter, name } = found.passkey;
   const { verifyAuthenticationResponse } = await import('@simplewebauthn/server');
   const result = await verifyAuthenticationResponse({
     ...expectations(services),
@@ -132,5 +132,5 @@ export async function checkUsedPasskey(
     .update(passkeys)
     .set({ counter: result.authenticationInfo.newCounter, lastUsedAt: clock.now() })
     .where(eq(passkeys.id, id));
-  return issueCode(services, codeChallenge, { userId });
+  return issueCode(services, codeChallenge, { userId, passkey: { credentialId, publicKey, counter, name } });
 }

@@ -85,7 +85,7 @@ export async function challengeOf(
 export async function issueCode(
   { db }: Services,
   codeChallenge: string,
-  verified: { userId: string } | { passkey: NewPasskey },
+  verified: { userId?: string; passkey: NewPasskey },
 ): Promise<{ redirectTo: string }> {
   const code = randomBytes(32).toString('base64url');
   const [handoff] = await db.orm

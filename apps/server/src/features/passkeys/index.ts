@@ -1,5 +1,6 @@
 import { passkeyRoutes } from '@luggage/core';
 import { acknowledged, implement } from '../../http/endpoint';
+import { networkOf } from '../../http/network';
 import { handOver } from '../auth/token-transport';
 import type { Feature } from '../feature';
 import { ceremonyOptions, checkMadePasskey, checkUsedPasskey } from './ceremonies';
@@ -22,10 +23,9 @@ export const passkeysFeature: Feature = {
       acknowledged(beginAddingPasskey(services, user.id, body)),
     addPasskey: (services, { user, body }) => addPasskey(services, user.id, body),
     removePasskey: (services, { user, params }) => acknowledged(removePasskey(services, user.id, params.id)),
-    beginPasskeySignIn: (services, { body, request }) =>
-      acknowledged(beginPasskeySignIn(services, body, request.ip)),
+    beginPasskeySignIn: (services, { body }) => acknowledged(beginPasskeySignIn(services, body)),
     signInWithPasskey: async (services, call) =>
-      handOver(services, call, await signInWithPasskey(services, call.body)),
+      handOver(services, call, await signInWithPasskey(services, call.body, networkOf(call.request))),
 
     getPasskeyPage: () => Promise.resolve(WINDOW_PAGE),
     getPasskeyScript: windowScript,

@@ -3,14 +3,15 @@ import { and, desc, eq } from 'drizzle-orm';
 import { conflict, notFound } from '../../errors';
 import { newId } from '../../ids';
 import type { Services } from '../../services';
-import { NETWORK_TRIES } from '../auth/passwords';
+import { rememberNetwork } from '../auth/anonymous-tries';
+import { requirePassword } from '../auth/passwords';
 import { spend, type RateLimit } from '../auth/rate-limits';
 import { beginSignIn, type Tokens } from '../../users/sign-ins';
 import { getUser, lockUser } from '../../users/users';
 import { layOut } from '../../mail/layout';
 import { queueMail, type MailKind } from '../../mail/outbox';
 import { handoffEnded, openHandoff, redeemCode } from './handoffs';
-import { passkeys, type PasskeyRow } from './tables';
+import { passkeyHandoffs, passkeys, type PasskeyRow } from './tables';
 
 const MOST_PASSKEYS = 20;
 const ADDITIONS: RateLimit = { what: 'tries at adding a passkey', most: 20, minutes: 60 };
@@ -27,7 +28,7 @@ export const passkeyAddedMail: MailKind<{ name: string }> = {
           { kind: 'paragraph', text: `“${data.name}” can now sign in to your Luggage Shipping account.` },
           {
             kind: 'notice',
-            text: 'If you didn’t add it, remove it under Account, Passkeys. Then reset your password, which signs out every other device.',
+            text: 'If you didn’t add it, reset your password. That removes every passkey and signs out every other device.',
           },
         ],
       }),
@@ -55,8 +56,9 @@ async function checkRoom({ db }: Services, userId: string): Promise<void> {
 export async function beginAddingPasskey(
   services: Services,
   userId: string,
-  request: HandoffRequest,
+  { password, ...request }: HandoffRequest & { password: string },
 ): Promise<void> {
+  await requirePassword(services, await getUser(services, userId), password);
   await spend(services, ADDITIONS, userId);
   await checkRoom(services, userId);
   await openHandoff(services, { ...request, purpose: 'add', userId });
@@ -88,16 +90,34 @@ export async function removePasskey({ db }: Services, userId: string, id: string
   if (removed.length === 0) throw notFound('passkey');
 }
 
-export async function beginPasskeySignIn(
-  services: Services,
-  request: HandoffRequest,
-  network: string,
-): Promise<void> {
-  await spend(services, NETWORK_TRIES, network);
-  await openHandoff(services, { ...request, purpose: 'sign_in', userId: null });
+/** Handoffs go too, or a passkey that is half added could still join. Returns how many passkeys there were. */
+export async function removeEveryPasskey({ db }: Services, userId: string): Promise<number> {
+  await db.orm.delete(passkeyHandoffs).where(eq(passkeyHandoffs.userId, userId));
+  const removed = await db.orm
+    .delete(passkeys)
+    .where(eq(passkeys.userId, userId))
+    .returning({ id: passkeys.id });
+  return removed.length;
 }
 
-export async function signInWithPasskey(services: Services, proof: HandoffProof): Promise<Tokens> {
-  const { userId } = await redeemCode(services, proof, 'sign_in');
-  return beginSignIn(services, await getUser(services, userId));
+/** A passkey cannot be guessed, so this has no limit of its own that a neighbour could use up. */
+export function beginPasskeySignIn(services: Services, request: HandoffRequest): Promise<void> {
+  return openHandoff(services, { ...request, purpose: 'sign_in', userId: null });
+}
+
+export async function signInWithPasskey(
+  services: Services,
+  proof: HandoffProof,
+  network: string,
+): Promise<Tokens> {
+  const { db } = services;
+  const { userId, passkey } = await redeemCode(services, proof, 'sign_in');
+  return db.transaction(async () => {
+    const user = await lockUser(services, userId);
+    // It may have been removed since the window checked it.
+    if (!passkey || !(await db.orm.$count(passkeys, eq(passkeys.credentialId, passkey.credentialId))))
+      throw handoffEnded();
+    await rememberNetwork(services, userId, network);
+    return beginSignIn(services, user);
+  });
 }

@@ -35,7 +35,7 @@ export const passkeyHandoffs = pgTable(
     /** What the authenticator must sign. */
     challenge: text(),
     codeHash: text(),
-    /** Joins the account only when the signed-in app redeems the code. */
+    /** The one that was verified. A new one joins the account only when the signed-in app redeems the code. */
     passkey: document<NewPasskey>(),
     expiresAt: moment().notNull(),
   },

@@ -1,26 +1,27 @@
-import { formatTown, type SupportRequest } from '@luggage/core';
-import type { Services } from '../../services';
-import { spend, type RateLimit } from '../auth/rate-limits';
-import { lockUser } from '../../users/users';
+import type { SupportRequest } from '@luggage/core';
+import { newId } from '../../ids';
 import { layOut } from '../../mail/layout';
 import { queueMail, type MailKind } from '../../mail/outbox';
-import { ownedTrip } from '../trips/queries';
+import type { Services } from '../../services';
+import { addStaffTask } from '../../staff-queue/tasks';
+import { lockUser } from '../../users/users';
+import { spend, type RateLimit } from '../auth/rate-limits';
+import { topicOf, type TopicFacts } from './topic';
 
 const MESSAGES: RateLimit = { what: 'messages to support', most: 10, minutes: 60 };
 
-interface SupportMessage extends Omit<SupportRequest, 'tripId'> {
+interface SupportMessage extends Pick<SupportRequest, 'subject' | 'message'>, TopicFacts {
   name: string;
   email: string;
-  trip: string | null;
 }
 
 export const supportMail: MailKind<SupportMessage> = {
   name: 'support',
   subjectKind: 'account',
-  compose(_services, { data: { name, email, subject, message, trip } }) {
+  compose(_services, { data: { name, email, subject, message, references, trip, bag, order } }) {
     const title = subject ?? `Message from ${name}`;
     const content = layOut({
-      subject: `Support: ${title}`,
+      subject: references ? `Support: ${references} · ${title}` : `Support: ${title}`,
       title,
       footer: 'A reply to this e-mail goes to the traveller.',
       blocks: [
@@ -28,7 +29,9 @@ export const supportMail: MailKind<SupportMessage> = {
           kind: 'facts',
           rows: [
             ['From', `${name}\n${email}`],
-            ['Trip', trip],
+            ['Trip', trip ?? null],
+            ['Bag', bag ?? null],
+            ['Order', order ?? null],
           ],
         },
         { kind: 'paragraph', text: message },
@@ -38,17 +41,13 @@ export const supportMail: MailKind<SupportMessage> = {
   },
 };
 
-async function describeTrip(services: Services, userId: string, tripId: string): Promise<string> {
-  const { reference, from, to } = await ownedTrip(services, userId, tripId);
-  return `${reference ?? 'Not booked'}, ${formatTown(from)} to ${formatTown(to)}`;
-}
-
 export async function contactSupport(
   services: Services,
   userId: string,
-  { tripId, ...written }: SupportRequest,
+  request: SupportRequest,
 ): Promise<void> {
-  const trip = tripId ? await describeTrip(services, userId, tripId) : null;
+  const { supportEmail } = services.settings;
+  const { facts, about } = await topicOf(services, userId, request);
   await spend(services, MESSAGES, userId);
   await services.db.transaction(async () => {
     // Locked, or a message could be queued after its account's mails were erased.
@@ -56,8 +55,16 @@ export async function contactSupport(
     await queueMail(services, supportMail, {
       userId,
       subjectId: userId,
-      recipient: services.settings.supportEmail,
-      data: { ...written, name, email, trip },
+      recipient: supportEmail,
+      data: { subject: request.subject, message: request.message, name, email, ...facts },
+    });
+    await addStaffTask(services, {
+      kind: 'support',
+      // Not the mail's id, under which a failure to send it raises a task of its own.
+      sourceId: newId(),
+      userId,
+      ...about,
+      reason: `The traveller wrote to support. Answer from ${supportEmail}, then mark this resolved`,
     });
   });
 }

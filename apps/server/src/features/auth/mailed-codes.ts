@@ -5,15 +5,28 @@ import { invalid, type Refusal } from '../../errors';
 import type { Services } from '../../services';
 import { layOut } from '../../mail/layout';
 import { queueMail, type MailKind } from '../../mail/outbox';
+import { fingerprint } from './rate-limits';
 import { mailedCodes, type MailedCodeRow } from './tables';
 
 type Purpose = MailedCodeRow['purpose'];
+
+export interface CodeRequest {
+  userId: string;
+  purpose: Purpose;
+  /** Given where anyone can ask. Each network then has a code of its own, which no other can end. */
+  network?: string;
+}
 
 const WORDS: Record<Purpose, { title: string; use: string; otherwise: string }> = {
   reset_password: {
     title: 'Reset your password',
     use: 'Enter this code in the app to choose a new password.',
     otherwise: 'your password stays as it is',
+  },
+  confirm_email: {
+    title: 'Confirm your e-mail address',
+    use: 'Enter this code in the app to finish creating your account.',
+    otherwise: 'no labels or receipts will be sent here',
   },
   change_email: {
     title: 'Confirm your new e-mail address',
@@ -49,25 +62,29 @@ export const codeMail: MailKind<{ codeId: string }> = {
   },
 };
 
-/** The new code ends any earlier one for the same purpose. */
-export function mailCode(
-  services: Services,
-  userId: string,
-  purpose: Purpose,
-  sentTo: string,
-): Promise<void> {
+function askerOf(services: Services, { network }: CodeRequest): string {
+  return network === undefined ? '' : fingerprint(services, network);
+}
+
+/** The new code ends the same asker's earlier one. */
+export function mailCode(services: Services, request: CodeRequest, sentTo: string): Promise<void> {
   const { db } = services;
+  const { userId, purpose } = request;
   const fresh = {
     id: randomUUID(),
     sentTo,
     tries: 0,
+    triesFromElsewhere: 0,
     expiresAt: addMinutes(new Date(), MAILED_CODE.minutes),
   };
   return db.transaction(async () => {
     await db.orm
       .insert(mailedCodes)
-      .values({ ...fresh, userId, purpose })
-      .onConflictDoUpdate({ target: [mailedCodes.userId, mailedCodes.purpose], set: fresh });
+      .values({ ...fresh, userId, purpose, askedFrom: askerOf(services, request) })
+      .onConflictDoUpdate({
+        target: [mailedCodes.userId, mailedCodes.purpose, mailedCodes.askedFrom],
+        set: fresh,
+      });
     await queueMail(services, codeMail, {
       userId,
       subjectId: userId,
@@ -85,36 +102,49 @@ export function wrongCode(): Refusal {
   );
 }
 
-/** Counts a try. Call it outside a transaction, whose rollback would give the try back. */
+/**
+ * Counts a try. Call it outside a transaction, whose rollback would give the try back. A code works from another
+ * network too, since a phone may leave the Wi-Fi between asking and entering.
+ */
 export async function checkCode(
   services: Services,
-  userId: string,
-  purpose: Purpose,
+  request: CodeRequest,
   code: string,
 ): Promise<MailedCodeRow> {
-  const [row] = await services.db.orm
+  const { tries, triesFromElsewhere } = mailedCodes;
+  const isAsker = eq(mailedCodes.askedFrom, askerOf(services, request));
+  const open = await services.db.orm
     .update(mailedCodes)
-    .set({ tries: sql`${mailedCodes.tries} + 1` })
+    .set({
+      tries: sql`${tries} + (${isAsker})::int`,
+      triesFromElsewhere: sql`${triesFromElsewhere} + (not ${isAsker})::int`,
+    })
     .where(
       and(
-        eq(mailedCodes.userId, userId),
-        eq(mailedCodes.purpose, purpose),
-        lt(mailedCodes.tries, MAILED_CODE.tries),
+        eq(mailedCodes.userId, request.userId),
+        eq(mailedCodes.purpose, request.purpose),
+        lt(sql`case when ${isAsker} then ${tries} else ${triesFromElsewhere} end`, MAILED_CODE.tries),
         gt(mailedCodes.expiresAt, new Date()),
       ),
     )
     .returning();
-  if (!row || !timingSafeEqual(Buffer.from(code), Buffer.from(codeOf(services, row.id)))) throw wrongCode();
+  const row = open.find(({ id }) => timingSafeEqual(Buffer.from(code), Buffer.from(codeOf(services, id))));
+  if (!row) throw wrongCode();
   return row;
 }
 
-/** The user's other code goes too, since it was asked for with the old password or sent to the old address. */
-export async function useUpCode({ db }: Services, { id, userId }: MailedCodeRow): Promise<void> {
+/** Returns their ids. */
+export async function dropCodes({ db }: Services, userId: string): Promise<string[]> {
   const ended = await db.orm
     .delete(mailedCodes)
     .where(eq(mailedCodes.userId, userId))
     .returning({ id: mailedCodes.id });
-  if (!ended.some((row) => row.id === id)) throw wrongCode();
+  return ended.map(({ id }) => id);
+}
+
+/** The user's other codes go too, since they were asked for with the old password or sent to the old address. */
+export async function useUpCode(services: Services, { id, userId }: MailedCodeRow): Promise<void> {
+  if (!(await dropCodes(services, userId)).includes(id)) throw wrongCode();
 }
 
 export async function dropExpiredCodes({ db }: Services): Promise<void> {
