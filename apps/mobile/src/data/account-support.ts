@@ -4,7 +4,15 @@ import { z } from 'zod';
 
 const KEY = 'support-draft';
 
-const draftSchema = z.object({ userId: z.string(), subject: z.string(), message: z.string() });
+const topicSchema = z.object({ tripId: z.string(), parcelId: z.string(), orderId: z.string() }).partial();
+export type SupportTopic = z.infer<typeof topicSchema>;
+
+const draftSchema = z.object({
+  userId: z.string(),
+  subject: z.string(),
+  message: z.string(),
+  topic: topicSchema.default({}),
+});
 export type SupportDraft = z.infer<typeof draftSchema>;
 
 // Storage can fail, and must never stand between a traveller and support.
@@ -26,7 +34,9 @@ export function useSupportDraft(userId: string | undefined): SupportDraft | unde
     void AsyncStorage.getItem(KEY)
       .then((text) => draftSchema.parse(JSON.parse(text ?? 'null')))
       .catch(ignore)
-      .then((kept) => setDraft(kept?.userId === userId ? kept : { userId, subject: '', message: '' }));
+      .then((kept) =>
+        setDraft(kept?.userId === userId ? kept : { userId, subject: '', message: '', topic: {} }),
+      );
   }, [userId]);
   return draft;
 }

@@ -38,7 +38,7 @@ export type RootParams = Record<(typeof SIGNED_OUT_SCREENS)[number], undefined> 
   AddBag: undefined;
   Profile: undefined;
   Passkeys: undefined;
-  Support: { tripId?: string } | undefined;
+  Support: { tripId?: string; parcelId?: string; orderId?: string } | undefined;
   DeleteAccount: undefined;
 };
 

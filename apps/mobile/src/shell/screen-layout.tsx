@@ -1,6 +1,7 @@
 import { type ReactElement, Suspense } from 'react';
 import { ScreenFrame } from '../kit/ScreenFrame';
 import { Skeleton } from '../kit/Skeleton';
+import { UntilConfirmed } from './UntilConfirmed';
 
 /** Holds a screen's place while its code loads. */
 export function screenLayout({ children }: { children: ReactElement }): ReactElement {
@@ -9,5 +10,9 @@ export function screenLayout({ children }: { children: ReactElement }): ReactEle
       <Skeleton />
     </ScreenFrame>
   );
-  return <Suspense fallback={placeholder}>{children}</Suspense>;
+  return (
+    <Suspense fallback={placeholder}>
+      <UntilConfirmed>{children}</UntilConfirmed>
+    </Suspense>
+  );
 }

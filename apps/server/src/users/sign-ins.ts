@@ -7,7 +7,8 @@ import { statement, type Given } from '../db/statement';
 import { signedOut } from '../errors';
 import { newId } from '../ids';
 import type { Services } from '../services';
-import { signIns, users, type UserRow } from './tables';
+import { endSignIns, whyEnded } from './ended-sign-ins';
+import { endedSignIns, signIns, users, type EndCause, type UserRow } from './tables';
 import { toUser } from './users';
 
 const ACCESS_MS = 15 * 60_000;
@@ -87,7 +88,7 @@ export async function beginSignIn(services: Services, user: UserRow): Promise<To
 export async function renewSignIn(services: Services, presented: string | undefined): Promise<Tokens> {
   const { orm } = services.db;
   const id = signInIdOf(services, presented);
-  if (!id || !presented) throw signedOut();
+  if (!id || !presented) throw await whyEnded(services, null);
   // The next token follows from this one, so a repeat within the grace period gets the same answer.
   const next = refreshTokenOf(services, id, signatureOf(services, presented).slice(0, 32));
   await orm
@@ -104,8 +105,8 @@ export async function renewSignIn(services: Services, presented: string | undefi
     found?.sign_ins.refreshHash === digest(next) &&
     Date.now() - found.sign_ins.rotatedAt.getTime() < GRACE_MS;
   if (fresh) return issue(services, found.users, id, next);
-  await endSignIn(services, presented);
-  throw signedOut();
+  await endSignIns(services, eq(signIns.id, id), 'token_reused');
+  throw await whyEnded(services, id);
 }
 
 export async function endSignIn(services: Services, refreshToken: string | undefined): Promise<void> {
@@ -113,12 +114,13 @@ export async function endSignIn(services: Services, refreshToken: string | undef
   if (id) await services.db.orm.delete(signIns).where(eq(signIns.id, id));
 }
 
-export async function endEverySignIn({ db }: Services, userId: string): Promise<void> {
-  await db.orm.delete(signIns).where(eq(signIns.userId, userId));
+export function endEverySignIn(services: Services, userId: string, cause: EndCause): Promise<void> {
+  return endSignIns(services, eq(signIns.userId, userId), cause);
 }
 
 export async function dropIdleSignIns({ db }: Services): Promise<void> {
   await db.orm.delete(signIns).where(lt(signIns.rotatedAt, idleLimit()));
+  await db.orm.delete(endedSignIns).where(lt(endedSignIns.endedAt, idleLimit()));
 }
 
 const findCallers = statement((orm, given: Given<{ ids: readonly string[] }>) =>

@@ -40,3 +40,17 @@ export const signIns = pgTable(
   },
   (table) => [index('sign_ins_user').on(table.userId), index('sign_ins_age').on(table.rotatedAt)],
 );
+
+/** Lets a device that comes back be told why it was signed out. It names no user. */
+export const endedSignIns = pgTable(
+  'ended_sign_ins',
+  {
+    id: uuid().primaryKey(),
+    cause: text()
+      .$type<'password_reset' | 'account_deleted' | 'address_claimed' | 'token_reused'>()
+      .notNull(),
+    endedAt: moment().notNull(),
+  },
+  (table) => [index('ended_sign_ins_age').on(table.endedAt)],
+);
+export type EndCause = typeof endedSignIns.$inferSelect.cause;

@@ -63,7 +63,10 @@ describe('passwords and tokens', () => {
 
     await runSql(`update sign_ins set rotated_at = rotated_at - interval '2 minutes'`);
     expect((await refresh(user.refreshToken)).status).toBe(401);
-    expect((await refresh(first.body.refreshToken)).status).toBe(401);
+    expect(await refresh(first.body.refreshToken)).toMatchObject({
+      status: 401,
+      body: { message: expect.stringContaining('used from two places') },
+    });
     expect(await statusWith(first.body.accessToken)).toBe(401);
     expect((await refresh(otherDevice.refreshToken)).status).toBe(200);
   });
@@ -105,7 +108,10 @@ describe('password reset', () => {
 
     expect(await statusWith(answers.find(({ status }) => status === 200).body.accessToken)).toBe(200);
     expect(await statusWith(user.accessToken)).toBe(401);
-    expect((await refresh(user.refreshToken)).status).toBe(401);
+    expect(await refresh(user.refreshToken)).toMatchObject({
+      status: 401,
+      body: { message: expect.stringContaining('password was reset') },
+    });
     expect((await signIn(user.email)).status).toBe(401);
     expect((await signIn(user.email, NEW_PASSWORD)).status).toBe(200);
   });

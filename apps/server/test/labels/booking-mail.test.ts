@@ -129,8 +129,9 @@ describe('delivery', () => {
   });
 
   test('repeats a send whose answer was lost, under the same Message-ID', async () => {
+    const traveller = await server.traveller();
     await server.fault({ call: 'sendMail', mode: 'lose_reply' });
-    const { traveller } = await booked();
+    await mailState(traveller, await traveller.book(), 'sent');
     const [first, second] = mailsOf(traveller);
     expect(second.messageId).toBe(first.messageId);
   });

@@ -11,7 +11,8 @@ import { useZodForm } from '../../components/form';
 import { FormField } from '../../components/FormField';
 
 interface Props {
-  email: string;
+  /** Unknown when the code was asked for before a restart. */
+  email: string | undefined;
   onDone: () => void;
   /** Shown under the code. */
   children: ReactNode;
@@ -28,7 +29,7 @@ export function ConfirmEmailForm({ email, onDone, children }: Props): ReactEleme
   });
   return (
     <>
-      <Notice kind="info" message={`We sent a code to ${email}.`} />
+      {email && <Notice kind="info" message={`A code is on its way to ${email}.`} />}
       <FormField form={form} name="code" {...CODE_INPUT} testID="new-email-code" />
       {children}
       <FailureNotice failure={form.failure} />

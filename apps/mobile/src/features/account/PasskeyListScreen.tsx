@@ -1,33 +1,22 @@
 import type { Passkey } from '@luggage/core';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactElement, useState } from 'react';
-import {
-  useAddPasskey,
-  useOwnPasskeys,
-  usePasskeyWindow,
-  useRemovePasskey,
-} from '../../data/account-passkeys';
+import { useOwnPasskeys, useRemovePasskey } from '../../data/account-passkeys';
 import { useOnline } from '../../data/connection';
 import { Button } from '../../kit/Button';
 import { NothingHere } from '../../kit/NothingHere';
-import { showToast } from '../../kit/toast';
 import { ActionDialog } from '../../components/ActionDialog';
-import { FailureNotice } from '../../components/FailureNotice';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { AddPasskeyDialog } from './AddPasskeyDialog';
 import { PasskeyCard } from './PasskeyCard';
 
 export function PasskeyListScreen(): ReactElement {
   const online = useOnline();
   const passkeys = useOwnPasskeys({});
-  const add = useAddPasskey();
   const remove = useRemovePasskey();
   const [removing, setRemoving] = useState<Passkey>();
-  const adding = usePasskeyWindow('add', async (body) => {
-    const outcome = await add.run({ body });
-    if (outcome.ok) showToast('Passkey added');
-    return outcome;
-  });
+  const [adding, setAdding] = useState(false);
 
   return (
     <Screen
@@ -35,16 +24,12 @@ export function PasskeyListScreen(): ReactElement {
       testID="passkeys-screen"
       onRefresh={passkeys.refetch}
       footer={
-        <>
-          <FailureNotice failure={adding.failure} />
-          <Button
-            label="Add a passkey"
-            busy={adding.busy}
-            disabled={!online}
-            onPress={adding.start}
-            testID="passkey-add"
-          />
-        </>
+        <Button
+          label="Add a passkey"
+          disabled={!online}
+          onPress={() => setAdding(true)}
+          testID="passkey-add"
+        />
       }
     >
       <Loaded query={passkeys} what="your passkeys">
@@ -63,6 +48,7 @@ export function PasskeyListScreen(): ReactElement {
           )
         }
       </Loaded>
+      {adding && <AddPasskeyDialog onClose={() => setAdding(false)} />}
       {removing && (
         <ActionDialog
           title="Remove this passkey?"

@@ -1,45 +1,53 @@
-import { supportBody } from '@luggage/core';
-import type { ReactElement } from 'react';
+import { bagName, describeCoverage, supportBody } from '@luggage/core';
+import Luggage from 'lucide-react-native/icons/luggage';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useZodForm } from '../../components/form';
+import { FormField } from '../../components/FormField';
+import { Screen } from '../../components/Screen';
 import { useContactSupport } from '../../data/account';
 import { dropSupportDraft, keepSupportDraft, type SupportDraft } from '../../data/account-support';
 import { useOnline } from '../../data/connection';
 import { Button } from '../../kit/Button';
+import { Card } from '../../kit/Card';
+import { Fact } from '../../kit/Fact';
+import { SelectField } from '../../kit/SelectField';
 import { Text } from '../../kit/Text';
-import { FailureNotice } from '../../components/FailureNotice';
-import { useZodForm } from '../../components/form';
-import { FormField } from '../../components/FormField';
-import { FormSelect } from '../../components/FormSelect';
-import { Screen } from '../../components/Screen';
 import { MailAppLink } from './MailAppLink';
-import { NO_TRIP, useTripTopics } from './trip-topics';
+import { useSupportTopics } from './support-topics';
 
 interface Props {
   draft: SupportDraft;
   replyTo: string;
-  tripId: string | undefined;
   onSent: () => void;
 }
 
-const composerSchema = supportBody.extend({ tripId: z.string() });
+const writtenSchema = supportBody.pick({ subject: true, message: true });
 
-export function SupportComposer({ draft, replyTo, tripId, onSent }: Props): ReactElement {
+export function SupportComposer({ draft, replyTo, onSent }: Props): ReactElement {
   const online = useOnline();
   const contact = useContactSupport();
-  const topics = useTripTopics(tripId);
-  const form = useZodForm(composerSchema, { ...draft, tripId: tripId ?? NO_TRIP }, async (values) => {
-    const outcome = await contact.run({
-      body: { ...values, tripId: values.tripId === NO_TRIP ? null : values.tripId },
-    });
+  const [topic, setTopic] = useState(draft.topic);
+  const { options, value, parcel, reference } = useSupportTopics(topic);
+  const form = useZodForm(writtenSchema, draft, async (values) => {
+    const outcome = await contact.run({ body: { ...values, ...topic } });
     if (!outcome.ok) return outcome;
     await dropSupportDraft();
     return onSent();
   });
   const typed = useWatch({ control: form.control });
   const written = { subject: typed.subject ?? '', message: typed.message ?? '' };
-  const keep = (change: Partial<SupportDraft>): void => keepSupportDraft({ ...draft, ...written, ...change });
-  const topic = topics.find(({ value }) => value !== NO_TRIP && value === typed.tripId);
+  const keep = (change: Partial<SupportDraft>): void =>
+    keepSupportDraft({ ...draft, ...written, topic, ...change });
+
+  function choose(chosen: string): void {
+    if (chosen === value) return;
+    const next = options.find((option) => option.value === chosen)?.topic ?? {};
+    setTopic(next);
+    keep({ topic: next });
+  }
+
   return (
     <Screen
       title="Support"
@@ -58,8 +66,18 @@ export function SupportComposer({ draft, replyTo, tripId, onSent }: Props): Reac
       }
     >
       <Text muted>A person reads every message, and replies to {replyTo}.</Text>
-      {topics.length > 1 && (
-        <FormSelect form={form} name="tripId" label="About" options={topics} testID="support-trip" />
+      {(options.length > 1 || value !== options[0]?.value) && (
+        <SelectField label="About" options={options} value={value} onChange={choose} testID="support-trip" />
+      )}
+      {parcel && (
+        <Card>
+          <Fact
+            icon={Luggage}
+            title={bagName(parcel, parcel.position)}
+            notes={[parcel.trackingNumber, describeCoverage(parcel)]}
+            testID="support-bag"
+          />
+        </Card>
       )}
       <FormField
         form={form}
@@ -79,7 +97,7 @@ export function SupportComposer({ draft, replyTo, tripId, onSent }: Props): Reac
         testID="support-message"
       />
       <MailAppLink
-        subject={[written.subject, topic?.label].filter(Boolean).join(' · ')}
+        subject={[reference, written.subject].filter(Boolean).join(' · ')}
         body={written.message}
       />
     </Screen>

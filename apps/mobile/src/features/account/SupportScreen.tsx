@@ -10,13 +10,14 @@ import { SupportComposer } from './SupportComposer';
 
 export function SupportScreen(): ReactElement {
   const user = useUser();
-  const tripId = useParams('Support')?.tripId;
+  const { tripId, parcelId, orderId } = useParams('Support') ?? {};
   const draft = useSupportDraft(user?.id);
   const [sent, setSent] = useState(false);
-  if (user && draft && !sent)
-    return (
-      <SupportComposer draft={draft} replyTo={user.email} tripId={tripId} onSent={() => setSent(true)} />
-    );
+  if (user && draft && !sent) {
+    // What the user came from goes before what an earlier draft was about.
+    const topic = tripId ? { tripId, parcelId } : orderId ? { orderId } : draft.topic;
+    return <SupportComposer draft={{ ...draft, topic }} replyTo={user.email} onSent={() => setSent(true)} />;
+  }
   return (
     <Screen title="Support" testID="support-screen">
       {user && sent ? (

@@ -6,6 +6,10 @@ import { lazyScreen } from '../../components/lazy-screen';
 // Here, since the screen that wrote the draft may not have been loaded by the time the user leaves.
 onSignOut(dropSupportDraft);
 
+export const ConfirmAddress = lazyScreen(
+  async () => (await import('./ConfirmAddressScreen')).ConfirmAddressScreen,
+);
+
 export const accountScreens: ScreenSpec[] = [
   {
     name: 'Account',

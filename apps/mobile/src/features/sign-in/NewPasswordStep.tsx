@@ -1,4 +1,4 @@
-import { resetPasswordBody } from '@luggage/core';
+import { counted, resetPasswordBody } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { useAskForPasswordReset, useResetPassword } from '../../data/account';
 import { beginSession } from '../../data/client';
@@ -14,13 +14,25 @@ import { NEW_PASSWORD_INPUT } from '../../components/input-kinds';
 import { ResendCode } from '../../components/ResendCode';
 import { Screen } from '../../components/Screen';
 
-export function NewPasswordStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
+interface Props {
+  email: string;
+  /** False when the user came with a code that they asked for earlier. */
+  justSent: boolean;
+  onBack: () => void;
+}
+
+export function NewPasswordStep({ email, justSent, onBack }: Props): ReactElement {
   const ask = useAskForPasswordReset();
   const reset = useResetPassword();
   const form = useZodForm(resetPasswordBody, { email, code: '', password: '' }, async (body) => {
     const outcome = await reset.run({ body });
     if (!outcome.ok) return outcome;
-    showToast('Password changed');
+    const { passkeysRemoved } = outcome.data;
+    showToast(
+      passkeysRemoved
+        ? `Password changed, and ${counted(passkeysRemoved, 'passkey')} removed`
+        : 'Password changed',
+    );
     return beginSession(outcome.data);
   });
   return (
@@ -35,7 +47,14 @@ export function NewPasswordStep({ email, onBack }: { email: string; onBack: () =
         </>
       }
     >
-      <Notice kind="info" message={`If ${email} has an account, a code is on its way there.`} />
+      <Notice
+        kind="info"
+        message={
+          justSent
+            ? `If ${email} has an account, a code is on its way there.`
+            : `Enter the code that went to ${email}.`
+        }
+      />
       <FormField form={form} name="code" next="password" {...CODE_INPUT} testID="reset-code" />
       <FormField
         form={form}
@@ -44,7 +63,7 @@ export function NewPasswordStep({ email, onBack }: { email: string; onBack: () =
         {...NEW_PASSWORD_INPUT}
         testID="reset-password"
       />
-      <Text muted>Saving signs you out on every other device.</Text>
+      <Text muted>Saving signs you out on every other device, and removes any passkeys.</Text>
       <ResendCode send={() => ask.run({ body: { email } })} busy={ask.busy} failure={ask.failure} />
     </Screen>
   );

@@ -1,13 +1,13 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
-import { usePasskeySignIn, usePasskeyWindow } from '../../data/account-passkeys';
+import { usePasskeySignIn, useSignInWindow } from '../../data/account-passkeys';
 import { beginSession } from '../../data/client';
 import { Button } from '../../kit/Button';
 import { FailureNotice } from '../../components/FailureNotice';
 
 export function PasskeySignIn(): ReactElement {
   const signIn = usePasskeySignIn();
-  const { start, busy, failure } = usePasskeyWindow('sign_in', async (body) => {
+  const { start, busy, failure } = useSignInWindow(async (body) => {
     const outcome = await signIn.run({ body });
     if (outcome.ok) await beginSession(outcome.data);
     return outcome;

@@ -50,6 +50,6 @@ export function deleteAccount(services: Services, userId: string): Promise<void>
     await lockUser(services, userId);
     await refuseUnfinishedBusiness(services, userId);
     await markDeleted(services, eq(users.id, userId));
-    await endEverySignIn(services, userId);
+    await endEverySignIn(services, userId, 'account_deleted');
   });
 }

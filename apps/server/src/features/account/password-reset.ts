@@ -59,7 +59,7 @@ export async function resetPassword(
     if (user.email !== checked.sentTo) throw wrongCode();
     await useUpCode(services, checked);
     await db.orm.update(users).set(changes).where(eq(users.id, userId));
-    await endEverySignIn(services, userId);
+    await endEverySignIn(services, userId, 'password_reset');
     const passkeysRemoved = await removeEveryPasskey(services, userId);
     await queueMail(services, passwordChangedMail, { userId, subjectId: userId, data: { passkeysRemoved } });
     await forgetNetworks(services, userId);

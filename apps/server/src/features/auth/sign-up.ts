@@ -13,7 +13,7 @@ const SIGN_UPS: TryLimits = { what: 'sign-ups', minutes: 60, perAsker: 10, perNe
 /** An account that never confirmed its address has no claim to it, and holds nothing, so it is erased. */
 export async function freeAddress(services: Services, email: string): Promise<void> {
   for (const id of await markDeleted(services, and(hasEmail(email), eq(users.emailConfirmed, false)))) {
-    await endEverySignIn(services, id);
+    await endEverySignIn(services, id, 'address_claimed');
     await dropCodes(services, id);
   }
 }
