@@ -1,4 +1,6 @@
 import { codeSentBy, otherThan } from '../apps/server/test/account/codes';
+import { addPasskey } from '../apps/server/test/account/handoffs';
+import { buy } from '../apps/server/test/admin/set-up';
 import { boxes, PASSWORD } from '../apps/server/test/support/travellers';
 import { expect, signIn, test } from './support/fixtures';
 import { checkView } from './support/views';
@@ -7,6 +9,9 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 const home = (page) => page.getByRole('button', { name: /Ship luggage/ });
 const storedText = (page) =>
   page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }, document.cookie]));
+
+const supportMailsFrom = async (server, { email }) =>
+  (await server.mailsTo('support@luggage-shipping.example')).filter((mail) => mail.replyTo.text === email);
 
 async function openFromAccount(page, item) {
   await page.getByRole('tab', { name: 'Account' }).click();
@@ -40,6 +45,11 @@ async function openPasskeyWindow(page, opener, credentials) {
   return popup;
 }
 
+async function enterPasskeyPassword(page, password = PASSWORD) {
+  await page.getByTestId('passkey-password').fill(password);
+  await button(page, 'Continue').click();
+}
+
 test('a passkey is added, signs in, and is removed, and no script can read the refresh token', async ({
   page,
   context,
@@ -49,16 +59,23 @@ test('a passkey is added, signs in, and is removed, and no script can read the r
   await openFromAccount(page, 'Passkeys');
   await expect(page.getByText('No passkeys yet')).toBeVisible();
   await checkView(page, 'account-passkeys-empty');
-  const adding = await openPasskeyWindow(page, 'Add a passkey', credentials);
+  await button(page, 'Add a passkey').click();
+  await enterPasskeyPassword(page, 'a guess');
+  await expect(page.getByText('That isn’t your password')).toBeVisible();
+  await checkView(page, 'account-passkey-password');
+  await enterPasskeyPassword(page);
+  const adding = await openPasskeyWindow(page, 'Create passkey', credentials);
   await checkView(adding, 'account-passkey-window');
   await button(adding, 'Continue').click();
   await expect(page.getByTestId('passkey')).toContainText('Not used yet');
 
-  const again = await openPasskeyWindow(page, 'Add a passkey', credentials);
+  await button(page, 'Add a passkey').click();
+  await enterPasskeyPassword(page);
+  const again = await openPasskeyWindow(page, 'Create passkey', credentials);
   await button(again, 'Continue').click();
   await expect(again.getByRole('alert')).toContainText('already has a passkey');
   await again.close();
-  await expect(button(page, 'Add a passkey')).toBeEnabled();
+  await expect(page.getByTestId('passkey-adding')).toBeHidden();
   await page.goBack();
   await signOut(page);
   await checkView(page, 'account-sign-in');
@@ -91,13 +108,19 @@ test('a forgotten password is reset, then the name and e-mail address are change
   page,
   server,
 }) => {
-  const { email } = await server.traveller();
+  const traveller = await server.traveller();
+  const { email } = traveller;
+  await addPasskey(traveller);
   const password = `${PASSWORD} staple`;
   await page.goto('/');
   await button(page, 'Forgot password?').click();
   await page.getByTestId('reset-email').fill(` ${email.toUpperCase()}`);
   await checkView(page, 'account-reset');
   const code = await codeSentBy(server, email, () => button(page, 'Send code').click());
+  await expect(page.getByTestId('reset-code')).toBeVisible();
+  await page.reload();
+  await page.getByTestId('reset-email').fill(email);
+  await button(page, 'I already have a code').click();
   await page.getByTestId('reset-code').fill(otherThan(code));
   await page.getByTestId('reset-password').fill(password);
   await button(page, 'Save and sign in').click();
@@ -105,6 +128,7 @@ test('a forgotten password is reset, then the name and e-mail address are change
   await checkView(page, 'account-reset-code');
   await page.getByTestId('reset-code').fill(code);
   await button(page, 'Save and sign in').click();
+  await expect(page.getByText('Password changed, and 1 passkey removed')).toBeVisible();
   await expect(home(page)).toBeVisible();
 
   const newEmail = `dana.${email.slice(10, 14)}@example.com`;
@@ -121,6 +145,9 @@ test('a forgotten password is reset, then the name and e-mail address are change
   await page.getByTestId('new-email-password').fill(password);
   await codeSentBy(server, newEmail, () => button(page, 'Send code').click());
   const resent = await codeSentBy(server, newEmail, () => button(page, 'Send a new code').click());
+  await button(page, 'Cancel').click();
+  await button(page, 'Change e-mail').click();
+  await button(page, 'I already have a code').click();
   await page.getByTestId('new-email-code').fill(resent);
   await checkView(page, 'account-profile');
   await button(page, 'Confirm new e-mail').click();
@@ -142,7 +169,7 @@ test('a support message survives a failure and a reload, and signing out clears 
 }) => {
   const trip = await traveller.book({ parcels: boxes(1) });
   const message = 'The hotel has changed its loading dock.\nCan the driver use the 11th Street door?';
-  await page.goto(`/support?tripId=${trip.id}`);
+  await page.goto(`/support?tripId=${trip.id}&parcelId=${trip.parcels[0].id}`);
   await page.getByTestId('support-subject').fill('Delivery door');
   await page.getByTestId('support-message').fill(message);
   await page.route('**/api/support', (route) =>
@@ -153,17 +180,18 @@ test('a support message survives a failure and a reload, and signing out clears 
   await checkView(page, 'account-support-failed');
   await page.unroute('**/api/support');
 
-  await page.reload();
+  await page.goto('/support');
   await expect(page.getByTestId('support-message')).toHaveValue(message);
+  await expect(page.getByTestId('support-trip')).toContainText(trip.reference);
+  await expect(page.getByTestId('support-bag')).toContainText('Declared value $600.00, with coverage');
   await button(page, 'Send message').click();
   await expect(page.getByText('Message sent')).toBeVisible();
   await checkView(page, 'account-support-sent');
-  const received = async () =>
-    (await server.mailsTo('support@luggage-shipping.example')).filter(
-      (mail) => mail.replyTo.text === traveller.email,
-    );
+  const received = () => supportMailsFrom(server, traveller);
   await expect.poll(received).toHaveLength(1);
-  const [{ text }] = await received();
+  const [{ subject, text }] = await received();
+  expect(subject).toBe(`Support: ${trip.reference} · Delivery door`);
+  expect(text).toContain(trip.parcels[0].trackingNumber);
   expect(text).toContain(message);
   expect(text).toContain(trip.reference);
 
@@ -177,6 +205,38 @@ test('a support message survives a failure and a reload, and signing out clears 
   await signOut(page);
   await expect.poll(() => storedText(page)).not.toMatch(personal);
   await expect.poll(() => context.cookies()).toEqual([]);
+});
+
+test('a sign-in that ends says why, and a message about an order is then still there to send', async ({
+  page,
+  server,
+  traveller,
+}) => {
+  const { email } = traveller;
+  const order = await buy(traveller, 'I');
+  await openFromAccount(page, 'Support');
+  await page.getByTestId('support-trip').click();
+  await page.getByText(order.reference).click();
+  await page.getByTestId('support-message').fill('Can it come in blue?');
+
+  const code = await codeSentBy(server, email, () =>
+    server.anonymous.call('askForPasswordReset', { body: { email } }),
+  );
+  await server.anonymous.call('resetPassword', { body: { email, code, password: PASSWORD } });
+  await button(page, 'Send message').click();
+  await expect(page.getByTestId('sign-in-ended')).toContainText('Your password was reset');
+  await expect(page.getByTestId('sign-in-email')).toHaveValue(email);
+  await checkView(page, 'account-sign-in-ended');
+  await page.getByTestId('sign-in-password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+
+  await openFromAccount(page, 'Support');
+  await expect(page.getByTestId('support-trip')).toContainText(order.reference);
+  await button(page, 'Send message').click();
+  await expect(page.getByText('Message sent')).toBeVisible();
+  await expect
+    .poll(() => supportMailsFrom(server, traveller))
+    .toMatchObject([{ subject: expect.stringContaining(order.reference) }]);
 });
 
 test('deleting the account waits for a booked trip, then signs out for good', async ({

@@ -23,51 +23,65 @@ export const usePasskeySignIn = mutationHook(accountPasskeysApi.useSignInWithPas
 
 type Redeem = (proof: HandoffProof) => Promise<Outcome<unknown>>;
 
-const BEGIN = { add: 'beginAddingPasskey', sign_in: 'beginPasskeySignIn' } as const;
-
-const windowTrouble = (message: string): Failure => ({ kind: 'refused', code: 'passkey_window', message });
-const NOT_OPENED = windowTrouble('We couldn’t open the passkey window. Allow pop-ups, then try again.');
-const STILL_OPEN = windowTrouble('A passkey window is still open. Close it, then try again.');
-const UNAVAILABLE = windowTrouble('Passkeys aren’t available here right now. They need a secure connection.');
+const trouble = (message: string): { ok: false; failure: Failure } => ({
+  ok: false,
+  failure: { kind: 'refused', code: 'passkey_window', message },
+});
+const NOT_OPENED = trouble('We couldn’t open the passkey window. Allow pop-ups, then try again.');
+const STILL_OPEN = trouble('A passkey window is still open. Close it, then try again.');
+const UNAVAILABLE = trouble('Passkeys aren’t available here right now. They need a secure connection.');
 
 const prepare = (purpose: PasskeyPurpose): Promise<PasskeyWindow | null> =>
   preparePasskeyWindow(purpose).catch(() => null);
 
-async function visit(
-  purpose: PasskeyPurpose,
-  passkeyWindow: PasskeyWindow | null,
+/** Call it straight from a tap. Gives `null` if the user closed the window, which is not a failure. */
+export async function visitPasskeyWindow(
+  passkeyWindow: PasskeyWindow,
   redeem: Redeem,
-): Promise<Failure | undefined> {
-  if (!passkeyWindow) return UNAVAILABLE;
-  // Side by side: the window must open from the tap, and needs the handoff only at the user's next tap.
-  const beginning = call(BEGIN[purpose], { body: passkeyWindow.handoff });
-  const visiting = passkeyWindow.open().catch(() => null);
-  const begun = await beginning;
-  if (!begun.ok) return begun.failure;
-  const proof = await visiting;
+): Promise<Outcome<unknown> | null> {
+  const proof = await passkeyWindow.open().catch(() => null);
   if (!proof) return NOT_OPENED;
   if (proof === 'busy') return STILL_OPEN;
-  if (proof === 'closed') return undefined;
-  const outcome = await redeem(proof);
-  return outcome.ok ? undefined : outcome.failure;
+  return proof === 'closed' ? null : redeem(proof);
 }
 
-/** Call `start` straight from a tap. Closing the window is not a failure. */
-export function usePasskeyWindow(
-  purpose: PasskeyPurpose,
+/** Has the password checked, and gives the window in which the passkey is then made. */
+export async function beginAddingPasskey(password: string): Promise<Outcome<PasskeyWindow>> {
+  const passkeyWindow = await prepare('add');
+  if (!passkeyWindow) return UNAVAILABLE;
+  const outcome = await call('beginAddingPasskey', { body: { ...passkeyWindow.handoff, password } });
+  return outcome.ok ? { ...outcome, data: passkeyWindow } : outcome;
+}
+
+async function signInThrough(
+  passkeyWindow: PasskeyWindow | null,
   redeem: Redeem,
-): { start: () => void; busy: boolean; failure: Failure | undefined } {
+): Promise<Outcome<unknown> | null> {
+  if (!passkeyWindow) return UNAVAILABLE;
+  // Side by side: the window must open from the tap, and needs the handoff only at the user's next tap.
+  const visiting = visitPasskeyWindow(passkeyWindow, redeem);
+  const begun = await call('beginPasskeySignIn', { body: passkeyWindow.handoff });
+  return begun.ok ? visiting : begun;
+}
+
+/** Call `start` straight from a tap. */
+export function useSignInWindow(redeem: Redeem): {
+  start: () => void;
+  busy: boolean;
+  failure: Failure | undefined;
+} {
   const next = useRef<Promise<PasskeyWindow | null>>(null);
   const [state, setState] = useState<{ busy: boolean; failure?: Failure }>({ busy: false });
   useEffect(() => {
-    next.current = prepare(purpose);
-  }, [purpose]);
+    next.current = prepare('sign_in');
+  }, []);
 
   async function run(): Promise<void> {
     const prepared = next.current;
-    next.current = prepare(purpose);
+    next.current = prepare('sign_in');
     setState({ busy: true });
-    setState({ busy: false, failure: await visit(purpose, await prepared, redeem) });
+    const outcome = await signInThrough(await prepared, redeem);
+    setState({ busy: false, failure: outcome?.ok === false ? outcome.failure : undefined });
   }
   return { start: () => void run(), busy: state.busy, failure: state.failure };
 }

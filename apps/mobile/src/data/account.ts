@@ -10,7 +10,14 @@ const accountApi = api.injectEndpoints({
       queryFn: request('renameAccount', userChanged),
       invalidatesTags: ['Account'],
     }),
-    askForEmailChange: build.mutation({ queryFn: request('askForEmailChange') }),
+    askForEmailChange: build.mutation({
+      queryFn: request('askForEmailChange', userChanged),
+      invalidatesTags: ['Account'],
+    }),
+    resendConfirmation: build.mutation({
+      queryFn: request('resendConfirmation'),
+      invalidatesTags: ['Account'],
+    }),
     confirmEmailChange: build.mutation({
       queryFn: request('confirmEmailChange', userChanged),
       invalidatesTags: ['Account'],
@@ -28,6 +35,7 @@ export const useAccountRefresh = queryHook(accountApi.useGetAccountQuery);
 
 export const useRename = mutationHook(accountApi.useRenameAccountMutation);
 export const useAskForEmailChange = mutationHook(accountApi.useAskForEmailChangeMutation);
+export const useResendConfirmation = mutationHook(accountApi.useResendConfirmationMutation);
 export const useConfirmEmailChange = mutationHook(accountApi.useConfirmEmailChangeMutation);
 export const useAskForPasswordReset = mutationHook(accountApi.useAskForPasswordResetMutation);
 export const useResetPassword = mutationHook(accountApi.useResetPasswordMutation);

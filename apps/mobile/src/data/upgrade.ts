@@ -13,7 +13,7 @@ const records = (value: unknown): Stored[] => (Array.isArray(value) ? value.map(
 // Version 1 to 2. A field that a stored thing has gained gets the value that was true of it before.
 
 function userFromV1(user: Stored): Stored {
-  return { ...user };
+  return { ...user, emailConfirmed: true };
 }
 
 function ratesFromV1(rates: Stored, deadline: unknown): Stored {

@@ -20,7 +20,7 @@ export const currentPassword = z
 export const userSchema = z.object({
   id,
   email: z.string(),
-  emailConfirmed: z.boolean().default(true).describe('Until it is, nothing can be stored or paid for'),
+  emailConfirmed: z.boolean().describe('Until it is, nothing can be stored or paid for'),
   name: z.string(),
   role: z.enum(['traveller', 'staff']),
   createdAt: instant,

@@ -4,8 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useSignIn } from '../../data/auth';
 import { beginSession } from '../../data/client';
 import { useAppNavigation } from '../../data/navigation';
+import { useAppSelector } from '../../data/store';
 import { BrandMark } from '../../kit/BrandMark';
 import { Button } from '../../kit/Button';
+import { Notice } from '../../kit/Notice';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
@@ -20,7 +22,8 @@ import { PasskeySignIn } from './PasskeySignIn';
 export function SignInScreen(): ReactElement {
   const navigation = useAppNavigation();
   const signIn = useSignIn();
-  const form = useZodForm(signInBody, { email: '', password: '' }, async (body) => {
+  const ended = useAppSelector((state) => state.endedSignIn);
+  const form = useZodForm(signInBody, { email: ended?.email ?? '', password: '' }, async (body) => {
     const outcome = await signIn.run({ body });
     return outcome.ok ? beginSession(outcome.data) : outcome;
   });
@@ -33,10 +36,19 @@ export function SignInScreen(): ReactElement {
             Luggage Shipping
           </Text>
         </Stack>
-        <Stack gap="xs">
-          <Text variant="display">Travel hands-free</Text>
-          <Text muted>Sign in to send your bags ahead, door to door.</Text>
-        </Stack>
+        {ended ? (
+          <Notice
+            kind="warning"
+            title="You’ve been signed out"
+            message={ended.reason}
+            testID="sign-in-ended"
+          />
+        ) : (
+          <Stack gap="xs">
+            <Text variant="display">Travel hands-free</Text>
+            <Text muted>Sign in to send your bags ahead, door to door.</Text>
+          </Stack>
+        )}
         <FormField
           form={form}
           name="email"
