@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { formatCents } from '@luggage/core';
 import type { Page } from '@playwright/test';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { BOX, boxes, DROPOFF } from '../apps/server/test/support/travellers';
 import { expect, test } from './support/fixtures';
 import { checkSizes, checkView } from './support/views';

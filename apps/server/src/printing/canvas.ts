@@ -1,6 +1,6 @@
-import { PDFName, type PDFContext, type PDFDocument, type PDFRef } from 'pdf-lib';
+import { PDFName, type PDFDocument, type PDFEmbeddedPage, type PDFRef } from '@cantoo/pdf-lib';
 import type { Weight } from './noto';
-import { widthIn, type Typeface } from './typeface';
+import type { Typeface } from './typeface';
 
 export const INCH = 72;
 
@@ -35,12 +35,21 @@ function numbers(...values: number[]): string {
   return values.map((value) => Math.round(value * 100_000) / 100_000).join(' ');
 }
 
+/** Lists an object among a page's resources, and gives the name that operators know it by. */
+function named(resources: Record<string, PDFRef>, ref: PDFRef): string {
+  resources[`R${ref.objectNumber}`] = ref;
+  return `/R${ref.objectNumber}`;
+}
+
 /**
- * One black-and-white page, in points from its top left. It writes PDF operators as text, at a fraction of
- * the cost of pdf-lib's drawing calls.
+ * One black-and-white page, in points from its top left.
+ *
+ * This is the only place that writes PDF operators by hand. The library's `drawText` and `drawRectangle` would
+ * nearly double the CPU time of a booking, and its operator objects would add a sixth (docs/labels.md).
  */
 export class Canvas {
   private readonly operators: string[] = [];
+  private readonly fonts: Record<string, PDFRef> = {};
   private readonly forms: Record<string, PDFRef> = {};
 
   constructor(
@@ -49,14 +58,14 @@ export class Canvas {
   ) {}
 
   text(text: string, { x, y, width, size, weight = 'regular', align, white }: TextPlace): void {
-    const line = this.typeface.printable(text);
-    const natural = widthIn(this.typeface.fonts[weight], line) * size;
+    const line = this.typeface(text, weight);
+    const natural = line.width * size;
     const fit = Math.min(1, width / natural);
     const height = size * Math.min(1, fit / MOST_CONDENSED);
     const left = x + (width - natural * fit) * SHARE_OF_SLACK[align ?? 'left'];
     const matrix = numbers((size * fit) / height, 0, 0, 1, left, this.size.height - y);
-    const glyphs = this.typeface.encode(line, weight);
-    const shown = `BT /${weight} ${numbers(height)} Tf ${matrix} Tm ${glyphs} Tj ET`;
+    const font = named(this.fonts, line.font.ref);
+    const shown = `BT ${font} ${numbers(height)} Tf ${matrix} Tm ${line.font.encodeText(line.text).toString()} Tj ET`;
     this.operators.push(white ? `1 g ${shown} 0 g` : shown);
   }
 
@@ -74,17 +83,18 @@ export class Canvas {
   /** Like `lines`, breaking the text between words. */
   paragraph(text: string, place: TextPlace, leading: number): number {
     const widthOf = (part: string): number =>
-      widthIn(this.typeface.fonts[place.weight ?? 'regular'], part) * place.size;
+      this.typeface(part, place.weight ?? 'regular').width * place.size;
     const lines: string[] = [];
     const space = widthOf(' ');
     let used = Infinity;
-    for (const word of this.typeface.printable(text).split(' ')) {
-      used += space + widthOf(word);
+    for (const word of text.split(/\s+/)) {
+      const width = widthOf(word);
+      used += space + width;
       if (used <= place.width) {
         lines.push(`${lines.pop()} ${word}`);
       } else {
         lines.push(word);
-        used = widthOf(word);
+        used = width;
       }
     }
     return this.lines(lines, place, leading);
@@ -105,27 +115,18 @@ export class Canvas {
     this.operators.push(`q ${style === 'dashed' ? '0.6 w [4 3] 0 d' : '1.4 w'} ${this.path(box)} S Q`);
   }
 
-  /** Draws a form whose bounds are the unit square. */
-  form(form: PDFRef, { x, y, width, height }: Box): void {
-    const name = `form${form.objectNumber}`;
-    this.forms[name] = form;
-    this.operators.push(
-      `q ${numbers(width, 0, 0, height, x, this.size.height - y - height)} cm /${name} Do Q`,
-    );
+  /** Draws a page that was embedded onto the unit square. */
+  form({ ref }: PDFEmbeddedPage, { x, y, width, height }: Box): void {
+    const matrix = numbers(width, 0, 0, height, x, this.size.height - y - height);
+    this.operators.push(`q ${matrix} cm ${named(this.forms, ref)} Do Q`);
   }
 
   addTo(document: PDFDocument): void {
     const { context } = document;
-    const { regular, bold } = this.typeface.fonts;
     const { node } = document.addPage([this.size.width, this.size.height]);
-    const resources = { Font: { regular: regular.ref, bold: bold.ref }, XObject: this.forms };
-    node.set(PDFName.Resources, context.obj(resources));
-    node.set(PDFName.Contents, this.contents(context));
-  }
-
-  private contents(context: PDFContext): PDFRef {
+    node.set(PDFName.Resources, context.obj({ Font: this.fonts, XObject: this.forms }));
     // A few kilobytes: compressing them would cost more than drawing them.
-    return context.register(context.stream(Buffer.from(this.operators.join('\n'), 'latin1')));
+    node.set(PDFName.Contents, context.register(context.stream(Buffer.from(this.operators.join('\n')))));
   }
 
   private path({ x, y, width, height }: Box): string {

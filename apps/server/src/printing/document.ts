@@ -1,4 +1,4 @@
-import { PDFDocument, PrintScaling } from 'pdf-lib';
+import { PDFDocument, PrintScaling } from '@cantoo/pdf-lib';
 
 /** A PDF that asks to be printed at its true size. */
 export async function makePdf(

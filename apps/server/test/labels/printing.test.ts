@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { degrees, PDFDocument } from 'pdf-lib';
+import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import { PNG } from 'pngjs';
 import { describe, expect, test } from 'vitest';
 import { drawLabel } from '../../src/adapters/carrier/label';

@@ -6,7 +6,7 @@ import {
   sum,
   trackingEventSchema,
 } from '@luggage/core';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   bag,

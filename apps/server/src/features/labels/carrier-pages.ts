@@ -1,18 +1,9 @@
-import {
-  decodePDFRawStream,
-  PDFArray,
-  PDFDocument,
-  PDFObjectCopier,
-  type PDFRawStream,
-  type PDFPage,
-  type PDFRef,
-  type TransformationMatrix,
-} from 'pdf-lib';
+import { PDFDocument, type PDFEmbeddedPage, type PDFPage, type TransformationMatrix } from '@cantoo/pdf-lib';
 import type { Box, Size } from '../../printing/canvas';
 
 /** A page of the carrier's PDF as a form on the unit square, with its true size in points. */
 export interface CarrierPage extends Size {
-  form: PDFRef;
+  form: PDFEmbeddedPage;
 }
 
 /** Maps a box onto the unit square, turned clockwise. */
@@ -24,32 +15,16 @@ function ontoUnitSquare({ x, y, width, height }: Box, quarterTurns: number): Tra
   return [across, 0, 0, up, -left, -bottom];
 }
 
-function operatorsOf({ node, doc }: PDFPage): Uint8Array {
-  const contents = node.Contents();
-  const streams = contents instanceof PDFArray ? contents.asArray() : [contents];
-  const parts = streams.map((stream) =>
-    decodePDFRawStream(doc.context.lookup(stream) as PDFRawStream).decode(),
-  );
-  return Buffer.concat(parts.flatMap((part) => [part, Buffer.from('\n')]));
-}
-
-// pdf-lib's own embedPage ignores rotation, and compresses each page again at great cost.
-function embed({ context }: PDFDocument, page: PDFPage, copier: PDFObjectCopier): CarrierPage {
+/** The library ignores a page's crop box and rotation, so it is told both. */
+async function embed(document: PDFDocument, page: PDFPage): Promise<CarrierPage> {
   const box = page.getCropBox();
   const shownTurns = (((page.getRotation().angle / 90) % 4) + 4) % 4;
   const shownWide = shownTurns % 2 === 0 ? box.width > box.height : box.height > box.width;
   // Label stock and our sheet are both upright, so a wide page is stood on its end.
   const quarterTurns = (shownTurns + (shownWide ? 3 : 0)) % 4;
-  const resources = page.node.Resources();
-  const form = context.stream(operatorsOf(page), {
-    Type: 'XObject',
-    Subtype: 'Form',
-    BBox: [box.x, box.y, box.x + box.width, box.y + box.height],
-    Matrix: ontoUnitSquare(box, quarterTurns),
-    Resources: resources ? copier.copy(resources) : {},
-  });
+  const bounds = { left: box.x, bottom: box.y, right: box.x + box.width, top: box.y + box.height };
   return {
-    form: context.register(form),
+    form: await document.embedPage(page, bounds, ontoUnitSquare(box, quarterTurns)),
     width: Math.min(box.width, box.height),
     height: Math.max(box.width, box.height),
   };
@@ -57,8 +32,7 @@ function embed({ context }: PDFDocument, page: PDFPage, copier: PDFObjectCopier)
 
 export async function embedCarrierPages(document: PDFDocument, pdf: Uint8Array): Promise<CarrierPage[]> {
   const source = await PDFDocument.load(pdf, { parseSpeed: Infinity, updateMetadata: false });
-  const copier = PDFObjectCopier.for(source.context, document.context);
-  return source.getPages().map((page) => embed(document, page, copier));
+  return Promise.all(source.getPages().map((page) => embed(document, page)));
 }
 
 /** Centred in the space, at true size unless that would not fit. */
