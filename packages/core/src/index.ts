@@ -36,6 +36,7 @@ export * from './rules/money';
 export * from './rules/orders';
 export * from './rules/parcel-size';
 export * from './rules/paying';
+export * from './rules/postal-words';
 export * from './rules/promo';
 export * from './rules/rates';
 export * from './rules/recommendation';

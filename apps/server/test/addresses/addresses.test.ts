@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { addresses } from '../../src/features/addresses/tables';
 import { newId } from '../../src/ids';
 import { useServer } from '../support/server';
-import { BOSTON, boxes, MIAMI } from '../support/travellers';
+import { BOSTON, boxes, MIAMI, PICKUP } from '../support/travellers';
 
 const server = useServer();
 const list = async (traveller) => (await traveller.call('listAddresses')).items;
@@ -19,6 +19,16 @@ describe('what an address may be', () => {
     [{ state: ' ma ' }, { state: 'MA' }],
     [{ phone: '+1 (305) 555-0142' }, { phone: '3055550142' }],
     [{ state: 'NY', zip: '06390' }, { state: 'NY' }],
+    [{ state: 'TN', zip: '42223' }, { state: 'TN' }],
+    [{ phone: '617-555-0142 x11' }, { phone: '6175550142', phoneExtension: '11' }],
+    [{ phone: '6175550142', phoneExtension: '11' }, { phoneExtension: '11' }],
+    [{ line2: 'Box 1234' }, { line2: 'Box 1234' }],
+    [{ label: undefined }, { label: BOSTON.line1 }],
+    [{ label: '', company: 'Parker House' }, { label: 'Parker House' }],
+    [
+      { city: 'miami', state: 'FL', zip: '32140' },
+      { city: 'Miami', question: '32140 is Florahome. Is that right?' },
+    ],
     [{ state: 'DC', zip: '20500' }, { state: 'DC' }],
     [{ city: 'Beacon Hill' }, { city: 'Beacon Hill' }],
     [{ line1: '12 Post Office Road' }, { line1: '12 Post Office Road' }],
@@ -54,6 +64,8 @@ describe('what an address may be', () => {
     [{ line1: 'P.O. Box 12' }, 'line1', 'PO box'],
     [{ line2: 'po box 12' }, 'line2', 'PO box'],
     [{ line1: 'x'.repeat(36) }, 'line1', 'at most 35'],
+    [{ name: '\u200b' }, 'name', 'Enter a contact name'],
+    [{ line1: 'General Delivery' }, 'line1', 'General Delivery'],
     [{ phone: '555-0142' }, 'phone', 'area code'],
   ])('refuses %j at its field, and stores nothing', async (changes, field, words) => {
     const before = await list(traveller);
@@ -84,6 +96,41 @@ test('the first address is the default, and there is never more than one', async
     Array.from({ length: 5 }, () => traveller.call('addAddress', { body: { ...BOSTON, isDefault: true } })),
   );
   expect(await defaults()).toHaveLength(1);
+});
+
+test('making an address the default changes nothing else, and deleting it leaves another', async () => {
+  const traveller = await server.traveller();
+  const office = await traveller.call('addAddress', { body: { ...MIAMI, label: 'Office' } });
+  const params = { id: traveller.toAddressId };
+  const defaults = async () => (await list(traveller)).filter(({ isDefault }) => isDefault);
+  const edited = await traveller.call('editAddress', { params, body: { ...MIAMI, line2: 'Room 4' } });
+  await traveller.call('makeAddressDefault', { params });
+  expect(await defaults()).toEqual([{ ...edited, isDefault: true }]);
+
+  await traveller.call('removeAddress', { params });
+  expect(await defaults()).toMatchObject([{ id: traveller.fromAddressId }]);
+  await traveller.call('removeAddress', { params: { id: traveller.fromAddressId } });
+  expect(await defaults()).toMatchObject([{ id: office.id }]);
+});
+
+test('a gate code stays with its door', async () => {
+  const traveller = await server.traveller();
+  const params = { id: traveller.fromAddressId };
+  const habits = { pickupSpot: 'side_door', driverNote: 'Gate 4411' };
+  const forgotten = { pickupSpot: null, driverNote: null };
+  const edit = (changes) => traveller.call('editAddress', { params, body: { ...BOSTON, ...changes } });
+  const trip = await traveller.book({ parcels: boxes(1), ...habits });
+  expect(await edit({ line1: BOSTON.line1.toUpperCase(), phone: '6175550199' })).toMatchObject(habits);
+  expect(await edit({ line2: 'Apt 14' })).toMatchObject(forgotten);
+
+  await edit({ line1: '9 Park Street' });
+  const { days } = await traveller.call('getCollectionOptions', { query: { addressId: params.id } });
+  const moved = await traveller.call('rescheduleTrip', {
+    params: { id: trip.id },
+    body: { ...PICKUP, pickupDate: days[3].date },
+  });
+  expect(moved).toMatchObject({ pickupDate: days[3].date, ...habits });
+  expect((await list(traveller)).find(({ id }) => id === params.id)).toMatchObject(forgotten);
 });
 
 test('pages through a full address book, which takes no more even in a race', async () => {
@@ -155,7 +202,7 @@ test('changing or deleting an address ends its unpaid quotes; making it the defa
   );
 });
 
-test('My bags adds up a model’s quantity to its limit, and takes no accessories', async () => {
+test('My bags adds up a model’s quantity to its limit, lowers it, and takes no accessories', async () => {
   const traveller = await server.traveller();
   const products = (await traveller.call('listProducts')).items;
   const model = products.find(({ series }) => series === 'I');
@@ -173,6 +220,12 @@ test('My bags adds up a model’s quantity to its limit, and takes no accessorie
   expect((await add(1)).body.message).toContain('at most 20');
   const bags = await owned();
   expect(bags).toMatchObject([{ quantity: 20, model }]);
+
+  const setTo = (quantity) =>
+    traveller.try('setOwnedBagQuantity', { params: { id: bags[0].id }, body: { quantity } });
+  expect((await setTo(3)).body).toEqual({ ...bags[0], quantity: 3 });
+  expect((await setTo(0)).body.fields).toHaveProperty('quantity');
+  expect(await owned()).toMatchObject([{ quantity: 3 }]);
 
   await traveller.call('removeOwnedBag', { params: { id: bags[0].id } });
   expect(await owned()).toEqual([]);

@@ -77,10 +77,12 @@ export async function wellEquipped(server) {
     listAddresses: page,
     addAddress: { body: { ...BOSTON, isDefault: true } },
     editAddress: { ...address, body: BOSTON },
+    makeAddressDefault: address,
     removeAddress: address,
     listProducts: page,
     listOwnedBags: page,
     addOwnedBag: { body: { bagModelId: product.id, quantity: 1 } },
+    setOwnedBagQuantity: { ...about(bag), body: { quantity: 1 } },
     removeOwnedBag: about(bag),
 
     getCollectionOptions: { query: { addressId: fromAddressId, tripId: booked.id } },

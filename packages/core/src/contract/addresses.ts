@@ -1,15 +1,20 @@
 import { z } from 'zod';
-import { isPoBox } from '../rules/address';
+import { isBoxNumber, isGeneralDelivery, isPoBox } from '../rules/address';
 import { LIMITS } from '../rules/limits';
+import { shortenedLine } from '../rules/postal-words';
 import { STATE_NAMES, stateCode } from '../rules/states';
+import { tidyLine } from '../rules/text';
 import { pickupSpot } from './collection';
 import {
   id,
   idParams,
   nothing,
+  optional,
   optionalText,
   pageOf,
   pageQuery,
+  printedLine,
+  required,
   requiredText,
   yesOrNo,
   zipCode,
@@ -18,28 +23,42 @@ import type { RouteGroup } from './route';
 
 const LINE = LIMITS.addressLineLength;
 const NO_PO_BOX = 'Drivers can’t deliver to a PO box. Use a street address';
+const NO_GENERAL_DELIVERY =
+  'Drivers can’t deliver to General Delivery at a post office. Use a street address';
+const EXTENSION = 'Give the extension as digits';
 
 const KIND = 'Say whether this is residential or business';
 const addressKind = z.enum(['residential', 'business'], KIND);
 
-/** The service area is judged separately, by `serviceAreaProblem`, since it needs the ZIP table. */
+export const ASK_FOR_PHONE = 'Enter a US phone number with its area code';
+
+const postalLine = printedLine(LINE, shortenedLine);
+
+/** The phone number and the service area are judged separately, since they need a library and the ZIP table. */
 export const addressBody = z.object({
-  label: requiredText(LINE, 'Name this address, like Home'),
-  name: requiredText(LINE, 'Enter a contact name'),
-  company: optionalText(LINE),
-  line1: requiredText(LINE, 'Enter the street address').refine((line) => !isPoBox(line), NO_PO_BOX),
-  line2: optionalText(LINE).refine((line) => !line || !isPoBox(line), NO_PO_BOX),
-  city: requiredText(LINE, 'Enter the city'),
+  label: optionalText(LINE).describe('Left out, it is the company or else the street'),
+  name: required(printedLine(LINE), 'Enter a contact name'),
+  company: optional(postalLine),
+  line1: required(postalLine, 'Enter the street address')
+    .refine((line) => !isPoBox(line) && !isBoxNumber(line), NO_PO_BOX)
+    .refine((line) => !isGeneralDelivery(line), NO_GENERAL_DELIVERY),
+  // Under a street, "Box 1234" is a campus's or a firm's own mailbox.
+  line2: optional(postalLine)
+    .refine((line) => !line || !isPoBox(line), NO_PO_BOX)
+    .refine((line) => !line || !isGeneralDelivery(line), NO_GENERAL_DELIVERY),
+  city: required(postalLine, 'Enter the city'),
   state: z
     .string('Choose a state')
     .overwrite(stateCode)
     .refine((code) => Object.hasOwn(STATE_NAMES, code), 'Choose a state'),
   zip: zipCode,
-  phone: z
-    .string('Enter a phone number')
-    .overwrite((text) => text.replace(/[\s().+/\p{Pd}\p{Cf}]/gu, '').replace(/^1(?=\d{10}$)/, ''))
-    .regex(/^[2-9]\d{9}$/, 'Enter a US phone number with its area code'),
-  kind: z.string(KIND).trim().toLowerCase().pipe(addressKind),
+  phone: requiredText(60, ASK_FOR_PHONE).describe('As typed, with any extension'),
+  phoneExtension: z
+    .string(EXTENSION)
+    .regex(/^\d{1,20}$/, EXTENSION)
+    .nullish()
+    .describe('Used when phone holds none'),
+  kind: z.string(KIND).overwrite(tidyLine).toLowerCase().pipe(addressKind),
   isDefault: yesOrNo,
 });
 export type AddressInput = z.output<typeof addressBody>;
@@ -55,6 +74,7 @@ export const postalAddressSchema = z.object({
   state: z.string(),
   zip: z.string(),
   phone: z.string().describe('Ten digits'),
+  phoneExtension: z.string().optional(),
   kind: addressKind,
 });
 export type PostalAddress = z.infer<typeof postalAddressSchema>;
@@ -67,6 +87,11 @@ export const addressSchema = postalAddressSchema.extend({
   driverNote: z.string().nullable().describe('From the last pickup booked here'),
 });
 export type Address = z.infer<typeof addressSchema>;
+
+const savedAddressSchema = addressSchema.extend({
+  question: z.string().optional().describe('To put to the user, when the city lies far from the ZIP code'),
+});
+export type SavedAddress = z.infer<typeof savedAddressSchema>;
 
 export const addressRoutes = {
   listAddresses: {
@@ -83,7 +108,7 @@ export const addressRoutes = {
     summary: 'Save an address',
     access: 'user',
     body: addressBody,
-    response: addressSchema,
+    response: savedAddressSchema,
   },
   editAddress: {
     method: 'PUT',
@@ -92,12 +117,20 @@ export const addressRoutes = {
     access: 'user',
     params: idParams,
     body: addressBody,
+    response: savedAddressSchema,
+  },
+  makeAddressDefault: {
+    method: 'POST',
+    path: '/addresses/:id/default',
+    summary: 'Make an address the default, and change nothing else',
+    access: 'user',
+    params: idParams,
     response: addressSchema,
   },
   removeAddress: {
     method: 'DELETE',
     path: '/addresses/:id',
-    summary: 'Delete an address that no active trip uses',
+    summary: 'Delete an address that no active trip uses; if it was the default, another takes its place',
     access: 'user',
     params: idParams,
     response: nothing,

@@ -33,10 +33,7 @@ export const ownedBagSchema = z.object({
 export type OwnedBag = z.infer<typeof ownedBagSchema>;
 
 const QUANTITY = `Choose a quantity from 1 to ${LIMITS.ownedBagsPerModel}`;
-const ownedBagBody = z.object({
-  bagModelId: id,
-  quantity: z.int(QUANTITY).min(1, QUANTITY).max(LIMITS.ownedBagsPerModel, QUANTITY),
-});
+const quantity = z.int(QUANTITY).min(1, QUANTITY).max(LIMITS.ownedBagsPerModel, QUANTITY);
 
 export const bagRoutes = {
   listProducts: {
@@ -60,7 +57,16 @@ export const bagRoutes = {
     path: '/my-bags',
     summary: 'Record owned bags; a model already listed has its quantity raised',
     access: 'user',
-    body: ownedBagBody,
+    body: z.object({ bagModelId: id, quantity }),
+    response: ownedBagSchema,
+  },
+  setOwnedBagQuantity: {
+    method: 'PUT',
+    path: '/my-bags/:id',
+    summary: 'Set how many of a model the user owns',
+    access: 'user',
+    params: idParams,
+    body: z.object({ quantity }),
     response: ownedBagSchema,
   },
   removeOwnedBag: {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
-import { cents, clockTime, id, opaque, plainDate, textLine, yesOrNo, zipCode } from './fields';
+import { cents, clockTime, id, opaque, plainDate, printedLine, yesOrNo, zipCode } from './fields';
 import type { RouteGroup } from './route';
 
 export const pickupSpot = z.enum(['front_door', 'front_desk', 'side_door', 'mail_room']);
@@ -57,7 +57,7 @@ export const pickupChoice = z.object({
   readyTime: clockTime,
   closeTime: clockTime,
   pickupSpot: pickupSpot.nullish().describe(REMEMBERED),
-  driverNote: textLine(LIMITS.driverNoteLength).nullish().describe(REMEMBERED),
+  driverNote: printedLine(LIMITS.driverNoteLength).nullish().describe(REMEMBERED),
 });
 
 export const dropoffChoice = z.object({

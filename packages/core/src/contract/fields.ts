@@ -1,32 +1,51 @@
+import punycode from 'punycode.js';
 import { z } from 'zod';
+import { plainCharacters, tidyLine, withoutEmoji } from '../rules/text';
 
-/** One line of a person's text. Line breaks, control characters and runs of spaces become one space. */
+type OptionalText = z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodString>>,
+  z.ZodTransform<string | null, string | null | undefined>
+>;
+
+/** One line of a person's text, without what cannot be seen. */
 export function textLine(maxLength: number): z.ZodString {
   return z
     .string('Enter some text')
-    .overwrite((text) =>
-      text
-        .normalize()
-        .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
-        .trim(),
-    )
+    .overwrite(tidyLine)
     .max(maxLength, `Use at most ${maxLength} characters`);
 }
 
-export function requiredText(maxLength: number, ask: string): z.ZodType<string, string> {
-  return z.string(ask).pipe(textLine(maxLength).min(1, ask));
+/** A line that is printed on labels, so emoji are left out too. `fit` may offer a shorter wording. */
+export function printedLine(
+  maxLength: number,
+  fit?: (line: string, maxLength: number) => string | null,
+): z.ZodString {
+  return z
+    .string('Enter some text')
+    .overwrite(withoutEmoji)
+    .max(maxLength, {
+      error({ input }) {
+        const shorter = fit?.(String(input), maxLength);
+        return `Use at most ${maxLength} characters${shorter ? `. “${shorter}” fits` : ''}`;
+      },
+    });
+}
+
+export function required(line: z.ZodString, ask: string): z.ZodType<string, string> {
+  return z.string(ask).pipe(line.min(1, ask));
 }
 
 /** Missing and blank both give `null`. */
-export function optionalText(
-  maxLength: number,
-): z.ZodPipe<
-  z.ZodOptional<z.ZodNullable<z.ZodString>>,
-  z.ZodTransform<string | null, string | null | undefined>
-> {
-  return textLine(maxLength)
-    .nullish()
-    .transform((text) => text || null);
+export function optional(line: z.ZodString): OptionalText {
+  return line.nullish().transform((text) => text || null);
+}
+
+export function requiredText(maxLength: number, ask: string): z.ZodType<string, string> {
+  return required(textLine(maxLength), ask);
+}
+
+export function optionalText(maxLength: number): OptionalText {
+  return optional(textLine(maxLength));
 }
 
 /** A token or reference that a program made. */
@@ -44,8 +63,7 @@ export const plainDate = z.iso
 export const clockTime = z
   .string('Give the time as HH:MM')
   .overwrite((text) =>
-    text
-      .trim()
+    plainCharacters(text)
       .replace(/^(\d{1,2}:\d\d):00$/, '$1')
       .padStart(5, '0'),
   )
@@ -54,17 +72,29 @@ export const instant = z.iso.datetime({ offset: true });
 export const yesOrNo = z.boolean('Give true or false').nullish();
 export const nothing = z.object({});
 
+const LONGEST_EMAIL = 254;
+/** Every character that RFC 5322 allows in a name without quotes, and a domain that may be in punycode. */
+const EMAIL =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
+
+function plainEmail(text: string): string {
+  const typed = plainCharacters(text).toLowerCase().replace(/[‘’ʼ]/g, "'");
+  // Punycode would encode a second address or a symbol as readily as a letter.
+  const hasDomain = typed.length <= LONGEST_EMAIL && /^[^@]+@[\p{L}\p{M}\d.-]+$/u.test(typed);
+  return hasDomain ? punycode.toASCII(typed) : typed;
+}
+
+/** Lower case, with a straight apostrophe and its domain in punycode. */
 export const emailAddress = z
   .string('Enter your e-mail address')
-  .trim()
-  .toLowerCase()
-  .max(254, 'Use at most 254 characters')
-  .pipe(z.email('Enter an e-mail address like name@example.com'));
+  .overwrite(plainEmail)
+  .max(LONGEST_EMAIL, `Use at most ${LONGEST_EMAIL} characters`)
+  .pipe(z.email({ pattern: EMAIL, error: 'Enter an e-mail address like name@example.com' }));
 
 /** Five digits, or ZIP+4 as `02108-1234`. */
 export const zipCode = z
   .string('Enter the ZIP code')
-  .overwrite((text) => text.trim().replace(/^(\d{5})[\s–-]*(\d{4})$/, '$1-$2'))
+  .overwrite((text) => plainCharacters(text).replace(/^(\d{5})[ -]*(\d{4})$/, '$1-$2'))
   .regex(/^\d{5}(-\d{4})?$/, 'Enter a ZIP code of 5 or 9 digits');
 
 export const pageQuery = z.object({

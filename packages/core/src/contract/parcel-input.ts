@@ -3,7 +3,7 @@ import { LIMITS } from '../rules/limits';
 import { formatCents } from '../rules/money';
 import { SIDE_FIELDS, sizeProblem } from '../rules/parcel-size';
 import { hundredths, type MeasureUnit, readMeasure } from '../rules/typed-numbers';
-import { id, optionalText, yesOrNo } from './fields';
+import { id, optional, printedLine, yesOrNo } from './fields';
 
 const WEIGHT = `Weight must be from ${LIMITS.minWeightLb} to ${LIMITS.maxWeightLb} lb`;
 const SIDE = `Each side must be more than 0 and at most ${LIMITS.maxSideIn} in`;
@@ -33,7 +33,7 @@ const side = measure('in', 0.01, LIMITS.maxSideIn, SIDE);
 export const packaging = z.enum(['box', 'case'], 'Say whether this is a box or a case');
 
 const everyParcel = {
-  nickname: optionalText(LIMITS.nicknameLength),
+  nickname: optional(printedLine(LIMITS.nicknameLength)),
   weightLb: measure('lb', LIMITS.minWeightLb, LIMITS.maxWeightLb, WEIGHT),
   declaredValueCents: z.int(VALUE).min(0, VALUE).max(LIMITS.maxDeclaredValueCents, VALUE),
 };

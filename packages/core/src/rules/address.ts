@@ -1,4 +1,6 @@
-import { isContinental, STATE_NAMES } from './states';
+import { shortForm } from './postal-words';
+import { isContinental, STATE_NAMES, stateCode } from './states';
+import { tidyLine } from './text';
 
 export interface AddressProblem {
   code: 'outside_service_area' | 'zip_state_mismatch' | 'zip_unknown';
@@ -18,11 +20,20 @@ export function serviceAreaProblem(state: string, zipState: string | undefined):
   return { code: 'zip_state_mismatch', field: 'zip', message };
 }
 
-const PO_BOX =
-  /\b(p[./ ]*o[. -]*(box|bx|b|drawer)|post(al| office)? box)(?![a-z])|^(box|p\.? ?o\.?) ?#? ?\d+$/i;
-
 export function isPoBox(line: string): boolean {
-  return PO_BOX.test(line);
+  return /\b(p[./ ]*o[. -]*(box|bx|b|drawer)|post(al| office)? box)(?![a-z])|^p\.? ?o\.? ?#? ?\d+$/i.test(
+    line,
+  );
+}
+
+/** "Box 12", which is a PO box unless a street comes before it. */
+export function isBoxNumber(line: string): boolean {
+  return /^box ?#? ?\d+$/i.test(line);
+}
+
+/** Held at a post office's counter. "1 General Delivery Road" is a street. */
+export function isGeneralDelivery(line: string): boolean {
+  return /^\D*\b(gen(eral|l)?\.? ?del(ivery|iv)?|poste restante)\b/i.test(line);
 }
 
 interface Street {
@@ -31,23 +42,9 @@ interface Street {
   zip: string;
 }
 
-const SHORT_FORMS: Record<string, string> = {
-  street: 'st',
-  avenue: 'ave',
-  road: 'rd',
-  boulevard: 'blvd',
-  drive: 'dr',
-  lane: 'ln',
-  apartment: 'apt',
-  suite: 'ste',
-};
-const LONG_FORM = new RegExp(`\\b(${Object.keys(SHORT_FORMS).join('|')})\\b`, 'g');
-
 function streetKey({ line1, line2 }: Street): string {
-  return `${line1} ${line2 ?? ''}`
-    .toLowerCase()
-    .replace(LONG_FORM, (word) => SHORT_FORMS[word] ?? word)
-    .replace(/[\s.,#]/g, '');
+  const words = `${line1} ${line2 ?? ''}`.toUpperCase().split(/[\s.,#]+/);
+  return words.map(shortForm).join('');
 }
 
 export function isSamePlace(one: Street, other: Street): boolean {
@@ -66,7 +63,38 @@ export function formatAddress(address: Street & { city: string; state: string })
   return `${formatStreet(address)}, ${formatTown(address)} ${address.zip}`;
 }
 
-/** Takes the ten stored digits. */
-export function formatPhone(digits: string): string {
-  return `(${digits.slice(0, 3)}) ${digits.slice(3, 6)}-${digits.slice(6)}`;
+export function formatPhone({ phone, phoneExtension }: { phone: string; phoneExtension?: string }): string {
+  const number = `(${phone.slice(0, 3)}) ${phone.slice(3, 6)}-${phone.slice(6)}`;
+  return phoneExtension ? `${number} ext. ${phoneExtension}` : number;
+}
+
+/** What an address is saved as when the traveller gives it no name. */
+export function addressName({ company, line1 }: { company?: string | null; line1: string }): string {
+  return company?.trim() || line1.trim();
+}
+
+/** Capitalises a city typed all in one case, as the ZIP table does if it is `listed` there. "NYC" and "DeKalb" stay. */
+export function tidyCity(city: string, listed?: string): string {
+  const lower = city.toLowerCase();
+  if (city !== lower && city !== city.toUpperCase()) return city;
+  if (lower === listed?.toLowerCase()) return listed;
+  if (city !== lower && city.length <= 3) return city;
+  return lower
+    .replace(/(?<=^|[ .-])./g, (letter) => letter.toUpperCase())
+    .replace(/(?<=\b(Mc|O['’]))./g, (letter) => letter.toUpperCase());
+}
+
+const WHOLE_ADDRESS =
+  /^([^,]+), (?:(.+), )?([^,]+?),? ([a-z]{2}|(?<=, )[a-z. ]+),? (\d{5}(?:-\d{4})?)(?:,? (?:usa?|united states))?$/i;
+
+/** The parts of a whole address on one line, as it is copied from a map or a booking. */
+export function splitAddress(
+  text: string,
+): Record<'line1' | 'line2' | 'city' | 'state' | 'zip', string> | null {
+  const [, line1, line2 = '', city, typedState = '', zip] =
+    WHOLE_ADDRESS.exec(tidyLine(text).slice(0, 200)) ?? [];
+  const state = stateCode(typedState);
+  return line1 && city && zip && Object.hasOwn(STATE_NAMES, state)
+    ? { line1, line2, city, state, zip }
+    : null;
 }

@@ -1,3 +1,5 @@
+import { plainCharacters } from './text';
+
 const CONTINENTAL = {
   AL: 'Alabama',
   AZ: 'Arizona',
@@ -73,7 +75,7 @@ const codesByName = new Map(Object.entries(STATE_NAMES).map(([code, name]) => [n
 
 /** ` ma ` and `Massachusetts` both give `MA`. */
 export function stateCode(text: string): string {
-  const upper = text.trim().toUpperCase();
+  const upper = plainCharacters(text).toUpperCase();
   return codesByName.get(upper) ?? upper.replaceAll('.', '');
 }
 

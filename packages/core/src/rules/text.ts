@@ -8,7 +8,29 @@ export function bagName(bag: { nickname?: string | null }, position: number): st
   return bag.nickname ?? `Bag ${position}`;
 }
 
+/** The first group is an emoji with the marks that colour it and join it to the next, which do show. */
+const INVISIBLE = /(\p{ExtPict}(?:\ufe0f|\p{EMod})?\u200d?)|[\p{Cf}\p{DI}\u2800]/gu;
+const EMOJI = /(?![©®™])\p{ExtPict}|\p{EMod}|\p{RI}|[\ufe0f\u200d\u20e3]/gu;
+
 /** Pasted text brings direction marks, zero-width spaces and variation selectors that nobody can see. */
 export function withoutInvisible(text: string): string {
-  return text.replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu, '');
+  return text.replace(INVISIBLE, '$1');
+}
+
+/** Line breaks, control characters and runs of spaces become one space. */
+export function tidyLine(text: string): string {
+  return withoutInvisible(text)
+    .normalize()
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    .trim();
+}
+
+/** A line for a label, which cannot print emoji. */
+export function withoutEmoji(text: string): string {
+  return tidyLine(text.replace(EMOJI, ''));
+}
+
+/** For a code or a number: full-width digits and letters and every kind of dash become the plain ones. */
+export function plainCharacters(text: string): string {
+  return tidyLine(text.normalize('NFKC')).replace(/[\p{Pd}−]/gu, '-');
 }

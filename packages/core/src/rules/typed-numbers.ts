@@ -1,4 +1,4 @@
-import { withoutInvisible } from './text';
+import { plainCharacters } from './text';
 
 export type Reading = { ok: true; value: number } | { ok: false; message: string };
 export type MeasureUnit = 'lb' | 'in';
@@ -34,13 +34,8 @@ const THOUSANDS = /^[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/;
 
 /** Lower case, with plain digits, spaces and dashes. `12¼` gives `12 1/4`. */
 function plainText(text: string): string {
-  return withoutInvisible(text)
-    .replace(/[¼-¾⅐-⅞]/g, ' $&')
-    .normalize('NFKC')
+  return plainCharacters(text.replace(/[¼-¾⅐-⅞]/g, ' $&'))
     .replace(/ ?[/⁄] ?/g, '/')
-    .replace(/\p{Pd}/gu, '-')
-    .replace(/\s+/g, ' ')
-    .trim()
     .toLowerCase();
 }
 

@@ -55,9 +55,57 @@ export function locateZip(zip: string): ZipPlace | undefined {
     .sort((one, other) => gap(one) - gap(other))[0];
 }
 
-/** Some ZIPs lie outside their prefix's state, so the prefix decides only for one that the table lacks. */
-export function zipState(zip: string): string | undefined {
-  return locateZip(zip)?.state;
+/** The ZIPs that the Census finds in places of two states. */
+const SHARED_ZIPS: Record<string, string[] | undefined> = {
+  '02861': ['MA', 'RI'],
+  '42223': ['KY', 'TN'],
+  '59221': ['MT', 'ND'],
+  '63673': ['IL', 'MO'],
+  '71749': ['AR', 'LA'],
+  '73949': ['OK', 'TX'],
+  '81137': ['CO', 'NM'],
+  '84536': ['AZ', 'UT'],
+  '86044': ['AZ', 'UT'],
+  '86515': ['AZ', 'NM'],
+  '88063': ['NM', 'TX'],
+  '89439': ['CA', 'NV'],
+  '97635': ['CA', 'OR'],
+};
+
+/**
+ * The state that a ZIP lies in, which is `claimed` if it serves that one too. Some ZIPs lie outside their
+ * prefix's state, so the prefix decides only for one that the table lacks.
+ */
+export function zipState(zip: string, claimed = ''): string | undefined {
+  return SHARED_ZIPS[zip.slice(0, 5)]?.includes(claimed) ? claimed : locateZip(zip)?.state;
+}
+
+/** A town's name is used this far from its own ZIPs, by suburbs and rural routes. */
+export const SAME_TOWN_MILES = 30;
+/** Neighbourhoods share their names with towns elsewhere, so only a city of this many ZIPs counts across states. */
+const LARGE_CITY_ZIPS = 15;
+
+function zipsOfCity(city: string): ZipPlace[] {
+  const name = city
+    .trim()
+    .toLowerCase()
+    .replace(/^st\.? /, 'saint ')
+    .replace(/^ft\.? /, 'fort ')
+    .replace(/^mt\.? /, 'mount ');
+  return [...packed]
+    .filter(([, rows]) => rows.toLowerCase().includes(`|${name}|`))
+    .flatMap(([prefix, rows]) => unpack(prefix, rows))
+    .filter((place) => place.city.toLowerCase() === name);
+}
+
+/** "32140 is Florahome. Is that right?", when the city is one that lies far from the ZIP. */
+export function cityQuestion({ city, zip }: { city: string; zip: string }): string | undefined {
+  const place = findZip(zip);
+  if (!place || place.city.toLowerCase() === city.toLowerCase()) return undefined;
+  const named = zipsOfCity(city);
+  const known = named.length >= LARGE_CITY_ZIPS || named.some(({ state }) => state === place.state);
+  if (!known || named.some((other) => milesBetween(place, other) <= SAME_TOWN_MILES)) return undefined;
+  return `${place.zip} is ${place.city}. Is that right?`;
 }
 
 /** Every row, territories and military ZIPs included. None is kept in memory. */

@@ -37,7 +37,7 @@ export function AddressCard({ address, onEdit, onMakeDefault, onDelete }: Props)
               .filter(Boolean)
               .join('\n')}
           </Text>
-          <Text variant="note">{`${address.name} · ${formatPhone(address.phone)}`}</Text>
+          <Text variant="note">{`${address.name} · ${formatPhone(address)}`}</Text>
         </Stack>
       </Stack>
       <Rule />

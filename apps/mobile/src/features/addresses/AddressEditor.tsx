@@ -40,7 +40,7 @@ export function AddressEditor({ address, pickFor }: Props): ReactElement {
         ...address,
         company: address.company ?? '',
         line2: address.line2 ?? '',
-        phone: formatPhone(address.phone),
+        phone: formatPhone(address),
       }
     : { ...BLANK, name, kind: 'residential', isDefault: isFirst && pickFor !== 'to' };
 

@@ -22,7 +22,7 @@ export function addressSchemaWith(table: ZipTable | undefined): z.ZodType<Addres
   if (!table) return addressBody;
   return addressBody.superRefine(
     ({ state, zip }, context) => {
-      const problem = state in STATE_NAMES && serviceAreaProblem(state, table.zipState(zip));
+      const problem = state in STATE_NAMES && serviceAreaProblem(state, table.zipState(zip, state));
       if (problem) context.addIssue({ code: 'custom', path: [problem.field], message: problem.message });
     },
     // Also while other inputs are at fault, so that nobody finishes a form that must be refused.

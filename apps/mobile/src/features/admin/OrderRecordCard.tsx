@@ -41,7 +41,7 @@ export function OrderRecordCard({ record, onShip, onRequestBalance }: Props): Re
         ))}
         {shipTo && (
           <Text selectable>
-            {[`${shipTo.name}, ${formatPhone(shipTo.phone)}`, shipTo.company, formatAddress(shipTo)]
+            {[`${shipTo.name}, ${formatPhone(shipTo)}`, shipTo.company, formatAddress(shipTo)]
               .filter(Boolean)
               .join('\n')}
           </Text>

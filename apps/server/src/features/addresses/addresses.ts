@@ -1,22 +1,24 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  isSamePlace,
   LIMITS,
-  serviceAreaProblem,
   type Address,
   type AddressInput,
   type Page,
   type PostalAddress,
+  type SavedAddress,
 } from '@luggage/core';
-import { zipState } from '@luggage/core/zips';
+import { cityQuestion } from '@luggage/core/zips';
 import { and, desc, eq, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
 import { statement, type Given } from '../../db/statement';
-import { conflict, invalid, notFound } from '../../errors';
+import { conflict, notFound } from '../../errors';
 import { newId } from '../../ids';
 import type { PickupRequest } from '../../ports/carrier';
 import type { Services } from '../../services';
 import { users } from '../../users/tables';
 import { hasOpenTrip, isBeingPaidFor } from '../trips/address-use';
+import { checkedAddress } from './check';
 import { addresses, type AddressRow } from './tables';
 
 function toAddress({ id, userId, postal, isDefault, pickupSpot, driverNote }: AddressRow): Address {
@@ -40,14 +42,16 @@ const findPage = statement((orm, given: Given<{ userId: string; below: string }>
     .limit(PAGE_PROBE),
 );
 
+type Door = Pick<PostalAddress, 'line1' | 'line2' | 'zip'>;
 const storePickupHabits = statement(
-  (orm, given: Given<Pick<AddressRow, 'id' | 'pickupSpot' | 'driverNote'>>) =>
+  (orm, given: Given<Pick<AddressRow, 'id' | 'pickupSpot' | 'driverNote'> & Door>) =>
     orm
       .update(addresses)
       .set(given.columns(addresses, ['pickupSpot', 'driverNote']))
       .where(
         and(
           eq(addresses.id, given('id')),
+          sql`(postal->>'line1', postal->>'line2', postal->>'zip') is not distinct from (${given('line1')}::text, ${given('line2')}::text, ${given('zip')}::text)`,
           sql`(pickup_spot, driver_note) is distinct from (${given('pickupSpot')}::text, ${given('driverNote')}::text)`,
         ),
       ),
@@ -67,17 +71,18 @@ export async function listAddresses(
   return toPage((await findPage(db, { userId, below: idsBelow(cursor) })).map(toAddress));
 }
 
+/** A trip keeps its own copy of an address, so its gate code is remembered only if the saved one is still that door. */
 export async function rememberPickupHabits(
   { db }: Services,
   id: string,
-  { spot, note }: Pick<PickupRequest, 'spot' | 'note'>,
+  { address, spot, note }: Pick<PickupRequest, 'address' | 'spot' | 'note'>,
 ): Promise<void> {
-  await storePickupHabits(db, { id, pickupSpot: spot, driverNote: note });
+  const { line1, line2, zip } = address;
+  await storePickupHabits(db, { id, line1, line2, zip, pickupSpot: spot, driverNote: note });
 }
 
-function checkServiceArea({ state, zip }: PostalAddress): void {
-  const problem = serviceAreaProblem(state, zipState(zip));
-  if (problem) throw invalid({ [problem.field]: problem.message }, problem.code);
+function withQuestion(address: Address): SavedAddress {
+  return { ...address, question: cityQuestion(address) };
 }
 
 /** One change at a time for each user, so that the count and the single default both hold. */
@@ -108,10 +113,10 @@ export async function lockAddress({ db }: Services, userId: string, id: string):
 export function addAddress(
   services: Services,
   userId: string,
-  { isDefault, ...postal }: AddressInput,
-): Promise<Address> {
+  { isDefault, ...typed }: AddressInput,
+): Promise<SavedAddress> {
   const { orm } = services.db;
-  checkServiceArea(postal);
+  const postal = checkedAddress(typed);
   return changingAddresses(services, userId, async () => {
     const count = await orm.$count(addresses, eq(addresses.userId, userId));
     if (count >= LIMITS.addressesPerUser) {
@@ -131,7 +136,7 @@ export function addAddress(
     };
     if (address.isDefault) await dropOtherDefault(services, userId, address.id);
     await orm.insert(addresses).values(address);
-    return toAddress(address);
+    return withQuestion(toAddress(address));
   });
 }
 
@@ -139,9 +144,9 @@ export function editAddress(
   services: Services,
   userId: string,
   id: string,
-  { isDefault, ...postal }: AddressInput,
-): Promise<Address> {
-  checkServiceArea(postal);
+  { isDefault, ...typed }: AddressInput,
+): Promise<SavedAddress> {
+  const postal = checkedAddress(typed);
   return changingAddresses(services, userId, async () => {
     const before = await lockAddress(services, userId, id);
     const changed = !isDeepStrictEqual(postal, before.postal);
@@ -152,7 +157,7 @@ export function editAddress(
       );
     if (isDefault) await dropOtherDefault(services, userId, id);
     // A gate code belongs to the old door.
-    const moved = postal.line1 !== before.postal.line1 || postal.zip !== before.postal.zip;
+    const moved = !isSamePlace(postal, before.postal);
     const changes = {
       postal,
       version: before.version + (changed ? 1 : 0),
@@ -160,8 +165,28 @@ export function editAddress(
       ...(moved && { pickupSpot: null, driverNote: null }),
     };
     await services.db.orm.update(addresses).set(changes).where(eq(addresses.id, id));
-    return toAddress({ ...before, ...changes });
+    return withQuestion(toAddress({ ...before, ...changes }));
   });
+}
+
+export function makeAddressDefault(services: Services, userId: string, id: string): Promise<Address> {
+  return changingAddresses(services, userId, async () => {
+    const address = await lockAddress(services, userId, id);
+    await dropOtherDefault(services, userId, id);
+    await services.db.orm.update(addresses).set({ isDefault: true }).where(eq(addresses.id, id));
+    return toAddress({ ...address, isDefault: true });
+  });
+}
+
+/** Trips start from the default, so a home comes before a business, and then the newest. */
+async function chooseNewDefault({ db: { orm } }: Services, userId: string): Promise<void> {
+  const next = orm
+    .select({ id: addresses.id })
+    .from(addresses)
+    .where(eq(addresses.userId, userId))
+    .orderBy(desc(sql`postal->>'kind' = 'residential'`), desc(addresses.id))
+    .limit(1);
+  await orm.update(addresses).set({ isDefault: true }).where(eq(addresses.id, next));
 }
 
 export function removeAddress(services: Services, userId: string, id: string): Promise<void> {
@@ -172,5 +197,6 @@ export function removeAddress(services: Services, userId: string, id: string): P
     if ((await isBeingPaidFor(services, address)) || (await hasOpenTrip(services, address)))
       throw conflict('address_in_use', message);
     await services.db.orm.delete(addresses).where(eq(addresses.id, id));
+    if (address.isDefault) await chooseNewDefault(services, userId);
   });
 }

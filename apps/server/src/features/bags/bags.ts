@@ -61,6 +61,22 @@ export async function addOwnedBag(
   return toOwnedBag(owned, model);
 }
 
+export async function setOwnedBagQuantity(
+  { db }: Services,
+  userId: string,
+  id: string,
+  quantity: number,
+): Promise<OwnedBag> {
+  const [row] = await db.orm
+    .update(ownedBags)
+    .set({ quantity })
+    .from(bagModels)
+    .where(and(eq(ownedBags.id, id), eq(ownedBags.userId, userId), eq(bagModels.id, ownedBags.bagModelId)))
+    .returning({ owned: ownedBags, model: bagModels });
+  if (!row) throw notFound('bag');
+  return toOwnedBag(row.owned, row.model);
+}
+
 export async function removeOwnedBag({ db }: Services, userId: string, id: string): Promise<void> {
   const removed = await db.orm
     .delete(ownedBags)

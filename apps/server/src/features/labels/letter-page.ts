@@ -48,7 +48,7 @@ function drawAddress(canvas: Canvas, caption: string, address: PostalAddress, x:
   const column = { x, width: 244 };
   canvas.text(caption, { ...column, y: SLIP.y + 62, size: 7.5, weight: 'bold' });
   canvas.text(address.name, { ...column, y: SLIP.y + 80, size: 14, weight: 'bold' });
-  const lines = [...streetLines(address), townLine(address), formatPhone(address.phone)];
+  const lines = [...streetLines(address), townLine(address), formatPhone(address)];
   canvas.lines(lines, { ...column, y: SLIP.y + 97, size: 12 }, 15.5);
 }
 

@@ -23,7 +23,7 @@ function band(canvas: Canvas, y: number, height: number): void {
 function drawSender(canvas: Canvas, { from, shipDate, parcel }: LabelRequest): void {
   const left = { x: COLUMN.x, width: 186 };
   canvas.text('FROM', { ...left, ...CAPTION, y: 18 });
-  const lines = [from.name, ...streetLines(from), townLine(from), formatPhone(from.phone)];
+  const lines = [from.name, ...streetLines(from), townLine(from), formatPhone(from)];
   canvas.lines(lines, { ...left, y: 27.5, size: 7.5 }, 8.8);
 
   const right = { x: 206, width: 68, align: 'right' } as const;
@@ -37,7 +37,7 @@ function drawSender(canvas: Canvas, { from, shipDate, parcel }: LabelRequest): v
 
 function drawRecipient(canvas: Canvas, { to, holdFor }: LabelRequest): void {
   canvas.text('SHIP TO', { ...COLUMN, ...CAPTION, y: 90 });
-  const contact = `${formatPhone(to.phone)}  ·  ${to.kind.toUpperCase()}`;
+  const contact = `${formatPhone(to)}  ·  ${to.kind.toUpperCase()}`;
   canvas.text(contact, { ...COLUMN, y: 90, size: 7.5, align: 'right' });
   canvas.text(to.name, { ...COLUMN, y: 108, size: 15, weight: 'bold' });
   const next = canvas.lines(streetLines(to), { ...COLUMN, y: 124, size: 13 }, 15.5);
