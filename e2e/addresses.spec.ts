@@ -30,7 +30,12 @@ test('Check 1: a new account has no trips and no bags; bags can then be added an
   await page.getByRole('button', { name: 'Increase quantity' }).click();
   await checkView(page, 'bags-add');
   await page.getByTestId('add-bag-save').dblclick();
-  await expect(page.getByTestId('owned-bag')).toHaveText(/Voyager 28.*28 × 18 × 12 in.*Quantity: 2/);
+  await expect(page.getByTestId('owned-bag')).toHaveText(/Voyager 28.*28 × 18 × 12 in/);
+  await expect(page.getByTestId('owned-bag-quantity')).toHaveText('2');
+  await page.getByTestId('owned-bag-quantity-less').click();
+  await expect(page.getByTestId('owned-bag-quantity')).toHaveText('1');
+  await page.getByTestId('owned-bag-quantity-more').click();
+  await expect(page.getByTestId('owned-bag-quantity')).toHaveText('2');
   await checkView(page, 'bags-list');
 
   await page.getByRole('button', { name: 'Remove Voyager 28' }).click();

@@ -1,4 +1,4 @@
-import { type Address, formatAddress } from '@luggage/core';
+import { type Address, formatAddress, tidyLine } from '@luggage/core';
 import Building from 'lucide-react-native/icons/building';
 import House from 'lucide-react-native/icons/house';
 
@@ -17,7 +17,9 @@ export const SEARCH_FROM = 6;
 
 /** The addresses that hold every word of a search, in any order and case. */
 export function searchAddresses(addresses: Address[], search: string): Address[] {
-  const words = search.toLowerCase().split(/[\s,]+/);
+  const words = tidyLine(search)
+    .toLowerCase()
+    .split(/[\s,]+/);
   return addresses.filter((address) => {
     const text = [address.label, address.name, address.company, formatAddress(address)].join(' ');
     return words.every((word) => text.toLowerCase().includes(word));

@@ -18,6 +18,7 @@ type ListEdit = ReturnType<typeof addressListApi.util.updateQueryData>;
 /** The list changes at once, since the screen behind a form needs it before any reload. */
 function addressSaved(address: Address): ListEdit {
   return addressListApi.util.updateQueryData('listAddresses', undefined, (list) => {
+    if (address.isDefault) for (const other of list) other.isDefault = false;
     const index = list.findIndex(({ id }) => id === address.id);
     if (index < 0) list.unshift(address);
     else list[index] = address;
@@ -40,6 +41,10 @@ const addressesApi = api.injectEndpoints({
       queryFn: request('editAddress', addressSaved),
       invalidatesTags: ['Addresses'],
     }),
+    makeAddressDefault: build.mutation({
+      queryFn: request('makeAddressDefault', addressSaved),
+      invalidatesTags: ['Addresses'],
+    }),
     removeAddress: build.mutation({
       queryFn: request('removeAddress', (_nothing, { params }) => addressRemoved(params.id)),
       invalidatesTags: ['Addresses'],
@@ -50,6 +55,7 @@ const addressesApi = api.injectEndpoints({
 export const useAddresses = queryHook(addressListApi.useListAddressesQuery);
 export const useAddAddress = mutationHook(addressesApi.useAddAddressMutation);
 export const useEditAddress = mutationHook(addressesApi.useEditAddressMutation);
+export const useMakeAddressDefault = mutationHook(addressesApi.useMakeAddressDefaultMutation);
 export const useRemoveAddress = mutationHook(addressesApi.useRemoveAddressMutation);
 
 const selectList = addressListApi.endpoints.listAddresses.select();

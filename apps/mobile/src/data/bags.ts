@@ -1,3 +1,4 @@
+import type { OwnedBag } from '@luggage/core';
 import { api } from './api';
 import { everyPage, request } from './endpoints';
 import { mutationHook, queryHook } from './hooks';
@@ -11,7 +12,24 @@ export const bagsApi = api.injectEndpoints({
   }),
 });
 
+/** The list changes at once, so that the next tap counts on from the new quantity. */
+function quantitySet(bag: OwnedBag): ReturnType<typeof bagsApi.util.updateQueryData> {
+  return bagsApi.util.updateQueryData('listOwnedBags', undefined, (list) =>
+    list.map((other) => (other.id === bag.id ? bag : other)),
+  );
+}
+
+const quantityApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    setOwnedBagQuantity: build.mutation({
+      queryFn: request('setOwnedBagQuantity', quantitySet),
+      invalidatesTags: ['OwnedBags'],
+    }),
+  }),
+});
+
 export const useOwnedBags = queryHook(bagsApi.useListOwnedBagsQuery);
 export const useProducts = queryHook(bagsApi.useListProductsQuery);
 export const useAddOwnedBag = mutationHook(bagsApi.useAddOwnedBagMutation);
+export const useSetOwnedBagQuantity = mutationHook(quantityApi.useSetOwnedBagQuantityMutation);
 export const useRemoveOwnedBag = mutationHook(bagsApi.useRemoveOwnedBagMutation);

@@ -125,7 +125,7 @@ test('a gate code stays with its door', async () => {
 
   await edit({ line1: '9 Park Street' });
   const { days } = await traveller.call('getCollectionOptions', { query: { addressId: params.id } });
-  const moved = await traveller.call('rescheduleTrip', {
+  const moved = await traveller.call('reschedule', {
     params: { id: trip.id },
     body: { ...PICKUP, pickupDate: days[3].date },
   });

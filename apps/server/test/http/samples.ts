@@ -79,6 +79,7 @@ export async function wellEquipped(server) {
     editAddress: { ...address, body: BOSTON },
     makeAddressDefault: address,
     removeAddress: address,
+    previewPrintedText: { body: { text: 'Zoë' } },
     listProducts: page,
     listOwnedBags: page,
     addOwnedBag: { body: { bagModelId: product.id, quantity: 1 } },

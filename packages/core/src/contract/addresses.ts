@@ -16,6 +16,7 @@ import {
   printedLine,
   required,
   requiredText,
+  textLine,
   yesOrNo,
   zipCode,
 } from './fields';
@@ -134,5 +135,13 @@ export const addressRoutes = {
     access: 'user',
     params: idParams,
     response: nothing,
+  },
+  previewPrintedText: {
+    method: 'POST',
+    path: '/printed-text',
+    summary: 'Show how a name or an address line will print on labels',
+    access: 'user',
+    body: z.object({ text: textLine(200) }),
+    response: z.object({ printed: z.string().nullable().describe('null when it prints as it was typed') }),
   },
 } as const satisfies RouteGroup;

@@ -83,7 +83,7 @@ export function zipState(zip: string, claimed = ''): string | undefined {
 /** A town's name is used this far from its own ZIPs, by suburbs and rural routes. */
 export const SAME_TOWN_MILES = 30;
 /** Neighbourhoods share their names with towns elsewhere, so only a city of this many ZIPs counts across states. */
-const LARGE_CITY_ZIPS = 15;
+const LARGE_CITY_ZIPS = 30;
 
 function zipsOfCity(city: string): ZipPlace[] {
   const name = city

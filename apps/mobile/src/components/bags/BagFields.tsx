@@ -7,6 +7,7 @@ import { Notice } from '../../kit/Notice';
 import { Selector } from '../../kit/Selector';
 import { Stack } from '../../kit/Stack';
 import { useFieldFocus } from '../field-focus';
+import { PrintedAs } from '../PrintedAs';
 import { BagInput } from './BagInput';
 import { Coverage } from './Coverage';
 
@@ -132,6 +133,14 @@ export function BagFields({ bag, model, checked, focusOn, onEdit }: Props): Reac
         value={bag.nickname}
         label="Nickname (optional)"
         error={problems.nickname}
+      />
+      <PrintedAs
+        text={bag.nickname}
+        onSpell={(nickname) => {
+          change({ nickname });
+          fields.focus('nickname');
+        }}
+        testID="bag-nickname-printed"
       />
     </Stack>
   );

@@ -1,5 +1,9 @@
-import { type Address, formatPhone } from '@luggage/core';
-import { type ReactElement, useState } from 'react';
+import { type Address, counted, formatPhone, tidyCity } from '@luggage/core';
+import { type ReactElement, useRef, useState } from 'react';
+import { FailureNotice } from '../../components/FailureNotice';
+import { useZodForm } from '../../components/form';
+import { LeaveGuard } from '../../components/LeaveGuard';
+import { Screen } from '../../components/Screen';
 import { selectAddresses, useAddAddress, useEditAddress } from '../../data/addresses';
 import { useUser } from '../../data/auth';
 import { useOnline } from '../../data/connection';
@@ -7,56 +11,72 @@ import { type AddressPurpose, useAppNavigation } from '../../data/navigation';
 import { addressPicked } from '../../data/picked-address';
 import { useAppDispatch, useAppSelector } from '../../data/store';
 import { Button } from '../../kit/Button';
+import { Dialog } from '../../kit/Dialog';
+import { Notice } from '../../kit/Notice';
 import { showToast } from '../../kit/toast';
-import { FailureNotice } from '../../components/FailureNotice';
-import { useZodForm } from '../../components/form';
-import { LeaveGuard } from '../../components/LeaveGuard';
-import { Screen } from '../../components/Screen';
+import { addressSchemaWith, type AddressValues, BLANK_ADDRESS, valuesOf } from './address-form';
 import { AddressFields } from './AddressFields';
-import { addressSchemaWith, type AddressValues, useZipHelp, useZipTable } from './zip-help';
-
-const BLANK = { label: '', company: '', line1: '', line2: '', city: '', state: '', zip: '', phone: '' };
+import { isOutdated, useOpenTrips } from './open-trips';
+import { OutdatedTrips } from './OutdatedTrips';
+import { useZipAutofill, useZipTable } from './zip-autofill';
 
 interface Props {
   /** Without one, a new address is added. */
   address?: Address;
   pickFor?: AddressPurpose;
+  /** For a new address. */
+  zip?: string;
 }
 
-export function AddressEditor({ address, pickFor }: Props): ReactElement {
+/** A new address starts with the traveller's name, and the phone number of their own home. */
+function useNewAddress({ pickFor, zip = '' }: Props): AddressValues {
+  const name = useUser()?.name ?? '';
+  const saved = useAppSelector(selectAddresses);
+  const home = saved?.find((address) => address.name === name && address.kind === 'residential');
+  const isDefault = saved?.length === 0 && pickFor !== 'to';
+  return { ...BLANK_ADDRESS, name, zip, phone: home ? formatPhone(home) : '', isDefault };
+}
+
+export function AddressEditor(props: Props): ReactElement {
+  const { address, pickFor } = props;
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const online = useOnline();
-  const name = useUser()?.name ?? '';
-  const isFirst = useAppSelector((state) => selectAddresses(state)?.length === 0);
   const add = useAddAddress();
   const edit = useEditAddress();
   const table = useZipTable();
-  // The button can still be reached while the screen slides away.
-  const [saved, setSaved] = useState(false);
+  const openTrips = useOpenTrips(address);
+  const blank = useNewAddress(props);
+  const [values] = useState(address ? valuesOf(address) : blank);
+  // While `leaving`, the button can still be reached as the screen slides away.
+  const [saved, setSaved] = useState<'leaving' | 'showing trips'>();
+  const [doubt, setDoubt] = useState<{ question: string; city: string }>();
+  const confirmed = useRef<string>(undefined);
 
-  const values: AddressValues = address
-    ? {
-        ...address,
-        company: address.company ?? '',
-        line2: address.line2 ?? '',
-        phone: formatPhone(address),
-      }
-    : { ...BLANK, name, kind: 'residential', isDefault: isFirst && pickFor !== 'to' };
-
-  const form = useZodForm(addressSchemaWith(table), values, async (body) => {
-    const outcome = await (address ? edit.run({ params: { id: address.id }, body }) : add.run({ body }));
-    if (!outcome.ok) return outcome;
-    setSaved(true);
-    if (pickFor) dispatch(addressPicked({ pickFor, addressId: outcome.data.id }));
-    else showToast('Address saved');
-    if (!navigation.isFocused()) return outcome;
+  function leave(): void {
+    if (!navigation.isFocused()) return;
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.replace('Addresses');
-    return outcome;
-  });
-  useZipHelp(form, table);
+  }
 
+  const form = useZodForm(addressSchemaWith(table), values, async (input) => {
+    const question = table?.cityQuestion(input);
+    if (question && question !== confirmed.current) return setDoubt({ question, city: tidyCity(input.city) });
+    // An untouched switch is left out, since another device may have changed the default.
+    const isDefault = address && input.isDefault === values.isDefault ? undefined : input.isDefault;
+    const body = { ...input, isDefault };
+    const outcome = await (address ? edit.run({ params: { id: address.id }, body }) : add.run({ body }));
+    if (!outcome.ok) return outcome;
+    if (pickFor) dispatch(addressPicked({ pickFor, addressId: outcome.data.id }));
+    if (openTrips.some((trip) => isOutdated(trip, outcome.data))) return setSaved('showing trips');
+    setSaved('leaving');
+    if (!pickFor) showToast('Address saved');
+    return leave();
+  });
+  useZipAutofill(form, table);
+
+  if (address && saved === 'showing trips')
+    return <OutdatedTrips trips={openTrips.filter((trip) => isOutdated(trip, address))} onDone={leave} />;
   return (
     <Screen
       title={address ? 'Edit address' : 'New address'}
@@ -66,7 +86,7 @@ export function AddressEditor({ address, pickFor }: Props): ReactElement {
           <FailureNotice failure={form.failure} />
           <Button
             label="Save address"
-            busy={form.busy || saved}
+            busy={form.busy || !!saved}
             disabled={!online}
             onPress={form.submit}
             testID="address-save"
@@ -74,7 +94,31 @@ export function AddressEditor({ address, pickFor }: Props): ReactElement {
         </>
       }
     >
-      <AddressFields form={form} />
+      {openTrips.length > 0 && (
+        <Notice
+          kind="info"
+          title={`${counted(openTrips.length, 'open trip uses', 'open trips use')} this address`}
+          message="Saving changes no trip or label. You can change each trip next."
+          testID="address-in-use"
+        />
+      )}
+      <AddressFields form={form} table={table} />
+      {doubt && (
+        <Dialog
+          visible
+          title={doubt.question}
+          message={`That is far from ${doubt.city}, and the carrier goes by the ZIP code.`}
+          confirmLabel="Save as typed"
+          cancelLabel="Check the ZIP code"
+          onConfirm={() => {
+            confirmed.current = doubt.question;
+            setDoubt(undefined);
+            form.submit();
+          }}
+          onClose={() => setDoubt(undefined)}
+          testID="address-doubt"
+        />
+      )}
       <LeaveGuard when={form.formState.isDirty && !form.busy && !saved} />
     </Screen>
   );

@@ -1,14 +1,16 @@
-import { STATE_NAMES } from '@luggage/core';
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { addressName, looksLikeLodging, splitAddress, STATE_NAMES } from '@luggage/core';
+import { type ReactElement, useRef } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { FormField } from '../../components/FormField';
+import { FormSelect } from '../../components/FormSelect';
+import { NAME_INPUT } from '../../components/input-kinds';
 import { ADDRESS_AUTOFILL } from '../../device/address-autofill';
 import { FieldFrame } from '../../kit/FieldFrame';
 import { Selector } from '../../kit/Selector';
 import { SwitchRow } from '../../kit/SwitchRow';
-import { FormField } from '../../components/FormField';
-import { FormSelect } from '../../components/FormSelect';
-import { NAME_INPUT } from '../../components/input-kinds';
-import type { AddressFormState } from './zip-help';
+import type { AddressFormState, ZipTable } from './address-form';
+import { AddressLine } from './AddressLine';
+import { CityField } from './CityField';
 
 const STATES = Object.entries(STATE_NAMES)
   .map(([value, label]) => ({ value, label }))
@@ -19,70 +21,48 @@ const KINDS = [
   { value: 'business', label: 'Business' },
 ] as const;
 
-const WORDS = { autoCapitalize: 'words', autoCorrect: false } as const;
+export function AddressFields({
+  form,
+  table,
+}: {
+  form: AddressFormState;
+  table: ZipTable | undefined;
+}): ReactElement {
+  const { control } = form;
+  const kind = useController({ control, name: 'kind' }).field;
+  const isDefault = useController({ control, name: 'isDefault' }).field;
+  const [company, line1] = useWatch({ control, name: ['company', 'line1'] });
+  const kindChosen = useRef(line1 !== '');
 
-/** No input has a `maxLength`, which would cut pasted text without a word. */
-export function AddressFields({ form }: { form: AddressFormState }): ReactElement {
-  const kind = useController({ control: form.control, name: 'kind' }).field;
-  const isDefault = useController({ control: form.control, name: 'isDefault' }).field;
+  function spreadPasted(text: string): void {
+    const parts = text.length > line1.length + 1 && splitAddress(text);
+    if (!parts) return;
+    for (const name of ['line1', 'line2', 'city', 'state', 'zip'] as const) {
+      if (parts[name]) form.setValue(name, parts[name], { shouldDirty: true, shouldValidate: true });
+    }
+  }
+
+  function guessKind(text: string): void {
+    if (!kindChosen.current) kind.onChange(looksLikeLodging({ company: text }) ? 'business' : 'residential');
+  }
+
   return (
     <>
-      <FormField
-        form={form}
-        name="label"
-        next="name"
-        label="Save as"
-        placeholder="Home, Campus, Cruise hotel"
-        {...WORDS}
-        autoComplete="off"
-        testID="address-label"
-      />
-      <FieldFrame
-        label="Kind of place"
-        hint="Hotels, campuses and clubs are businesses"
-        testID="address-kind-field"
-      >
-        <Selector
-          label="Kind of place"
-          options={KINDS}
-          value={kind.value}
-          onChange={kind.onChange}
-          testID="address-kind"
-        />
-      </FieldFrame>
-      <FormField
-        form={form}
-        name="name"
-        next="company"
-        label="Contact name"
-        hint="At a hotel, the name on the reservation"
-        {...NAME_INPUT}
-        testID="address-name"
-      />
-      <FormField
-        form={form}
-        name="company"
-        next="line1"
-        label="Company or hotel (optional)"
-        {...WORDS}
-        autoComplete="organization"
-        testID="address-company"
-      />
-      <FormField
+      <AddressLine
         form={form}
         name="line1"
         next="line2"
         label="Street address"
-        {...WORDS}
+        hint="Or paste a whole address"
+        onChangeText={spreadPasted}
         {...ADDRESS_AUTOFILL.line1}
         testID="address-line1"
       />
-      <FormField
+      <AddressLine
         form={form}
         name="line2"
         next="zip"
         label="Apartment, suite or room (optional)"
-        {...WORDS}
         {...ADDRESS_AUTOFILL.line2}
         testID="address-line2"
       />
@@ -96,25 +76,59 @@ export function AddressFields({ form }: { form: AddressFormState }): ReactElemen
         autoComplete="postal-code"
         testID="address-zip"
       />
-      <FormField
-        form={form}
-        name="city"
-        next="phone"
-        label="City"
-        {...WORDS}
-        {...ADDRESS_AUTOFILL.city}
-        selectTextOnFocus
-        testID="address-city"
-      />
+      <CityField form={form} table={table} />
       <FormSelect form={form} name="state" label="State" options={STATES} testID="address-state" />
+      <AddressLine
+        form={form}
+        name="company"
+        next="name"
+        label="Company or hotel (optional)"
+        autoComplete="organization"
+        onChangeText={guessKind}
+        testID="address-company"
+      />
+      <FieldFrame
+        label="Kind of place"
+        hint="Hotels, campuses and clubs are businesses"
+        testID="address-kind-field"
+      >
+        <Selector
+          label="Kind of place"
+          options={KINDS}
+          value={kind.value}
+          onChange={(value) => {
+            kindChosen.current = true;
+            kind.onChange(value);
+          }}
+          testID="address-kind"
+        />
+      </FieldFrame>
+      <AddressLine
+        form={form}
+        name="name"
+        next="phone"
+        label="Contact name"
+        hint="At a hotel, the name on the reservation"
+        {...NAME_INPUT}
+        testID="address-name"
+      />
       <FormField
         form={form}
         name="phone"
         label="Phone"
-        hint="For the driver, if there is a problem at the door"
+        hint="For the driver, with an extension if there is one"
         inputMode="tel"
         autoComplete="tel"
         testID="address-phone"
+      />
+      <FormField
+        form={form}
+        name="label"
+        label="Save as (optional)"
+        placeholder={addressName({ company, line1 }) || 'Home, Campus, Cruise hotel'}
+        autoCapitalize="words"
+        autoComplete="off"
+        testID="address-label"
       />
       <SwitchRow
         label="Default address"

@@ -7,11 +7,12 @@ import { Screen } from '../../components/Screen';
 import { AddressEditor } from './AddressEditor';
 
 export function AddressFormScreen(): ReactElement {
-  const { addressId, pickFor } = useParams('AddressForm') ?? {};
+  const { addressId, pickFor, zip } = useParams('AddressForm') ?? {};
   const addresses = useAddresses();
   const gone = useAddressGone(addressId);
   const address = addresses.data?.find(({ id }) => id === addressId);
-  if (address || !addressId) return <AddressEditor key={addressId} address={address} pickFor={pickFor} />;
+  if (address || !addressId)
+    return <AddressEditor key={addressId} address={address} pickFor={pickFor} zip={zip} />;
   return (
     <Screen title="Edit address" testID="address-form-screen">
       <Loaded query={gone ? addresses : { ...addresses, data: undefined }} what="this address">

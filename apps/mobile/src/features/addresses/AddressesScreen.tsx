@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
-import { useAddresses, useEditAddress, useRemoveAddress } from '../../data/addresses';
+import { useAddresses, useMakeAddressDefault, useRemoveAddress } from '../../data/addresses';
 import { useOnline } from '../../data/connection';
 import { useAppNavigation } from '../../data/navigation';
 import { Button } from '../../kit/Button';
@@ -24,14 +24,14 @@ export function AddressesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const online = useOnline();
   const addresses = useAddresses();
-  const edit = useEditAddress();
+  const prefer = useMakeAddressDefault();
   const remove = useRemoveAddress();
   const [search, setSearch] = useState('');
   const [deleting, setDeleting] = useState<Address>();
   const count = addresses.data?.length ?? 0;
 
   async function makeDefault(address: Address): Promise<void> {
-    const outcome = await edit.run({ params: { id: address.id }, body: { ...address, isDefault: true } });
+    const outcome = await prefer.run({ params: { id: address.id } });
     if (outcome.ok) showToast(`${address.label} is now your default address`);
   }
 
@@ -42,7 +42,7 @@ export function AddressesScreen(): ReactElement {
       testID="addresses-screen"
       footer={
         <>
-          <FailureNotice failure={edit.failure} />
+          <FailureNotice failure={prefer.failure} />
           <Button
             label="Add an address"
             icon={Plus}

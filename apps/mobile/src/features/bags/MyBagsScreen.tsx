@@ -6,16 +6,11 @@ import { useOwnedBags, useRemoveOwnedBag } from '../../data/bags';
 import { useOnline } from '../../data/connection';
 import { useAppNavigation } from '../../data/navigation';
 import { Button } from '../../kit/Button';
-import { Card } from '../../kit/Card';
 import { NothingHere } from '../../kit/NothingHere';
-import { Stack } from '../../kit/Stack';
-import { Text } from '../../kit/Text';
-import { TextLink } from '../../kit/TextLink';
 import { ActionDialog } from '../../components/ActionDialog';
 import { LoadedList } from '../../components/LoadedList';
-import { ProductPicture } from '../../components/ProductPicture';
 import { Screen } from '../../components/Screen';
-import { modelNote } from './model-text';
+import { OwnedBagCard } from './OwnedBagCard';
 
 export function MyBagsScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -49,27 +44,7 @@ export function MyBagsScreen(): ReactElement {
             testID="my-bags-empty"
           />
         }
-        renderItem={(bag) => (
-          <Card testID="owned-bag">
-            <Stack row>
-              <ProductPicture product={bag.model} side={72} />
-              <Stack grow gap="none">
-                <Text variant="heading">{bag.model.name}</Text>
-                <Text variant="note">{modelNote(bag.model)}</Text>
-                <Stack row spread wrap gap="xs">
-                  <Text variant="label">{`Quantity: ${bag.quantity}`}</Text>
-                  <TextLink
-                    label="Remove"
-                    spokenLabel={`Remove ${bag.model.name}`}
-                    disabled={!online}
-                    onPress={() => setRemoving(bag)}
-                    testID="owned-bag-remove"
-                  />
-                </Stack>
-              </Stack>
-            </Stack>
-          </Card>
-        )}
+        renderItem={(bag) => <OwnedBagCard key={bag.id} bag={bag} onRemove={() => setRemoving(bag)} />}
       />
       {removing && (
         <ActionDialog
