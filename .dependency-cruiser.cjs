@@ -9,7 +9,7 @@ module.exports = {
     forbid(
       'core-is-pure',
       { path: '^packages/core/' },
-      { pathNot: '^packages/core/|node_modules/(zod|dayjs|libphonenumber-js|punycode\\.js)/' },
+      { pathNot: '^packages/core/|node_modules/(zod|dayjs|libphonenumber-js)/' },
     ),
     forbid(
       'adapters-stay-behind-ports',

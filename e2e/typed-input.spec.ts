@@ -117,9 +117,9 @@ test('an edit names the open trips that keep the old address, and Make default u
   await expect(get('make-default')).toBeVisible();
   await traveller.call('editAddress', { params, body: { ...BOSTON, city: 'Beacon Hill' } });
   await get('make-default').click();
-  await expect(get('card').first()).toContainText(/Default.*Beacon Hill/s);
+  await expect(get('card').filter({ has: get('is-default') })).toContainText('Beacon Hill');
 
-  await get('edit').first().click();
+  await page.getByRole('button', { name: `Edit ${BOSTON.label}` }).click();
   await expect(get('in-use')).toContainText('1 open trip uses this address');
   await get('line2').fill('Apt 14');
   await get('zip').fill('02114');

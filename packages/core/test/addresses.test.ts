@@ -1,14 +1,6 @@
 import { expect, test } from 'vitest';
-import {
-  addressBody,
-  formatPhone,
-  isSamePlace,
-  looksLikeLodging,
-  serviceAreaProblem,
-  splitAddress,
-  tidyCity,
-} from '../src';
-import { readPhone } from '../src/rules/phone';
+import { addressBody, formatPhone, isSamePlace, looksLikeLodging, serviceAreaProblem } from '../src';
+import { readPhone, splitAddress, tidyCity } from '../src/rules/typed-address';
 import { allZips, cityQuestion, zipState } from '../src/zips';
 
 const home = {

@@ -2,6 +2,7 @@ import { LIMITS } from '@luggage/core';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { addresses } from '../../src/features/addresses/tables';
 import { newId } from '../../src/ids';
+import { textIn } from '../labels/barcodes';
 import { useServer } from '../support/server';
 import { BOSTON, boxes, MIAMI, PICKUP } from '../support/travellers';
 
@@ -131,6 +132,36 @@ test('a gate code stays with its door', async () => {
   });
   expect(moved).toMatchObject({ pickupDate: days[3].date, ...habits });
   expect((await list(traveller)).find(({ id }) => id === params.id)).toMatchObject(forgotten);
+});
+
+test('a label prints the extension, and a name as its preview said', async () => {
+  const traveller = await server.traveller();
+  const preview = async (text) => (await traveller.call('previewPrintedText', { body: { text } })).printed;
+  const name = 'محمد عبد الله';
+  expect(await preview('Zoë Nguyễn')).toBeNull();
+  expect(await preview('Zoë 💸')).toBe('Zoë');
+
+  const to = await traveller.call('addAddress', {
+    body: { ...MIAMI, name, phone: '305-555-0142 ext. 48213' },
+  });
+  const trip = await traveller.book({ toAddressId: to.id, parcels: boxes(1) });
+  const [text] = await textIn(await traveller.call('getLabel', { params: { id: trip.parcels[0].id } }));
+  expect(text).toContain('(305) 555-0142 ext. 48213');
+  expect(text).toContain(await preview(name));
+});
+
+test('an address saved under the earlier rules is still listed, shipped to and made the default', async () => {
+  const traveller = await server.traveller();
+  const postal = { ...MIAMI, name: 'Dana 💸', line2: null, city: 'miami beach', phone: '3055550142' };
+  const id = newId();
+  await server.services.db.orm
+    .insert(addresses)
+    .values({ id, userId: traveller.user.id, postal, isDefault: false });
+  expect(await traveller.call('makeAddressDefault', { params: { id } })).toMatchObject(postal);
+  const trip = await traveller.book({ toAddressId: id, parcels: boxes(1) });
+  const [text] = await textIn(await traveller.call('getLabel', { params: { id: trip.parcels[0].id } }));
+  expect(text).toContain('Dana');
+  expect(text).not.toContain('money');
 });
 
 test('pages through a full address book, which takes no more even in a race', async () => {

@@ -1,4 +1,3 @@
-import punycode from 'punycode.js';
 import { z } from 'zod';
 import { plainCharacters, tidyLine, withoutEmoji } from '../rules/text';
 
@@ -73,15 +72,18 @@ export const yesOrNo = z.boolean('Give true or false').nullish();
 export const nothing = z.object({});
 
 const LONGEST_EMAIL = 254;
-/** Every character that RFC 5322 allows in a name without quotes, and a domain that may be in punycode. */
+/** Every character that RFC 5322 allows in a name without quotes, and a domain in any alphabet. */
 const EMAIL =
-  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
+  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\dß-\ud7ff][a-z\dß-\ud7ff-]*\.)+([a-zß-\ud7ff]{2,}|xn--[a-z\d-]+)$/;
 
 function plainEmail(text: string): string {
   const typed = plainCharacters(text).toLowerCase().replace(/[‘’ʼ]/g, "'");
-  // Punycode would encode a second address or a symbol as readily as a letter.
-  const hasDomain = typed.length <= LONGEST_EMAIL && /^[^@]+@[\p{L}\p{M}\d.-]+$/u.test(typed);
-  return hasDomain ? punycode.toASCII(typed) : typed;
+  if (typed.length > LONGEST_EMAIL || !/[^ -~]/.test(typed) || !EMAIL.test(typed)) return typed;
+  const [name, domain] = typed.split('@');
+  const url = `http://${domain}`;
+  // A phone's URL class has no punycode, so from there the domain goes as typed and the server converts it.
+  const host = URL.canParse(url) ? new URL(url).hostname : '';
+  return /^[a-z\d.-]+$/.test(host) ? `${name}@${host}` : typed;
 }
 
 /** Lower case, with a straight apostrophe and its domain in punycode. */

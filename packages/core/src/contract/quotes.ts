@@ -1,14 +1,25 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { dropoffChoice, pickupChoice } from './collection';
-import { cents, clockTime, id, instant, opaque, plainDate, requiredText, yesOrNo } from './fields';
+import {
+  cents,
+  clockTime,
+  id,
+  instant,
+  opaque,
+  plainDate,
+  printedLine,
+  required,
+  requiredText,
+  yesOrNo,
+} from './fields';
 import { packaging, parcelBody } from './parcel-input';
 import type { RouteGroup } from './route';
 
 const BAG_COUNT = `A trip takes 1 to ${LIMITS.parcelsPerTrip} bags`;
 
 export const holdForSchema = z.object({
-  guestName: requiredText(LIMITS.addressLineLength, 'Enter the guest’s name'),
+  guestName: required(printedLine(LIMITS.addressLineLength), 'Enter the guest’s name'),
   arrivalDate: plainDate,
 });
 export type HoldFor = z.output<typeof holdForSchema>;

@@ -1,6 +1,5 @@
 import { shortForm } from './postal-words';
-import { isContinental, STATE_NAMES, stateCode } from './states';
-import { tidyLine } from './text';
+import { isContinental, STATE_NAMES } from './states';
 
 export interface AddressProblem {
   code: 'outside_service_area' | 'zip_state_mismatch' | 'zip_unknown';
@@ -71,30 +70,4 @@ export function formatPhone({ phone, phoneExtension }: { phone: string; phoneExt
 /** What an address is saved as when the traveller gives it no name. */
 export function addressName({ company, line1 }: { company?: string | null; line1: string }): string {
   return company?.trim() || line1.trim();
-}
-
-/** Capitalises a city typed all in one case, as the ZIP table does if it is `listed` there. "NYC" and "DeKalb" stay. */
-export function tidyCity(city: string, listed?: string): string {
-  const lower = city.toLowerCase();
-  if (city !== lower && city !== city.toUpperCase()) return city;
-  if (lower === listed?.toLowerCase()) return listed;
-  if (city !== lower && city.length <= 3) return city;
-  return lower
-    .replace(/(?<=^|[ .-])./g, (letter) => letter.toUpperCase())
-    .replace(/(?<=\b(Mc|O['’]))./g, (letter) => letter.toUpperCase());
-}
-
-const WHOLE_ADDRESS =
-  /^([^,]+), (?:(.+), )?([^,]+?),? ([a-z]{2}|(?<=, )[a-z. ]+),? (\d{5}(?:-\d{4})?)(?:,? (?:usa?|united states))?$/i;
-
-/** The parts of a whole address on one line, as it is copied from a map or a booking. */
-export function splitAddress(
-  text: string,
-): Record<'line1' | 'line2' | 'city' | 'state' | 'zip', string> | null {
-  const [, line1, line2 = '', city, typedState = '', zip] =
-    WHOLE_ADDRESS.exec(tidyLine(text).slice(0, 200)) ?? [];
-  const state = stateCode(typedState);
-  return line1 && city && zip && Object.hasOwn(STATE_NAMES, state)
-    ? { line1, line2, city, state, zip }
-    : null;
 }

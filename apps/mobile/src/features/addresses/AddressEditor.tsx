@@ -1,4 +1,5 @@
-import { type Address, counted, formatPhone, tidyCity } from '@luggage/core';
+import { type Address, counted, formatPhone } from '@luggage/core';
+import { tidyCity } from '@luggage/core/typed-address';
 import { type ReactElement, useRef, useState } from 'react';
 import { FailureNotice } from '../../components/FailureNotice';
 import { useZodForm } from '../../components/form';

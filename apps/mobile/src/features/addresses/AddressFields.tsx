@@ -1,4 +1,5 @@
-import { addressName, looksLikeLodging, splitAddress, STATE_NAMES } from '@luggage/core';
+import { addressName, looksLikeLodging, STATE_NAMES } from '@luggage/core';
+import { splitAddress } from '@luggage/core/typed-address';
 import { type ReactElement, useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormField } from '../../components/FormField';

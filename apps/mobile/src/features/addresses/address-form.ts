@@ -8,7 +8,7 @@ import {
   serviceAreaProblem,
   STATE_NAMES,
 } from '@luggage/core';
-import { readPhone } from '@luggage/core/phone';
+import { readPhone } from '@luggage/core/typed-address';
 import type * as Zips from '@luggage/core/zips';
 import type { z } from 'zod';
 import type { Form } from '../../components/form';

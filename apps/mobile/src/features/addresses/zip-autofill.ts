@@ -24,7 +24,7 @@ export function useZipAutofill(form: AddressFormState, table: ZipTable | undefin
   const { control, getValues, setValue, trigger } = form;
   const [typedZip, state] = useWatch({ control, name: ['zip', 'state'] });
   const zip = fiveDigits(typedZip);
-  const [saved] = useState(getValues);
+  const [saved] = useState(() => getValues());
   const filled = useRef({ zip: saved.city ? zip : undefined, city: '', state: '' });
 
   useEffect(() => {

@@ -4,9 +4,8 @@ import {
   ASK_FOR_PHONE,
   type PostalAddress,
   serviceAreaProblem,
-  tidyCity,
 } from '@luggage/core';
-import { readPhone } from '@luggage/core/phone';
+import { readPhone, tidyCity } from '@luggage/core/typed-address';
 import { findZip, zipState } from '@luggage/core/zips';
 import { invalid } from '../../errors';
 

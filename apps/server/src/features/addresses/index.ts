@@ -2,6 +2,7 @@ import { addressRoutes } from '@luggage/core';
 import { acknowledged, implement } from '../../http/endpoint';
 import type { Feature } from '../feature';
 import { addAddress, editAddress, listAddresses, makeAddressDefault, removeAddress } from './addresses';
+import { previewPrintedText } from './printed-text';
 
 export const addressesFeature: Feature = {
   endpoints: implement(addressRoutes, {
@@ -10,5 +11,6 @@ export const addressesFeature: Feature = {
     editAddress: (services, { user, params, body }) => editAddress(services, user.id, params.id, body),
     makeAddressDefault: (services, { user, params }) => makeAddressDefault(services, user.id, params.id),
     removeAddress: (services, { user, params }) => acknowledged(removeAddress(services, user.id, params.id)),
+    previewPrintedText: (_services, { body }) => previewPrintedText(body.text),
   }),
 };

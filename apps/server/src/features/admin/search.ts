@@ -1,3 +1,4 @@
+import { emailAddress } from '@luggage/core';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import type { Services } from '../../services';
 import { findUserByEmail } from '../../users/users';
@@ -13,7 +14,10 @@ export async function matchesOf(services: Services, search: string | null): Prom
   if (!search) return { order: isPlaced, trip: isBooked };
 
   if (search.includes('@')) {
-    const user = await findUserByEmail(services, search.replace(SPACES, '').toLowerCase());
+    const user = await findUserByEmail(
+      services,
+      emailAddress.safeParse(search.replace(SPACES, '')).data ?? '',
+    );
     if (!user) return null;
     return {
       order: and(eq(orders.userId, user.id), isPlaced),

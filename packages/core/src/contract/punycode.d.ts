@@ -1,4 +1,0 @@
-declare module 'punycode.js' {
-  const punycode: { toASCII(domainOrEmail: string): string };
-  export default punycode;
-}
