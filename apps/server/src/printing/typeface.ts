@@ -1,4 +1,5 @@
 import { StandardFonts, type PDFDocument, type PDFFont } from '@cantoo/pdf-lib';
+import { withoutEmoji } from '@luggage/core';
 import { embedNoto, noto, type Weight } from './noto';
 
 /** Text in characters that its font has. */
@@ -17,13 +18,6 @@ const PRINTED_AS_TYPED = /[\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}\
 
 /** By character code. Lines are measured letter by letter, because the library counts kerning that it does not draw. */
 const HELVETICA_WIDTHS: Record<Weight, number[]> = { regular: [], bold: [] };
-
-function oneLine(text: string): string {
-  return text
-    .normalize()
-    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
-    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ');
-}
 
 function helvetica(document: PDFDocument): Typeface {
   const fonts = {
@@ -60,7 +54,7 @@ export async function typefaceFor(document: PDFDocument, content: object): Promi
   const usual = helvetica(document);
   const fallback = BEYOND_HELVETICA.test(JSON.stringify(content)) ? await notoSans(document) : usual;
   return (typed, weight) => {
-    const text = oneLine(typed);
+    const text = withoutEmoji(typed);
     return (BEYOND_HELVETICA.test(text) ? fallback : usual)(text, weight);
   };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { plainCharacters, tidyLine } from '../rules/text';
 import { currentPassword, newPassword, personName, signedInSchema, userSchema } from './auth';
 import { emailAddress, id, nothing, optionalText } from './fields';
 import type { RouteGroup } from './route';
@@ -10,14 +11,14 @@ const SUPPORT_LIMITS = { subjectLength: 100, messageLength: 5_000 } as const;
 const ASK_FOR_CODE = `Enter the ${MAILED_CODE.digits}-digit code from the e-mail`;
 const mailedCode = z
   .string(ASK_FOR_CODE)
-  .overwrite((text) => text.replace(/[\s–-]/g, ''))
+  .overwrite((text) => plainCharacters(text).replace(/[ -]/g, ''))
   .regex(new RegExp(`^\\d{${MAILED_CODE.digits}}$`), ASK_FOR_CODE);
 
 /** Line breaks and tabs stay; other control characters go. */
 const supportText = z
   .string('Tell us how we can help')
   .overwrite((text) => text.replace(/[^\P{Cc}\n\t]|\p{Cs}/gu, '').trim())
-  .min(1, 'Tell us how we can help')
+  .refine((text) => tidyLine(text) !== '', 'Tell us how we can help')
   .max(SUPPORT_LIMITS.messageLength, `Use at most ${SUPPORT_LIMITS.messageLength} characters`);
 
 export const askForResetBody = z.object({ email: emailAddress });

@@ -107,6 +107,7 @@ export function AddressEditor(props: Props): ReactElement {
       {doubt && (
         <Dialog
           visible
+          destructive
           title={doubt.question}
           message={`That is far from ${doubt.city}, and the carrier goes by the ZIP code.`}
           confirmLabel="Save as typed"

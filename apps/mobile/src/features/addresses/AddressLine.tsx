@@ -26,10 +26,15 @@ export function AddressLine(props: Props): ReactElement {
     form.setValue(name, text, { shouldDirty: true, shouldValidate: true });
   return (
     <Stack gap="sm">
-      <FormField autoCapitalize="words" autoCorrect={false} {...props} />
+      <FormField
+        autoCapitalize="words"
+        autoCorrect={false}
+        {...props}
+        {...(shorter && { error: undefined, 'aria-invalid': true })}
+      />
       {shorter && (
         <Notice
-          kind="info"
+          kind="warning"
           message={`A label holds ${LONGEST} characters a line. The postal abbreviation fits.`}
           action={{ label: `Use “${shorter}”`, onPress: () => replace(shorter) }}
           testID={`${testID}-shorter`}

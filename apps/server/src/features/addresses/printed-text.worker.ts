@@ -5,7 +5,7 @@ import { typefaceFor } from '../../printing/typeface';
 export default async function spell(text: string): Promise<Uint8Array> {
   let printed = '';
   await makePdf('', async (document) => {
-    printed = (await typefaceFor(document, [text])).printable(text);
+    printed = (await typefaceFor(document, [text]))(text, 'bold').text;
   });
   return new TextEncoder().encode(printed);
 }
