@@ -35,7 +35,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
       .catch((error: NodeJS.ErrnoException) => explainListenError(error, settings));
     // PORT=0 leaves the choice to the system.
     settings.port = (app.server.address() as AddressInfo).port;
-    await startWork(services);
+    startWork(services);
 
     // Passkeys work at `localhost`, but not at a bare address.
     const host = ['127.0.0.1', '0.0.0.0', '::'].includes(settings.host) ? 'localhost' : settings.host;

@@ -2,7 +2,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import type { Settings } from '../settings';
 import type { Driver, Orm, CurrentConnection } from './driver';
 
-export interface Database extends Pick<Driver<unknown>, 'runSql' | 'migrate' | 'close'> {
+export interface Database extends Pick<Driver<unknown>, 'runSql' | 'migrate' | 'diskIsFull' | 'close'> {
   /** Its statements join the transaction that the calling code is in, if any. */
   orm: Orm;
   embedded: boolean;

@@ -13,6 +13,8 @@ export interface Driver<Connection> {
   inTransaction<Result>(work: (connection: Connection) => Promise<Result>): Promise<Result>;
   /** Runs the migrations and then `setUp`, while no other process does. */
   migrate(setUp: () => Promise<void>): Promise<void>;
+  /** Whether a database server has just refused a write for lack of space. */
+  diskIsFull(): boolean;
   close(): Promise<void>;
 }
 

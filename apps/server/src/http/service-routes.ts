@@ -1,5 +1,6 @@
 import type { RouteGroup } from '@luggage/core';
 import { z } from 'zod';
+import { findTrouble } from '../health';
 import { implement, type Endpoint } from './endpoint';
 import { describeApi } from './openapi';
 
@@ -7,7 +8,7 @@ const serviceRoutes = {
   getHealth: {
     method: 'GET',
     path: '/health',
-    summary: '200 once ready, 503 while the database is away',
+    summary: '200 once ready, 503 while the database is away, the job queue is stalled or a disk is full',
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
   },
@@ -26,8 +27,10 @@ export function withServiceRoutes(endpoints: Endpoint[]): Endpoint[] {
   const all: Endpoint[] = [
     ...endpoints,
     ...implement(serviceRoutes, {
-      async getHealth({ db }) {
-        await db.orm.execute('select 1');
+      async getHealth(services) {
+        await services.db.orm.execute('select 1');
+        const trouble = await findTrouble(services);
+        if (trouble) throw trouble;
         return { status: 'ok' as const };
       },
       getOpenApi: () => Promise.resolve((description ??= describeApi(all))),

@@ -7,6 +7,10 @@ import { addStaffTask } from '../staff-queue/tasks';
 import type { MailKind, QueuedMail } from './outbox';
 import { mails, type MailRow } from './tables';
 
+const GIVE_UP_AFTER_MS = 7 * 24 * 3_600_000;
+/** An old mail gets this many tries too, when staff queue it again or the server has been down. */
+const LEAST_TRIES = 3;
+
 const findMail = statement((orm, given: Given<{ id: string }>) =>
   orm
     .select()
@@ -51,14 +55,16 @@ async function send(
   return services.mailer.sendMail({ ...content, replyTo, id: mail.id, to: mail.recipient });
 }
 
-/** The `send-mail` job. A mail ends sent, withdrawn, or failed and flagged for staff: it is never dropped. */
+/** The job of both mail queues. A mail ends sent, withdrawn, or failed and flagged for staff: it is never dropped. */
 export async function deliverMail(services: Services, kinds: MailKind<never>[], job: Job): Promise<void> {
   const { db, mailer, clock } = services;
   const [mail] = await findMail(db, { id: job.id });
   if (mail?.status !== 'sending') return;
+  const age = clock.now().getTime() - mail.createdAt.getTime();
+  const lastTry = age > GIVE_UP_AFTER_MS && job.tries >= LEAST_TRIES;
 
   const outcome = await send(services, kinds, mail).catch(async (error: unknown) => {
-    if (job.lastTry) await giveUp(services, mail, 'It could not be composed');
+    if (lastTry) await giveUp(services, mail, 'It could not be composed');
     throw error;
   });
 
@@ -70,7 +76,7 @@ export async function deliverMail(services: Services, kinds: MailKind<never>[], 
     const marked = await markSent(db, { id: mail.id, sentAt: clock.now() });
     // The account was erased while the mail was on its way.
     if (marked.length === 0) await mailer.forget([mail.id]);
-  } else if (job.lastTry || (outcome.state === 'refused' && outcome.final)) {
+  } else if (lastTry || (outcome.state === 'refused' && outcome.final)) {
     await giveUp(
       services,
       mail,

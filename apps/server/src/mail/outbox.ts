@@ -15,6 +15,8 @@ export interface QueuedMail<Data> extends Omit<MailRow, 'data'> {
 export interface MailKind<Data> {
   name: string;
   subjectKind: SubjectKind;
+  /** Someone is waiting for it, as for a code, so it does not queue behind other mail. */
+  urgent?: boolean;
   /** `null` when there is no longer anything to say. */
   compose(services: Services, mail: QueuedMail<Data>): Promise<MailContent | null>;
 }
@@ -57,7 +59,7 @@ export function queueMail<Data>(
       subjectKind: kind.subjectKind,
       createdAt: clock.now(),
     });
-    await jobs.enqueue('send-mail', id);
+    await jobs.enqueue(kind.urgent ? 'send-urgent-mail' : 'send-mail', id);
     return id;
   });
 }

@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import type { Logger } from 'pino';
 import type { Piscina } from 'piscina';
 import { workerFile } from '../paths';
 
@@ -6,7 +7,7 @@ let pool: Promise<Piscina> | undefined;
 
 async function startPool(): Promise<Piscina> {
   const { Piscina } = await import('piscina');
-  return new Piscina({
+  const threads = new Piscina({
     filename: workerFile('warm-up'),
     // One is kept, so that no traveller waits for a thread to start. The other gives its memory back.
     minThreads: 1,
@@ -17,11 +18,15 @@ async function startPool(): Promise<Piscina> {
     recordTiming: false,
     resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 96 },
   });
+  // A thread that crashes while idle has no task to fail, and is replaced. Unheard, the event would end the process.
+  return threads.on('error', () => undefined);
 }
 
 /** Starts the first thread ahead of the first document. */
-export async function warmUpPrinting(): Promise<void> {
-  await (await (pool ??= startPool())).run(null);
+export async function warmUpPrinting(log: Logger): Promise<void> {
+  const threads = await (pool ??= startPool());
+  threads.on('error', (err) => log.error({ err }, 'A printing thread crashed'));
+  await threads.run(null);
 }
 
 /** The default export of `<name>.worker.ts`, run on the threads that all documents share. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { Mailer, OutgoingMail } from '../../ports/mail';
@@ -20,14 +21,25 @@ export function folderMailer({ folder, encode, log }: Parts): Mailer {
         await mkdir(folder, { recursive: true, mode: 0o700 });
         // Renaming means that a reader never sees half a message, and that a repeat replaces the first.
         const draft = join(folder, `.${mail.id}.${randomUUID()}.tmp`);
-        await writeFile(draft, message, { mode: 0o600 });
-        await rename(draft, fileOf(mail.id));
+        try {
+          await writeFile(draft, message, { mode: 0o600 });
+          await rename(draft, fileOf(mail.id));
+        } catch (error) {
+          await rm(draft, { force: true });
+          throw error;
+        }
         log.info({ file: fileOf(mail.id) }, 'E-mail written to a file');
         return done(null);
       },
     },
     async forget(ids) {
-      for (const id of ids) await rm(fileOf(id), { force: true });
+      if (ids.length === 0 || !existsSync(folder)) return;
+      // A process that dies while writing leaves its draft behind.
+      const drafts = (await readdir(folder)).filter((name) => name.endsWith('.tmp'));
+      for (const id of ids) {
+        const own = drafts.filter((name) => name.startsWith(`.${id}.`)).map((name) => join(folder, name));
+        for (const file of [...own, fileOf(id)]) await rm(file, { force: true });
+      }
     },
     close() {},
   };

@@ -1,8 +1,8 @@
-import { Readable } from 'node:stream';
 import type { Transporter } from 'nodemailer';
 import type { Logger } from 'pino';
-import type { Mailer, OutgoingMail } from '../../ports/mail';
-import { done, refused, UNKNOWN, type Outcome } from '../../ports/outcome';
+import { mailsAtOnce, SEND_LIMIT_MS, type Mailer, type OutgoingMail } from '../../ports/mail';
+import { done, UNKNOWN } from '../../ports/outcome';
+import { logLineOf, outcomeOf, type SmtpFailure } from './smtp-failures';
 
 interface Parts {
   smtpUrl: string;
@@ -11,47 +11,30 @@ interface Parts {
   log: Pick<Logger, 'warn'>;
 }
 
-interface SmtpFailure {
-  code?: string;
-  command?: string;
-  responseCode?: number;
-}
-
 const TIMEOUTS_MS = {
   dnsTimeout: 3_000,
   connectionTimeout: 5_000,
   greetingTimeout: 10_000,
-  socketTimeout: 15_000,
+  socketTimeout: SEND_LIMIT_MS,
 };
-/** These ask for a sign-in or encryption. Like any refusal of our sender, they say nothing of the message. */
-const OUR_SETTINGS_AT_FAULT = [530, 534, 535, 538];
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+/** The URL's own options cannot loosen these. */
+const ONLY_ENCRYPTED = { requireTLS: true, ignoreTLS: false, opportunisticTLS: false };
 
-/** A server's own words often quote the address, so only its code is kept. */
-function outcomeOf({ command = '', responseCode }: SmtpFailure): Outcome<never> {
-  if (!responseCode) return UNKNOWN;
-  const aboutThisMessage =
-    ['RCPT TO', 'DATA'].includes(command) && !OUR_SETTINGS_AT_FAULT.includes(responseCode);
-  return refused(
-    `The mail server answered ${responseCode} to ${command}`,
-    aboutThisMessage && responseCode >= 500,
-  );
-}
-
-/** A message that waited too long for a connection is being retried already, and must not go out twice. */
-function readableUntil(deadline: number, message: Uint8Array): Readable {
-  return new Readable({
-    read() {
-      if (Date.now() > deadline) return void this.destroy(new Error('The deadline has passed'));
-      this.push(message);
-      this.push(null);
-    },
-  });
-}
-
-async function connect(url: string): Promise<Transporter> {
+async function connect(smtpUrl: string): Promise<Transporter> {
   const { createTransport } = await import('nodemailer');
-  // The job queue does the retrying.
-  return createTransport({ url, pool: true, maxRequeues: 0, ...TIMEOUTS_MS });
+  const { ordinary, urgent } = mailsAtOnce(smtpUrl);
+  const { hostname, username, password } = new URL(smtpUrl);
+  const passwordLeavesThisHost = (username !== '' || password !== '') && !LOOPBACK.test(hostname);
+  return createTransport({
+    url: smtpUrl,
+    pool: true,
+    maxConnections: ordinary + urgent,
+    // The job queue does the retrying.
+    maxRequeues: 0,
+    ...TIMEOUTS_MS,
+    ...(passwordLeavesThisHost && ONLY_ENCRYPTED),
+  });
 }
 
 export function smtpMailer({ smtpUrl, from, encode, log }: Parts): Mailer {
@@ -60,17 +43,19 @@ export function smtpMailer({ smtpUrl, from, encode, log }: Parts): Mailer {
     calls: {
       async sendMail(mail, deadline) {
         transport ??= connect(smtpUrl);
-        const [server, message] = await Promise.all([transport, encode(mail)]);
+        const [server, raw] = await Promise.all([transport, encode(mail)]);
+        // Past its deadline a mail is being retried already, and must not go out twice.
+        const msLeft = deadline - Date.now();
+        if (msLeft <= 0) return UNKNOWN;
+        const message = { envelope: { from, to: mail.to }, raw: Buffer.from(raw) };
         try {
-          await server.sendMail({ envelope: { from, to: mail.to }, raw: readableUntil(deadline, message) });
+          await server.sendMail({ ...message, signal: AbortSignal.timeout(msLeft) });
           return done(null);
         } catch (error) {
-          const { code, command, responseCode } = error as SmtpFailure;
-          log.warn(
-            { mailId: mail.id, code, command, responseCode },
-            'The mail server did not take an e-mail',
-          );
-          return outcomeOf({ command, responseCode });
+          const failure = error as SmtpFailure;
+          const { code, command, responseCode } = failure;
+          log.warn({ mailId: mail.id, code, command, responseCode }, logLineOf(failure));
+          return outcomeOf(failure);
         }
       },
     },

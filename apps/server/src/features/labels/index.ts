@@ -2,6 +2,7 @@ import { labelRoutes } from '@luggage/core';
 import type { FastifyReply } from 'fastify';
 import { implement } from '../../http/endpoint';
 import type { Feature } from '../feature';
+import { inTurn } from './download-turns';
 import { ownedLabel, printAll, printOne, type NamedPdf } from './label-files';
 import { renderCounterCode, renderPicture } from './printer';
 import { resendLabels, TooSoon } from './resend';
@@ -15,13 +16,15 @@ function named(reply: FastifyReply, { name, pdf }: NamedPdf): Uint8Array {
 export const labelsFeature: Feature = {
   endpoints: implement(labelRoutes, {
     getLabel: async (services, { user, params, query, reply }) =>
-      named(reply, await printOne(services, user.id, params.id, query.paper)),
+      named(reply, await inTurn(user.id, () => printOne(services, user.id, params.id, query.paper))),
     getTripLabels: async (services, { user, params, query, reply }) =>
-      named(reply, await printAll(services, user.id, params.id, query.paper)),
-    getLabelPicture: async (services, { user, params }) =>
-      renderPicture((await ownedLabel(services, user.id, params.id)).pdf),
-    getCounterCode: async (services, { user, params }) =>
-      renderCounterCode((await ownedLabel(services, user.id, params.id)).trackingNumber),
+      named(reply, await inTurn(user.id, () => printAll(services, user.id, params.id, query.paper))),
+    getLabelPicture: (services, { user, params }) =>
+      inTurn(user.id, async () => renderPicture((await ownedLabel(services, user.id, params.id)).pdf)),
+    getCounterCode: (services, { user, params }) =>
+      inTurn(user.id, async () =>
+        renderCounterCode((await ownedLabel(services, user.id, params.id)).trackingNumber),
+      ),
     resendLabels: (services, { user, params, reply }) =>
       resendLabels(services, user.id, params.id).catch((error: unknown) => {
         if (error instanceof TooSoon) reply.header('retry-after', error.waitSeconds);

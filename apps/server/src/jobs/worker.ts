@@ -1,0 +1,65 @@
+import type { Background } from './background';
+import type { Job } from './queues';
+
+interface WorkerParts {
+  name: string;
+  atOnce: number;
+  background: Background;
+  /** With `early`, also jobs whose wait is not over. */
+  take(count: number, early: boolean): Promise<Job[]>;
+  perform(job: Job): Promise<void>;
+}
+
+/** Keeps a queue's slots full. pg-boss's own workers pause between batches, and fail a batch as one. */
+export class Worker {
+  private readonly running = new Set<Promise<unknown>>();
+  private fetching: Promise<unknown> | null = null;
+  private moreWaiting = false;
+  private toTakeEarly = 0;
+
+  constructor(private readonly parts: WorkerParts) {}
+
+  wake(): void {
+    this.moreWaiting = true;
+    this.pump();
+  }
+
+  /** Runs the first `count` jobs now, whatever their wait. One that fails goes to the back, so each runs once. */
+  async runEarly(count: number): Promise<void> {
+    await this.fetching;
+    this.toTakeEarly = count;
+    this.wake();
+    while (this.fetching || this.running.size > 0) await Promise.all([this.fetching, ...this.running]);
+  }
+
+  private pump(): void {
+    const { name, atOnce, background } = this.parts;
+    if (!this.moreWaiting || this.fetching || background.stopping || this.running.size >= atOnce) return;
+    this.moreWaiting = false;
+    this.fetching = background
+      .run(`Fetching ${name}`, () => this.fillSlots())
+      .then(() => {
+        this.fetching = null;
+        this.pump();
+      });
+  }
+
+  private async fillSlots(): Promise<void> {
+    const { parts, running } = this;
+    const early = this.toTakeEarly > 0;
+    const wanted = Math.min(parts.atOnce - running.size, early ? this.toTakeEarly : Infinity);
+    const jobs = await parts.take(wanted, early);
+    const gotAll = jobs.length === wanted;
+    if (early) this.toTakeEarly = gotAll ? this.toTakeEarly - wanted : 0;
+    this.moreWaiting ||= gotAll;
+    for (const job of jobs) {
+      const task: Promise<void> = parts.background
+        .run(`Job ${parts.name}`, () => parts.perform(job))
+        .then(() => {
+          running.delete(task);
+          this.pump();
+        });
+      running.add(task);
+    }
+  }
+}
