@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Database } from '../db/database';
 import { Refusal } from '../errors';
+import { SEND_LIMIT_MS } from './mail';
 import { UNKNOWN, type Outcome, type ProviderCall } from './outcome';
 
 /** A provider's calls as use cases see them: they end by their deadline, and in an outcome. */
@@ -17,6 +18,11 @@ const LOOK_UPS = new Set(['quote', 'pickupOptions', 'findLocations', 'track', 'l
 const LOOK_UP_MS = 6_000;
 const CHANGE_MS = 20_000;
 
+function limitOf(call: string): number {
+  if (call === 'sendMail') return SEND_LIMIT_MS;
+  return LOOK_UPS.has(call) ? LOOK_UP_MS : CHANGE_MS;
+}
+
 export function mapCalls<Mapped>(
   calls: object,
   wrap: (name: string, call: AnyCall) => Mapped,
@@ -26,7 +32,7 @@ export function mapCalls<Mapped>(
 
 export function guard<Calls extends object>(calls: Calls, db: Database, log: Logger): Guarded<Calls> {
   return mapCalls(calls, (name, call) => {
-    const limitMs = LOOK_UPS.has(name) ? LOOK_UP_MS : CHANGE_MS;
+    const limitMs = limitOf(name);
     return async (request: object) => {
       // A rollback cannot take back what a provider did, and a slow provider would hold our locks.
       if (db.inTransaction()) throw new Error(`${name} was called inside a transaction`);

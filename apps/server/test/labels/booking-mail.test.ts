@@ -2,9 +2,6 @@ import { formatCents } from '@luggage/core';
 import { isNull } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { staffTasks } from '../../src/staff-queue/tables';
-import { deliverMail } from '../../src/mail/delivery';
-import { mails } from '../../src/mail/tables';
-import { labelsMail } from '../../src/features/labels/trip-mails';
 import { useServer } from '../support/server';
 import { BOX, boxes, DROPOFF, MIAMI } from '../support/travellers';
 import { barcodesIn, barcodesInPicture, textIn } from './barcodes';
@@ -153,14 +150,13 @@ describe('delivery', () => {
     expect(await openFlags(trip)).toEqual([]);
   });
 
-  test('flags a mail whose retries have run out', async () => {
+  test('flags a mail that has been refused for a week', async () => {
     const traveller = await server.traveller();
     smtp.refuse.recipient = 451;
     const trip = await traveller.book();
-    const { id } = (await server.services.db.orm.select().from(mails)).find(
-      (mail) => mail.subjectId === trip.id,
-    );
-    await deliverMail(server.services, [labelsMail], { id, tries: 23, lastTry: true });
+    for (let day = 1; day < 7; day++) await later(86_400);
+    expect((await traveller.trip(trip.id)).labelMail.state).toBe('sending');
+    await later(2 * 86_400);
     await mailState(traveller, trip, 'failed');
     expect(await openFlags(trip)).toMatchObject([{ reason: expect.stringContaining('451') }]);
   });

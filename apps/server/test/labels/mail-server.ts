@@ -3,13 +3,20 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { inboxes } from '../support/inboxes';
 
-const refusal = (responseCode) => responseCode && Object.assign(new Error('No'), { responseCode });
+/** From a code, or from a whole reply such as `550 5.7.1 Relaying denied`. */
+function refusal(reply) {
+  if (!reply) return undefined;
+  return Object.assign(new Error(`${reply}`.slice(4) || 'No'), { responseCode: parseInt(reply) });
+}
 
 /** A real SMTP server on loopback. Set a code in `refuse` to have that step answered with it. */
-export async function startMailServer() {
+export async function startMailServer(options = {}) {
   const received = [];
   inboxes.push(received);
   const refuse = { signIn: 0, sender: 0, recipient: 0, message: 0 };
+  const signIns = [];
+  /** Replace `before` to keep the sender waiting for the answer to a message that has arrived. */
+  const answering = { before: async (_mail) => {} };
   let server;
   let port = 0;
 
@@ -19,7 +26,11 @@ export async function startMailServer() {
       allowInsecureAuth: true,
       disableReverseLookup: true,
       closeTimeout: 20,
-      onAuth: (auth, _, answer) => answer(refusal(refuse.signIn), { user: auth.username }),
+      ...options,
+      onAuth({ username, password }, { secure }, answer) {
+        signIns.push({ password, secure });
+        answer(refusal(refuse.signIn), { user: username });
+      },
       onMailFrom: (_, __, answer) => answer(refusal(refuse.sender)),
       onRcptTo: (_, __, answer) => answer(refusal(refuse.recipient)),
       async onData(stream, { envelope }, answer) {
@@ -28,9 +39,12 @@ export async function startMailServer() {
         // The sender hung up part-way.
         if (!mail) return;
         if (!refuse.message) received.push({ ...mail, recipients });
+        await answering.before(mail);
         answer(refusal(refuse.message));
       },
     });
+    // A client that distrusts the certificate hangs up.
+    server.on('error', () => {});
     await once(server.listen(port, '127.0.0.1'), 'listening');
     port = server.server.address().port;
   }
@@ -39,7 +53,9 @@ export async function startMailServer() {
   return {
     url: `smtp://user:secret@127.0.0.1:${port}`,
     received,
+    signIns,
     refuse,
+    answering,
     start,
     stop: () => new Promise((resolve) => server.close(resolve)),
   };

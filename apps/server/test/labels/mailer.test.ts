@@ -1,10 +1,11 @@
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createMailer } from '../../src/adapters/mail';
 import { layOut } from '../../src/mail/layout';
+import { selfSignedCertificate } from '../support/certificate';
 import { startMailServer } from './mail-server';
 
 const HARD = '<b>Zoë</b> "林" &amp;\r\nBcc: other@example.com\n.\nend';
@@ -38,8 +39,8 @@ async function mailerFor(smtpUrl) {
   };
 }
 
-async function mailServer() {
-  const server = await startMailServer();
+async function mailServer(options?) {
+  const server = await startMailServer(options);
   onTestFinished(server.stop);
   return server;
 }
@@ -58,7 +59,45 @@ test('without a mail server, a message is one file however often it is sent, unt
   expect(await readdir(folder)).toEqual([]);
 });
 
+test('a failed write leaves no draft, and the draft of a process that died is forgotten with its mail', async () => {
+  const { mailer, folder, send } = await mailerFor(undefined);
+  await mkdir(join(folder, 'first.eml', 'in-the-way'), { recursive: true });
+  await expect(send()).rejects.toThrow();
+  expect(await readdir(folder)).toEqual(['first.eml']);
+
+  await rm(join(folder, 'first.eml'), { recursive: true });
+  for (const name of ['.first.1234.tmp', '.second.1234.tmp']) await writeFile(join(folder, name), 'Maya');
+  await mailer.forget(['first']);
+  expect(await readdir(folder)).toEqual(['.second.1234.tmp']);
+});
+
 describe('over SMTP', () => {
+  test.each(['', '?ignoreTLS=true&requireTLS=false&opportunisticTLS=true'])(
+    'the password goes in clear text only to loopback (options: "%s")',
+    async (options) => {
+      const server = await mailServer();
+      // This address reaches the same server, but is not a loopback one.
+      const { send, logged } = await mailerFor(server.url.replace('127.0.0.1', '0.0.0.0') + options);
+      expect(await send()).toMatchObject({ state: 'refused', final: false });
+      expect([server.signIns, server.received]).toEqual([[], []]);
+      expect(logged).toEqual([[expect.anything(), expect.stringContaining('offers no encryption')]]);
+    },
+  );
+
+  test('a self-signed certificate gets one line that says what to do, and once trusted it carries mail', async () => {
+    const { key, cert } = selfSignedCertificate();
+    const server = await mailServer({ key, cert, disabledCommands: [] });
+    const { send, logged } = await mailerFor(server.url);
+    expect(await send()).toEqual({ state: 'unknown' });
+    expect(logged).toEqual([[expect.anything(), expect.stringContaining('NODE_EXTRA_CA_CERTS')]]);
+
+    const trusting = await mailerFor(
+      `${server.url.replace('127.0.0.1', '0.0.0.0')}?tls.servername=localhost&tls.ca=${encodeURIComponent(cert)}`,
+    );
+    expect(await trusting.send()).toMatchObject({ state: 'done' });
+    expect(server.signIns).toEqual([{ password: 'secret', secure: true }]);
+  });
+
   test('text stays text in the subject, the body and a file name', async () => {
     const server = await mailServer();
     expect(await (await mailerFor(server.url)).send()).toMatchObject({ state: 'done' });
@@ -86,11 +125,21 @@ describe('over SMTP', () => {
     ['recipient', 530, false],
     ['sender', 553, false],
     ['signIn', 535, false],
-  ])('%s refused with %i: final is %s', async (step, code, final) => {
+    ['recipient', '554 5.7.1 <maya@example.com>: Relay access denied', false],
+    ['recipient', '550 relay not permitted', false],
+    ['message', '550 5.4.5 Daily user sending limit exceeded', false],
+    ['message', '550 5.7.26 Unauthenticated mail is not accepted', false],
+    ['recipient', '550 5.1.1 User unknown in relay recipient table', true],
+    ['recipient', '550 No mailbox <maya@relay.example.com>', true],
+  ])('%s refused with %s: final is %s', async (step, code, final) => {
     const server = await mailServer();
     server.refuse[step] = code;
     const { send, logged } = await mailerFor(server.url);
-    expect(await send()).toEqual({ state: 'refused', final, reason: expect.stringContaining(`${code}`) });
+    expect(await send()).toEqual({
+      state: 'refused',
+      final,
+      reason: expect.stringContaining(`${parseInt(code)}`),
+    });
     expect(JSON.stringify(logged)).not.toMatch(/maya|secret/);
   });
 });
