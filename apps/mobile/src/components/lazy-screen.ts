@@ -1,4 +1,5 @@
 import { type ComponentType, createElement, lazy, useState } from 'react';
+import { reloadIfOutdated } from '../device/new-version';
 
 const loaders: (() => Promise<unknown>)[] = [];
 
@@ -7,7 +8,12 @@ export function lazyScreen(load: () => Promise<ComponentType>): ComponentType {
   let loaded: ComponentType | undefined;
   const loadAndKeep = async (): Promise<{ default: ComponentType }> => ({ default: (loaded = await load()) });
   loaders.push(loadAndKeep);
-  const loading = lazy(loadAndKeep);
+  const loading = lazy(() =>
+    loadAndKeep().catch(async () => {
+      await reloadIfOutdated();
+      return loadAndKeep();
+    }),
+  );
   // `lazy` suspends even when the code is here, and React then shows the placeholder for 300 ms.
   return function LazyScreen() {
     const [screen] = useState(() => loaded ?? loading);

@@ -38,7 +38,7 @@ describe.runIf(POSTGRES_URL)('the process', () => {
     let output = '';
     npx.stdout.on('data', (chunk) => (output += chunk));
     await expect.poll(() => output).toContain('Mail:');
-    const health = `${/http:\S+/.exec(output)[0]}/api/health`;
+    const health = `${/http:\/\/localhost:\d+/.exec(output)[0]}/api/health`;
     expect((await fetch(health)).status).toBe(200);
 
     npx.kill('SIGTERM');
