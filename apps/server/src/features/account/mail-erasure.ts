@@ -30,6 +30,7 @@ export async function eraseMails(services: Services, userId: string): Promise<{ 
     .returning({ id: mails.id, status: mails.status });
   const unsent = erased.filter(({ status }) => status !== 'sent').map(({ id }) => id);
   await jobs.drop('send-mail', unsent);
+  await jobs.drop('send-urgent-mail', unsent);
   const forgetAt = addMinutes(clock.now(), STRAY_MAIL_MINUTES);
   if (unsent.length > 0) await db.orm.insert(strayMails).values(unsent.map((id) => ({ id, forgetAt })));
   await mailer.forget(erased.map(({ id }) => id));

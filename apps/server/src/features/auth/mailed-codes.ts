@@ -43,6 +43,7 @@ function codeOf({ secret }: Services, id: string): string {
 export const codeMail: MailKind<{ codeId: string }> = {
   name: 'account code',
   subjectKind: 'account',
+  urgent: true,
   async compose(services, { data }) {
     const [row] = await services.db.orm.select().from(mailedCodes).where(eq(mailedCodes.id, data.codeId));
     if (!row) return null;
