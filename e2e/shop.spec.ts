@@ -53,6 +53,8 @@ test('a mixed cart survives a reload, is bought with a promo code, and half of i
   await expect(page.getByText('Apply your promo code first')).toBeVisible();
   await page.getByTestId('cart-promo').press('Enter');
   await expect(page.getByTestId('due-later')).toHaveText('$260.00');
+  const lines = /^(order-total|due-in-stock|due-deposit|due-now)$/;
+  await expect(page.getByTestId(lines)).toHaveText(['$628.20', '$268.20', '$100.00', '$368.20']);
   await checkView(page, 'shop-checkout');
 
   await page.getByRole('radio', { name: /Low-limit/ }).click();
@@ -77,6 +79,8 @@ test('a mixed cart survives a reload, is bought with a promo code, and half of i
   await checkView(page, 'orders-cancel');
   await page.getByTestId('cancel-order-dialog-confirm').click();
   await expect(preorder.getByTestId('order-status')).toHaveText('Refunded');
+  await expect(preorder.getByTestId(/^order-(paid|refund)$/)).toHaveText(['$100.00', '−$100.00']);
+  await checkView(page, 'orders-refunded');
   expect(await paymentsSince(server, before)).toEqual([
     { amountCents: 36_820, refundedCents: 0, state: 'declined' },
     { amountCents: 36_820, refundedCents: 10_000, state: 'captured' },
@@ -111,4 +115,31 @@ test('a stored cart tells of a changed price, and leaves out a withdrawn product
   await page.getByRole('button', { name: 'Check out' }).click();
   await page.getByRole('button', { name: 'Pay $24.00' }).click();
   await expect(page.getByTestId('order-status')).toHaveText('Paid');
+});
+
+test('a code that is used up at the last moment leaves no error behind once it is removed', async ({
+  page,
+  server,
+  traveller,
+}) => {
+  const code = `LAST${traveller.user.id.slice(-6).toUpperCase()}`;
+  const promo = { code, amountOffCents: 400, appliesTo: 'shop', validUntil: '2030-01-01', maxUses: 1 };
+  await server.sandbox.call('addPromo', { body: promo });
+  await page.getByRole('tab', { name: 'Shop' }).click();
+  await page.getByTestId('product-AC-SCALE').click();
+  await page.getByRole('button', { name: 'Add to cart' }).click();
+  await page.getByRole('button', { name: 'View cart' }).click();
+  await page.getByRole('button', { name: 'Check out' }).click();
+  await page.getByTestId('cart-promo').fill(code);
+  const priced = page.waitForRequest((request) => !!request.postData()?.includes(code));
+  await page.getByRole('button', { name: 'Apply code' }).click();
+  await expect(page.getByTestId('due-now')).toHaveText('$20.00');
+
+  const payment = { paymentMethodRef: 'test_card', expectedTotalCents: 2_000 };
+  await traveller.call('placeOrder', { body: { ...(await priced).postDataJSON(), ...payment } });
+  await page.getByRole('button', { name: 'Pay $20.00' }).click();
+  await expect(page.getByTestId('refusal')).toBeVisible();
+  await page.getByRole('button', { name: 'Remove code' }).click();
+  await expect(page.getByTestId('due-now')).toHaveText('$24.00');
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });

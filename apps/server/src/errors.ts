@@ -36,3 +36,11 @@ export function signedOut(): Refusal {
 
 /** Something that whoever runs the program can mend. It is printed without a stack. */
 export class SetupProblem extends Error {}
+
+export function keyReused(): Refusal {
+  return new Refusal(
+    422,
+    'idempotency_key_reused',
+    'This Idempotency-Key was already used for a different request',
+  );
+}

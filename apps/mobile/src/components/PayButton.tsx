@@ -5,7 +5,7 @@ import { useOnline } from '../data/connection';
 import type { Failure } from '../data/failure';
 import { Button } from '../kit/Button';
 import { FailureNotice } from './FailureNotice';
-import { useReadyForTap } from './tap-guard';
+import { useReadyForTap } from '../kit/tap-guard';
 
 interface Props {
   /** What a tap charges or refunds, once that is known. */

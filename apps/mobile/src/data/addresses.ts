@@ -5,6 +5,7 @@ import { everyPage, request } from './endpoints';
 import { mutationHook, queryHook } from './hooks';
 import type { AddressPurpose } from './navigation';
 import { addressPicked } from './picked-address';
+import { repeatable } from './repeatable';
 import { type AppState, useAppDispatch, useAppSelector } from './store';
 
 export const addressListApi = api.injectEndpoints({
@@ -53,7 +54,7 @@ const addressesApi = api.injectEndpoints({
 });
 
 export const useAddresses = queryHook(addressListApi.useListAddressesQuery);
-export const useAddAddress = mutationHook(addressesApi.useAddAddressMutation);
+export const useAddAddress = repeatable(mutationHook(addressesApi.useAddAddressMutation));
 export const useEditAddress = mutationHook(addressesApi.useEditAddressMutation);
 export const useMakeAddressDefault = mutationHook(addressesApi.useMakeAddressDefaultMutation);
 export const useRemoveAddress = mutationHook(addressesApi.useRemoveAddressMutation);

@@ -2,6 +2,7 @@ import type { OwnedBag } from '@luggage/core';
 import { api } from './api';
 import { everyPage, request } from './endpoints';
 import { mutationHook, queryHook } from './hooks';
+import { repeatable } from './repeatable';
 
 export const bagsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -30,6 +31,6 @@ const quantityApi = api.injectEndpoints({
 
 export const useOwnedBags = queryHook(bagsApi.useListOwnedBagsQuery);
 export const useProducts = queryHook(bagsApi.useListProductsQuery);
-export const useAddOwnedBag = mutationHook(bagsApi.useAddOwnedBagMutation);
+export const useAddOwnedBag = repeatable(mutationHook(bagsApi.useAddOwnedBagMutation));
 export const useSetOwnedBagQuantity = mutationHook(quantityApi.useSetOwnedBagQuantityMutation);
 export const useRemoveOwnedBag = mutationHook(bagsApi.useRemoveOwnedBagMutation);

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Stack } from './Stack';
+import { useReadyForTap } from './tap-guard';
 import { Text } from './Text';
 import { color, corner, space } from './tokens';
 
@@ -11,6 +12,7 @@ interface Props extends OverlayProps {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
+  /** It refunds or deletes, so the second half of a double tap cannot confirm it. */
   destructive?: boolean;
   busy?: boolean;
 }
@@ -27,7 +29,8 @@ export function Dialog(props: Props): ReactElement {
     children,
     ...overlay
   } = props;
-  const { title, testID, onClose } = overlay;
+  const { visible, title, testID, onClose } = overlay;
+  const ready = useReadyForTap(visible ? message : null);
   return (
     <Overlay {...overlay} align="center">
       <ScrollView
@@ -45,6 +48,7 @@ export function Dialog(props: Props): ReactElement {
             kind={destructive ? 'destructive' : 'filled'}
             label={confirmLabel}
             busy={busy}
+            disabled={destructive && !ready}
             onPress={onConfirm}
             testID={`${testID}-confirm`}
           />

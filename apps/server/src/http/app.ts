@@ -16,6 +16,7 @@ import type { Endpoint } from './endpoint';
 import { acceptJsonOnly, readInput } from './input';
 import { sendProblem } from './problems';
 import { addSecurityHeaders, limitRequestRate, shedLoad } from './protections';
+import { answerOnce } from './repeats';
 import { withServiceRoutes } from './service-routes';
 import { serveWebApp } from './web';
 
@@ -30,12 +31,12 @@ function addEndpoints(api: FastifyInstance, services: Services, endpoints: Endpo
       handler: unlessOverloaded(async (request, reply) => {
         reply.header('cache-control', 'no-store');
         const user = await admit(services, route, request);
-        const answer = await endpoint.handle(services, {
-          ...readInput(route, request),
-          user,
-          request,
-          reply,
-        });
+        const input = readInput(route, request);
+        const key = input.idempotencyKey;
+        const handle = (): Promise<unknown> => endpoint.handle(services, { ...input, user, request, reply });
+        const answer = await (route.repeatable && key && user
+          ? answerOnce(services, { userId: user.id, key, asked: [endpoint.name, input] }, handle)
+          : handle());
         if (typeof route.response === 'string') reply.type(route.response);
         return answer;
       }),

@@ -30,12 +30,20 @@ function readParams(schema: z.ZodType, request: FastifyRequest): unknown {
   throw notFound('id');
 }
 
-export function readInput(route: RouteSpec, request: FastifyRequest): object {
+interface Input {
+  params: unknown;
+  query: unknown;
+  body: unknown;
+  idempotencyKey: string | undefined;
+}
+
+export function readInput(route: RouteSpec, request: FastifyRequest): Input {
+  const hasKey = route.keyed ?? (route.repeatable && 'idempotency-key' in request.headers);
   return {
     params: route.params && readParams(route.params, request),
     query: route.query && parsed(route.query, request.query),
     body: route.body && parsed(route.body, request.body ?? {}),
-    idempotencyKey: route.keyed && readKey(request),
+    idempotencyKey: hasKey ? readKey(request) : undefined,
   };
 }
 

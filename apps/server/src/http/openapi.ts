@@ -29,7 +29,7 @@ function operation(name: string, route: RouteSpec): object {
   const key = {
     name: 'Idempotency-Key',
     in: 'header',
-    required: true,
+    required: !route.repeatable,
     schema: { type: 'string', maxLength: 255 },
   };
   return {
@@ -40,7 +40,7 @@ function operation(name: string, route: RouteSpec): object {
     parameters: [
       ...parameters(route.params, 'path'),
       ...parameters(route.query, 'query'),
-      ...(route.keyed ? [key] : []),
+      ...(route.keyed || route.repeatable ? [key] : []),
     ],
     requestBody: route.body && { required: true, content: json(jsonSchema(route.body, 'input')) },
     responses: {

@@ -108,6 +108,7 @@ export const addressRoutes = {
     path: '/addresses',
     summary: 'Save an address',
     access: 'user',
+    repeatable: true,
     body: addressBody,
     response: savedAddressSchema,
   },

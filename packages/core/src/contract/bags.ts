@@ -57,6 +57,7 @@ export const bagRoutes = {
     path: '/my-bags',
     summary: 'Record owned bags; a model already listed has its quantity raised',
     access: 'user',
+    repeatable: true,
     body: z.object({ bagModelId: id, quantity }),
     response: ownedBagSchema,
   },

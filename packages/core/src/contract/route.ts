@@ -15,6 +15,8 @@ export interface RouteSpec {
   body?: z.ZodType;
   /** Takes an `Idempotency-Key` header, and answers 202 while the work goes on. */
   keyed?: true;
+  /** Takes an optional `Idempotency-Key`. A repeat with the same key gets the first answer, and saves nothing more. */
+  repeatable?: true;
   /** The schema of a JSON answer, or the media type of a file. */
   response: z.ZodType | `${'application' | 'image' | 'text'}/${string}`;
 }
@@ -26,7 +28,8 @@ type Part = 'params' | 'query' | 'body';
 /** What a caller passes. */
 export type RouteInput<Route extends RouteSpec> = {
   [P in Part as Route[P] extends z.ZodType ? P : never]: z.input<Route[P]>;
-} & (Route['keyed'] extends true ? { idempotencyKey: string } : unknown);
+} & (Route['keyed'] extends true ? { idempotencyKey: string } : unknown) &
+  (Route['repeatable'] extends true ? { idempotencyKey?: string } : unknown);
 
 /** What a handler gets, checked and tidied. */
 export type ParsedInput<Route extends RouteSpec> = {

@@ -13,7 +13,7 @@ import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
 import { color, space } from '../../kit/tokens';
 import { OrderLines } from '../../components/OrderLines';
-import { ORDER_CHIPS, orderNews } from './order-words';
+import { ORDER_CHIPS, describeOrderStatus } from './order-status';
 import { OrderFacts } from './OrderFacts';
 
 export function OrderCard({ order, onCancel }: { order: Order; onCancel: () => void }): ReactElement {
@@ -31,7 +31,7 @@ export function OrderCard({ order, onCancel }: { order: Order; onCancel: () => v
         <StateChip {...ORDER_CHIPS[order.status]} testID="order-status" />
       </Stack>
       <OrderLines lines={order.lines} />
-      <Text>{orderNews(order)}</Text>
+      <Text>{describeOrderStatus(order)}</Text>
       {order.status === 'balance_due' && (
         <Button
           label="Pay balance"

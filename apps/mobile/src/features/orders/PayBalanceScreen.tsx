@@ -1,9 +1,8 @@
-import { formatCents, PAYMENT_METHODS } from '@luggage/core';
+import { PAYMENT_METHODS } from '@luggage/core';
 import { type ReactElement, useState } from 'react';
 import { useKeyedCall } from '../../data/keyed-call';
 import { useAppNavigation, useParams } from '../../data/navigation';
 import { useOrder } from '../../data/orders';
-import { AmountLine } from '../../kit/AmountLine';
 import { Card } from '../../kit/Card';
 import { Notice } from '../../kit/Notice';
 import { CheckingNotice } from '../../components/CheckingNotice';
@@ -12,7 +11,7 @@ import { OrderLines } from '../../components/OrderLines';
 import { PayButton } from '../../components/PayButton';
 import { PaymentMethodChooser } from '../../components/PaymentMethodChooser';
 import { Screen } from '../../components/Screen';
-import { orderNews } from './order-words';
+import { describeOrderStatus } from './order-status';
 import { OrderFacts } from './OrderFacts';
 
 export function PayBalanceScreen(): ReactElement {
@@ -57,14 +56,11 @@ export function PayBalanceScreen(): ReactElement {
         {(order) => (
           <>
             {dueCents === undefined && (
-              <Notice kind="info" title="No balance is due" message={orderNews(order)} />
+              <Notice kind="info" title="No balance is due" message={describeOrderStatus(order)} />
             )}
             <Card>
               <OrderLines lines={order.lines} />
               <OrderFacts order={order} />
-              {dueCents !== undefined && (
-                <AmountLine total label="Balance due" value={formatCents(dueCents)} testID="balance-due" />
-              )}
             </Card>
             {dueCents !== undefined && (
               <PaymentMethodChooser value={method} onChange={setMethod} disabled={paying} />

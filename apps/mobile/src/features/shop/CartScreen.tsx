@@ -5,12 +5,14 @@ import { useAppNavigation } from '../../data/navigation';
 import { useAppSelector } from '../../data/store';
 import { AmountLine } from '../../kit/AmountLine';
 import { Button } from '../../kit/Button';
+import { Rule } from '../../kit/Rule';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { linesOnSale } from './cart-lines';
 import { CartItem } from './CartItem';
+import { DueLines } from './DueLines';
 import { EmptyCart } from './EmptyCart';
 
 export function CartScreen(): ReactElement {
@@ -50,10 +52,8 @@ export function CartScreen(): ReactElement {
       {canBuy && (
         <Stack gap="sm">
           <AmountLine label="Items" value={formatCents(price.subtotalCents)} />
-          {price.dueLaterCents > 0 && (
-            <AmountLine label="Due before your pre-order ships" value={formatCents(price.dueLaterCents)} />
-          )}
-          <AmountLine total label="Due now" value={formatCents(price.dueNowCents)} testID="cart-due-now" />
+          {price.orders.some((order) => order.preorder) && <Rule />}
+          <DueLines price={price} testID="cart-due" />
           <Text variant="note">Tax and promo codes come at checkout.</Text>
         </Stack>
       )}

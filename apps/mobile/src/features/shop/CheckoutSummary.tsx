@@ -8,6 +8,7 @@ import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { OrderLines } from '../../components/OrderLines';
 import { OrderSums } from '../../components/OrderSums';
+import { DueLines } from './DueLines';
 
 function headingOf({ preorder, estShipDate }: OrderAmounts): string {
   if (!preorder) return 'In stock';
@@ -35,15 +36,11 @@ export function CheckoutSummary({
         <OrderSums sums={price} promoCode={promoCode} />
         {price.orders.some((order) => order.preorder) && (
           <>
-            <AmountLine label="Order total" value={formatCents(price.totalCents)} />
-            <AmountLine
-              label="Due before your pre-order ships"
-              value={formatCents(price.dueLaterCents)}
-              testID="due-later"
-            />
+            <AmountLine label="Order total" value={formatCents(price.totalCents)} testID="order-total" />
+            <Rule />
           </>
         )}
-        <AmountLine total label="Due now" value={formatCents(price.dueNowCents)} testID="due-now" />
+        <DueLines price={price} testID="due" />
       </Card>
       <Text variant="note">Your receipt goes to {email}.</Text>
     </Stack>

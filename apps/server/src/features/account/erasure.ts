@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { attempts } from '../../checkout/tables';
+import { keptAnswers } from '../../http/tables';
 import type { Services } from '../../services';
 import { knownNetworks, mailedCodes } from '../auth/tables';
 import { signIns, users } from '../../users/tables';
@@ -11,7 +12,7 @@ import { eraseOrders } from '../shop/erasure';
 import { eraseTrips } from '../trips/erasure';
 import { eraseMails } from './mail-erasure';
 
-const USERS_OWN = [addresses, ownedBags, signIns, knownNetworks, mailedCodes, passkeys, passkeyHandoffs];
+const USERS_OWN = [keptAnswers, addresses, ownedBags, signIns, knownNetworks, mailedCodes, passkeys, passkeyHandoffs];
 const ACCOUNTS_PER_SWEEP = 100;
 
 /** Parcels, labels and scans go with their trip. Payments, orders and the blanked user stay: they name nobody. */

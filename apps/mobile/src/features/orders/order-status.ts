@@ -13,7 +13,7 @@ export const ORDER_CHIPS: Record<OrderStatus, Chip> = {
 };
 
 /** Where the order stands, and what comes next. */
-export function orderNews(order: Order): string {
+export function describeOrderStatus(order: Order): string {
   const balance = formatCents(order.balanceCents);
   const paid = formatCents(order.paidCents);
   if (order.activity) return 'Your payment is going through.';
