@@ -117,7 +117,8 @@ test('double-tapping every main button of the shop charges only what was asked f
   await expect(page.getByTestId('order-status')).toHaveText('Deposit paid');
 
   const [order] = (await traveller.call('listOrders')).items;
-  const staff = await server.staff();
+  const staff = await server.traveller();
+  await server.sandbox.call('grantStaff', { body: { email: staff.email } });
   await staff.call('requestBalance', { params: { id: order.id } });
   await shown(page, 'refresh').click();
   await doubleTap(page, 'pay-balance', 'pay-balance-now');
