@@ -219,13 +219,13 @@ test('an open trip payment can be left, is given up after a minute, and names a 
 
   await server.fault({ call: 'pickupOptions', mode: 'fail', times: 100 });
   await wizard.pay();
-  await expect(get('retry-banner')).toContainText('The carrier isn’t answering');
+  await expect(shown(page, 'retry-banner')).toContainText('The carrier isn’t answering');
   await checkView(page, 'booking-review-carrier-down');
   await server.sandbox.call('clearFaults');
   await page.clock.fastForward(60_000);
   await expect(get('continue-Review')).toBeEnabled();
   expect(await payments()).toEqual([]);
-  await tap('retry-banner-action');
+  await shown(page, 'retry-banner-action').click();
   await wizard.booked();
   expect(await payments()).toEqual([['captured', total]]);
 });
