@@ -1,3 +1,4 @@
+import { formatCents } from '@luggage/core';
 import { BOSTON, MIAMI } from '../apps/server/test/support/travellers';
 import { expect, resume, test } from './support/fixtures';
 import { checkSizes, checkView } from './support/views';
@@ -20,7 +21,9 @@ test('a golfer ships to a resort, and back in at most 8 taps', async ({ page, tr
   await wizard.addBag('golf', { weightLb: '42' });
   await wizard.leave('Bags');
   await wizard.leave('Collection');
-  await expect(get('rate-ground')).toContainText(/Recommended.*days to spare/);
+  await expect(get('rate-ground')).toContainText('Recommended');
+  await expect(get('details-ground')).toContainText(/business days? to spare/);
+  await tap('details-ground');
   await expect(get('saving-tips')).toContainText('Golf clubs: shipping in a cardboard box saves $');
   await wizard.leave('Rates');
   await wizard.pay();
@@ -81,6 +84,7 @@ test('a student drops off eight equal boxes with a promo code', async ({ page, t
   await wizard.leave('Bags');
   await tap('collection-method-dropoff');
   await wizard.leave('Collection');
+  await tap('details-ground');
   await expect(get('saving-tips')).toContainText(/Every bag: 3 lb lighter .*saves \$[\d.]+ in all/);
   await wizard.leave('Rates');
   await wizard.applyPromo('welcome10');
@@ -110,19 +114,20 @@ test('a cruise passenger in Seattle gets her bags to Miami by Friday', async ({ 
   await tap('pickup-day-2027-03-11');
   await wizard.leave('Collection');
 
-  await expect(get('rate-next_day_saver')).toContainText('Arrives that day');
+  await expect(get('details-next_day_saver')).toContainText('No day to spare');
   await expect(get('rate-ground')).toContainText('Too late');
   await checkView(page, 'booking-rates-need-by');
   await tap('rate-ground');
   await checkView(page, 'booking-rates-late');
   await tap('late-cancel');
   await expect(get('rate-next_day_saver')).toBeChecked();
-  const inTime = centsIn(await get('price-next_day_saver').innerText());
+  const promised =
+    centsIn(await get('price-next_day_saver').innerText()) - savingIn(await get('ship-earlier').innerText());
   await tap('rate-ground');
   await tap('late-confirm');
   await expect(get('rate-ground')).toBeChecked();
 
-  const promised = inTime - savingIn(await get('ship-earlier').innerText());
+  await expect(get('ship-earlier')).toContainText(`for ${formatCents(promised)}`);
   await tap('ship-earlier-action');
   await expect(get('rate-two_day')).toBeChecked();
   await wizard.leave('Rates');

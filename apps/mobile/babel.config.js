@@ -1,6 +1,6 @@
 // React Compiler spares the wizard's steps from being drawn again for each change in the store.
 // It stays away from the forms, since react-hook-form changes its objects in place.
-const COMPILED = /[\\/]src[\\/](features[\\/]booking|components[\\/](bags|collection))[\\/]/;
+const COMPILED = /[\\/]src[\\/](features[\\/]booking|components[\\/](bags|collection|rates))[\\/]/;
 
 module.exports = {
   presets: [['babel-preset-expo', { 'react-compiler': { sources: (file) => COMPILED.test(file) } }]],

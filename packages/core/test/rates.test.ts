@@ -3,11 +3,12 @@ import { expect, test } from 'vitest';
 import { adviceWords, perParcelWords, rankQuotes, secondsLeft } from '../src';
 import { check } from './seeded';
 
-const quote = (id, totalCents, day, dueBy = null) => ({
+const quote = (id, totalCents, day, dueBy = null, spareBusinessDays = null) => ({
   id,
   totalCents,
   estDeliveryDate: `2027-03-${day}`,
   dueBy,
+  spareBusinessDays,
 });
 const marked = (quotes, mark) =>
   rankQuotes(quotes)
@@ -33,6 +34,14 @@ test('a tie on price goes to the sooner, and a tie on arrival to the cheaper', (
   expect(marked(quotes, 'fastest')).toEqual(['best']);
 });
 
+test('late services come last, however cheap', () => {
+  const ranked = rankQuotes([quote('late', 100, 15, null, -1), quote('tight', 200, 12, null, 0)]);
+  expect(ranked.map(({ quote, cheapest }) => [quote.id, cheapest])).toEqual([
+    ['tight', true],
+    ['late', false],
+  ]);
+});
+
 test('neither the cheapest nor the fastest is ever played down', () => {
   const terms = fc.tuple(
     fc.nat(5),
@@ -50,6 +59,7 @@ test('neither the cheapest nor the fastest is ever played down', () => {
 
 test('the price of a bag is one figure, or a range when the bags differ', () => {
   const words = (...rates) => perParcelWords({ parcels: rates.map((rateCents) => ({ rateCents })) });
+  expect(words(6_120)).toBeUndefined();
   expect(words(6_120, 6_120)).toBe('$61.20 a bag');
   expect(words(14_005, 6_120, 9_000)).toBe('$61.20 to $140.05 a bag');
 });

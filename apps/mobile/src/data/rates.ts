@@ -5,6 +5,7 @@ import {
   isLate,
   type Quote,
   type QuoteInput,
+  recommend,
 } from '@luggage/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectAddresses } from './addresses';
@@ -50,14 +51,18 @@ export function selectRates(state: AppState): Rates | null {
   return rates && rates.request === selectQuoteRequest(state)?.signature ? rates : null;
 }
 
-export function needsLateConsent(quote: Quote, draft: Pick<Draft, 'acceptedLateDate'>): boolean {
-  return isLate(quote) && quote.estDeliveryDate !== draft.acceptedLateDate;
+/** The traveller's own pick, unless it has become unavailable or too late since. Without one, the recommendation. */
+export function chosenQuoteOf(
+  quotes: Quote[],
+  { serviceCode, acceptedLateDate }: Pick<Draft, 'serviceCode' | 'acceptedLateDate'>,
+): Quote | undefined {
+  if (serviceCode === null) return recommend(quotes);
+  const quote = quotes.find((each) => each.serviceCode === serviceCode);
+  return quote && isLate(quote) && quote.estDeliveryDate !== acceptedLateDate ? undefined : quote;
 }
 
-/** The chosen service in the latest answer. One that has become too late is no longer chosen. */
 export function selectChosenQuote({ draft }: AppState): Quote | undefined {
-  const quote = draft.rates?.answer.quotes.find(({ serviceCode }) => serviceCode === draft.serviceCode);
-  return quote && !needsLateConsent(quote, draft) ? quote : undefined;
+  return chosenQuoteOf(draft.rates?.answer.quotes ?? [], draft);
 }
 
 export function selectPaying(state: AppState): boolean {
@@ -71,7 +76,8 @@ let requestsSent = 0;
 export async function requestRates(): Promise<Failure | undefined> {
   const request = selectQuoteRequest(store.getState());
   if (!request) return undefined;
-  const { body, signature } = request;
+  const { signature } = request;
+  const body = { ...request.body, planAhead: true };
   const { rates, scheduledTripId } = store.getState().draft;
   const tripId = rates?.answer.tripId ?? scheduledTripId;
   const ticket = ++requestsSent;

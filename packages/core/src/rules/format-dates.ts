@@ -25,6 +25,11 @@ export function formatDelivery(date: string, dueBy: string | null): string {
   return `${formatDay(date)} by ${dueBy ? formatTime(dueBy) : 'end of day'}`;
 }
 
+/** Where room is short: "Wed, Mar 10, 10:30 AM", or the day alone. */
+export function formatDue(date: string, dueBy: string | null): string {
+  return dueBy ? `${formatDay(date)}, ${formatTime(dueBy)}` : formatDay(date);
+}
+
 /** "Wed, Mar 10 at 2:05 PM", in the given zone or else the reader's own. */
 export function formatMoment(instant: string | Date, timeZone?: string): string {
   const { date, time } = timeZone

@@ -1,6 +1,6 @@
 import type { QuotedTrip, SavingAdvice, ServicePrice } from '../contract/quotes';
 import { formatCents } from './money';
-import { byArrival, type ShippingOption } from './recommendation';
+import { byArrival, isLate, type ShippingOption } from './recommendation';
 
 export interface RankedQuote<Option> {
   quote: Option;
@@ -10,10 +10,16 @@ export interface RankedQuote<Option> {
   outdone: boolean;
 }
 
-/** Cheapest first. One quote is the cheapest and one the fastest: a tie goes to the sooner or the cheaper. */
+/**
+ * Cheapest first, and the late ones last. Of those on time, one is the cheapest and one the fastest: a tie goes to
+ * the sooner or the cheaper.
+ */
 export function rankQuotes<Option extends ShippingOption>(quotes: readonly Option[]): RankedQuote<Option>[] {
   const byPrice = [...quotes].sort(
-    (one, other) => one.totalCents - other.totalCents || byArrival(one, other),
+    (one, other) =>
+      Number(isLate(one)) - Number(isLate(other)) ||
+      one.totalCents - other.totalCents ||
+      byArrival(one, other),
   );
   const [fastest] = [...byPrice].sort(byArrival);
   return byPrice.map((quote, at) => ({
@@ -24,8 +30,9 @@ export function rankQuotes<Option extends ShippingOption>(quotes: readonly Optio
   }));
 }
 
-/** "$61.20 a bag", or "$61.20 to $140.05 a bag". */
-export function perParcelWords({ parcels }: ServicePrice): string {
+/** "$61.20 a bag", or "$61.20 to $140.05 a bag". One bag has just the one price, its total. */
+export function perParcelWords({ parcels }: ServicePrice): string | undefined {
+  if (parcels.length === 1) return undefined;
   const rates = parcels.map((parcel) => parcel.rateCents);
   const ends = new Set([Math.min(...rates), Math.max(...rates)]);
   return `${[...ends].map(formatCents).join(' to ')} a bag`;

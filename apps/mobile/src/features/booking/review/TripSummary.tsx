@@ -5,32 +5,30 @@ import {
   formatStreet,
   formatTown,
   formatWindow,
-  isLate,
   PICKUP_SPOT_NAMES,
   type Quote,
-  spareWords,
 } from '@luggage/core';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Luggage from 'lucide-react-native/icons/luggage';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
-import { measuredBags } from '../../../data/bag-draft';
+import { TimingNote } from '../../../components/rates/TimingNote';
 import { selectAddresses } from '../../../data/addresses';
+import { measuredBags } from '../../../data/bag-draft';
 import { useAppSelector } from '../../../data/store';
 import { Card } from '../../../kit/Card';
-import { Text } from '../../../kit/Text';
-import { tones } from '../../../kit/tokens';
 import { EditableFact } from './EditableFact';
 
 export function TripSummary({ quote }: { quote: Quote }): ReactElement {
-  const { fromAddressId, toAddressId, holdFor, needBy, bags, collection } = useAppSelector(
+  const { fromAddressId, toAddressId, holdFor, rates, bags, collection } = useAppSelector(
     (state) => state.draft,
   );
   const addresses = useAppSelector(selectAddresses);
   const [from, to] = [fromAddressId, toAddressId].map((id) =>
     addresses?.find((address) => address.id === id),
   );
+  const deadline = rates?.answer.deadline;
   const pickup = collection.method === 'pickup';
   const pounds = measuredBags(bags).reduce((total, bag) => total + bag.weightLb, 0);
   return (
@@ -76,11 +74,7 @@ export function TripSummary({ quote }: { quote: Quote }): ReactElement {
         title={`Arrives ${formatDelivery(quote.estDeliveryDate, quote.dueBy)}`}
         notes={[quote.serviceName]}
       >
-        {needBy && (
-          <Text variant="note" color={isLate(quote) ? tones.trouble.text : undefined}>
-            {`Needed by ${formatDay(needBy)}: ${spareWords(quote, needBy).toLowerCase()}`}
-          </Text>
-        )}
+        {deadline && <TimingNote service={quote} deadline={deadline} />}
       </EditableFact>
     </Card>
   );

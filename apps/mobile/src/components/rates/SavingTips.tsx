@@ -1,11 +1,10 @@
-import { adviceWords, type Quote, sum } from '@luggage/core';
+import { adviceWords, type ServicePrice, sum } from '@luggage/core';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../../data/navigation';
-import { Notice } from '../../../kit/Notice';
+import { Notice } from '../../kit/Notice';
 
 /** Advice that fits several bags is said once, with what it saves on them all. */
-function tipsFor({ parcels }: Quote, bagNames: string[]): string[] {
+function tipsFor({ parcels }: ServicePrice, bagNames: string[]): string[] {
   const tips = parcels.flatMap(({ advice }, at) =>
     advice.map((tip) => ({
       ...tip,
@@ -23,8 +22,13 @@ function tipsFor({ parcels }: Quote, bagNames: string[]): string[] {
   });
 }
 
-export function SavingTips({ quote, bagNames }: { quote: Quote; bagNames: string[] }): ReactElement | null {
-  const navigation = useAppNavigation();
+interface Props {
+  quote: ServicePrice;
+  bagNames: string[];
+  onEditBags?: () => void;
+}
+
+export function SavingTips({ quote, bagNames, onEditBags }: Props): ReactElement | null {
   const tips = tipsFor(quote, bagNames);
   if (tips.length === 0) return null;
   return (
@@ -32,7 +36,7 @@ export function SavingTips({ quote, bagNames }: { quote: Quote; bagNames: string
       kind="good"
       icon={Lightbulb}
       message={tips.join('\n')}
-      action={{ label: 'Edit bags', onPress: () => navigation.popTo('Bags') }}
+      action={onEditBags && { label: 'Edit bags', onPress: onEditBags }}
       testID="saving-tips"
     />
   );

@@ -1,11 +1,11 @@
-import { formatCents, type Quote } from '@luggage/core';
+import { formatCents, type ServicePrice } from '@luggage/core';
 import type { ReactElement } from 'react';
-import { AmountLine } from '../../../kit/AmountLine';
-import { Rule } from '../../../kit/Rule';
-import { Stack } from '../../../kit/Stack';
-import { Text } from '../../../kit/Text';
+import { AmountLine } from '../../kit/AmountLine';
+import { Rule } from '../../kit/Rule';
+import { Stack } from '../../kit/Stack';
+import { Text } from '../../kit/Text';
 
-export function ChargeList({ quote, bagNames }: { quote: Quote; bagNames: string[] }): ReactElement {
+export function ChargeList({ quote, bagNames }: { quote: ServicePrice; bagNames: string[] }): ReactElement {
   return (
     <Stack testID={`charges-${quote.serviceCode}`}>
       {quote.parcels.map(({ charges, coverageCents, weightNote }, at) => (
