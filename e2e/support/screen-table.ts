@@ -77,9 +77,16 @@ export async function furnish(server, traveller) {
   return { trip, moving, dropoff, product, order, toAddressId: traveller.toAddressId };
 }
 
+async function typeZips(page: Page) {
+  await page.getByTestId('prices-from').fill('60607');
+  await page.getByTestId('prices-to').fill('85251');
+}
+
 // prettier-ignore
 export const SIGNED_OUT: Row[] = [
   { name: 'SignIn', url: '/sign-in', ready: 'sign-in-submit' },
+  { name: 'SeePrices', url: '/prices', from: ['SignIn', 'see-prices'], ready: 'show-prices', fill: typeZips },
+  { name: 'Prices', url: '/prices/60607/85251?bag=suitcase&weight=40&count=1', from: ['SeePrices', 'show-prices'], ready: 'rate-ground' },
   { name: 'SignUp', url: '/sign-up', from: ['SignIn', 'to-sign-up'], ready: 'sign-up-submit' },
   { name: 'ResetPassword', url: '/reset-password', from: ['SignIn', 'to-reset-password'], ready: 'reset-email' },
 ];

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useAddresses } from '../data/addresses';
+import { selectAddresses } from '../data/addresses';
 import { type Draft, draftStarted, isBegun } from '../data/draft';
 import { useAppNavigation, wizardAt } from '../data/navigation';
 import { selectPaying } from '../data/rates';
-import { store } from '../data/store';
+import { store, useAppSelector } from '../data/store';
 import { Dialog } from '../kit/Dialog';
 import { draftTitle } from './draft-title';
 
@@ -16,7 +16,7 @@ interface DraftStarter {
 
 export function useStartDraft(): DraftStarter {
   const navigation = useAppNavigation();
-  const addresses = useAddresses().data;
+  const addresses = useAppSelector(selectAddresses);
   const [asked, setAsked] = useState<{ next: Draft; current: Draft }>();
 
   function replaceWith(draft: Draft): void {

@@ -8,6 +8,8 @@ import type { NativeStackNavigationOptions, NativeStackNavigationProp } from '@r
 import type { ComponentType } from 'react';
 
 export const SIGNED_OUT_SCREENS = ['SignIn', 'SignUp', 'ResetPassword'] as const;
+/** Open to everyone, signed in or not. */
+export const PUBLIC_SCREENS = ['SeePrices', 'Prices'] as const;
 export const TABS = ['Home', 'Shop', 'Orders', 'Account'] as const;
 export const WIZARD_STEPS = ['FromTo', 'Bags', 'Collection', 'Rates', 'Review'] as const;
 
@@ -18,10 +20,12 @@ export type AddressPurpose = 'from' | 'to' | 'checkout';
 export type TabParams = Record<TabName, undefined>;
 export type WizardParams = Record<WizardStep, undefined>;
 
-/** Params show in the web address, so they hold ids and flags only. */
+/** Params show in the web address, so they hold nothing that points to a person. */
 export type RootParams = Record<(typeof SIGNED_OUT_SCREENS)[number], undefined> & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Booking: NavigatorScreenParams<WizardParams> | undefined;
+  SeePrices: undefined;
+  Prices: { fromZip: string; toZip: string; bag?: string; weight?: string; count?: string; needBy?: string };
   TripDetail: { tripId: string; justBooked?: boolean };
   ParcelTracking: { tripId: string; parcelId: string };
   LabelViewer: { tripId: string; parcelId?: string };

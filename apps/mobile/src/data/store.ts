@@ -10,12 +10,14 @@ import { pendingSchema, pendingSlice } from './pending';
 import { pickedAddressSlice } from './picked-address';
 import { endedSignInSchema, endedSignInSlice, selectOwnerId, sessionSlice, userChanged } from './session';
 import { STORAGE_VERSION, upgradeAccount } from './upgrade';
+import { waitingDraftSlice } from './waiting-draft';
 
 /** What survives a restart, beside the saved answers. It is written as one record with its user, so no account can read another's. */
 const STORED = {
   user: userSchema,
   endedSignIn: endedSignInSchema,
   draft: draftSchema,
+  waitingDraft: draftSchema.nullable(),
   cart: cartSchema,
   pending: pendingSchema,
 };
@@ -25,6 +27,7 @@ const slices = combineSlices(
   sessionSlice,
   endedSignInSlice,
   draftSlice,
+  waitingDraftSlice,
   cartSlice,
   pendingSlice,
   pickedAddressSlice,
@@ -33,7 +36,9 @@ export type AppState = ReturnType<typeof slices>;
 
 function reducer(state: AppState | undefined, action: UnknownAction): AppState {
   const newOwner = state && userChanged.match(action) && action.payload?.id !== selectOwnerId(state);
-  return slices(newOwner ? { api: state.api } : state, action);
+  if (!newOwner) return slices(state, action);
+  // Only what a visitor asked to book follows them into an account.
+  return slices({ api: state.api, waitingDraft: state.user ? null : state.waitingDraft }, action);
 }
 
 /** Keeps each stored part that fits its schema. */

@@ -1,4 +1,4 @@
-import { type ScreenSpec, SIGNED_OUT_SCREENS, TABS, WIZARD_STEPS } from '../data/navigation';
+import { PUBLIC_SCREENS, type ScreenSpec, SIGNED_OUT_SCREENS, TABS, WIZARD_STEPS } from '../data/navigation';
 import { accountScreens } from '../features/account/screens';
 import { addressScreens } from '../features/addresses/screens';
 import { adminScreens } from '../features/admin/screens';
@@ -7,6 +7,7 @@ import { bookingScreens } from '../features/booking/screens';
 import { homeScreens } from '../features/home/screens';
 import { labelScreens } from '../features/labels/screens';
 import { orderScreens } from '../features/orders/screens';
+import { priceScreens } from '../features/prices/screens';
 import { rescheduleScreens } from '../features/reschedule/screens';
 import { shopScreens } from '../features/shop/screens';
 import { signInScreens } from '../features/sign-in/screens';
@@ -14,6 +15,7 @@ import { tripScreens } from '../features/trips/screens';
 
 const screens = [
   ...signInScreens,
+  ...priceScreens,
   ...homeScreens,
   ...bookingScreens,
   ...tripScreens,
@@ -33,7 +35,7 @@ function named<Name extends ScreenSpec['name']>(names: readonly Name[]): (Screen
   );
 }
 
-export const signedOutScreens = named(SIGNED_OUT_SCREENS);
+export const signedOutScreens = named([...SIGNED_OUT_SCREENS, ...PUBLIC_SCREENS]);
 export const tabScreens = named(TABS);
 export const wizardScreens = named(WIZARD_STEPS);
 

@@ -1,4 +1,4 @@
-import { addDays, dateIn, LIMITS } from '@luggage/core';
+import { addDays, bestDayOfEachService, dateIn, LIMITS, recommend } from '@luggage/core';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { taxRates } from '../../src/features/taxes/tables';
@@ -228,6 +228,9 @@ test('estimates equal their quotes, and recommend what a search of every day and
       expect(recommendedIn(body)).toEqual(searchFor(body.quotes));
       if (recommendedIn(body)) days.push({ shipDate, services: body.quotes });
     }
+    expect(recommend(bestDayOfEachService(answer.days)) ?? null).toEqual(
+      answer.recommended && expect.objectContaining(answer.recommended),
+    );
     expect(days.slice(-10)).toMatchObject(answer.days);
     const best = searchFor(
       days.flatMap(({ shipDate, services }) => services.map((each) => ({ ...each, shipDate }))),

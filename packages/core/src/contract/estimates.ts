@@ -40,7 +40,13 @@ const estimatedServiceSchema = quoteSchema.pick({
 });
 export type EstimatedService = z.infer<typeof estimatedServiceSchema>;
 
+export type DatedService = EstimatedService & { shipDate: string };
+
+const town = z.string().nullable().describe('"Chicago, IL"; null for a ZIP code that is too new to name');
+
 export const estimateSchema = z.object({
+  fromTown: town,
+  toTown: town,
   days: z
     .array(z.object({ shipDate: plainDate, services: z.array(estimatedServiceSchema) }))
     .describe(

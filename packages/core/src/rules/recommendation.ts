@@ -1,4 +1,5 @@
 // The one rule for choosing a service and a ship day. Estimates, quotes and the app all apply it.
+import type { DatedService, Estimate } from '../contract/estimates';
 import { daysBetween } from './dates';
 import { counted } from './text';
 
@@ -98,6 +99,19 @@ export function recommend<Option extends ShippingOption>(options: readonly Optio
   const safer = cheapestWithSpareDay(options);
   const worthIt = onTime && safer && safer.totalCents * 100 <= onTime.totalCents * (100 + SPARE_DAY_PERCENT);
   return worthIt ? safer : onTime;
+}
+
+/** Each service on the day that the rule would give it. One that is never on time, or has no deadline, leaves first. */
+export function bestDayOfEachService(days: Estimate['days']): DatedService[] {
+  const all = optionsOfDays(days);
+  const soonest = all.filter(
+    (option, at) => all.findIndex((each) => each.serviceCode === option.serviceCode) === at,
+  );
+  return soonest.map((first) =>
+    first.spareBusinessDays === null
+      ? first
+      : (recommend(all.filter(({ serviceCode }) => serviceCode === first.serviceCode)) ?? first),
+  );
 }
 
 /** Every service of every day, each naming its day. */

@@ -1,16 +1,23 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
+import { TextLink } from '../../kit/TextLink';
 import { color, corner, space, typeScale } from '../../kit/tokens';
 import { HeroArt } from './HeroArt';
 
 /** From here on, the words and the button would lie over the picture. */
 const CROWDED_FONT_SCALE = 1.3;
 
-export function Hero({ onPress }: { onPress: () => void }): ReactElement {
+interface Props {
+  onShip: () => void;
+  onSeePrices: () => void;
+}
+
+export function Hero({ onShip, onSeePrices }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.hero}>
@@ -27,13 +34,16 @@ export function Hero({ onPress }: { onPress: () => void }): ReactElement {
           Send your bags ahead of you
         </Text>
       </Stack>
-      <Button
-        label="Ship luggage"
-        icon={ArrowRight}
-        onPress={onPress}
-        testID="ship-luggage"
-        style={styles.button}
-      />
+      <Stack gap="none" style={styles.actions}>
+        <Button label="Ship luggage" icon={ArrowRight} onPress={onShip} testID="ship-luggage" />
+        <TextLink
+          label="See prices"
+          icon={Tag}
+          color={color.onDark}
+          onPress={onSeePrices}
+          testID="home-see-prices"
+        />
+      </Stack>
     </View>
   );
 }
@@ -50,5 +60,5 @@ const styles = StyleSheet.create({
   },
   art: { position: 'absolute', right: 0, bottom: 0, width: '50%', maxWidth: 200, aspectRatio: 0.9 },
   words: { maxWidth: 210 },
-  button: { alignSelf: 'flex-start' },
+  actions: { alignSelf: 'flex-start', alignItems: 'center', marginBottom: -space.lg },
 });

@@ -15,6 +15,7 @@ import { TripCard } from '../../components/TripCard';
 import { DraftCard } from './DraftCard';
 import { Hero } from './Hero';
 import { OpenCallNotice } from './OpenCallNotice';
+import { WaitingDraft } from './WaitingDraft';
 
 const SCOPES = [
   { value: 'active', label: 'Active' },
@@ -22,7 +23,7 @@ const SCOPES = [
 ] as const;
 
 const EMPTY = {
-  never: { title: 'No trips yet', message: 'Tap Ship luggage to see prices for your first trip.' },
+  never: { title: 'No trips yet', message: 'See prices from two ZIP codes, or tap Ship luggage to book.' },
   active: { title: 'Nothing on its way', message: 'Your delivered and cancelled trips are under Past.' },
   past: { title: 'No past trips', message: 'Trips move here once they are delivered or cancelled.' },
 };
@@ -50,6 +51,7 @@ export function HomeScreen(): ReactElement {
       scroll={false}
       testID="home-screen"
     >
+      <WaitingDraft />
       <LoadedList
         query={trips}
         what="your trips"
@@ -57,7 +59,10 @@ export function HomeScreen(): ReactElement {
           <>
             <OpenCallNotice />
             <DraftCard />
-            <Hero onPress={() => navigation.navigate('Booking')} />
+            <Hero
+              onShip={() => navigation.navigate('Booking')}
+              onSeePrices={() => navigation.navigate('SeePrices')}
+            />
             <Stack style={{ marginTop: space.sm }}>
               <Text variant="section">Your trips</Text>
               <Selector

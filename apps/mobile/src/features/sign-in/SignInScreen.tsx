@@ -8,6 +8,7 @@ import { useAppSelector } from '../../data/store';
 import { BrandMark } from '../../kit/BrandMark';
 import { Button } from '../../kit/Button';
 import { Notice } from '../../kit/Notice';
+import { Rule } from '../../kit/Rule';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
@@ -23,6 +24,7 @@ export function SignInScreen(): ReactElement {
   const navigation = useAppNavigation();
   const signIn = useSignIn();
   const ended = useAppSelector((state) => state.endedSignIn);
+  const booking = useAppSelector((state) => state.waitingDraft !== null);
   const form = useZodForm(signInBody, { email: ended?.email ?? '', password: '' }, async (body) => {
     const outcome = await signIn.run({ body });
     return outcome.ok ? beginSession(outcome.data) : outcome;
@@ -36,19 +38,35 @@ export function SignInScreen(): ReactElement {
             Luggage Shipping
           </Text>
         </Stack>
-        {ended ? (
+        {ended && (
           <Notice
             kind="warning"
             title="You’ve been signed out"
             message={ended.reason}
             testID="sign-in-ended"
           />
-        ) : (
-          <Stack gap="xs">
-            <Text variant="display">Travel hands-free</Text>
-            <Text muted>Sign in to send your bags ahead, door to door.</Text>
-          </Stack>
         )}
+        {!ended && !booking && (
+          <>
+            <Stack gap="xs">
+              <Text variant="display">Travel hands-free</Text>
+              <Text muted>Skip the bag drop and the carousel: your luggage goes ahead, door to door.</Text>
+            </Stack>
+            <Button label="See prices" onPress={() => navigation.navigate('SeePrices')} testID="see-prices" />
+            <Stack row style={styles.divider}>
+              <Stack grow>
+                <Rule />
+              </Stack>
+              <Text variant="note" style={{ flexShrink: 1 }}>
+                or sign in
+              </Text>
+              <Stack grow>
+                <Rule />
+              </Stack>
+            </Stack>
+          </>
+        )}
+        {!ended && booking && <Text variant="title">Sign in to book your trip</Text>}
         <FormField
           form={form}
           name="email"
@@ -66,7 +84,13 @@ export function SignInScreen(): ReactElement {
         />
         <FailureNotice failure={form.failure} />
         <Stack style={styles.buttons}>
-          <Button label="Sign in" busy={form.busy} onPress={form.submit} testID="sign-in-submit" />
+          <Button
+            label="Sign in"
+            kind={ended || booking ? 'filled' : 'outlined'}
+            busy={form.busy}
+            onPress={form.submit}
+            testID="sign-in-submit"
+          />
           <PasskeySignIn />
         </Stack>
         <Stack row spread wrap>
@@ -89,7 +113,8 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   page: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingHorizontal: space.sm },
-  brand: { alignItems: 'center', paddingTop: space.xxl, paddingBottom: space.xl },
+  brand: { alignItems: 'center', paddingBottom: space.sm },
   name: { textTransform: 'uppercase', fontWeight: '700', letterSpacing: 1.6 },
+  divider: { marginTop: space.xs },
   buttons: { marginTop: space.sm },
 });

@@ -1,5 +1,13 @@
-import { isLate, LIMITS, optionsOfDays, recommend, type Estimate, type EstimateInput } from '@luggage/core';
-import { zipState } from '@luggage/core/zips';
+import {
+  formatTown,
+  isLate,
+  LIMITS,
+  optionsOfDays,
+  recommend,
+  type Estimate,
+  type EstimateInput,
+} from '@luggage/core';
+import { findZip, zipState } from '@luggage/core/zips';
 import { needed } from '../../ports/guard';
 import type { Services } from '../../services';
 import { checkZips } from '../collection/options';
@@ -11,6 +19,11 @@ function daysToShow(days: Estimate['days'], deadline: string | null): Estimate['
   if (!deadline) return days.slice(0, LIMITS.daysPerEstimate);
   const inTime = days.filter(({ services }) => !services.every(isLate));
   return inTime.slice(-LIMITS.daysPerEstimate);
+}
+
+function townOf(zip: string): string | null {
+  const place = findZip(zip);
+  return place ? formatTown(place) : null;
 }
 
 /** Prices many days with one call to the carrier, and stores nothing. */
@@ -37,6 +50,8 @@ export async function estimate(services: Services, input: EstimateInput): Promis
   const days = shipDates ? priced : daysToShow(priced, deadline);
   const best = deadline ? recommend(optionsOfDays(days)) : undefined;
   return {
+    fromTown: townOf(fromZip),
+    toTown: townOf(toZip),
     days,
     recommended: best ? { shipDate: best.shipDate, serviceCode: best.serviceCode } : null,
     unavailable: rates.unavailable,
