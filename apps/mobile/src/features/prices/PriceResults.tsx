@@ -6,7 +6,7 @@ import { MethodSelector } from '../../components/collection/MethodSelector';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useStartDraft } from '../../components/start-draft';
-import { useUser } from '../../data/account';
+import { useUser } from '../../data/auth';
 import { readBag } from '../../data/bag-draft';
 import type { CollectionDraft } from '../../data/collection-draft';
 import { draftFromEstimate } from '../../data/draft-starts';
