@@ -20,7 +20,8 @@ export async function openServices(settings: Settings): Promise<OpenServices> {
   const db = await openDatabase(settings);
   const background = new Background(log);
   const jobs = new Jobs(db, background);
-  const base = { settings, secret: '', db, clock: new Clock(), log, jobs, background };
+  const reversalListeners = features.flatMap((feature) => feature.reversalListeners ?? []);
+  const base = { settings, secret: '', db, clock: new Clock(), log, jobs, background, reversalListeners };
   const { sandbox, carrier, payments, mailer, ...providers } = await openProviders(base).catch(
     async (error: unknown) => {
       await db.close();

@@ -61,6 +61,7 @@ export async function openProviders({
       ...prepare(carrier.calls),
       identity: carrier.identity,
       forget: (labels) => carrier.forget(labels),
+      expectDropoff: carrier.expectDropoff?.bind(carrier),
     },
     payments: { ...prepare(payments.calls), identity: payments.identity },
     mailer: { ...prepare(mailer.calls), forget: (ids) => mailer.forget(ids) },

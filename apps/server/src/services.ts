@@ -4,8 +4,8 @@ import type { Database } from './db/database';
 import type { Background } from './jobs/background';
 import type { Jobs } from './jobs/jobs';
 import type { Carrier, CarrierCalls } from './ports/carrier';
-import type { MailCalls } from './ports/mail';
 import type { Guarded } from './ports/guard';
+import type { MailCalls } from './ports/mail';
 import type { PaymentCalls, Processor } from './ports/payments';
 import type { Settings } from './settings';
 
@@ -13,6 +13,16 @@ export interface Providers {
   carrier: Guarded<CarrierCalls> & Omit<Carrier, 'calls'>;
   payments: Guarded<PaymentCalls> & Omit<Processor, 'calls'>;
   mailer: Guarded<MailCalls> & { forget(ids: readonly string[]): Promise<void> };
+}
+
+/** How a feature follows one kind of reversal. A reversal has the id of the label, pickup or refund that it is about. */
+export interface ReversalListener {
+  subjectKind: 'trip' | 'order';
+  kind: 'booked_label' | 'booked_pickup' | 'refund';
+  /** Runs in the transaction that records it as done. Reversals that it queues and returns are tried next. */
+  done(services: Services, reversal: { id: string; subjectId: string }): Promise<string[] | void>;
+  /** Returns whether it has dealt with the refusal, so that the reversal is over. */
+  refused?(services: Services, reversal: { id: string; subjectId: string }): Promise<boolean>;
 }
 
 /** What use cases work with. Each takes it as its first argument. */
@@ -24,4 +34,5 @@ export interface Services extends Providers {
   log: Logger;
   jobs: Jobs;
   background: Background;
+  reversalListeners: ReversalListener[];
 }

@@ -9,7 +9,8 @@ test.each([
   [['delivered', 'delivered'], 'delivered'],
   [['delivered', 'exception'], 'exception'],
   [['voided', 'voided'], 'cancelled'],
-  [['voided', 'in_transit'], 'exception'],
+  [['voided', 'labeled'], 'labeled'],
+  [['voided', 'in_transit'], 'in_transit'],
   [['voided', 'delivered'], 'delivered'],
 ])('parcels that are %j make a trip %s', (parcels, status) => {
   expect(tripStatusOf(parcels)).toBe(status);

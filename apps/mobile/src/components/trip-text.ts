@@ -13,6 +13,7 @@ export const PARCEL_CHIPS: Record<ParcelStatus, Chip> = {
 export const TRIP_CHIPS: Record<TripStatus, Chip> = {
   draft: { label: 'Not booked', tone: 'finished' },
   quoted: { label: 'Not booked', tone: 'finished' },
+  scheduled: { label: 'Scheduled', tone: 'waiting' },
   paid: { label: 'Paid', tone: 'waiting' },
   labeled: { label: 'Labels ready', tone: 'waiting' },
   in_transit: PARCEL_CHIPS.in_transit,

@@ -1,12 +1,13 @@
-import { formatCents } from '@luggage/core';
+import { formatCents, sum } from '@luggage/core';
 import { conflict } from '../errors';
 import type { AuthorizeRequest } from '../ports/payments';
 import { referenceFor } from './procedure';
-import type { PaymentRow } from './tables';
+import type { LedgerRow } from './tables';
 
 export interface Charge {
-  purpose: PaymentRow['purpose'];
   request: AuthorizeRequest;
+  /** What it pays for. One payment covers both orders of a mixed cart. */
+  parts: Pick<LedgerRow, 'subjectId' | 'amountCents' | 'reason'>[];
 }
 
 /** What the processor knows a payment by. A payment has its attempt's id. */
@@ -17,12 +18,13 @@ export function holdReference(attemptId: string): string {
 /** A total of $0 skips the processor. */
 export function chargeOf(
   attemptId: string,
-  purpose: Charge['purpose'],
-  amountCents: number,
   paymentMethodRef: string,
+  wanted: Charge['parts'],
 ): Charge | null {
-  if (amountCents === 0) return null;
-  return { purpose, request: { reference: holdReference(attemptId), amountCents, paymentMethodRef } };
+  const parts = wanted.filter(({ amountCents }) => amountCents > 0);
+  if (parts.length === 0) return null;
+  const amountCents = sum(parts.map((part) => part.amountCents));
+  return { parts, request: { reference: holdReference(attemptId), amountCents, paymentMethodRef } };
 }
 
 /** Nobody is charged an amount that they were not shown. */

@@ -1,7 +1,9 @@
+import type { PaymentStep } from '@luggage/core';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { statement, type Given } from '../db/statement';
 import { signedOut } from '../errors';
+import type { Services } from '../services';
 import { users } from '../users/tables';
 import { newLease } from './lease';
 import { attempts, type AttemptRow } from './tables';
@@ -80,4 +82,13 @@ export function insertAttempt(db: Database, row: Omit<AttemptRow, 'step' | 'leas
     if ((await holdAccount(db, { userId: row.userId })).length === 0) throw signedOut();
     return (await insert(db, row)).length > 0;
   });
+}
+
+/** How far the attempt that is running on a subject has come. */
+export async function runningStep({ db }: Services, subject: string): Promise<PaymentStep | null> {
+  const [running] = await db.orm
+    .select({ step: attempts.step })
+    .from(attempts)
+    .where(and(eq(subjectId, subject), eq(status, 'running')));
+  return running?.step ?? null;
 }

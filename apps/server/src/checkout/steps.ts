@@ -1,34 +1,30 @@
+// How a purchase's provider calls are made: what is recorded first, how long each is repeated, and what a failure undoes.
 import { paymentStep, type PaymentStep } from '@luggage/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { statement, type Given } from '../db/statement';
-import type { Label, LabelRequest, Pickup, PickupRequest } from '../ports/carrier';
-import { UNKNOWN, type Outcome } from '../ports/outcome';
+import type { LabelRequest, PickupContents, PickupRequest, PickupUpdate } from '../ports/carrier';
+import { UNKNOWN, type Outcome, type Referenced } from '../ports/outcome';
 import type { Services } from '../services';
 import type { SubjectKind } from '../staff-queue/tables';
 import type { Charge } from './charge';
-import {
-  HandedOver,
-  repeatUntilAnswered,
-  isOverdue,
-  referenceFor,
-  untilAnswered,
-  type Attempt,
-} from './procedure';
-import { attempts } from './tables';
-import type { Undo } from './undo';
+import { HandedOver, isOverdue, repeatUntilAnswered, untilAnswered, type Attempt } from './procedure';
+import { attempts, type Undo } from './tables';
 
 /** Everything to be bought, frozen when the attempt opens. Any part may be empty. */
 export interface PurchasePlan<Detail> {
   charge: Charge | null;
   labels: LabelRequest[];
-  pickup: PickupRequest | null;
-  /** A use taken in `claim`, which a failure gives back. */
-  promoCode: string | null;
+  pickups: PickupRequest[];
+  /** Pickups that stand, with what a failure puts back. */
+  pickupUpdates: { request: PickupUpdate; before: PickupContents }[];
   /** Whatever the purchase's own `succeed` and `fail` need. */
   detail: Detail;
 }
 
-export type AnyAttempt = Attempt<PurchasePlan<unknown>>;
+/** The rest of a plan that buys nothing from the carrier. */
+export const NO_SHIPPING = { labels: [], pickups: [], pickupUpdates: [] };
+
+type AnyAttempt = Attempt<PurchasePlan<unknown>>;
 
 export class StepFailed extends Error {
   constructor(
@@ -54,108 +50,75 @@ function hasReached(attempt: AnyAttempt, step: PaymentStep): boolean {
 }
 
 /** Recorded before a step's calls are sent, so that a failure knows all that may need undoing. */
-async function advance({ db }: Services, attempt: AnyAttempt, to: PaymentStep): Promise<void> {
+export async function advance({ db }: Services, attempt: AnyAttempt, to: PaymentStep): Promise<void> {
   if (hasReached(attempt, to)) return;
   if ((await moveStep(db, { id: attempt.id, from: attempt.step, to })).length === 0) throw new HandedOver();
   attempt.step = to;
 }
 
-function valueOf<Value>(outcome: Outcome<Value>, reference: string, code: string, what: string): Value {
-  if (outcome.state === 'done') return outcome.value;
-  if (outcome.state === 'unknown') throw new StepFailed(code, `${what}: we got no answer in time.`, null);
-  throw new StepFailed(code, `${what}: ${outcome.reason.replace(/\.$/, '')}.`, reference);
-}
+/** Sends requests side by side and gives their values, or throws the first failure once all have ended. */
+type CallEach = <Request extends Referenced, Value>(
+  requests: Request[],
+  call: (request: Request) => Promise<Outcome<Value>>,
+  explain: (request: Request, unanswered: boolean) => [code: string, what: string],
+  options?: { isLast: boolean },
+) => Promise<Value[]>;
 
-/** For a call that was done before the capture: believing a refusal now would undo a booking that may be paid. */
-function doubtRefusal<Value>(outcome: Outcome<Value>): Outcome<Value> {
-  return outcome.state === 'refused' ? UNKNOWN : outcome;
-}
-
-/** Repeats a call for as long as the attempt may wait for it, or until it is `hopeless`. */
-type Ask = <Value>(call: () => Promise<Outcome<Value>>, hopeless?: () => boolean) => Promise<Outcome<Value>>;
-
-/** Side by side. After one fails, the others are no longer repeated. */
-async function buyLabels({ carrier }: Services, wanted: LabelRequest[], ask: Ask): Promise<Label[]> {
-  let firstFailure: unknown;
-  const labels = await Promise.all(
-    wanted.map(async (request) => {
-      try {
-        const outcome = await ask(
-          () => carrier.buyLabel(request),
-          () => firstFailure !== undefined,
-        );
-        return [
-          valueOf(
-            outcome,
-            request.reference,
-            'label_failed',
-            `We couldn’t get the label for bag ${request.position}`,
-          ),
-        ];
-      } catch (error) {
-        firstFailure ??= error;
-        return [];
-      }
-    }),
-  );
-  if (firstFailure instanceof Error) throw firstFailure;
-  return labels.flat();
-}
-
-/** Each call gives its first answer when repeated, so a resumed run needs no results stored. */
-export async function buy(
-  services: Services,
-  attempt: AnyAttempt,
-  subjectKind: SubjectKind,
-): Promise<{ hold: string | null; labels: Label[]; pickup: Pickup | null }> {
-  const { carrier, payments: processor } = services;
-  const { charge, labels: wanted, pickup: visit } = attempt.plan;
+export function callerFor(services: Services, attempt: AnyAttempt, subjectKind: SubjectKind): CallEach {
   const stuck = {
     subjectKind,
     reason: 'A payment may have been captured, but a provider has not answered since',
   };
-  const ask: Ask = (call, hopeless) =>
-    hasReached(attempt, 'capture')
-      ? repeatUntilAnswered(services, attempt, stuck, () => call().then(doubtRefusal))
-      : untilAnswered(services, call, () => isOverdue(services, attempt) || (hopeless?.() ?? false));
 
-  let hold: string | null = null;
-  if (charge) {
-    const outcome = await ask(() => processor.authorize(charge.request));
-    const code = outcome.state === 'unknown' ? 'payment_unanswered' : 'payment_declined';
-    hold = valueOf(outcome, charge.request.reference, code, 'The payment didn’t go through').handle;
-  }
+  return async (requests, call, explain, { isLast } = { isLast: false }) => {
+    let firstFailure: unknown;
 
-  if (wanted.length > 0) await advance(services, attempt, 'labels');
-  const labels = await buyLabels(services, wanted, ask);
+    function ask(request: (typeof requests)[number]): ReturnType<typeof call> {
+      if (!hasReached(attempt, 'capture'))
+        return untilAnswered(
+          services,
+          () => call(request),
+          () => firstFailure !== undefined || isOverdue(services, attempt),
+        );
+      // The capture may have been sent, so nothing is given up. Believing that an earlier call is now refused
+      // would undo a booking that may be paid.
+      return repeatUntilAnswered(services, attempt, stuck, async () => {
+        const outcome = await call(request);
+        return outcome.state === 'refused' && !isLast ? UNKNOWN : outcome;
+      });
+    }
 
-  let pickup: Pickup | null = null;
-  if (visit) {
-    await advance(services, attempt, 'pickup');
-    const outcome = await ask(() => carrier.schedulePickup(visit));
-    pickup = valueOf(outcome, visit.reference, 'pickup_failed', 'We couldn’t book the pickup');
-  }
-
-  if (hold) {
-    await advance(services, attempt, 'capture');
-    const request = { reference: referenceFor(attempt.id, 'capture'), handle: hold };
-    valueOf(
-      await repeatUntilAnswered(services, attempt, stuck, () => processor.capture(request)),
-      request.reference,
-      'payment_declined',
-      'The payment didn’t go through',
+    const values = await Promise.all(
+      requests.map(async (request) => {
+        try {
+          const outcome = await ask(request);
+          if (outcome.state === 'done') return [outcome.value];
+          const [code, what] = explain(request, outcome.state === 'unknown');
+          if (outcome.state === 'unknown')
+            throw new StepFailed(code, `${what}: we got no answer in time.`, null);
+          throw new StepFailed(code, `${what}: ${outcome.reason.replace(/\.$/, '')}.`, request.reference);
+        } catch (error) {
+          firstFailure ??= error;
+          return [];
+        }
+      }),
     );
-  }
-  return { hold, labels, pickup };
+    if (firstFailure instanceof Error) throw firstFailure;
+    return values.flatMap((value) => value);
+  };
 }
 
 /** Every call that may have been sent, the unanswered ones included. */
 export function undosOf(attempt: AnyAttempt, failure: StepFailed): Undo[] {
-  const { charge, labels, pickup } = attempt.plan;
+  const { charge, labels, pickups, pickupUpdates } = attempt.plan;
+  const visits = [
+    ...pickups.map((request) => ({ kind: 'pickup' as const, request })),
+    ...pickupUpdates.map((update) => ({ kind: 'pickup_update' as const, ...update })),
+  ];
   const sent = [
     ...(charge ? [{ kind: 'hold' as const, request: charge.request }] : []),
     ...(hasReached(attempt, 'labels') ? labels.map((request) => ({ kind: 'label' as const, request })) : []),
-    ...(pickup && hasReached(attempt, 'pickup') ? [{ kind: 'pickup' as const, request: pickup }] : []),
+    ...(hasReached(attempt, 'pickup') ? visits : []),
   ];
   return sent.filter((undo) => undo.request.reference !== failure.refusedReference);
 }

@@ -1,12 +1,13 @@
-import type { PaymentStep, Problem } from '@luggage/core';
+import type { LedgerEntry, PaymentStep, Problem } from '@luggage/core';
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { document, moment } from '../db/columns';
-import { users } from '../users/tables';
+import type { LabelRequest, PickupContents, PickupRequest, PickupUpdate } from '../ports/carrier';
+import type { AuthorizeRequest } from '../ports/payments';
 import type { SubjectKind } from '../staff-queue/tables';
-import type { Undo } from './undo';
+import { users } from '../users/tables';
 
-/** One run of a payment, a change of pickup or a cancellation; or a refusal of one, which keeps its key. */
+/** One run of a payment, a change or a cancellation; or a refusal of one, which keeps its key. */
 export const attempts = pgTable(
   'attempts',
   {
@@ -38,23 +39,46 @@ export const attempts = pgTable(
 );
 export type AttemptRow = typeof attempts.$inferSelect;
 
-/** Written when its attempt ends, under that attempt's id. It holds no personal data and outlives the account. */
-export const payments = pgTable(
-  'payments',
+/** Whose trip or order a row is about. */
+export type Subject = Pick<ReversalRow, 'userId' | 'subjectKind' | 'subjectId'>;
+
+/**
+ * One charge, or one refund of a charge. Entries are only added, and only a refund's state ever changes. They hold
+ * no personal data, and outlive the account.
+ */
+export const ledger = pgTable(
+  'ledger',
   {
     id: uuid().primaryKey(),
     userId: uuid().notNull(),
-    purpose: text().$type<'trip' | 'shop' | 'deposit' | 'balance'>().notNull(),
-    refId: uuid().notNull(),
-    processorId: text(),
+    subjectKind: text().$type<SubjectKind>().notNull(),
+    subjectId: uuid().notNull(),
+    kind: text().$type<LedgerEntry['kind']>().notNull(),
+    /** A charge is `done` or `failed`. A refund is `pending` until the processor confirms it. */
+    state: text().$type<'pending' | 'done' | 'failed'>().notNull(),
     amountCents: integer().notNull(),
-    refundedCents: integer().notNull().default(0),
-    status: text().$type<'succeeded' | 'failed' | 'refunded'>().notNull(),
+    reason: text().$type<LedgerEntry['reason']>().notNull(),
+    note: text(),
+    /** The id of the attempt that charged. A refund has its charge's, as it has the next two. */
+    paymentId: uuid().notNull(),
+    processorId: text(),
+    paymentMethodRef: text(),
     createdAt: moment().notNull(),
   },
-  (table) => [index('payments_ref').on(table.refId)],
+  (table) => [index('ledger_subject').on(table.subjectId)],
 );
-export type PaymentRow = typeof payments.$inferSelect;
+export type LedgerRow = typeof ledger.$inferSelect;
+
+/** The first four hold a call that may have been sent. The rest reverse what is known to stand. */
+export type Undo =
+  | { kind: 'hold'; request: AuthorizeRequest }
+  | { kind: 'label'; request: LabelRequest }
+  | { kind: 'pickup'; request: PickupRequest }
+  | { kind: 'pickup_update'; request: PickupUpdate; before: PickupContents }
+  | { kind: 'booked_label'; handle: string; position: number }
+  | { kind: 'booked_pickup'; handle: string; dropoffDate: string | null }
+  | { kind: 'pickup_bags'; handle: string; contents: PickupContents }
+  | { kind: 'refund'; paymentId: string; handle: string; amountCents: number };
 
 /** Something to take back at a provider. The row goes once it is done. */
 export const reversals = pgTable(

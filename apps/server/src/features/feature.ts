@@ -1,12 +1,13 @@
 import type { Procedure } from '../checkout/procedure';
 import type { Endpoint } from '../http/endpoint';
-import type { Services } from '../services';
 import type { MailKind } from '../mail/outbox';
+import type { ReversalListener, Services } from '../services';
 
 /** What a feature adds to the server. */
 export interface Feature {
   endpoints?: Endpoint[];
   mails?: MailKind<never>[];
+  reversalListeners?: ReversalListener[];
   procedures?: Procedure<never>[];
   /**
    * Work that falls due by the business clock. Each runs every few seconds in every process, and when the

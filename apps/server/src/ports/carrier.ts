@@ -77,15 +77,23 @@ export interface Label {
   pdf: Uint8Array;
 }
 
-export interface PickupRequest extends Referenced {
-  address: PostalAddress;
-  date: string;
-  readyTime: string;
-  closeTime: string;
+/** What can change on a pickup that stands. */
+export interface PickupContents {
   spot: PickupSpot | null;
   note: string | null;
   /** The references under which the parcels' labels were bought. */
   labelReferences: string[];
+}
+
+export interface PickupRequest extends Referenced, PickupContents {
+  address: PostalAddress;
+  date: string;
+  readyTime: string;
+  closeTime: string;
+}
+
+export interface PickupUpdate extends Referenced, PickupContents {
+  handle: string;
 }
 
 export interface Pickup {
@@ -109,6 +117,8 @@ export interface CarrierCalls {
   /** Voiding a void label is `done`. A scanned parcel is refused for good. */
   voidLabel: ProviderCall<Referenced & AboutParcel & { handle: string }, null>;
   schedulePickup: ProviderCall<PickupRequest, Pickup>;
+  /** Keeps the pickup's number where the carrier can. Updating a cancelled or past pickup is `done`. */
+  updatePickup: ProviderCall<PickupUpdate, Pickup>;
   /** Cancelling a cancelled or past pickup is `done`. */
   cancelPickup: ProviderCall<PickupCancellation, null>;
   /** Everything known so far, in any order. */
@@ -119,6 +129,8 @@ export interface CarrierIdentity {
   name: string;
   /** Shown with labels, e-mails and locations. A real carrier has none. */
   notice: string | null;
+  /** For how many days after the ship date printed on it a label is still accepted. */
+  labelLifeDays: number;
 }
 
 export interface Carrier {
@@ -126,4 +138,6 @@ export interface Carrier {
   calls: CarrierCalls;
   /** For erasing an account: removes whatever personal data the adapter itself keeps about these labels. */
   forget(labelReferences: readonly string[]): Promise<void>;
+  /** Only a simulated carrier needs to hear that labels will be dropped off on another day than they say. */
+  expectDropoff?(labelReferences: readonly string[], date: string): Promise<void>;
 }

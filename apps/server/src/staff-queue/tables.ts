@@ -9,7 +9,9 @@ export const staffTasks = pgTable(
   'staff_flags',
   {
     id: uuid().primaryKey(),
-    kind: text().$type<'reversal' | 'mail' | 'support' | 'attempt' | 'partial_cancel'>().notNull(),
+    kind: text()
+      .$type<'reversal' | 'mail' | 'support' | 'attempt' | 'partial_cancel' | 'old_label'>()
+      .notNull(),
     /** The reversal, mail or attempt that is stuck. */
     sourceId: uuid().notNull(),
     userId: uuid().notNull(),

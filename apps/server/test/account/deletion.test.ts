@@ -118,9 +118,9 @@ test('erasure leaves no name, address or phone anywhere, and keeps the amounts',
 
   await server.fault({ call: 'sendMail', mode: 'fail', times: 100 });
   await server.anonymous.call('askForPasswordReset', { body: { email } });
-  const paymentsOfUser = () => rows('select * from payments where user_id = $1 order by id', [user.id]);
+  const paymentsOfUser = () => rows('select * from ledger where user_id = $1 order by id', [user.id]);
   const payments = await paymentsOfUser();
-  expect(payments.map((payment) => payment.amount_cents)).toEqual([trip.totalCents, expect.any(Number)]);
+  expect(payments.map((payment) => payment.amount_cents)).toEqual([trip.totalCents, bag.priceCents, bag.priceCents]);
   const mailIds = (await rows('select id from mails where user_id = $1', [user.id])).map(({ id }) => id);
 
   expect((await remove(traveller)).status).toBe(200);

@@ -114,6 +114,8 @@ describe('bad input', () => {
       )) {
         const inBody = path[0] === 'body';
         for (const wrong of inBody ? WRONG[typeof value] : [...NUL, '1e308', `'; --`, 'é'.repeat(300)]) {
+          // A refund is a negative difference.
+ if (wrong === -1 && path[1] === 'expectedDifferenceCents') continue;
           const { status } = await callerOf(route).try(name, withValue(input, path, wrong));
           // A search may be for any text, and simply finds nothing.
           const allowed = path[1] === 'search' ? [200, 400] : [400, 404, 414];

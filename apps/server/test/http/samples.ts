@@ -112,6 +112,14 @@ export async function wellEquipped(server) {
     listTrips: { query: { cursor: '', scope: 'active' } },
     getTrip: trip,
     cancelTrip: trip,
+    previewChange: {
+      ...trip,
+      body: { parcels: [{ id: booked.parcels[0].id }], toAddressId: owner.toAddressId },
+    },
+    changeTrip: {
+      ...trip,
+      body: { needBy: '2027-04-01', expectedDifferenceCents: 0, paymentMethodRef: 'test_card' },
+    },
     previewReschedule: { ...trip, body: PICKUP },
     reschedule: { ...trip, body: PICKUP },
     getLabel: { ...parcel, query: { paper: 'letter' } },

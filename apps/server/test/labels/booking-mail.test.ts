@@ -251,13 +251,14 @@ describe('cancelling', () => {
 
   test('in part tells which labels are void, and a resend leaves them out', async () => {
     const { traveller, trip } = await booked();
-    const [voided, ...kept] = trip.parcels;
+    const [voided, standing, alsoVoided] = trip.parcels;
+ const kept = [standing];
     await server.fault({ call: 'voidLabel', mode: 'refuse', parcel: 2 });
     await traveller.try('cancelTrip', about(trip));
     const [before, after] = (await cancellationTo(traveller)).text.split('STILL BOOKED');
     expect(before).toContain(voided.trackingNumber);
     expect(after).toContain(kept[0].trackingNumber);
-    expect(after).toContain(formatCents(voided.shareCents));
+    expect(after).toContain(formatCents(voided.shareCents + alsoVoided.shareCents));
 
     await traveller.call('resendLabels', about(trip));
     await mailState(traveller, trip, 'sent');

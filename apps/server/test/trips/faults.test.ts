@@ -182,6 +182,18 @@ describe('paying', () => {
     expect(await books()).toEqual(oneBooking(total));
   });
 
+  test('a key that never arrived is closed, so a late copy charges nothing; one that did tells how it ended', async () => {
+    const { traveller, payment, tripId, total, books } = await readyToPay();
+    const close = (key) => traveller.call('closeKey', { body: { key } });
+    expect(await close(payment.key)).toMatchObject({ state: 'failed', failure: { code: 'request_closed' } });
+    expect((await traveller.try('payForTrip', payment)).body.code).toBe('request_closed');
+    expect(await books()).toEqual({ ...NOTHING_LIVE, captures: 0 });
+
+    await traveller.call('payForTrip', { ...payment, key: 'second' });
+    expect(await close('second')).toEqual({ state: 'succeeded', subjectId: tripId, failure: null });
+    expect(await books()).toEqual(oneBooking(total));
+  });
+
   test('a provider call inside a transaction throws', async () => {
     const { db, carrier } = server.services;
     await expect(db.transaction(() => carrier.findLocations({ zip: '02108' }))).rejects.toThrow(
@@ -220,18 +232,47 @@ describe('cancelling', () => {
     },
   );
 
-  test('a later void refused for good refunds the voided share, and tells the traveller and staff', async () => {
+  test('a later void refused for good refunds the others, tells the traveller and staff, and can be repeated', async () => {
     const { traveller, tripId, total, books, cancel } = await booked();
-    await server.fault({ call: 'voidLabel', mode: 'refuse', parcel: 2 });
+    await server.fault({ call: 'voidLabel', mode: 'refuse', parcel: 2, times: 2 });
     expect((await cancel()).body.code).toBe('partly_cancelled');
     const trip = await traveller.trip(tripId);
-    const share = trip.parcels[0].shareCents;
-    expect(trip).toMatchObject({ status: 'exception', refund: { amountCents: share, state: 'refunded' } });
-    expect(await books()).toEqual(oneBooking(total - share, 2));
+    const shares = trip.parcels[0].shareCents + trip.parcels[2].shareCents;
+    expect(trip).toMatchObject({
+      status: 'labeled',
+      refund: { amountCents: shares, state: 'refunded' },
+      refundableCents: total - shares,
+    });
+    expect(await books()).toEqual(oneBooking(total - shares, 1));
+    expect((await server.ledger()).pickups.at(-1).labelReferences).toEqual([
+      expect.stringMatching(/label2$/),
+    ]);
     expect(await openFlags(tripId)).toMatchObject([{ kind: 'partial_cancel' }]);
     await expect.poll(() => subjectsOf(server, traveller)).toHaveLength(2);
+
     expect((await cancel()).status).toBe(409);
-    expect(await books()).toEqual(oneBooking(total - share, 2));
+    expect(await books()).toEqual(oneBooking(total - shares, 1));
+    expect((await cancel()).body).toMatchObject({
+      status: 'cancelled',
+      refund: { amountCents: total, state: 'refunded' },
+    });
+    expect(await books()).toEqual({ ...NOTHING_LIVE, captures: 1 });
+    expect(await openFlags(tripId)).toEqual([]);
+  });
+
+  test('the driver is called off, and a hold is gone, only once the provider says so', async () => {
+    const { traveller, cancel } = await booked();
+    await server.fault({ call: 'cancelPickup', mode: 'refuse', times: ALWAYS });
+    expect((await cancel()).body.pickupCancelPending).toBe(true);
+    await expect.poll(() => subjectsOf(server, traveller)).toHaveLength(2);
+    expect((await server.mailsTo(traveller.email))[1].text).not.toContain('don’t need to wait');
+
+    const next = await readyToPay();
+    await server.fault({ call: 'buyLabel', mode: 'refuse' });
+    await server.fault({ call: 'release', mode: 'fail', times: ALWAYS });
+    const { message } = (await next.traveller.try('payForTrip', next.payment)).body;
+    expect(message).toContain('asked for any hold');
+    expect(message).not.toContain('No charge remains');
   });
 
   test.each(['refund', 'cancelPickup'])('a %s refused for good is flagged', async (call) => {

@@ -5,6 +5,7 @@ import { authRoutes } from './auth';
 import { bagRoutes } from './bags';
 import { bookingRoutes } from './booking';
 import { cancellationRoutes } from './cancellation';
+import { changeRoutes } from './changes';
 import { collectionRoutes } from './collection';
 import { estimateRoutes } from './estimates';
 import { keyRoutes } from './keys';
@@ -12,7 +13,6 @@ import { labelRoutes } from './labels';
 import { passkeyRoutes } from './passkeys';
 import { paymentMethodRoutes } from './payment-methods';
 import { quoteRoutes } from './quotes';
-import { reschedulingRoutes } from './rescheduling';
 import { shopRoutes } from './shop';
 import { trackingRoutes } from './tracking';
 import { tripRoutes } from './trips';
@@ -32,7 +32,7 @@ export const routes = {
   ...keyRoutes,
   ...paymentMethodRoutes,
   ...cancellationRoutes,
-  ...reschedulingRoutes,
+  ...changeRoutes,
   ...labelRoutes,
   ...trackingRoutes,
   ...shopRoutes,

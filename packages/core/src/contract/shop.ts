@@ -3,9 +3,10 @@ import { CART_LIMITS } from '../rules/limits';
 import { postalAddressSchema } from './addresses';
 import { productSchema } from './bags';
 import { cents, id, idParams, instant, nothing, pageOf, pageQuery, plainDate } from './fields';
+import { paymentsField, refundSchema } from './ledger';
 import { optionalPromoCode } from './quotes';
 import type { RouteGroup } from './route';
-import { paymentFields, refundSchema } from './trips';
+import { paymentFields } from './trips';
 
 export const orderStatus = z.enum([
   'pending_payment',
@@ -64,6 +65,7 @@ export const orderSchema = orderAmountsSchema.extend({
   shipTo: postalAddressSchema.nullable().describe('null once its account has been erased'),
   promoCode: z.string().nullable(),
   paidCents: cents.describe('Charged so far, which is what cancelling returns'),
+  payments: paymentsField,
   refund: refundSchema.nullable(),
   createdAt: instant,
   shippedAt: instant.nullable(),

@@ -13,12 +13,14 @@ import {
   plainDate,
   problemSchema,
 } from './fields';
+import { paymentsField, refundSchema } from './ledger';
 import { bagSchema } from './parcel-input';
 import type { RouteGroup } from './route';
 
 export const tripStatus = z.enum([
   'draft',
   'quoted',
+  'scheduled',
   'paid',
   'labeled',
   'in_transit',
@@ -54,7 +56,7 @@ export type TrackingEvent = z.infer<typeof trackingEventSchema>;
 export const parcelSchema = bagSchema.extend({
   id,
   tripId: id,
-  position: z.int().describe('From 1'),
+  position: z.int().describe('Its number, from 1, which it keeps when others are removed'),
   status: parcelStatus.nullable().describe('null until the trip is paid, like the fields below'),
   rateCents: cents.nullable(),
   shareCents: cents.nullable().describe('Its part of the total, after discount, coverage and tax'),
@@ -62,21 +64,19 @@ export const parcelSchema = bagSchema.extend({
   labelUrl: z.string().nullable().describe('null again once voided'),
   lastEventAt: instant.nullable(),
   lastEvent: trackingEventSchema.nullable(),
+  leftBehind: z.boolean().describe('The other bags were handed over without it'),
 });
 export type Parcel = z.infer<typeof parcelSchema>;
-
-export const refundSchema = z.object({
-  amountCents: cents,
-  state: z.enum(['pending', 'refunded']).describe('refunded only once the processor has confirmed all of it'),
-});
-export type Refund = z.infer<typeof refundSchema>;
 
 export const tripSchema = z.object({
   id,
   userId: id,
   reference: z.string().nullable().describe('Given when payment opens'),
   status: tripStatus,
-  activity: z.enum(['paying', 'rescheduling', 'cancelling']).nullable().describe('Work still running on it'),
+  activity: z
+    .enum(['paying', 'rescheduling', 'changing', 'cancelling'])
+    .nullable()
+    .describe('Work still running on it'),
   paymentStep: paymentStep.nullable().describe('How far a running payment has come'),
   failure: problemSchema.nullable().describe('Why its last payment, change or cancellation failed'),
   fromAddressId: id,
@@ -86,6 +86,9 @@ export const tripSchema = z.object({
   timeZone: z.string().describe('Of the From address'),
   holdFor: z.object({ guestName: z.string(), arrivalDate: plainDate }).nullable(),
   needBy: plainDate.nullable(),
+  returnOf: id.nullable().describe('The outbound trip, if this is a return'),
+  returnTripId: id.nullable(),
+  booksOn: plainDate.nullable().describe('While it is scheduled: the day on which it is booked and charged'),
   collection: z.enum(['pickup', 'dropoff']),
   shipDate: plainDate,
   pickupDate: plainDate.nullable(),
@@ -95,6 +98,7 @@ export const tripSchema = z.object({
   driverNote: z.string().nullable(),
   pickupConfirmation: z.string().nullable(),
   pickupMissed: z.boolean().describe('The window closed with nothing scanned'),
+  pickupCancelPending: z.boolean().describe('The carrier has yet to confirm that an earlier pickup is off'),
   dropoffLocation: dropoffLocationSchema.nullable(),
   noPrinter: z.boolean(),
   carrierName: z.string(),
@@ -111,6 +115,7 @@ export const tripSchema = z.object({
   totalCents: cents,
   promoCode: z.string().nullable(),
   paymentId: id.nullable(),
+  payments: paymentsField,
   refund: refundSchema.nullable(),
   refundableCents: cents.describe('What cancelling now would return'),
   labelMail: z
@@ -135,7 +140,7 @@ export const tripRoutes = {
   listTrips: {
     method: 'GET',
     path: '/trips',
-    summary: 'List booked trips, newest first',
+    summary: 'List booked and scheduled trips, newest first',
     access: 'user',
     query: pageQuery.extend({ scope: z.enum(['active', 'past']).optional() }),
     response: pageOf(tripSchema),

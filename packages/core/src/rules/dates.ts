@@ -67,3 +67,9 @@ export function minutesOfDay(time: string): number {
 export function timeOfDay(minutes: number): string {
   return new Date(minutes * MINUTE_MS).toISOString().slice(11, 16);
 }
+
+/** Late in the evening, by when every counter's bags of the day have been scanned. */
+export function endOfDay(date: string, timeZone: string): Date {
+  return instantAt(date, '22:00', timeZone);
+}
+

@@ -8,19 +8,19 @@ export function isActiveTrip(status: TripStatus): boolean {
 }
 
 export function isBookedTrip(status: TripStatus): boolean {
-  return status !== 'draft' && status !== 'quoted';
+  return status !== 'draft' && status !== 'quoted' && status !== 'scheduled';
 }
 
-/** A booked trip's status, from its parcels'. Some voided and some live is a cancellation that stopped halfway. */
-export function tripStatusOf(parcels: readonly ParcelStatus[]): TripStatus {
+/** A booked trip's status, from its parcels'. A voided one no longer counts. */
+export function tripStatusOf(parcels: readonly (ParcelStatus | null)[]): TripStatus {
   const live = parcels.filter((status) => status !== 'voided');
   if (live.length === 0) return 'cancelled';
   if (live.every((status) => status === 'delivered')) return 'delivered';
-  if (live.length < parcels.length || live.includes('exception')) return 'exception';
+  if (live.includes('exception')) return 'exception';
   return live.every((status) => status === 'labeled') ? 'labeled' : 'in_transit';
 }
 
 /** While this holds, a trip can be cancelled and its pickup moved. */
 export function isUnscanned(parcels: readonly { status: ParcelStatus | null }[]): boolean {
-  return parcels.every((parcel) => parcel.status === 'labeled');
+  return parcels.every((parcel) => parcel.status === 'labeled' || parcel.status === 'voided');
 }

@@ -31,7 +31,7 @@ export function handoverOf(label: LabelRecord, pickups: PickupRecord[], timeZone
   if (pickups.some((pickup) => !pickup.cancelledAt)) return null;
 
   const booked = label.collection === 'dropoff' ? label.shipDate : null;
-  const date = pickups.findLast((pickup) => pickup.dropoffDate)?.dropoffDate ?? booked;
+  const date = label.dropoffDate ?? pickups.findLast((pickup) => pickup.dropoffDate)?.dropoffDate ?? booked;
   if (!date) return null;
   const at = addMinutes(instantAt(date, TARIFF.lastDropoff, timeZone), MINUTES_AFTER_LAST_DROPOFF);
   return at > label.createdAt ? { collection: 'dropoff', date, at } : null;

@@ -1,3 +1,3 @@
 import type { CarrierIdentity } from '../../ports/carrier';
 
-export const IDENTITY: CarrierIdentity = { name: 'Larkway Parcel', notice: 'Sample, not valid for shipping' };
+export const IDENTITY: CarrierIdentity = { name: 'Larkway Parcel', notice: 'Sample, not valid for shipping', labelLifeDays: 14 };

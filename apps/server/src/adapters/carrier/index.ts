@@ -31,9 +31,11 @@ export function createCarrier(setup: { db: Database; clock: Clock; markupPercent
       buyLabel: labels.buyLabel,
       voidLabel: labels.voidLabel,
       schedulePickup: pickups.schedulePickup,
+      updatePickup: pickups.updatePickup,
       cancelPickup: pickups.cancelPickup,
       track: labels.track,
     },
+    expectDropoff: labels.expectDropoff,
     forget: pickups.forgetNotes,
     sandbox: {
       addScan: labels.addScan,

@@ -1,9 +1,9 @@
 import type { Ledger, Scan } from '@luggage/core';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { statement, type Given } from '../../db/statement';
-import type { CarrierCalls } from '../../ports/carrier';
+import type { Carrier, CarrierCalls } from '../../ports/carrier';
 import { done, refused, UNKNOWN } from '../../ports/outcome';
 import { IDENTITY } from './identity';
 import { drawLabel } from './label/index';
@@ -20,6 +20,7 @@ import { findService } from './tariff';
 import { scansOf, timelineOf } from './timeline';
 
 interface LabelDesk extends Pick<CarrierCalls, 'buyLabel' | 'voidLabel' | 'track'> {
+  expectDropoff: NonNullable<Carrier['expectDropoff']>;
   addScan: (scan: Scan) => Promise<boolean>;
   ledger: () => Promise<Ledger['labels']>;
 }
@@ -27,24 +28,25 @@ interface LabelDesk extends Pick<CarrierCalls, 'buyLabel' | 'voidLabel' | 'track
 const NO_SUCH_LABEL = refused('The carrier has no such label');
 const SCANNED = refused('The carrier has already scanned this parcel');
 
-const insert = statement((orm, given: Given<Omit<LabelRecord, 'sequence' | 'scans' | 'voidedAt'>>) =>
-  orm
-    .insert(labels)
-    .values(
-      given.columns(labels, [
-        'reference',
-        'trackingNumber',
-        'fromZip',
-        'toZip',
-        'serviceCode',
-        'shipDate',
-        'collection',
-        'createdAt',
-      ]),
-    )
-    // Unlike "do nothing", this waits for a simultaneous first call and returns its row.
-    .onConflictDoUpdate({ target: labels.reference, set: { reference: sql`excluded.reference` } })
-    .returning({ trackingNumber: labels.trackingNumber }),
+const insert = statement(
+  (orm, given: Given<Omit<LabelRecord, 'sequence' | 'scans' | 'voidedAt' | 'dropoffDate'>>) =>
+    orm
+      .insert(labels)
+      .values(
+        given.columns(labels, [
+          'reference',
+          'trackingNumber',
+          'fromZip',
+          'toZip',
+          'serviceCode',
+          'shipDate',
+          'collection',
+          'createdAt',
+        ]),
+      )
+      // Unlike "do nothing", this waits for a simultaneous first call and returns its row.
+      .onConflictDoUpdate({ target: labels.reference, set: { reference: sql`excluded.reference` } })
+      .returning({ trackingNumber: labels.trackingNumber }),
 );
 
 /** A label's handle is its tracking number. */
@@ -109,6 +111,13 @@ export function createLabelDesk(db: Database, clock: Clock): LabelDesk {
     async track({ trackingNumber }) {
       const found = await find(trackingNumber);
       return found ? done(timelineOf(...found, clock.now())) : NO_SUCH_LABEL;
+    },
+
+    async expectDropoff(references, dropoffDate) {
+      await orm
+        .update(labels)
+        .set({ dropoffDate })
+        .where(inArray(labels.reference, [...references]));
     },
 
     async addScan({ trackingNumber, kind }) {

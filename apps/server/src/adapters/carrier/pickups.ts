@@ -1,5 +1,5 @@
 import { collectionProblems, type CollectionOptions, type Ledger, type PostalAddress } from '@luggage/core';
-import { and, arrayOverlaps, eq, isNull, sql } from 'drizzle-orm';
+import { and, arrayContains, arrayOverlaps, eq, isNull, not, sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { statement, type Given } from '../../db/statement';
@@ -11,11 +11,16 @@ import type { Pricing } from './pricing';
 import { NOT_SERVED, servedPlace } from './route';
 import { carrierPickups as pickups, type PickupRecord } from './tables';
 
-interface PickupDesk extends Pick<CarrierCalls, 'pickupOptions' | 'schedulePickup' | 'cancelPickup'> {
+interface PickupDesk extends Pick<
+  CarrierCalls,
+  'pickupOptions' | 'schedulePickup' | 'updatePickup' | 'cancelPickup'
+> {
   forgetNotes: (labelReferences: readonly string[]) => Promise<void>;
   missPickup: (confirmation: string) => Promise<boolean>;
   ledger: () => Promise<Ledger['pickups']>;
 }
+
+const NO_SUCH_PICKUP = refused('The carrier has no such pickup');
 
 function refusalOf({ date, readyTime, closeTime }: PickupRequest, options: CollectionOptions): string | null {
   const choice = { collection: 'pickup', pickupDate: date, readyTime, closeTime } as const;
@@ -23,7 +28,10 @@ function refusalOf({ date, readyTime, closeTime }: PickupRequest, options: Colle
 }
 
 const insert = statement(
-  (orm, given: Given<Omit<PickupRecord, 'sequence' | 'missed' | 'dropoffDate' | 'cancelledAt'>>) =>
+  (
+    orm,
+    given: Given<Omit<PickupRecord, 'sequence' | 'updates' | 'missed' | 'dropoffDate' | 'cancelledAt'>>,
+  ) =>
     orm
       .insert(pickups)
       .values(
@@ -77,6 +85,21 @@ export function createPickupDesk(db: Database, clock: Clock, pricing: Pricing): 
       return done({ handle: request.reference, confirmation: first.confirmation });
     },
 
+    async updatePickup({ reference, handle, labelReferences, spot, note }) {
+      const itself = and(eq(pickups.reference, handle), accepted);
+      await orm
+        .update(pickups)
+        .set({
+          labelReferences,
+          spot,
+          note,
+          updates: sql`array_append(${pickups.updates}, ${reference}::text)`,
+        })
+        .where(and(itself, isNull(pickups.cancelledAt), not(arrayContains(pickups.updates, [reference]))));
+      const [found] = await orm.select({ confirmation: pickups.confirmation }).from(pickups).where(itself);
+      return found ? done({ handle, ...found }) : NO_SUCH_PICKUP;
+    },
+
     async cancelPickup({ handle, dropoffDate }) {
       const found = await orm
         .update(pickups)
@@ -87,7 +110,7 @@ export function createPickupDesk(db: Database, clock: Clock, pricing: Pricing): 
         })
         .where(and(eq(pickups.reference, handle), accepted))
         .returning({ reference: pickups.reference });
-      return found.length > 0 ? done(null) : refused('The carrier has no such pickup');
+      return found.length > 0 ? done(null) : NO_SUCH_PICKUP;
     },
 
     async forgetNotes(labelReferences) {
@@ -113,6 +136,7 @@ export function createPickupDesk(db: Database, clock: Clock, pricing: Pricing): 
           reference: pickups.reference,
           confirmation: pickups.confirmation,
           cancelled: sql<boolean>`${pickups.cancelledAt} is not null`,
+          labelReferences: pickups.labelReferences,
           date: pickups.date,
           spot: pickups.spot,
           note: pickups.note,

@@ -16,6 +16,8 @@ export const carrierLabels = provider.table('labels', {
   serviceCode: text().notNull(),
   shipDate: date().notNull(),
   collection: text().$type<'pickup' | 'dropoff'>().notNull(),
+  /** The day on which it will be dropped off, if that has been moved. */
+  dropoffDate: date(),
   // In the label's own row, so that one row lock decides between a scan and a void.
   scans: jsonb().$type<RecordedScan[]>().notNull().default([]),
   createdAt: timestamp({ withTimezone: true }).notNull(),
@@ -35,6 +37,8 @@ export const carrierPickups = provider.table(
     readyTime: text().notNull(),
     spot: text().$type<PickupSpot>(),
     note: text(),
+    /** The references of the updates made to it, so that a repeated one does not undo a later one. */
+    updates: text().array().notNull().default([]),
     missed: boolean().notNull().default(false),
     dropoffDate: date(),
     createdAt: timestamp({ withTimezone: true }).notNull(),

@@ -3,7 +3,7 @@ import { and, inArray, isNull } from 'drizzle-orm';
 import type { Services } from '../../services';
 import { users } from '../../users/tables';
 import { orders } from '../shop/tables';
-import { trips } from '../trips/tables';
+import { drafts, trips } from '../trips/tables';
 
 // Each reads what a whole page needs at once, and returns a look-up.
 
@@ -21,7 +21,7 @@ export async function referencesOf(
   subjectIds: string[],
 ): Promise<(subjectId: string) => string | null> {
   const found = await Promise.all(
-    [trips, orders].map((table) =>
+    [trips, drafts, orders].map((table) =>
       db.orm
         .select({ id: table.id, reference: table.reference })
         .from(table)

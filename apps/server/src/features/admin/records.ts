@@ -1,5 +1,7 @@
 import {
   formatTown,
+  sum,
+  type Trip,
   type Order,
   type OrderRecord,
   type Page,
@@ -11,32 +13,43 @@ import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
 import type { Services } from '../../services';
 import { markShipped, requestBalance } from '../shop/staff';
 import { orders } from '../shop/tables';
-import { toOrder } from '../shop/view';
-import { parcelsOf } from '../trips/queries';
-import { trips, type ParcelRow, type TripRow } from '../trips/tables';
+import { toOrders } from '../shop/view';
+import { drafts, trips } from '../trips/tables';
+import { draftToTrip, findTrips } from '../trips/view';
 import { historiesOf, recordAction } from './history';
 import { peopleOf } from './names';
-import { matchesOf } from './search';
+import { matchesOf, type Matches } from './search';
 
 /** Leaves out streets, phone numbers and gate codes, which staff have no use for. */
-function tripSummary(trip: TripRow, parcels: ParcelRow[]): Omit<TripRecord, 'id' | 'traveller' | 'history'> {
-  const { collection } = trip;
+function tripSummary(trip: Trip): Omit<TripRecord, 'id' | 'traveller' | 'history'> {
+  const { reference, status, shipDate, serviceName, pickupConfirmation, totalCents } = trip;
+  const refunded = trip.payments.filter(({ kind, pending }) => kind === 'refund' && !pending);
   return {
     kind: 'trip',
-    reference: trip.reference,
-    status: trip.status,
+    reference,
+    status,
     fromTown: formatTown(trip.from),
     toTown: formatTown(trip.to),
-    shipDate: collection.collection === 'pickup' ? collection.pickupDate : collection.shipDate,
-    serviceName: trip.price?.serviceName ?? null,
-    pickupConfirmation: trip.pickupConfirmation,
-    totalCents: trip.totalCents,
-    refundOwedCents: trip.refundOwedCents,
-    refundedCents: trip.refundedCents,
-    parcels: parcels
-      .filter(({ tripId }) => tripId === trip.id)
-      .map(({ trackingNumber, status }) => ({ trackingNumber, status })),
+    shipDate,
+    serviceName,
+    pickupConfirmation,
+    totalCents,
+    refundOwedCents: trip.refund?.amountCents ?? 0,
+    refundedCents: sum(refunded.map(({ amountCents }) => amountCents)),
+    parcels: trip.parcels.flatMap(({ trackingNumber, status }) =>
+      trackingNumber && status ? { trackingNumber, status } : [],
+    ),
   };
+}
+
+async function matchingTrips(services: Services, matches: Matches, below: string): Promise<Trip[]> {
+  const booked = await findTrips(services, and(matches.trip, lt(trips.id, below)));
+  if (booked.length > 0 || !matches.draft) return booked;
+  const unpaid = await services.db.orm
+    .select()
+    .from(drafts)
+    .where(and(matches.draft, lt(drafts.id, below)));
+  return unpaid.map((draft) => draftToTrip(services, draft));
 }
 
 /** Ids sort by age across both tables, so one cursor pages the two together. */
@@ -57,26 +70,20 @@ export async function listRecords(
           .where(and(matches.order, lt(orders.id, below)))
           .orderBy(desc(orders.id))
           .limit(PAGE_PROBE),
-    kind === 'order'
-      ? []
-      : orm
-          .select()
-          .from(trips)
-          .where(and(matches.trip, lt(trips.id, below)))
-          .orderBy(desc(trips.id))
-          .limit(PAGE_PROBE),
+    kind === 'order' ? [] : matchingTrips(services, matches, below),
   ]);
   const { items, nextCursor } = toPage(
-    [...orderRows, ...tripRows].sort((one, other) => (one.id < other.id ? 1 : -1)),
+    [...(await toOrders(services, orderRows)), ...tripRows].sort((one, other) =>
+      one.id < other.id ? 1 : -1,
+    ),
   );
   const ids = items.map(({ id }) => id);
-  const [person, history, parcels] = await Promise.all([
+  const [person, history] = await Promise.all([
     peopleOf(
       services,
       items.map(({ userId }) => userId),
     ),
     historiesOf(services, ids),
-    parcelsOf(services, ids),
   ]);
   return {
     nextCursor,
@@ -84,7 +91,7 @@ export async function listRecords(
       id: row.id,
       traveller: person(row.userId),
       history: history(row.id),
-      ...('lines' in row ? { kind: 'order', order: toOrder(row) } : tripSummary(row, parcels)),
+      ...('lines' in row ? { kind: 'order', order: row } : tripSummary(row)),
     })),
   };
 }

@@ -1,98 +1,67 @@
-import { addMinutes, LIMITS, type Quote, type TripTotals } from '@luggage/core';
-import { eq } from 'drizzle-orm';
-import { purchaseProcedure, type PurchasePlan } from '../../checkout/runner';
-import { rowInserter, statement, type Given } from '../../db/statement';
+import { addMinutes, LIMITS } from '@luggage/core';
+import { chargeOf } from '../../checkout/charge';
+import { purchaseProcedure, type PurchasePlan } from '../../checkout/purchase';
 import { queueMail } from '../../mail/outbox';
 import { rememberPickupHabits } from '../addresses/addresses';
-import { pickupAlarms } from '../collection/pickups';
+import { collectionAlarms, pickupRequestsOf } from '../collection/pickups';
+import { labelRequestsOf } from '../labels/requests';
 import { labelsMail } from '../labels/trip-mails';
-import { endActivity } from '../trips/queries';
-import { labelFiles, parcels, trips } from '../trips/tables';
-import { parcelId } from '../trips/view';
+import { returnPromoUse } from '../promos/promos';
+import { costOf, type Agreement } from '../trips/agreement';
+import { freeDraft, takeDraft } from '../trips/draft-store';
+import { insertParts, insertTrip, labelRowsOf } from '../trips/store';
 
-interface FrozenPrice {
-  quote: Quote;
-  totals: TripTotals;
-  shares: { parcels: number[]; pickup: number };
-  fromAddressId: string;
-  timeZone: string;
+interface BookingDetail {
+  agreement: Agreement;
 }
-export type BookingPlan = PurchasePlan<FrozenPrice>;
+export type BookingPlan = PurchasePlan<BookingDetail>;
 
-const insertParcels = rowInserter(parcels);
-const insertLabelFiles = rowInserter(labelFiles);
-
-const markLabeled = statement((orm, given: Given<Record<string, unknown>>) =>
-  orm
-    .update(trips)
-    .set({
-      ...given.columns(trips, [
-        'price',
-        'estDeliveryDate',
-        'discountCents',
-        'taxCents',
-        'totalCents',
-        'pickupShareCents',
-        'promoCode',
-        'paymentId',
-        'pickupHandle',
-        'pickupConfirmation',
-        'remindAt',
-        'missCheckAt',
-        'labelMailId',
-        'nextPollAt',
-      ]),
-      status: 'labeled',
-      activity: null,
-      quotes: null,
-    })
-    .where(eq(trips.id, given('id'))),
-);
+export function bookingPlanOf(
+  attemptId: string,
+  trip: { id: string; reference: string },
+  paymentMethodRef: string,
+  detail: BookingDetail,
+): BookingPlan {
+  const { agreement } = detail;
+  const labels = labelRequestsOf(attemptId, trip.reference, agreement);
+  return {
+    charge: chargeOf(attemptId, paymentMethodRef, [
+      { subjectId: trip.id, amountCents: costOf(agreement), reason: 'booking' },
+    ]),
+    labels,
+    pickups: pickupRequestsOf(
+      attemptId,
+      agreement,
+      labels.map(({ reference }) => reference),
+    ),
+    pickupUpdates: [],
+    detail,
+  };
+}
 
 /** `paid` and `labeled` are recorded together, after the capture. */
-export const booking = purchaseProcedure<FrozenPrice>({
+export const booking = purchaseProcedure<BookingDetail>({
   name: 'book-trip',
   subjectKind: 'trip',
 
-  async succeed(services, { subjectId: tripId, userId, plan }, bought) {
-    const { db, clock } = services;
-    const { quote, totals, shares, fromAddressId, timeZone } = plan.detail;
-    const now = clock.now();
-    if (plan.pickup) await rememberPickupHabits(services, fromAddressId, plan.pickup);
-    await markLabeled(db, {
-      ...totals,
-      ...pickupAlarms(plan.pickup, timeZone, now),
-      id: tripId,
-      price: quote,
-      estDeliveryDate: quote.estDeliveryDate,
-      pickupShareCents: shares.pickup,
-      promoCode: plan.promoCode,
-      paymentId: bought.paymentId,
-      pickupHandle: bought.pickup?.handle ?? null,
-      pickupConfirmation: bought.pickup?.confirmation ?? null,
-      labelMailId: await queueMail(services, labelsMail, { userId, subjectId: tripId, data: null }),
+  async succeed(services, { subjectId: id, userId, plan, openedAt }, bought) {
+    const { agreement } = plan.detail;
+    const now = services.clock.now();
+    for (const pickup of plan.pickups) await rememberPickupHabits(services, agreement.fromAddressId, pickup);
+    const trip = {
+      ...(await takeDraft(services, id)),
+      ...collectionAlarms(agreement, now),
+      status: 'labeled' as const,
+      termsAcceptedAt: openedAt,
+      labelMailId: await queueMail(services, labelsMail, { userId, subjectId: id, data: null }),
       nextPollAt: addMinutes(now, LIMITS.trackingPollHours * 60),
-    });
-    await insertParcels(
-      db,
-      bought.labels.map((label, at) => ({
-        id: parcelId(tripId, at + 1),
-        tripId,
-        position: at + 1,
-        status: 'labeled',
-        lastEvent: null,
-        rateCents: quote.parcels[at]?.rateCents ?? 0,
-        shareCents: shares.parcels[at] ?? 0,
-        trackingNumber: label.trackingNumber,
-        labelHandle: label.handle,
-        labelReference: plan.labels[at]?.reference ?? '',
-      })),
-    );
-    await insertLabelFiles(
-      db,
-      bought.labels.map(({ pdf }, at) => ({ parcelId: parcelId(tripId, at + 1), pdf })),
-    );
+    };
+    await insertTrip(services, trip, agreement);
+    await insertParts(services, id, agreement, labelRowsOf(agreement, plan, bought), bought.pickups[0]);
   },
 
-  fail: endActivity,
+  async fail(services, { subjectId, plan }, reason) {
+    await freeDraft(services, subjectId, reason.problem);
+    await returnPromoUse(services, plan.detail.agreement.promoCode);
+  },
 });

@@ -1,8 +1,8 @@
 import { counted, formatCents, formatTown, type Refund, type Trip } from '@luggage/core';
 import { layOut, type Email } from '../../mail/layout';
 import type { MailKind } from '../../mail/outbox';
-import { getTrip } from '../trips/view';
 import { trackingNumbers } from '../trips/email-blocks';
+import { getTrip } from '../trips/view';
 
 export interface Cancellation {
   refundCents: number;
@@ -18,15 +18,22 @@ function refundText(cents: number, refund: Refund | null): string {
     : `Your refund of ${amount} is under way, to the payment method you used. The app shows when it is complete.`;
 }
 
+function pickupText({ collection, pickupCancelPending }: Trip): string {
+  if (collection !== 'pickup') return '';
+  return pickupCancelPending
+    ? ' We have asked the carrier to call off the pickup. If a driver comes all the same, hand nothing over.'
+    : ' You don’t need to wait for the driver.';
+}
+
 /** For a cancelled trip, and for one where the carrier would void only some labels. */
 export function cancellationEmail(trip: Trip, { refundCents, voidedPositions }: Cancellation): Email {
   const voided = trip.parcels.filter((parcel) => voidedPositions.includes(parcel.position));
-  const kept = trip.parcels.filter((parcel) => !voided.includes(parcel));
+  const kept = trip.parcels.filter((parcel) => parcel.status !== 'voided');
   const partly = kept.length > 0;
   const route = `from ${formatTown(trip.from)} to ${formatTown(trip.to)}`;
   const opening = partly
-    ? `We cancelled ${voided.length} of your ${counted(trip.parcels.length, 'bag')} ${route}. The carrier would not cancel the rest, so our staff are looking into it.`
-    : `Your ${counted(voided.length, 'bag')} ${route} will not be shipped.${trip.collection === 'pickup' ? ' You don’t need to wait for the driver.' : ''}`;
+    ? `We cancelled ${voided.length} of your ${counted(trip.parcels.length, 'bag')} ${route}. The carrier would not cancel the rest, so our staff are looking into it. You can try again in the app.`
+    : `Your ${counted(voided.length, 'bag')} ${route} will not be shipped.${pickupText(trip)}`;
   return {
     subject: `Trip ${trip.reference} is ${partly ? 'partly ' : ''}cancelled`,
     title: partly ? 'Part of your trip is cancelled' : 'Your trip is cancelled',

@@ -1,9 +1,10 @@
 import { collectionRoutes } from '@luggage/core';
 import { implement } from '../../http/endpoint';
 import type { Feature } from '../feature';
-import { collectionChangedMail, notCollectedMail, reminderMail } from './mails';
+import { collectionChangedMail, notCollectedMail, leftBehindMail, reminderMail } from './mails';
 import { collectionOptionsAt, locationsNear } from './options';
-import { noticeMissedPickups, remindOfPickups } from './watch';
+import { pickupCancelled } from './pickups';
+import { checkHandovers, remindOfPickups } from './watch';
 
 export const collectionFeature: Feature = {
   endpoints: implement(collectionRoutes, {
@@ -13,6 +14,7 @@ export const collectionFeature: Feature = {
       notice: services.carrier.identity.notice,
     }),
   }),
-  mails: [reminderMail, notCollectedMail, collectionChangedMail],
-  sweeps: [remindOfPickups, noticeMissedPickups],
+  mails: [reminderMail, notCollectedMail, leftBehindMail, collectionChangedMail],
+  reversalListeners: [pickupCancelled],
+  sweeps: [remindOfPickups, checkHandovers],
 };

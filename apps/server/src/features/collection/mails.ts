@@ -1,25 +1,38 @@
-import { counted, formatCents, formatDay, formatDelivery, formatWindow, type Trip } from '@luggage/core';
-import { collectionFacts } from '../labels/collection-facts';
-import { pickupCalendarEntry } from '../labels/pickup-calendar';
+import {
+  bagTitle,
+  counted,
+  formatCents,
+  formatDay,
+  formatDelivery,
+  formatWindow,
+  type Parcel,
+  type Trip,
+} from '@luggage/core';
 import { layOut, type Email } from '../../mail/layout';
 import type { MailKind } from '../../mail/outbox';
+import { collectionFacts } from '../labels/collection-facts';
+import { pickupCalendarEntry } from '../labels/pickup-calendar';
 import { ownedTrip } from '../trips/queries';
 import { getTrip } from '../trips/view';
 
+function waitingBags({ parcels }: Trip): Parcel[] {
+  return parcels.filter(({ status }) => status === 'labeled');
+}
+
 /** Each is withdrawn if the collection has changed again, or the bags have gone, before it could be sent. */
-function collectionMail(
+function collectionMail<Data extends { revision: number }>(
   name: string,
-  write: (trip: Trip) => Email,
+  write: (trip: Trip, data: Data) => Email,
   withCalendar = false,
-): MailKind<{ revision: number }> {
+): MailKind<Data> {
   return {
     name,
     subjectKind: 'trip',
     async compose(services, { userId, subjectId, data }) {
-      const { revision, status } = await ownedTrip(services, userId, subjectId);
-      if (revision !== data.revision || status !== 'labeled') return null;
+      const { revision } = await ownedTrip(services, userId, subjectId);
       const trip = await getTrip(services, userId, subjectId);
-      const { blocks, ...email } = write(trip);
+      if (revision !== data.revision || waitingBags(trip).length === 0) return null;
+      const { blocks, ...email } = write(trip, data);
       const entry = withCalendar ? await pickupCalendarEntry(trip) : null;
       return {
         ...layOut({
@@ -44,7 +57,7 @@ export const reminderMail = collectionMail('pickup reminder', (trip) => ({
   blocks: [
     {
       kind: 'paragraph',
-      text: `A ${trip.carrierName} driver is coming for ${counted(trip.parcels.length, 'bag')}.`,
+      text: `A ${trip.carrierName} driver is coming for ${counted(waitingBags(trip).length, 'bag')}.`,
     },
     collectionFacts(trip),
     {
@@ -82,23 +95,74 @@ export const notCollectedMail = collectionMail('not collected', (trip) => ({
   ],
 }));
 
-export const collectionChangedMail = collectionMail(
+export const leftBehindMail = collectionMail('left behind', (trip) => {
+  const left = waitingBags(trip);
+  const [title, them] =
+    left.length === 1 ? ['A bag was left behind', 'it'] : [`${left.length} bags were left behind`, 'them'];
+  return {
+    subject: `${title} (trip ${trip.reference})`,
+    title,
+    blocks: [
+      {
+        kind: 'paragraph',
+        text: `The rest of your luggage is on its way, but ${trip.carrierName} has not scanned ${left.map(bagTitle).join(', ')}.`,
+      },
+      { kind: 'heading', text: 'Three ways on' },
+      {
+        kind: 'steps',
+        steps: [
+          'Book a second pickup, free.',
+          `Or drop ${them} off at a carrier’s location.`,
+          `Or remove ${them} from the trip, for a refund.`,
+        ],
+      },
+      { kind: 'paragraph', text: 'Open this trip in the app to choose.' },
+    ],
+  };
+});
+
+export interface CollectionChange {
+  revision: number;
+  /** To another day or window, as opposed to a new note or location. */
+  moved: boolean;
+  /** From a pickup to a drop-off, or back. */
+  switched: boolean;
+  refundCents: number;
+}
+
+function changeTitle({ collection }: Trip, { moved, switched }: CollectionChange): string {
+  const what = collection === 'pickup' ? 'pickup' : 'drop-off';
+  if (switched) return `You’ve switched to ${what}`;
+  return moved ? `Your ${what} has moved` : `Your ${what} details have changed`;
+}
+
+export const collectionChangedMail = collectionMail<CollectionChange>(
   'collection changed',
-  (trip) => {
-    const title = trip.collection === 'pickup' ? 'Your pickup has moved' : 'You’ve switched to drop-off';
+  (trip, change) => {
+    const title = changeTitle(trip, change);
+    const feeCents = change.refundCents;
     return {
       subject: `${title}: ${windowOf(trip)} (trip ${trip.reference})`,
       title,
       blocks: [
-        { kind: 'paragraph', text: 'Keep the labels that you have: they are still valid.' },
+        {
+          kind: 'paragraph',
+          text: trip.noPrinter
+            ? 'There is nothing to print. Open this trip in the app and show each bag’s code at the counter.'
+            : 'Keep the labels that you have: they are still valid.',
+        },
         collectionFacts(trip),
+        trip.pickupCancelPending && {
+          kind: 'paragraph',
+          text: 'We have asked the carrier to call off the earlier pickup.',
+        },
         trip.estDeliveryDate !== null && {
           kind: 'paragraph',
-          text: `Delivery is now expected ${formatDelivery(trip.estDeliveryDate, trip.dueBy)}.`,
+          text: `Delivery is ${change.moved ? 'now' : 'still'} expected ${formatDelivery(trip.estDeliveryDate, trip.dueBy)}.`,
         },
-        trip.refund && {
+        feeCents > 0 && {
           kind: 'paragraph',
-          text: `The pickup fee of ${formatCents(trip.refund.amountCents)} is on its way back to you.`,
+          text: `The pickup fee of ${formatCents(feeCents)} is on its way back to you.`,
         },
       ],
     };

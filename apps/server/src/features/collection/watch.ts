@@ -1,61 +1,75 @@
 import { instantAt } from '@luggage/core';
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import { queueMail } from '../../mail/outbox';
 import type { Services } from '../../services';
 import { askCarrier } from '../tracking/ask-carrier';
+import { agreementOf } from '../trips/agreement';
 import { forEachDueBatch } from '../trips/due';
-import { lockTrip } from '../trips/queries';
-import { trips, type TripRow } from '../trips/tables';
-import { notCollectedMail, reminderMail } from './mails';
-import { pickupAlarms } from './pickups';
+import { currentPickup, liveParcels, lockTrip, updateTrip, type StoredTrip } from '../trips/queries';
+import { parcels } from '../trips/tables';
+import { leftBehindMail, notCollectedMail, reminderMail } from './mails';
+import { collectionAlarms, updatePickup, type Alarms } from './pickups';
 
-/** Acts on an alarm once, unless the pickup was moved after the alarm was claimed. */
+/** Acts on an alarm once, unless the collection was moved after the alarm was claimed. */
 function onAlarm(
   services: Services,
   tripId: string,
-  alarm: 'remindAt' | 'missCheckAt',
-  act: (trip: TripRow, opens: Date) => Promise<unknown>,
+  alarm: keyof Alarms,
+  act: (trip: StoredTrip) => Promise<void>,
 ): Promise<void> {
   const { db, clock } = services;
   return db.transaction(async () => {
     const trip = await lockTrip(services, tripId);
-    const { collection, timeZone } = trip;
-    if (!trip[alarm] || trip.activity || collection.collection !== 'pickup') return;
-    const due = pickupAlarms(
-      { date: collection.pickupDate, closeTime: collection.closeTime },
-      timeZone,
-      new Date(0),
-    )[alarm];
+    if (!trip[alarm] || trip.activity) return;
+    const due = collectionAlarms(agreementOf(trip), new Date(0))[alarm];
     if (due && due > clock.now()) return;
-    await db.orm
-      .update(trips)
-      .set({ [alarm]: null })
-      .where(eq(trips.id, tripId));
-    if (trip.status === 'labeled')
-      await act(trip, instantAt(collection.pickupDate, collection.readyTime, timeZone));
+    await updateTrip(services, tripId, { [alarm]: null });
+    await act(trip);
   });
 }
+
+const aboutTrip = ({
+  id,
+  userId,
+  revision,
+}: StoredTrip): { userId: string; subjectId: string; data: { revision: number } } => ({
+  userId,
+  subjectId: id,
+  data: { revision },
+});
 
 export function remindOfPickups(services: Services): Promise<void> {
   return forEachDueBatch(services, 'remindAt', async (tripIds) => {
     for (const tripId of tripIds) {
-      await onAlarm(services, tripId, 'remindAt', async ({ userId, revision }, opens) => {
+      await onAlarm(services, tripId, 'remindAt', async (trip) => {
+        const pickup = currentPickup(trip);
         // After downtime, a reminder of a window that has already opened would only confuse.
-        if (opens > services.clock.now())
-          await queueMail(services, reminderMail, { userId, subjectId: tripId, data: { revision } });
+        if (pickup && instantAt(pickup.date, pickup.readyTime, trip.timeZone) > services.clock.now())
+          await queueMail(services, reminderMail, aboutTrip(trip));
       });
     }
   });
 }
 
-/** Only the carrier's own answer can show that nothing was scanned. */
-export function noticeMissedPickups(services: Services): Promise<void> {
-  return forEachDueBatch(services, 'missCheckAt', async (tripIds) => {
-    for (const tripId of await askCarrier(services, tripIds)) {
-      await onAlarm(services, tripId, 'missCheckAt', async ({ userId, revision }) => {
-        await services.db.orm.update(trips).set({ pickupMissed: true }).where(eq(trips.id, tripId));
-        await queueMail(services, notCollectedMail, { userId, subjectId: tripId, data: { revision } });
-      });
-    }
+async function recordHandover(services: Services, trip: StoredTrip): Promise<void> {
+  const live = liveParcels(trip);
+  const waiting = live.filter(({ status }) => status === 'labeled').map(({ id }) => id);
+  const pickup = currentPickup(trip);
+  if (pickup?.state === 'booked' && !pickup.outcome) {
+    const missed = pickup.parcelIds.every((id) => waiting.includes(id));
+    await updatePickup(services, pickup.id, { outcome: missed ? 'missed' : 'made' });
+    if (missed && waiting.length === live.length)
+      await queueMail(services, notCollectedMail, aboutTrip(trip));
+  }
+  if (waiting.length === 0 || waiting.length === live.length) return;
+  await services.db.orm.update(parcels).set({ leftBehind: true }).where(inArray(parcels.id, waiting));
+  await queueMail(services, leftBehindMail, aboutTrip(trip));
+}
+
+/** Finds missed pickups and bags left behind. Only the carrier's own answer can show that a bag was not scanned. */
+export function checkHandovers(services: Services): Promise<void> {
+  return forEachDueBatch(services, 'handoverCheckAt', async (tripIds) => {
+    for (const tripId of await askCarrier(services, tripIds))
+      await onAlarm(services, tripId, 'handoverCheckAt', (trip) => recordHandover(services, trip));
   });
 }

@@ -1,13 +1,16 @@
-import type { LabelPaper, Trip } from '@luggage/core';
+import { isBookedTrip, type LabelPaper, type Trip } from '@luggage/core';
 import { and, eq } from 'drizzle-orm';
 import { statement, type Given } from '../../db/statement';
 import { conflict, notFound, Refusal } from '../../errors';
+import { TryAgain } from '../../jobs/jobs';
+import type { Attachment } from '../../ports/mail';
 import type { Services } from '../../services';
-import { labelFiles, parcels, trips } from '../trips/tables';
+import { labels, parcels, trips } from '../trips/tables';
 import { getTrip } from '../trips/view';
 import { composeSheets } from './printer';
 
 export interface LabelFile {
+  id: string;
   tripId: string;
   position: number;
   trackingNumber: string;
@@ -15,26 +18,27 @@ export interface LabelFile {
 }
 
 const FILE = {
+  id: labels.id,
   tripId: parcels.tripId,
   position: parcels.position,
-  trackingNumber: parcels.trackingNumber,
-  pdf: labelFiles.pdf,
+  trackingNumber: labels.trackingNumber,
+  pdf: labels.pdf,
 };
 
-const findOwned = statement((orm, given: Given<Record<string, unknown>>) =>
+const findOwned = statement((orm, given: Given<{ id: string; userId: string }>) =>
   orm
     .select(FILE)
     .from(parcels)
     .innerJoin(trips, eq(trips.id, parcels.tripId))
-    .leftJoin(labelFiles, eq(labelFiles.parcelId, parcels.id))
+    .innerJoin(labels, eq(labels.id, parcels.labelId))
     .where(and(eq(parcels.id, given('id')), eq(trips.userId, given('userId')))),
 );
 
-const findOfTrip = statement((orm, given: Given<Record<string, unknown>>) =>
+const findOfTrip = statement((orm, given: Given<{ tripId: string }>) =>
   orm
     .select(FILE)
     .from(parcels)
-    .innerJoin(labelFiles, eq(labelFiles.parcelId, parcels.id))
+    .innerJoin(labels, eq(labels.id, parcels.labelId))
     .where(eq(parcels.tripId, given('tripId')))
     .orderBy(parcels.position),
 );
@@ -47,8 +51,8 @@ export async function ownedLabel({ db }: Services, userId: string, parcelId: str
 }
 
 /** Voiding a label deletes its file, so these are the ones that still work. */
-export function liveLabels({ db }: Services, tripId: string): Promise<LabelFile[]> {
-  return findOfTrip(db, { tripId });
+export async function liveLabels({ db }: Services, tripId: string): Promise<LabelFile[]> {
+  return (await findOfTrip(db, { tripId })).flatMap(({ pdf, ...file }) => (pdf ? { ...file, pdf } : []));
 }
 
 export function printLabels(trip: Trip, files: LabelFile[], paper: LabelPaper): Promise<Uint8Array> {
@@ -61,11 +65,15 @@ export function printLabels(trip: Trip, files: LabelFile[], paper: LabelPaper): 
       holdFor,
       carrierNotice,
       reference: trip.reference ?? '',
-      bagCount: trip.parcels.length,
+      bagCount: trip.parcels.at(-1)?.position ?? 0,
     },
     labels: files.map(({ position, trackingNumber, pdf }) => ({
       pdf,
-      bag: { position, trackingNumber, nickname: trip.parcels[position - 1]?.nickname ?? null },
+      bag: {
+        position,
+        trackingNumber,
+        nickname: trip.parcels.find((parcel) => parcel.position === position)?.nickname ?? null,
+      },
     })),
   });
 }
@@ -73,6 +81,25 @@ export function printLabels(trip: Trip, files: LabelFile[], paper: LabelPaper): 
 /** Made of our own references only, so that no one's text reaches a header. */
 export function labelsFileName({ reference }: Trip): string {
   return `labels-${reference}.pdf`;
+}
+
+/** The trip's live labels, or those of them with these ids, for an e-mail. `null` if there are none. */
+export async function labelsAttachment(
+  services: Services,
+  trip: Trip,
+  ids?: string[],
+): Promise<{ attachment: Attachment; positions: number[] } | null> {
+  const files = (await liveLabels(services, trip.id)).filter(({ id }) => ids?.includes(id) ?? true);
+  const listed = (file: LabelFile): boolean =>
+    trip.parcels.some(({ trackingNumber }) => trackingNumber === file.trackingNumber);
+  // The trip was changed between the two reads, so the text would not match the file.
+  if (!files.every(listed)) throw new TryAgain();
+  if (files.length === 0) return null;
+  const content = await printLabels(trip, files, 'letter');
+  return {
+    attachment: { filename: labelsFileName(trip), contentType: 'application/pdf', content },
+    positions: files.map(({ position }) => position),
+  };
 }
 
 export interface NamedPdf {
@@ -99,7 +126,7 @@ export async function printAll(
   paper: LabelPaper,
 ): Promise<NamedPdf> {
   const trip = await getTrip(services, userId, tripId);
-  if (trip.status === 'quoted')
+  if (!isBookedTrip(trip.status))
     throw conflict('not_booked', 'This trip isn’t booked, so it has no labels yet');
   const files = await liveLabels(services, tripId);
   if (files.length === 0)

@@ -1,18 +1,16 @@
 import {
   counted,
-  formatCents,
   formatDay,
   formatDelivery,
   formatTime,
   formatTown,
   type PostalAddress,
-  type Refund,
   type Trip,
 } from '@luggage/core';
+import type { Email } from '../../mail/layout';
 import { holdForLine, streetLines, townLine } from '../../printing/address-lines';
-import type { Block, Email } from '../../mail/layout';
+import { receiptBlocks, stacked, trackingNumbers } from '../trips/email-blocks';
 import { collectionFacts } from './collection-facts';
-import { bagTitle, stacked, trackingNumbers } from '../trips/email-blocks';
 
 function addressBlock(address: PostalAddress): string {
   return stacked([address.name, ...streetLines(address), townLine(address)]);
@@ -37,34 +35,15 @@ function nextSteps(trip: Trip): string[] {
   ];
 }
 
-function receipt(trip: Trip): Block {
-  const whenCharged = [
-    { label: 'Pickup', cents: trip.pickupCents },
-    { label: 'Declared value coverage', cents: trip.coverageCents },
-    { label: `Promo code ${trip.promoCode}`, cents: -trip.discountCents },
-  ];
-  return {
-    kind: 'amounts',
-    lines: [
-      ...trip.parcels.map((parcel) => ({ label: bagTitle(parcel), cents: parcel.rateCents ?? 0 })),
-      ...whenCharged.filter((line) => line.cents !== 0),
-      { label: 'Tax', cents: trip.taxCents },
-    ],
-    totalLabel: 'Total paid',
-  };
-}
-
-function refundNote({ amountCents, state }: Refund): string {
-  return `Of this, ${formatCents(amountCents)} ${state === 'refunded' ? 'has been refunded' : 'is on its way back to you'}.`;
-}
-
 /** The booking's one e-mail, which a resend repeats. Voided labels are not listed. */
 export function labelsEmail(trip: Trip): Email {
   const live = trip.parcels.filter((parcel) => parcel.status !== 'voided');
   const isPickup = trip.collection === 'pickup';
   const arrival = trip.estDeliveryDate && formatDelivery(trip.estDeliveryDate, trip.dueBy);
   const canCancel =
-    trip.status === 'labeled' ? ' You can cancel for a full refund until a bag is scanned.' : '';
+    trip.status === 'labeled'
+      ? ' You can change the trip, or cancel it for a full refund, until a bag is scanned.'
+      : '';
   const labels = live.length === 1 ? 'label' : 'labels';
   return {
     subject: `Your luggage ${labels} for ${formatTown(trip.to)} (trip ${trip.reference})`,
@@ -91,9 +70,7 @@ export function labelsEmail(trip: Trip): Email {
       },
       { kind: 'heading', text: 'Tracking numbers' },
       trackingNumbers(live),
-      { kind: 'heading', text: 'Receipt' },
-      receipt(trip),
-      trip.refund && { kind: 'paragraph', text: refundNote(trip.refund) },
+      ...receiptBlocks(trip),
       {
         kind: 'paragraph',
         text: `This price is final. In the app you can follow each bag and get 4 × 6 in labels for a label printer.${canCancel}`,

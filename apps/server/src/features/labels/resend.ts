@@ -1,10 +1,10 @@
-import { counted, LIMITS, type Trip } from '@luggage/core';
+import { counted, isBookedTrip, LIMITS, type Trip } from '@luggage/core';
 import { eq } from 'drizzle-orm';
 import { conflict, Refusal } from '../../errors';
+import { queueMail } from '../../mail/outbox';
 import type { Services } from '../../services';
 import { closeStaffTask } from '../../staff-queue/tasks';
-import { queueMail } from '../../mail/outbox';
-import { lockTrip, ownedTrip } from '../trips/queries';
+import { lockTrip } from '../trips/queries';
 import { trips } from '../trips/tables';
 import { getTrip } from '../trips/view';
 import { labelsMail } from './trip-mails';
@@ -22,7 +22,7 @@ export class TooSoon extends Refusal {
 }
 
 function refuseUnlessDue({ status, activity, labelMail, asOf }: Trip): void {
-  if (status === 'quoted') throw conflict('not_booked', 'This trip isn’t booked, so it has no labels yet');
+  if (!isBookedTrip(status)) throw conflict('not_booked', 'This trip isn’t booked, so it has no labels yet');
   if (status === 'cancelled' || activity === 'cancelling')
     throw conflict('label_voided', 'The labels of a cancelled trip can’t be sent again');
   if (status === 'delivered')
@@ -33,7 +33,7 @@ function refuseUnlessDue({ status, activity, labelMail, asOf }: Trip): void {
 
 export async function resendLabels(services: Services, userId: string, tripId: string): Promise<Trip> {
   const { db, clock } = services;
-  await ownedTrip(services, userId, tripId);
+  refuseUnlessDue(await getTrip(services, userId, tripId));
   return db.transaction(async () => {
     // Under the lock, each of several requests sees what the one before it did.
     const { labelMailId: earlierMailId } = await lockTrip(services, tripId);

@@ -1,33 +1,29 @@
-import { id as idSchema, tripTotals, type Quote, type TripCosts, type TripTotals } from '@luggage/core';
+import { id as idSchema, tripTotals, type Quote, type TripTotals } from '@luggage/core';
 import { conflict, notFound, type Refusal } from '../../errors';
 import type { Services } from '../../services';
 import { usablePromo } from '../promos/promos';
-import { ownedTrip } from '../trips/queries';
-import type { TripRow } from '../trips/tables';
-
-export interface Offer {
-  quote: Quote;
-  costs: TripCosts;
-  totals: TripTotals;
-}
+import { findDraft, ownedTrip } from '../trips/queries';
+import type { DraftRow } from '../trips/tables';
 
 export function quoteExpired(): Refusal {
   return conflict('quote_expired', 'This price has expired. Get a fresh quote before paying');
 }
 
-/** A live quote with a promo code applied: the same sum for previewing and for paying. */
-export async function offerOf(
-  services: Services,
-  trip: TripRow,
-  quoteId: string,
-  promoCode: string | null,
-): Promise<Offer> {
-  if (!quoteId.startsWith(trip.id)) throw notFound('quote');
-  const quote = trip.quotes?.quotes.find(({ id }) => id === quoteId);
-  if (!quote || Date.parse(quote.expiresAt) <= services.clock.now().getTime()) throw quoteExpired();
-  const promo = promoCode ? await usablePromo(services, promoCode, 'trip') : null;
-  const costs = { parcels: quote.parcels, pickupCents: quote.pickupCents, taxRatePpm: trip.taxRatePpm };
-  return { quote, costs, totals: tripTotals(costs, promo) };
+export function liveQuote({ clock }: Services, draft: DraftRow, quoteId: string): Quote {
+  if (!quoteId.startsWith(draft.id)) throw notFound('quote');
+  const quote = draft.quotes?.quotes.find(({ id }) => id === quoteId);
+  if (!quote || Date.parse(quote.expiresAt) <= clock.now().getTime()) throw quoteExpired();
+  return quote;
+}
+
+/** The draft that a quote's id names. */
+export async function draftOfQuote(services: Services, userId: string, quoteId: string): Promise<DraftRow> {
+  const tripId = idSchema.safeParse(quoteId.split('.')[0]).data;
+  if (!tripId) throw notFound('quote');
+  const draft = await findDraft(services, userId, tripId);
+  if (draft) return draft;
+  await ownedTrip(services, userId, tripId);
+  throw quoteExpired();
 }
 
 export async function tryPromo(
@@ -36,7 +32,7 @@ export async function tryPromo(
   quoteId: string,
   code: string,
 ): Promise<TripTotals> {
-  const tripId = idSchema.safeParse(quoteId.split('.')[0]).data;
-  if (!tripId) throw notFound('quote');
-  return (await offerOf(services, await ownedTrip(services, userId, tripId), quoteId, code)).totals;
+  const draft = await draftOfQuote(services, userId, quoteId);
+  const quote = liveQuote(services, draft, quoteId);
+  return tripTotals({ ...quote, taxRatePpm: draft.taxRatePpm }, await usablePromo(services, code, 'trip'));
 }

@@ -1,19 +1,19 @@
-import { isCancelledOrder, type Order } from '@luggage/core';
+import { isCancelledOrder, netPaidCents, type Order } from '@luggage/core';
 import { stillWorking } from '../../checkout/attempts';
-import { queueReversals, tryReversals } from '../../checkout/reversals';
-import type { ReversalRow } from '../../checkout/tables';
-import type { Services } from '../../services';
+import { entriesOf } from '../../checkout/ledger';
+import { queueRefund, tryReversals } from '../../checkout/reversals';
 import { queueMail } from '../../mail/outbox';
+import type { Services } from '../../services';
 import { returnPromoUse } from '../promos/promos';
 import { orderCancelledMail } from './mails';
 import { lockCheckout, moveOrder } from './moves';
 import type { OrderRow } from './tables';
-import { chargesOf, getOrder, ownedOrder } from './view';
+import { getOrder, ownedOrder } from './view';
 
 async function recordCancellation(
   services: Services,
   { id, userId, checkoutId }: OrderRow,
-): Promise<ReversalRow[]> {
+): Promise<string[]> {
   // The other half of a mixed cart is locked too, so that exactly one cancellation is the last.
   const standing = (await lockCheckout(services, checkoutId)).filter(
     ({ status }) => !isCancelledOrder(status),
@@ -24,10 +24,11 @@ async function recordCancellation(
   await moveOrder(services, order, 'cancel');
   if (standing.length === 1) await returnPromoUse(services, order.promoCode);
   await queueMail(services, orderCancelledMail, { userId, subjectId: id, data: null });
-  return queueReversals(
+  const amountCents = netPaidCents(await entriesOf(services, [id]));
+  return queueRefund(
     services,
     { userId, subjectKind: 'order', subjectId: id },
-    chargesOf(order).map((charge) => ({ kind: 'refund', ...charge })),
+    { amountCents, reason: 'cancellation', note: null },
   );
 }
 

@@ -12,6 +12,7 @@ import {
 import { balancePurchase, payBalance } from './pay-balance';
 import { placeOrder, shopPurchase } from './place-order';
 import { previewOrder } from './pricing';
+import { orderRefunded } from './refunded';
 import { getOrder, listOrders } from './view';
 
 export const shopFeature: Feature = {
@@ -32,5 +33,6 @@ export const shopFeature: Feature = {
     cancelOrder: (services, { user, params }) => cancelOrder(services, user.id, params.id),
   }),
   mails: [receiptMail, balanceNoticeMail, balanceReceiptMail, orderShippedMail, orderCancelledMail],
+  reversalListeners: [orderRefunded],
   procedures: [shopPurchase, balancePurchase],
 };

@@ -2,9 +2,10 @@ import { orderAllows, type BalanceInput } from '@luggage/core';
 import { eq } from 'drizzle-orm';
 import { runAttempt, Raced, type AttemptAnswer, type Opening } from '../../checkout/attempts';
 import { chargeOf, checkExpectedTotal } from '../../checkout/charge';
-import { purchaseProcedure, type PurchasePlan } from '../../checkout/runner';
-import type { Services } from '../../services';
+import { purchaseProcedure, type PurchasePlan } from '../../checkout/purchase';
+import { NO_SHIPPING } from '../../checkout/steps';
 import { queueMail } from '../../mail/outbox';
+import type { Services } from '../../services';
 import { balanceReceiptMail } from './mails';
 import { checkMove, lockOrder, moveOrder } from './moves';
 import { orders, type OrderRow } from './tables';
@@ -14,9 +15,9 @@ export const balancePurchase = purchaseProcedure<null>({
   name: 'pay-balance',
   subjectKind: 'order',
 
-  async succeed(services, { userId, subjectId }, { paymentId }) {
+  async succeed(services, { userId, subjectId }) {
     const order = await lockOrder(services, subjectId);
-    await moveOrder(services, order, 'pay_balance', { activity: null, balancePaymentId: paymentId });
+    await moveOrder(services, order, 'pay_balance', { activity: null });
     await queueMail(services, balanceReceiptMail, { userId, subjectId, data: null });
   },
 
@@ -37,10 +38,10 @@ function prepareBalance(
   return {
     subjectId: order.id,
     plan: {
-      charge: chargeOf(attemptId, 'balance', order.balanceCents, input.paymentMethodRef),
-      labels: [],
-      pickup: null,
-      promoCode: null,
+      charge: chargeOf(attemptId, input.paymentMethodRef, [
+        { subjectId: order.id, amountCents: order.balanceCents, reason: 'balance' },
+      ]),
+      ...NO_SHIPPING,
       detail: null,
     },
     async claim() {

@@ -1,14 +1,15 @@
-import { formatCents, type CheckoutInput, type Order } from '@luggage/core';
+import { dueAtCheckout, formatCents, type CheckoutInput, type Order } from '@luggage/core';
 import { eq } from 'drizzle-orm';
 import { runAttempt, Raced, type Opening } from '../../checkout/attempts';
 import { chargeOf, checkExpectedTotal } from '../../checkout/charge';
-import { purchaseProcedure, type PurchasePlan } from '../../checkout/runner';
+import { purchaseProcedure, type PurchasePlan } from '../../checkout/purchase';
+import { NO_SHIPPING } from '../../checkout/steps';
 import { conflict } from '../../errors';
 import { newId, newReference } from '../../ids';
+import { queueMail } from '../../mail/outbox';
 import type { Services } from '../../services';
 import { lockAddress, ownedAddress } from '../addresses/addresses';
-import { queueMail } from '../../mail/outbox';
-import { takePromoUse } from '../promos/promos';
+import { returnPromoUse, takePromoUse } from '../promos/promos';
 import { receiptMail } from './mails';
 import { lockCheckout, moveOrder } from './moves';
 import { priceOf } from './pricing';
@@ -19,14 +20,19 @@ export const shopPurchase = purchaseProcedure<null>({
   name: 'place-order',
   subjectKind: 'order',
 
-  async succeed(services, { userId, subjectId }, { paymentId }) {
+  async succeed(services, { userId, subjectId }) {
     for (const order of await lockCheckout(services, subjectId))
-      await moveOrder(services, order, order.preorder ? 'pay_deposit' : 'pay', { activity: null, paymentId });
+      await moveOrder(services, order, order.preorder ? 'pay_deposit' : 'pay', { activity: null });
     await queueMail(services, receiptMail, { userId, subjectId, data: null });
   },
 
-  async fail({ db }, { subjectId }) {
-    await db.orm.update(orders).set({ activity: null, shipTo: null }).where(eq(orders.checkoutId, subjectId));
+  async fail(services, { subjectId }) {
+    const [order] = await services.db.orm
+      .update(orders)
+      .set({ activity: null, shipTo: null })
+      .where(eq(orders.checkoutId, subjectId))
+      .returning({ promoCode: orders.promoCode });
+    await returnPromoUse(services, order?.promoCode ?? null);
   },
 });
 
@@ -58,14 +64,16 @@ async function prepareCheckout(
     promoCode,
     createdAt: services.clock.now(),
   }));
-  const purpose = rows.every((order) => order.preorder) ? 'deposit' : 'shop';
+  const parts = rows.map((order) => ({
+    subjectId: order.id,
+    amountCents: dueAtCheckout(order),
+    reason: order.preorder ? ('deposit' as const) : ('order' as const),
+  }));
   return {
     subjectId: checkoutId,
     plan: {
-      charge: chargeOf(attemptId, purpose, price.dueNowCents, input.paymentMethodRef),
-      labels: [],
-      pickup: null,
-      promoCode,
+      charge: chargeOf(attemptId, input.paymentMethodRef, parts),
+      ...NO_SHIPPING,
       detail: null,
     },
     async claim() {

@@ -1,9 +1,9 @@
 import type { Order } from '@luggage/core';
-import type { Services } from '../../services';
 import { queueMail } from '../../mail/outbox';
+import type { Services } from '../../services';
 import { balanceNoticeMail, orderShippedMail } from './mails';
 import { lockOrder, moveOrder } from './moves';
-import { toOrder } from './view';
+import { showOrder } from './view';
 
 // Both join the caller's transaction. Doing either twice is refused, so that two people don't pack one order.
 
@@ -12,7 +12,7 @@ export function markShipped(services: Services, orderId: string): Promise<Order>
     const order = await lockOrder(services, orderId);
     const shipped = await moveOrder(services, order, 'ship', { shippedAt: services.clock.now() });
     await queueMail(services, orderShippedMail, { userId: order.userId, subjectId: orderId, data: null });
-    return toOrder(shipped);
+    return showOrder(services, shipped);
   });
 }
 
@@ -21,6 +21,6 @@ export function requestBalance(services: Services, orderId: string): Promise<Ord
   return services.db.transaction(async () => {
     const due = await moveOrder(services, await lockOrder(services, orderId), 'request_balance');
     await queueMail(services, balanceNoticeMail, { userId: due.userId, subjectId: orderId, data: null });
-    return toOrder(due.balanceCents === 0 ? await moveOrder(services, due, 'pay_balance') : due);
+    return showOrder(services, due.balanceCents === 0 ? await moveOrder(services, due, 'pay_balance') : due);
   });
 }

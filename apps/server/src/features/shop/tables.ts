@@ -34,12 +34,6 @@ export const orders = pgTable(
     depositCents: integer().notNull(),
     balanceCents: integer().notNull(),
     promoCode: text(),
-    /** Each is `null` until paid, and stays so when there was nothing to charge. */
-    paymentId: uuid(),
-    balancePaymentId: uuid(),
-    /** What the processor has confirmed of a cancelled order's refund. */
-    refundedCents: integer().notNull().default(0),
-
     createdAt: moment().notNull(),
     shippedAt: moment(),
   },

@@ -1,24 +1,13 @@
-import { dueAtCheckout, isCancelledOrder, sum, type Order, type Page } from '@luggage/core';
+import { type Order, type Page } from '@luggage/core';
 import { and, desc, eq, lt } from 'drizzle-orm';
+import { centsOf, entriesOf, refundOf, toLedgerEntry } from '../../checkout/ledger';
+import type { LedgerRow } from '../../checkout/tables';
 import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
 import { notFound } from '../../errors';
 import type { Services } from '../../services';
 import { isPlaced, orders, type OrderRow } from './tables';
 
-/** This order's part of each payment that was taken for it. */
-export function chargesOf(order: OrderRow): { paymentId: string; amountCents: number }[] {
-  return [
-    { paymentId: order.paymentId, amountCents: dueAtCheckout(order) },
-    { paymentId: order.balancePaymentId, amountCents: order.balanceCents },
-  ].flatMap(({ paymentId, amountCents }) => (paymentId && amountCents > 0 ? { paymentId, amountCents } : []));
-}
-
-export function paidCentsOf(order: OrderRow): number {
-  return sum(chargesOf(order).map((charge) => charge.amountCents));
-}
-
-export function toOrder(order: OrderRow): Order {
-  const paidCents = paidCentsOf(order);
+function toOrder(order: OrderRow, entries: LedgerRow[]): Order {
   return {
     id: order.id,
     userId: order.userId,
@@ -37,14 +26,29 @@ export function toOrder(order: OrderRow): Order {
     depositCents: order.depositCents,
     balanceCents: order.balanceCents,
     promoCode: order.promoCode,
-    paidCents,
-    refund:
-      isCancelledOrder(order.status) && paidCents > 0
-        ? { amountCents: paidCents, state: order.status === 'refunded' ? 'refunded' : 'pending' }
-        : null,
+    paidCents: centsOf(entries, 'charge'),
+    payments: entries.map(toLedgerEntry),
+    refund: refundOf(entries),
     createdAt: order.createdAt.toISOString(),
     shippedAt: order.shippedAt?.toISOString() ?? null,
   };
+}
+
+export async function toOrders(services: Services, rows: OrderRow[]): Promise<Order[]> {
+  const entries = await entriesOf(
+    services,
+    rows.map(({ id }) => id),
+  );
+  return rows.map((row) =>
+    toOrder(
+      row,
+      entries.filter(({ subjectId }) => subjectId === row.id),
+    ),
+  );
+}
+
+export async function showOrder(services: Services, row: OrderRow): Promise<Order> {
+  return toOrder(row, await entriesOf(services, [row.id]));
 }
 
 export async function ownedOrder({ db }: Services, userId: string, id: string): Promise<OrderRow> {
@@ -57,25 +61,25 @@ export async function ownedOrder({ db }: Services, userId: string, id: string): 
 }
 
 export async function getOrder(services: Services, userId: string, id: string): Promise<Order> {
-  return toOrder(await ownedOrder(services, userId, id));
+  return showOrder(services, await ownedOrder(services, userId, id));
 }
 
-export async function listOrders({ db }: Services, userId: string, cursor?: string): Promise<Page<Order>> {
-  const rows = await db.orm
+export async function listOrders(services: Services, userId: string, cursor?: string): Promise<Page<Order>> {
+  const rows = await services.db.orm
     .select()
     .from(orders)
     .where(and(eq(orders.userId, userId), isPlaced, lt(orders.id, idsBelow(cursor))))
     .orderBy(desc(orders.id))
     .limit(PAGE_PROBE);
-  return toPage(rows.map(toOrder));
+  return toPage(await toOrders(services, rows));
 }
 
 /** Goods in stock, then pre-orders. */
-export async function ordersOfCheckout({ db }: Services, checkoutId: string): Promise<Order[]> {
-  const rows = await db.orm
+export async function ordersOfCheckout(services: Services, checkoutId: string): Promise<Order[]> {
+  const rows = await services.db.orm
     .select()
     .from(orders)
     .where(eq(orders.checkoutId, checkoutId))
     .orderBy(orders.preorder);
-  return rows.map(toOrder);
+  return toOrders(services, rows);
 }

@@ -1,9 +1,9 @@
-import { describeCoverage, formatTown, type SupportRequest, type Trip } from '@luggage/core';
+import { bagTitle, describeCoverage, formatTown, type SupportRequest, type Trip } from '@luggage/core';
 import { invalid, notFound } from '../../errors';
 import type { Services } from '../../services';
 import type { NewStaffTask } from '../../staff-queue/tasks';
 import { getOrder } from '../shop/view';
-import { bagTitle, stacked } from '../trips/email-blocks';
+import { stacked } from '../trips/email-blocks';
 import { getTrip } from '../trips/view';
 
 /** Written out when the message is sent, since its trip or order may be erased before it is delivered. */

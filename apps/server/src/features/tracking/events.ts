@@ -4,14 +4,14 @@ import { statement, type Given } from '../../db/statement';
 import type { Services } from '../../services';
 import { trackingEvents } from './tables';
 
-const findEvents = statement((orm, given: Given<Record<string, unknown>>) =>
+const findEvents = statement((orm, given: Given<{ parcelId: string }>) =>
   orm
     .select()
     .from(trackingEvents)
     .where(eq(trackingEvents.parcelId, given('parcelId'))),
 );
 
-const insertEvents = statement((orm, given: Given<Record<string, unknown>>) =>
+const insertEvents = statement((orm, given: Given<{ events: string }>) =>
   orm
     .insert(trackingEvents)
     .select(

@@ -1,6 +1,5 @@
-import { counted, formatMoment, formatTown, type Parcel, type Trip } from '@luggage/core';
+import { bagTitle, counted, formatMoment, formatTown, type Parcel, type Trip } from '@luggage/core';
 import { locateZip } from '@luggage/core/zips';
-import { bagTitle } from '../trips/email-blocks';
 import { layOut, type Block } from '../../mail/layout';
 import type { MailKind } from '../../mail/outbox';
 import { getTrip } from '../trips/view';

@@ -8,7 +8,7 @@ import { isActive, parcels, trips } from '../trips/tables';
 import { askCarrier } from './ask-carrier';
 import { eventsOf } from './events';
 
-const findParcel = statement((orm, given: Given<Record<string, unknown>>) =>
+const findParcel = statement((orm, given: Given<{ id: string; userId: string }>) =>
   orm
     .select({ tripId: parcels.tripId, status: parcels.status, checkedAt: trips.checkedAt })
     .from(parcels)
@@ -38,7 +38,7 @@ export async function trackParcel(services: Services, userId: string, id: string
   let [parcel] = await findParcel(services.db, { id, userId });
   if (parcel && (await refreshTracking(services, userId, parcel.tripId)))
     [parcel] = await findParcel(services.db, { id, userId });
-  if (!parcel) throw notFound('parcel');
+  if (!parcel?.status) throw notFound('parcel');
   return {
     status: parcel.status,
     events: await eventsOf(services, id),

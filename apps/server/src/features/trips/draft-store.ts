@@ -1,12 +1,15 @@
+import type { Bag, Problem } from '@luggage/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { stillWorking } from '../../checkout/attempts';
 import type { Database } from '../../db/database';
 import { statement, type Given } from '../../db/statement';
-import { conflict } from '../../errors';
+import { conflict, notFound } from '../../errors';
+import { newId } from '../../ids';
 import type { Services } from '../../services';
-import { ownedTrip } from './queries';
-import { isUnpaid, trips, type TripRow } from './tables';
+import { findDraft, findTrip } from './queries';
+import { drafts, type DraftRow } from './tables';
 
+/** What each quote writes anew. */
 const QUOTED = [
   'fromAddressId',
   'toAddressId',
@@ -19,46 +22,84 @@ const QUOTED = [
   'collection',
   'needBy',
   'holdFor',
+  'returnOf',
   'taxRatePpm',
   'quotes',
   'quotedAt',
 ] as const;
-type QuotedRow = Pick<TripRow, (typeof QUOTED)[number] | 'id' | 'userId' | 'createdAt' | 'revision'>;
-export const insertDraft = statement((orm, given: Given<QuotedRow>) =>
-  orm.insert(trips).values(given.columns(trips, [...QUOTED, 'id', 'userId', 'createdAt'])),
+const ON_INSERT = [...QUOTED, 'id', 'userId', 'createdAt', 'revision'] as const;
+
+type Stored = Pick<DraftRow, (typeof ON_INSERT)[number]>;
+export type QuotedDraft = Omit<Stored, 'bags' | 'returnOf'> & { bags: Bag[]; returnOf?: string | null };
+
+const insert = statement((orm, given: Given<Stored>) =>
+  orm
+    .insert(drafts)
+    .values(given.columns(drafts, ON_INSERT))
+    .onConflictDoNothing()
+    .returning({ id: drafts.id }),
 );
 
-const endQuotes = statement((orm, given: Given<{ id: string; userId: string }>) =>
+const endQuotes = statement((orm, given: Given<Pick<DraftRow, 'id' | 'userId'>>) =>
   orm
-    .update(trips)
-    .set({ revision: sql`${trips.revision} + 1`, quotes: null, failure: null })
-    .where(
-      and(
-        eq(trips.id, given('id')),
-        sql`(${trips.userId} = ${given('userId')} and ${isUnpaid}) is true`,
-        isNull(trips.activity),
-      ),
-    )
-    .returning({ revision: trips.revision }),
+    .update(drafts)
+    .set({ revision: sql`${drafts.revision} + 1`, quotes: null, failure: null })
+    .where(and(eq(drafts.id, given('id')), eq(drafts.userId, given('userId')), isNull(drafts.activity)))
+    .returning({ revision: drafts.revision }),
 );
 
-const update = statement((orm, given: Given<QuotedRow>) =>
+const update = statement((orm, given: Given<Stored>) =>
   orm
-    .update(trips)
-    .set(given.columns(trips, QUOTED))
-    .where(and(eq(trips.id, given('id')), eq(trips.revision, given('revision'))))
-    .returning({ id: trips.id }),
+    .update(drafts)
+    .set(given.columns(drafts, QUOTED))
+    .where(and(eq(drafts.id, given('id')), eq(drafts.revision, given('revision'))))
+    .returning({ id: drafts.id }),
 );
+
+function toStored({ bags, returnOf = null, ...draft }: QuotedDraft): Stored {
+  return { ...draft, returnOf, bags: bags.map((bag) => ({ ...bag, id: newId() })) };
+}
+
+export async function insertDraft(db: Database, draft: QuotedDraft): Promise<void> {
+  await insert(db, toStored(draft));
+}
 
 /** Ends the trip's earlier quotes before the carrier is asked, so that they end even if it never answers. */
 export async function nextRevision(services: Services, userId: string, id: string): Promise<number> {
   const [ended] = await endQuotes(services.db, { id, userId });
   if (ended) return ended.revision;
-  const { status } = await ownedTrip(services, userId, id);
-  throw status === 'quoted' ? stillWorking() : conflict('already_booked', 'This trip is already booked');
+  if (await findDraft(services, userId, id)) throw stillWorking();
+  if (!(await findTrip(services, userId, id))) throw notFound('trip');
+  throw conflict('already_booked', 'This trip is already booked');
 }
 
-export async function storeRequote(db: Database, row: QuotedRow): Promise<void> {
-  if ((await update(db, row)).length === 0)
+export async function storeRequote(db: Database, draft: QuotedDraft): Promise<void> {
+  if ((await update(db, toStored(draft))).length === 0)
     throw conflict('quote_superseded', 'A newer quote for this trip has replaced this one');
+}
+
+/** What a trip keeps of its draft, beside what was agreed. */
+export type DraftIdentity = Pick<
+  DraftRow,
+  'id' | 'userId' | 'reference' | 'revision' | 'createdAt' | 'returnOf'
+>;
+
+const remove = statement((orm, given: Given<{ id: string }>) => {
+  const { id, userId, reference, revision, createdAt, returnOf } = drafts;
+  return orm
+    .delete(drafts)
+    .where(eq(id, given('id')))
+    .returning({ id, userId, reference, revision, createdAt, returnOf });
+});
+
+/** Deletes a draft that is becoming a trip. */
+export async function takeDraft({ db }: Services, id: string): Promise<DraftIdentity> {
+  const [draft] = await remove(db, { id });
+  if (!draft) throw new Error(`Draft ${id} went while it was being paid for`);
+  return draft;
+}
+
+/** After a failed payment. The reason is kept for an app that lost the answer. */
+export async function freeDraft({ db }: Services, id: string, failure: Problem | null): Promise<void> {
+  await db.orm.update(drafts).set({ activity: null, failure }).where(eq(drafts.id, id));
 }

@@ -3,6 +3,9 @@ import { inArray, lte } from 'drizzle-orm';
 import type { Services } from '../../services';
 import { trips } from './tables';
 
+/** The columns that say when a sweep is next due. */
+type Alarm = 'nextPollAt' | 'remindAt' | 'handoverCheckAt';
+
 const BATCH = 25;
 /** A claimed trip falls due again after this, should the carrier not answer or the process die. */
 const RETRY_MINUTES = 10;
@@ -10,7 +13,7 @@ const RETRY_MINUTES = 10;
 /** Works through the trips whose time in this column has come, in batches that no other process takes too. */
 export async function forEachDueBatch(
   { db, clock, background }: Services,
-  column: 'nextPollAt' | 'remindAt' | 'missCheckAt',
+  column: Alarm,
   work: (tripIds: string[]) => Promise<unknown>,
 ): Promise<void> {
   while (!background.stopping) {

@@ -1,10 +1,15 @@
-import type { Parcel } from '@luggage/core';
+import {
+  dateIn,
+  formatDay,
+  paymentTitle,
+  signedCents,
+  sum,
+  tripPriceLines,
+  type LedgerEntry,
+  type Parcel,
+  type Trip,
+} from '@luggage/core';
 import type { Block } from '../../mail/layout';
-
-/** "Bag 2 (Golf clubs)": the number matches the label, the nickname the traveller's memory. */
-export function bagTitle({ position, nickname }: Parcel): string {
-  return nickname ? `Bag ${position} (${nickname})` : `Bag ${position}`;
-}
 
 export function stacked(lines: (string | null)[]): string {
   return lines.filter(Boolean).join('\n');
@@ -15,4 +20,25 @@ export function trackingNumbers(parcels: Parcel[]): Block {
     kind: 'facts',
     rows: parcels.map((bag) => [`Bag ${bag.position}`, stacked([bag.trackingNumber, bag.nickname])]),
   };
+}
+
+/** What the trip costs and, once more than one payment or refund has been made, how that was paid. */
+export function receiptBlocks(trip: Trip): Block[] {
+  const { payments, refund, timeZone } = trip;
+  const isSimple = payments.length <= 1 && !refund;
+  const dated = (entry: LedgerEntry): string =>
+    `${formatDay(dateIn(new Date(entry.createdAt), timeZone))}: ${paymentTitle(entry)}`;
+  const heldCents =
+    (refund?.amountCents ?? 0) + sum(payments.map((entry) => Math.min(0, signedCents(entry))));
+  const movements = [
+    ...payments.map((entry) => ({ label: dated(entry), cents: signedCents(entry) })),
+    ...(heldCents > 0 ? [{ label: 'To be refunded once the old label is void', cents: -heldCents }] : []),
+  ];
+  const notes = new Set(payments.flatMap(({ note }) => note ?? []));
+  return [
+    { kind: 'heading', text: 'Receipt' },
+    { kind: 'amounts', lines: tripPriceLines(trip), totalLabel: isSimple ? 'Total paid' : 'Total' },
+    ...(isSimple ? [] : [{ kind: 'amounts' as const, lines: movements, totalLabel: 'Paid in all' }]),
+    ...[...notes].map((text) => ({ kind: 'paragraph' as const, text })),
+  ];
 }

@@ -1,15 +1,15 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Services } from '../../services';
-import { isBooked, isUnpaid, parcels, trips } from './tables';
+import { drafts, labels, parcels, trips } from './tables';
 
-export async function eraseTrips(services: Services, userId: string): Promise<void> {
-  const { orm } = services.db;
-  const labels = await orm
-    .select({ reference: parcels.labelReference })
-    .from(parcels)
+/** Parcels, labels, pickups and scans go with their trip. */
+export async function eraseTrips({ db: { orm }, carrier }: Services, userId: string): Promise<void> {
+  const bought = await orm
+    .select({ reference: labels.reference })
+    .from(labels)
+    .innerJoin(parcels, eq(parcels.id, labels.parcelId))
     .innerJoin(trips, eq(trips.id, parcels.tripId))
-    .where(and(eq(trips.userId, userId), isBooked));
-  await services.carrier.forget(labels.map(({ reference }) => reference));
-  // Booked and unpaid trips have an index each.
-  for (const part of [isBooked, isUnpaid]) await orm.delete(trips).where(and(eq(trips.userId, userId), part));
+    .where(eq(trips.userId, userId));
+  await carrier.forget(bought.map(({ reference }) => reference));
+  for (const table of [drafts, trips]) await orm.delete(table).where(eq(table.userId, userId));
 }

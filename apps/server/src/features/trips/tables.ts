@@ -1,29 +1,46 @@
 import {
   ACTIVE_TRIP_STATUSES,
   type Bag,
+  type Discount,
   type DropoffLocation,
   type HoldFor,
   type ParcelStatus,
   type PickupSpot,
   type PostalAddress,
+  type PriceLine,
   type Problem,
-  type Quote,
   type QuotedTrip,
   type TrackingEvent,
   type Trip,
   type TripStatus,
 } from '@luggage/core';
 import { isNotNull, sql } from 'drizzle-orm';
-import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  numeric,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { bytes, document, moment } from '../../db/columns';
 import { users } from '../../users/tables';
 
-// Written out rather than passed as values, so that prepared statements can use the partial indexes.
-export const isActive = sql.raw(
-  `trips.status in (${ACTIVE_TRIP_STATUSES.map((status) => `'${status}'`).join(', ')})`,
-);
-export const isBooked = sql.raw(`trips.status <> 'quoted'`);
-export const isUnpaid = sql.raw(`trips.status = 'quoted'`);
+const listOf = (statuses: readonly string[]): string => statuses.map((status) => `'${status}'`).join(', ');
+
+// Written out rather than passed as values, so that prepared statements can use the partial index.
+/** Its labels are bought, and it has not ended. */
+export const isActive = sql.raw(`trips.status in (${listOf(ACTIVE_TRIP_STATUSES)})`);
+/** Active or scheduled. */
+export const isOpen = sql.raw(`trips.status in (${listOf(['scheduled', ...ACTIVE_TRIP_STATUSES])})`);
+
+export interface Dropoff {
+  location: DropoffLocation | null;
+  noPrinter: boolean;
+}
 
 export type TripCollection =
   | {
@@ -34,86 +51,119 @@ export type TripCollection =
       pickupSpot: PickupSpot | null;
       driverNote: string | null;
     }
-  | { collection: 'dropoff'; shipDate: string; location: DropoffLocation | null; noPrinter: boolean };
+  | ({ collection: 'dropoff'; shipDate: string } & Dropoff);
 
-/** An unpaid trip is this row alone, so that a quote is one write. Its parcels get rows once it is paid. */
+/** What a draft and a trip both hold. The addresses are copies, which later edits do not change. */
+const journeyColumns = {
+  id: uuid().primaryKey(),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id),
+  /** Given when payment opens. */
+  reference: text(),
+  /** Set while an attempt runs. Whatever else would change the row is refused meanwhile. */
+  activity: text().$type<NonNullable<Trip['activity']>>(),
+  failure: document<Problem>(),
+  /** Rises with each re-quote and each change. It is part of every quote's id. */
+  revision: integer().notNull().default(1),
+  createdAt: moment().notNull(),
+  fromAddressId: uuid().notNull(),
+  toAddressId: uuid().notNull(),
+  from: document<PostalAddress>().notNull(),
+  to: document<PostalAddress>().notNull(),
+  timeZone: text().notNull(),
+  needBy: date(),
+  holdFor: document<HoldFor>(),
+  /** The outbound trip, if this is a return. */
+  returnOf: uuid(),
+};
+
+/**
+ * A trip that is only quoted: one row, so that a quote is one write. Paying or scheduling turns it into a trip with
+ * the same id. A scheduled trip that is quoted again has both.
+ */
+export const drafts = pgTable(
+  'drafts',
+  {
+    ...journeyColumns,
+    fromVersion: integer().notNull(),
+    toVersion: integer().notNull(),
+    bags: document<(Bag & { id: string })[]>().notNull(),
+    collection: document<TripCollection>().notNull(),
+    taxRatePpm: integer().notNull(),
+    /** The answer that holds the live quotes; `null` during a re-quote. */
+    quotes: document<QuotedTrip>(),
+    quotedAt: moment().notNull(),
+  },
+  (table) => [
+    index('drafts_user').on(table.userId),
+    index('drafts_age').on(table.quotedAt),
+    uniqueIndex('drafts_reference').on(table.reference).where(isNotNull(table.reference)),
+  ],
+);
+export type DraftRow = typeof drafts.$inferSelect;
+
+/** The terms of a price, and the parts of it that no parcel owns. */
+export interface TripPrice {
+  taxRatePpm: number;
+  /** The promo code's terms as they were agreed. */
+  discount: Discount | null;
+  discountCents: number;
+  taxCents: number;
+  pickupCents: number;
+  /** The pickup's part of the total. With the parcels' shares it adds up to the total. */
+  pickupShareCents: number;
+  /** The fee is still in the total, but has been given back. */
+  pickupRefunded: boolean;
+}
+
+/** A trip that was paid for or scheduled. */
 export const trips = pgTable(
   'trips',
   {
-    id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    status: text().$type<TripStatus>().notNull().default('quoted'),
-    /** Set while an attempt runs. Whatever else would change the trip is refused meanwhile. */
-    activity: text().$type<NonNullable<Trip['activity']>>(),
-    failure: document<Problem>(),
-    /** Rises with each re-quote and each change of collection. It is part of every quote's id. */
-    revision: integer().notNull().default(1),
-    createdAt: moment().notNull(),
-
-    fromAddressId: uuid().notNull(),
-    toAddressId: uuid().notNull(),
-    fromVersion: integer().notNull(),
-    toVersion: integer().notNull(),
-    from: document<PostalAddress>().notNull(),
-    to: document<PostalAddress>().notNull(),
-    timeZone: text().notNull(),
-    bags: document<Bag[]>().notNull(),
-    collection: document<TripCollection>().notNull(),
-    needBy: date(),
-    holdFor: document<HoldFor>(),
-    taxRatePpm: integer().notNull(),
-    /** The answer that holds the live quotes; `null` during a re-quote and once paid. */
-    quotes: document<QuotedTrip>(),
-    quotedAt: moment().notNull(),
-
-    reference: text(),
+    ...journeyColumns,
+    status: text().$type<TripStatus>().notNull(),
     termsAcceptedAt: moment(),
-    /** The quote that was paid for, with its itemised charges. */
-    price: document<Quote>(),
-    estDeliveryDate: date(),
-    discountCents: integer().notNull().default(0),
-    taxCents: integer().notNull().default(0),
-    totalCents: integer().notNull().default(0),
-    /** The pickup's part of the total. With the parcels' shares it adds up to `totalCents`. */
-    pickupShareCents: integer().notNull().default(0),
-    promoCode: text(),
-    paymentId: uuid(),
-    /** Everything that we have promised back, and how much of that the processor has confirmed. */
-    refundOwedCents: integer().notNull().default(0),
-    refundedCents: integer().notNull().default(0),
+    returnTripId: uuid(),
+    /** While it is scheduled, the day on which it books itself. */
+    booksOn: date(),
 
-    pickupHandle: text(),
-    pickupConfirmation: text(),
-    pickupMissed: boolean().notNull().default(false),
-    remindAt: moment(),
-    missCheckAt: moment(),
+    /** The latest day that bags were to be handed over. */
+    shipDate: date().notNull(),
+    /** `null` when the bags are picked up: the trip's latest pickup then has the details. */
+    dropoff: document<Dropoff>(),
+    serviceCode: text().notNull(),
+    serviceName: text().notNull(),
+    estDeliveryDate: date().notNull(),
+    dueBy: text(),
+    price: document<TripPrice>().notNull(),
+    promoCode: text(),
 
     /** The latest label e-mail, and when it was asked for if it was a resend. */
     labelMailId: uuid(),
     resentAt: moment(),
-
     /** When the carrier last answered, and when the traveller last had us ask. */
     checkedAt: moment(),
     refreshedAt: moment(),
+
+    /** When each sweep is next due. */
     nextPollAt: moment(),
+    remindAt: moment(),
+    handoverCheckAt: moment(),
   },
   (table) => [
-    index('trips_unpaid').on(table.userId).where(isUnpaid),
-    index('trips_unpaid_age').on(table.quotedAt).where(isUnpaid),
-    index('trips_booked').on(table.userId, table.id).where(isBooked),
-    index('trips_active').on(table.userId, table.id).where(isActive),
-    index('trips_all_booked').on(table.id).where(isBooked),
-    uniqueIndex('trips_reference').on(table.reference).where(isNotNull(table.reference)),
+    index('trips_user').on(table.userId, table.id),
+    index('trips_open').on(table.userId, table.id).where(isOpen),
+    uniqueIndex('trips_reference').on(table.reference),
     index('trips_poll').on(table.nextPollAt).where(isNotNull(table.nextPollAt)),
     index('trips_remind').on(table.remindAt).where(isNotNull(table.remindAt)),
-    index('trips_miss_check').on(table.missCheckAt).where(isNotNull(table.missCheckAt)),
+    index('trips_handover_check').on(table.handoverCheckAt).where(isNotNull(table.handoverCheckAt)),
   ],
 );
 export type TripRow = typeof trips.$inferSelect;
 
-/** Its sizes, weight and value are the trip's `bags[position - 1]`. */
+const TWO_DECIMALS = { precision: 6, scale: 2, mode: 'number' } as const;
+
 export const parcels = pgTable(
   'parcels',
   {
@@ -121,26 +171,84 @@ export const parcels = pgTable(
     tripId: uuid()
       .notNull()
       .references(() => trips.id, { onDelete: 'cascade' }),
+    /** Its number, from 1, which it keeps when others are removed. */
     position: integer().notNull(),
-    status: text().$type<ParcelStatus>().notNull().default('labeled'),
+
+    kind: text().$type<Bag['kind']>().notNull(),
+    bagModelId: uuid(),
+    packaging: text().$type<Bag['packaging']>(),
+    nickname: text(),
+    lengthIn: numeric(TWO_DECIMALS).notNull(),
+    widthIn: numeric(TWO_DECIMALS).notNull(),
+    heightIn: numeric(TWO_DECIMALS).notNull(),
+    weightLb: numeric(TWO_DECIMALS).notNull(),
+    declaredValueCents: integer().notNull(),
+    coverage: boolean().notNull(),
+
+    /** The carrier's itemised price, which adds up to `rateCents`. */
+    charges: document<PriceLine[]>().notNull(),
     rateCents: integer().notNull(),
+    coverageCents: integer().notNull(),
+    /** Its part of the total, after discount, coverage and tax. */
     shareCents: integer().notNull(),
-    trackingNumber: text().notNull(),
-    labelHandle: text().notNull(),
-    labelReference: text().notNull(),
+
+    /** Both are `null` while the trip is scheduled. */
+    status: text().$type<ParcelStatus>(),
+    labelId: uuid(),
     lastEvent: document<TrackingEvent>(),
+    /** The others were handed over without it. */
+    leftBehind: boolean().notNull().default(false),
+    /** Taken off the trip by a change. It no longer shows, and is no part of the price. */
+    removed: boolean().notNull().default(false),
   },
-  (table) => [
-    uniqueIndex('parcels_trip').on(table.tripId, table.position),
-    index('parcels_tracking').on(table.trackingNumber),
-  ],
+  (table) => [uniqueIndex('parcels_trip').on(table.tripId, table.position)],
 );
 export type ParcelRow = typeof parcels.$inferSelect;
 
-/** The carrier's PDF. It is deleted when the label is voided. */
-export const labelFiles = pgTable('label_files', {
-  parcelId: uuid()
-    .primaryKey()
-    .references(() => parcels.id, { onDelete: 'cascade' }),
-  pdf: bytes().notNull(),
-});
+/** One purchase from the carrier. A parcel has at most one that is live. */
+export const labels = pgTable(
+  'labels',
+  {
+    id: uuid().primaryKey(),
+    parcelId: uuid()
+      .notNull()
+      .references(() => parcels.id, { onDelete: 'cascade' }),
+    /** `voiding` until the carrier confirms. */
+    state: text().$type<'live' | 'voiding' | 'void'>().notNull(),
+    /** Ours, under which it was bought. */
+    reference: text().notNull(),
+    handle: text().notNull(),
+    trackingNumber: text().notNull(),
+    /** As printed on it. */
+    shipDate: date().notNull(),
+    /** The carrier's PDF, which goes as soon as the label is given up. */
+    pdf: bytes(),
+  },
+  (table) => [index('labels_parcel').on(table.parcelId), index('labels_tracking').on(table.trackingNumber)],
+);
+export type LabelRow = typeof labels.$inferSelect;
+
+/** One visit by a driver. A trip's latest is the one with the highest id. */
+export const pickups = pgTable(
+  'pickups',
+  {
+    id: uuid().primaryKey(),
+    tripId: uuid()
+      .notNull()
+      .references(() => trips.id, { onDelete: 'cascade' }),
+    /** `planned` on a scheduled trip, and `cancelling` until the carrier confirms. */
+    state: text().$type<'planned' | 'booked' | 'cancelling' | 'cancelled'>().notNull(),
+    /** Known once its window has closed. */
+    outcome: text().$type<'made' | 'missed'>(),
+    date: date().notNull(),
+    readyTime: text().notNull(),
+    closeTime: text().notNull(),
+    spot: text().$type<PickupSpot>(),
+    note: text(),
+    parcelIds: uuid().array().notNull(),
+    handle: text(),
+    confirmation: text(),
+  },
+  (table) => [index('pickups_trip').on(table.tripId)],
+);
+export type PickupRow = typeof pickups.$inferSelect;

@@ -1,121 +1,101 @@
+// A trip as the API shows it.
 import {
   addMinutes,
-  isBookedTrip,
   LIMITS,
+  netPaidCents,
   shipDateOf,
+  sum,
   type Page,
   type Parcel,
   type PaymentStep,
   type Trip,
 } from '@luggage/core';
-import { and, desc, eq, getTableColumns, lt, not, sql, type SQL } from 'drizzle-orm';
-import { attempts } from '../../checkout/tables';
+import { and, desc, eq, getTableColumns, lt, not, type SQL } from 'drizzle-orm';
+import { entriesOf, refundOf, toLedgerEntry } from '../../checkout/ledger';
+import { runningStep } from '../../checkout/records';
+import type { LedgerRow } from '../../checkout/tables';
 import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
 import { statement, type Given } from '../../db/statement';
 import { notFound } from '../../errors';
 import { mails, type MailRow } from '../../mail/tables';
 import type { Services } from '../../services';
-import { parcelsOf } from './queries';
-import { isActive, isBooked, trips, type ParcelRow, type TripRow } from './tables';
+import { agreementOf, bagOf, collectionOf, costOf } from './agreement';
+import { currentPickup, findDraft, withParts, type StoredParcel, type StoredTrip } from './queries';
+import { isOpen, trips, type DraftRow, type TripCollection, type TripRow } from './tables';
 
-interface ViewRow extends Omit<TripRow, 'quotes'> {
-  paymentStep: PaymentStep | null;
-  mailStatus: MailRow['status'] | null;
-  mailRecipient: string | null;
-  mailSentAt: Date | null;
-}
+type WithMail = { mail: Pick<MailRow, 'status' | 'recipient' | 'sentAt'> | null };
 
-function viewStatement(
-  where: SQL | undefined,
-): ReturnType<typeof statement<Record<string, unknown>, ViewRow[]>> {
-  const { quotes, ...columns } = getTableColumns(trips);
-  const paymentStep = sql<PaymentStep | null>`case when ${trips.activity} = 'paying' then
-    (select step from ${attempts} where ${attempts.subjectId} = ${trips.id} and ${attempts.status} = 'running') end`;
-  return statement((orm, given: Given<Record<string, unknown>>) =>
-    orm
-      .select({
-        ...columns,
-        paymentStep,
-        mailStatus: mails.status,
-        mailRecipient: mails.recipient,
-        mailSentAt: mails.sentAt,
-      })
-      .from(trips)
-      .leftJoin(mails, eq(mails.id, trips.labelMailId))
-      .where(and(eq(trips.userId, given('userId')), where))
-      .orderBy(desc(trips.id))
-      // Written out, so that the plan can be made once and still stop early.
-      .limit(sql.raw(String(PAGE_PROBE)) as never),
-  );
-}
-
-const given = (name: string): SQL => sql`${sql.placeholder(name)}`;
-const below = lt(trips.id, given('below'));
-const findOne = viewStatement(eq(trips.id, given('id')));
-const findPage = {
-  all: viewStatement(and(isBooked, below)),
-  active: viewStatement(and(isActive, below)),
-  past: viewStatement(and(isBooked, not(isActive), below)),
+const WITH_MAIL = {
+  ...getTableColumns(trips),
+  mail: { status: mails.status, recipient: mails.recipient, sentAt: mails.sentAt },
 };
+const itsLabelMail = eq(mails.id, trips.labelMailId);
 
-function toParcels(trip: ViewRow, rows: ParcelRow[]): Parcel[] {
-  return trip.bags.map((bag, at) => {
-    const row = isBookedTrip(trip.status) ? rows[at] : undefined;
-    return {
-      ...bag,
-      id: row?.id ?? parcelId(trip.id, at + 1),
-      tripId: trip.id,
-      position: at + 1,
-      status: row?.status ?? null,
-      rateCents: row?.rateCents ?? null,
-      shareCents: row?.shareCents ?? null,
-      trackingNumber: row?.trackingNumber ?? null,
-      labelUrl: row && row.status !== 'voided' ? `/api/parcels/${row.id}/label` : null,
-      lastEventAt: row?.lastEvent?.occurredAt ?? null,
-      lastEvent: row?.lastEvent ?? null,
-    };
-  });
+const findOne = statement((orm, given: Given<Pick<TripRow, 'id' | 'userId'>>) =>
+  orm
+    .select(WITH_MAIL)
+    .from(trips)
+    .leftJoin(mails, itsLabelMail)
+    .where(and(eq(trips.id, given('id')), eq(trips.userId, given('userId')))),
+);
+
+function toParcel(parcel: StoredParcel): Parcel {
+  const { id, tripId, position, status, rateCents, shareCents, label, lastEvent } = parcel;
+  return {
+    ...bagOf(parcel),
+    id,
+    tripId,
+    position,
+    status,
+    rateCents,
+    shareCents,
+    trackingNumber: label?.trackingNumber ?? null,
+    labelUrl: label?.hasFile ? `/api/parcels/${id}/label` : null,
+    lastEventAt: lastEvent?.occurredAt ?? null,
+    lastEvent,
+    leftBehind: parcel.leftBehind && status === 'labeled',
+  };
 }
 
-/** Made from the trip's, so that a parcel has the same id before it has a row. */
-export function parcelId(tripId: string, position: number): string {
-  return `${tripId.slice(0, 14)}8${tripId.slice(15, -1)}${position.toString(16)}`;
-}
-
-function toLabelMail(trip: ViewRow, now: Date): Trip['labelMail'] {
-  if (!trip.mailStatus || !trip.mailRecipient) return null;
-  const { resentAt } = trip;
+function toLabelMail({ mail, resentAt }: TripRow & WithMail, now: Date): Trip['labelMail'] {
+  if (!mail) return null;
   // A resend that seems to lie ahead means that the clock was set back.
-  const waits = resentAt !== null && resentAt <= addMinutes(now, 1) && trip.mailStatus !== 'failed';
+  const waits = resentAt !== null && resentAt <= addMinutes(now, 1) && mail.status !== 'failed';
   const resendAt = waits ? addMinutes(resentAt, LIMITS.resendMinutes) : now;
   return {
-    state: trip.mailStatus,
-    to: trip.mailRecipient,
-    sentAt: trip.mailSentAt?.toISOString() ?? null,
+    state: mail.status,
+    to: mail.recipient,
+    sentAt: mail.sentAt?.toISOString() ?? null,
     resendAt: resendAt > now ? resendAt.toISOString() : null,
   };
 }
 
-function toTrip({ carrier, clock }: Services, trip: ViewRow, rows: ParcelRow[]): Trip {
-  const now = clock.now();
-  const { price, collection, refundOwedCents } = trip;
+/** What a draft shows. A trip adds its service, price and progress to it. */
+function toUnpaidTrip(
+  { carrier, clock }: Services,
+  row: TripRow | DraftRow,
+  collection: TripCollection,
+): Trip {
   const pickup = collection.collection === 'pickup' ? collection : null;
   const dropoff = collection.collection === 'dropoff' ? collection : null;
   return {
-    id: trip.id,
-    userId: trip.userId,
-    reference: trip.reference,
-    status: trip.status,
-    activity: trip.activity,
-    paymentStep: trip.paymentStep,
-    failure: trip.failure,
-    fromAddressId: trip.fromAddressId,
-    toAddressId: trip.toAddressId,
-    from: trip.from,
-    to: trip.to,
-    timeZone: trip.timeZone,
-    holdFor: trip.holdFor,
-    needBy: trip.needBy,
+    id: row.id,
+    userId: row.userId,
+    reference: row.reference,
+    status: 'quoted',
+    activity: row.activity,
+    paymentStep: null,
+    failure: row.failure,
+    fromAddressId: row.fromAddressId,
+    toAddressId: row.toAddressId,
+    from: row.from,
+    to: row.to,
+    timeZone: row.timeZone,
+    holdFor: row.holdFor,
+    needBy: row.needBy,
+    returnOf: row.returnOf,
+    returnTripId: null,
+    booksOn: null,
     collection: collection.collection,
     shipDate: shipDateOf(collection),
     pickupDate: pickup?.pickupDate ?? null,
@@ -123,44 +103,127 @@ function toTrip({ carrier, clock }: Services, trip: ViewRow, rows: ParcelRow[]):
     closeTime: pickup?.closeTime ?? null,
     pickupSpot: pickup?.pickupSpot ?? null,
     driverNote: pickup?.driverNote ?? null,
-    pickupConfirmation: trip.pickupConfirmation,
-    pickupMissed: trip.pickupMissed && trip.status === 'labeled',
+    pickupConfirmation: null,
+    pickupMissed: false,
+    pickupCancelPending: false,
     dropoffLocation: dropoff?.location ?? null,
     noPrinter: dropoff?.noPrinter ?? false,
     carrierName: carrier.identity.name,
     carrierNotice: carrier.identity.notice,
-    serviceCode: price?.serviceCode ?? null,
-    serviceName: price?.serviceName ?? null,
-    estDeliveryDate: trip.estDeliveryDate,
-    dueBy: price?.dueBy ?? null,
-    subtotalCents: price?.subtotalCents ?? 0,
-    pickupCents: price?.pickupCents ?? 0,
-    coverageCents: price?.coverageCents ?? 0,
-    discountCents: trip.discountCents,
-    taxCents: trip.taxCents,
-    totalCents: trip.totalCents,
-    promoCode: trip.promoCode,
-    paymentId: trip.paymentId,
-    refund:
-      refundOwedCents > 0
-        ? {
-            amountCents: refundOwedCents,
-            state: trip.refundedCents >= refundOwedCents ? 'refunded' : 'pending',
-          }
-        : null,
-    refundableCents: trip.status === 'labeled' ? trip.totalCents - refundOwedCents : 0,
-    labelMail: toLabelMail(trip, now),
-    checkedAt: trip.checkedAt?.toISOString() ?? null,
-    asOf: now.toISOString(),
-    createdAt: trip.createdAt.toISOString(),
-    parcels: toParcels(trip, rows),
+    serviceCode: null,
+    serviceName: null,
+    estDeliveryDate: null,
+    dueBy: null,
+    subtotalCents: 0,
+    pickupCents: 0,
+    coverageCents: 0,
+    discountCents: 0,
+    taxCents: 0,
+    totalCents: 0,
+    promoCode: null,
+    paymentId: null,
+    payments: [],
+    refund: null,
+    refundableCents: 0,
+    labelMail: null,
+    checkedAt: null,
+    asOf: clock.now().toISOString(),
+    createdAt: row.createdAt.toISOString(),
+    parcels: [],
   };
 }
 
+export function draftToTrip(services: Services, draft: DraftRow): Trip {
+  const unpriced = { status: null, rateCents: null, shareCents: null, trackingNumber: null, labelUrl: null };
+  const untracked = { lastEventAt: null, lastEvent: null, leftBehind: false };
+  return {
+    ...toUnpaidTrip(services, draft, draft.collection),
+    parcels: draft.bags.map((bag, at) => ({
+      ...bag,
+      ...unpriced,
+      ...untracked,
+      tripId: draft.id,
+      position: at + 1,
+    })),
+  };
+}
+
+function toTrip(services: Services, trip: StoredTrip & WithMail, entries: LedgerRow[]): Trip {
+  const { price, status } = trip;
+  const shown = trip.parcels.filter(({ removed }) => !removed);
+  const subtotalCents = sum(shown.map(({ rateCents }) => rateCents)) + price.pickupCents;
+  const coverageCents = sum(shown.map((parcel) => parcel.coverageCents));
+  const pickup = currentPickup(trip);
+  const pickupMissed = pickup?.outcome === 'missed' && status === 'labeled';
+  const [paidCents, costCents] = [netPaidCents(entries), costOf(agreementOf(trip))];
+  return {
+    ...toUnpaidTrip(services, trip, collectionOf(trip)),
+    status,
+    returnTripId: trip.returnTripId,
+    booksOn: trip.booksOn,
+    pickupConfirmation: pickup?.confirmation ?? null,
+    pickupMissed,
+    pickupCancelPending: trip.pickups.some(({ state }) => state === 'cancelling'),
+    serviceCode: trip.serviceCode,
+    serviceName: trip.serviceName,
+    estDeliveryDate: pickupMissed ? null : trip.estDeliveryDate,
+    dueBy: trip.dueBy,
+    subtotalCents,
+    pickupCents: price.pickupCents,
+    coverageCents,
+    discountCents: price.discountCents,
+    taxCents: price.taxCents,
+    totalCents: subtotalCents + coverageCents - price.discountCents + price.taxCents,
+    promoCode: trip.promoCode,
+    paymentId: entries[0]?.paymentId ?? null,
+    payments: entries.map(toLedgerEntry),
+    // What was paid beyond the cost is waiting for an old label to be voided.
+    refund: refundOf(entries, Math.max(0, paidCents - costCents)),
+    refundableCents: status === 'labeled' ? Math.min(paidCents, costCents) : 0,
+    labelMail: toLabelMail(trip, services.clock.now()),
+    checkedAt: trip.checkedAt?.toISOString() ?? null,
+    parcels: shown.map(toParcel),
+  };
+}
+
+async function toTrips(services: Services, rows: (TripRow & WithMail)[]): Promise<Trip[]> {
+  const stored = await withParts(services, rows);
+  const entries = await entriesOf(
+    services,
+    rows.map(({ id }) => id),
+  );
+  return stored.map((trip) =>
+    toTrip(
+      services,
+      trip,
+      entries.filter(({ subjectId }) => subjectId === trip.id),
+    ),
+  );
+}
+
+async function withPaymentStep(services: Services, trip: Trip): Promise<Trip> {
+  const paymentStep: PaymentStep | null =
+    trip.activity === 'paying' ? await runningStep(services, trip.id) : null;
+  return { ...trip, paymentStep };
+}
+
 export async function getTrip(services: Services, userId: string, id: string): Promise<Trip> {
-  const [trip] = await findOne(services.db, { userId, id });
+  let rows = await findOne(services.db, { userId, id });
+  if (rows.length === 0) {
+    const draft = await findDraft(services, userId, id);
+    if (draft) return withPaymentStep(services, draftToTrip(services, draft));
+    // Its payment may have ended between the two reads.
+    rows = await findOne(services.db, { userId, id });
+  }
+  const [trip] = await toTrips(services, rows);
   if (!trip) throw notFound('trip');
-  return toTrip(services, trip, await parcelsOf(services, [id]));
+  return withPaymentStep(services, trip);
+}
+
+/** Newest first, and one more than a page. */
+export async function findTrips(services: Services, where: SQL | undefined): Promise<Trip[]> {
+  const query = services.db.orm.select(WITH_MAIL).from(trips).leftJoin(mails, itsLabelMail);
+  return toTrips(services, await query.where(where).orderBy(desc(trips.id)).limit(PAGE_PROBE));
 }
 
 export async function listTrips(
@@ -168,10 +231,8 @@ export async function listTrips(
   userId: string,
   { scope, cursor }: { scope?: 'active' | 'past'; cursor?: string },
 ): Promise<Page<Trip>> {
-  const { items, nextCursor } = toPage(
-    await findPage[scope ?? 'all'](services.db, { userId, below: idsBelow(cursor) }),
+  const inScope = scope && (scope === 'active' ? isOpen : not(isOpen));
+  return toPage(
+    await findTrips(services, and(eq(trips.userId, userId), inScope, lt(trips.id, idsBelow(cursor)))),
   );
-  const byTrip = new Map<string, ParcelRow[]>(items.map((trip) => [trip.id, []]));
-  for (const parcel of await parcelsOf(services, [...byTrip.keys()])) byTrip.get(parcel.tripId)?.push(parcel);
-  return { items: items.map((trip) => toTrip(services, trip, byTrip.get(trip.id) ?? [])), nextCursor };
 }
