@@ -12,6 +12,7 @@ test('finds drop-off locations with location refused and granted, on the app’s
   await addBox(app);
   await app.tap('continue-Bags');
   await app.tap('collection-method-dropoff');
+  await app.tap('toggle-map');
   const layout = { x: 0, y: 0, width: 358, height: 300 };
   await app.fire(await app.find('ring-map'), 'layout', { nativeEvent: { layout } });
   await app.tap(/^pin-/);

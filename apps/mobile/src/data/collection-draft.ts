@@ -13,7 +13,7 @@ export const collectionDraftSchema = z.object({
   method: z.enum(['pickup', 'dropoff']),
   date: z.string().nullable(),
   /** The day is the app's suggestion, so it moves with the recommendation. */
-  dateSuggested: z.boolean().default(false),
+  dateSuggested: z.boolean(),
   readyTime: z.string(),
   closeTime: z.string(),
   spot: pickupSpot.nullable(),

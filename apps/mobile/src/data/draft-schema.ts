@@ -17,7 +17,7 @@ const legChoicesSchema = z.object({
   serviceCode: z.string().nullable(),
   /** The delivery date that the traveller accepted although it is after the deadline. */
   acceptedLateDate: z.string().nullable(),
-  copyTo: z.array(z.object({ email: z.string(), labels: z.boolean() })).default([]),
+  copyTo: z.array(z.object({ email: z.string(), labels: z.boolean() })),
 });
 export type LegChoices = z.infer<typeof legChoicesSchema>;
 
@@ -31,39 +31,36 @@ const door = z.object({ line1: z.string(), line2: z.string().nullable(), zip: z.
 export type Door = z.infer<typeof door>;
 
 /**
- * The trip being put together in the wizard: the way out, and the way back if there is one. A field added
- * since the first release has a default, since a stored draft that does not fit is dropped.
+ * The trip being put together in the wizard: the way out, and the way back if there is one. A stored draft that
+ * does not fit is dropped, so a new field needs a line in `upgrade.ts`.
  */
 export const draftSchema = legChoicesSchema.extend({
   fromAddressId: z.string().nullable(),
   toAddressId: z.string().nullable(),
   /** Where those addresses were when the answers that belong to them were given. */
-  doors: z.object({ from: door, to: door }).default({ from: null, to: null }),
+  doors: z.object({ from: door, to: door }),
   /** From an estimate, to find a saved address or to begin a new one. */
-  zips: z.object({ from: z.string(), to: z.string() }).nullable().default(null),
+  zips: z.object({ from: z.string(), to: z.string() }).nullable(),
   holdFor: z.object({ wanted: z.boolean(), guestName: z.string(), arrivalDate: z.string().nullable() }),
   needBy: z.string().nullable(),
-  returnLeg: returnLegSchema.nullable().default(null),
+  returnLeg: returnLegSchema.nullable(),
   /** The booked trip that this one brings back, and the day on which that one is due. */
-  returnOf: z.object({ tripId: z.string(), arrivesOn: z.string().nullable() }).nullable().default(null),
+  returnOf: z.object({ tripId: z.string(), arrivesOn: z.string().nullable() }).nullable(),
   /** The day the traveller heads home, for either kind of return. */
-  headsHomeOn: z.string().nullable().default(null),
+  headsHomeOn: z.string().nullable(),
   /** The scheduled trip that this draft changes. */
-  scheduledTripId: z.string().nullable().default(null),
+  scheduledTripId: z.string().nullable(),
   promoText: z.string(),
   /** The applied code, and what it makes of one quote. */
   promo: quoteRoutes.tryPromo.response.extend({ quoteId: z.string() }).nullable(),
   acceptedTerms: z.boolean(),
   paymentMethodRef: z.string(),
   /** Where the traveller left off. */
-  step: z.enum(WIZARD_STEPS).default('FromTo'),
+  step: z.enum(WIZARD_STEPS),
   /** The leg whose part of a step is on show. */
-  shownLeg: z.enum(LEGS).default('outbound'),
+  shownLeg: z.enum(LEGS),
   /** The earlier step that must put something right, and what. */
-  sentBack: z
-    .object({ step: z.enum(WIZARD_STEPS), message: z.string() })
-    .nullable()
-    .default(null),
+  sentBack: z.object({ step: z.enum(WIZARD_STEPS), message: z.string() }).nullable(),
 });
 export type Draft = z.infer<typeof draftSchema>;
 

@@ -1,8 +1,15 @@
-import { isSamePlace, LIMITS } from '@luggage/core';
-import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
-import { type BagDraft, type BagValues, freeNickname } from './bag-draft';
-import { type CollectionDraft, withoutAddress } from './collection-draft';
-import { type Door, type Draft, EMPTY_DRAFT, NO_HOLD } from './draft-schema';
+import { isSamePlace } from '@luggage/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { withoutAddress } from './collection-draft';
+import {
+  type Door,
+  type Draft,
+  EMPTY_DRAFT,
+  EMPTY_LEG,
+  type Leg,
+  type LegChoices,
+  NO_HOLD,
+} from './draft-schema';
 
 export { type Draft, draftSchema } from './draft-schema';
 
@@ -19,9 +26,7 @@ export const draftSlice = createSlice({
   name: 'draft',
   initialState: EMPTY_DRAFT,
   reducers: {
-    draftChanged(draft, { payload }: PayloadAction<Partial<Draft>>) {
-      // The traveller vouched for the bags as they were.
-      if (payload.bags && JSON.stringify(payload.bags) !== JSON.stringify(draft.bags)) draft.acceptedTerms = false;
+    draftChanged(draft, { payload }: PayloadAction<Partial<Omit<Draft, 'bags'>>>) {
       Object.assign(draft, payload);
     },
     draftCleared: () => EMPTY_DRAFT,
@@ -36,21 +41,27 @@ export const draftSlice = createSlice({
       }
       draft.doors = doors;
     },
-    collectionChanged(draft, { payload }: PayloadAction<CollectionDraft>) {
-      draft.collection = payload;
+    legChanged(draft, { payload: { leg, ...changes } }: PayloadAction<{ leg: Leg } & Partial<LegChoices>>) {
+      const choices = leg === 'outbound' ? draft : draft.returnLeg;
+      if (!choices) return;
+      // The traveller vouched for the bags as they were.
+      if (changes.bags && JSON.stringify(changes.bags) !== JSON.stringify(choices.bags))
+        draft.acceptedTerms = false;
+      Object.assign(choices, changes);
     },
-    bagAdded: {
-      prepare: (bag: BagValues) => ({ payload: { ...bag, key: nanoid() } }),
-      reducer(draft, { payload }: PayloadAction<BagDraft>) {
-        if (draft.bags.length >= LIMITS.parcelsPerTrip) return;
-        draft.bags.push({ ...payload, nickname: freeNickname(payload.nickname, draft.bags) });
-      },
+    roundTripToggled(draft, { payload: wanted }: PayloadAction<boolean>) {
+      draft.returnLeg = wanted ? { ...EMPTY_LEG, bags: null } : null;
+      draft.headsHomeOn = null;
+      draft.shownLeg = 'outbound';
     },
-    bagChanged(draft, { payload }: PayloadAction<Partial<BagDraft> & { key: string }>) {
-      draft.bags = draft.bags.map((bag) => (bag.key === payload.key ? { ...bag, ...payload } : bag));
+    /** The return's day is suggested afresh. */
+    headsHomeChanged(draft, { payload: day }: PayloadAction<string | null>) {
+      draft.headsHomeOn = day;
+      (draft.returnLeg ?? draft).collection.dateSuggested = true;
     },
-    bagRemoved(draft, { payload }: PayloadAction<string>) {
-      draft.bags = draft.bags.filter((bag) => bag.key !== payload);
+    returnBagsDiffer(draft, { payload: differ }: PayloadAction<boolean>) {
+      if (draft.returnLeg) draft.returnLeg.bags = differ ? draft.bags : null;
+      draft.shownLeg = differ ? 'return' : 'outbound';
     },
   },
 });
@@ -60,8 +71,8 @@ export const {
   draftCleared,
   draftStarted,
   doorsSeen,
-  collectionChanged,
-  bagAdded,
-  bagChanged,
-  bagRemoved,
+  legChanged,
+  roundTripToggled,
+  headsHomeChanged,
+  returnBagsDiffer,
 } = draftSlice.actions;

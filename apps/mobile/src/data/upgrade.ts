@@ -21,8 +21,22 @@ function ratesFromV1(rates: Stored, deadline: unknown): Stored {
   return { ...rates, answer: { ...record(rates.answer), ...gained } };
 }
 
-function draftFromV1(draft: Stored): Stored {
-  return { ...draft, rates: draft.rates && ratesFromV1(record(draft.rates), draft.needBy) };
+function draftFromV1({ setback, ...draft }: Stored): Stored {
+  return {
+    ...draft,
+    rates: draft.rates && ratesFromV1(record(draft.rates), draft.needBy),
+    collection: { ...record(draft.collection), dateSuggested: false },
+    copyTo: [],
+    doors: { from: null, to: null },
+    zips: null,
+    returnLeg: null,
+    returnOf: null,
+    headsHomeOn: null,
+    scheduledTripId: null,
+    step: 'FromTo',
+    shownLeg: 'outbound',
+    sentBack: setback,
+  };
 }
 
 function cartFromV1(cart: Stored): Stored {

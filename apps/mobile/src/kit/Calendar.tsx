@@ -20,11 +20,17 @@ interface Props {
   last?: string;
   isOffered?: (date: string) => boolean;
   value: string | null;
+  /** A day in the month to show first, if not the value's. */
+  opensOn?: string;
+  /** A line under a month, which is given as `YYYY-MM`. */
+  noteFor?: (month: string) => string;
   onChange: (date: string) => void;
 }
 
-export function Calendar({ first, last, isOffered, value, onChange }: Props): ReactElement {
-  const [month, setMonth] = useState(dayjs(value && value > first ? value : first).startOf('month'));
+export function Calendar({ first, last, isOffered, value, opensOn, noteFor, onChange }: Props): ReactElement {
+  const [month, setMonth] = useState(
+    dayjs(opensOn ?? (value && value > first ? value : first)).startOf('month'),
+  );
 
   function cell(offset: number): ReactElement {
     const day = month.add(offset - month.day(), 'day');
@@ -83,6 +89,11 @@ export function Calendar({ first, last, isOffered, value, onChange }: Props): Re
           </Stack>
         ))}
       </View>
+      {noteFor && (
+        <Text variant="small" centred testID="calendar-note">
+          {noteFor(month.format('YYYY-MM')) || '\u00a0'}
+        </Text>
+      )}
     </Stack>
   );
 }

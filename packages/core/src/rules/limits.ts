@@ -1,6 +1,7 @@
 /** Every stated limit, for forms, the server and the docs alike. */
 export const LIMITS = {
   parcelsPerTrip: 10,
+  copiesPerTrip: 3,
   minWeightLb: 1,
   maxWeightLb: 150,
   maxSideIn: 108,

@@ -1,17 +1,17 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../kit/Button';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ErrorText } from '../../kit/ErrorText';
 import { Field } from '../../kit/Field';
 import { Notice } from '../../kit/Notice';
+import { RoundButton } from '../../kit/RoundButton';
 import { Stack } from '../../kit/Stack';
 import type { AreaSearch } from './search-area';
 
-export function AreaSearchBar({ search }: { search: AreaSearch }): ReactElement {
+export function AreaSearchBar({ search, right }: { search: AreaSearch; right: ReactNode }): ReactElement {
   return (
     <Stack gap="sm">
-      <Stack row wrap style={styles.row}>
+      <Stack row wrap gap="sm" style={styles.row}>
         <Field
           label="Near ZIP code"
           inputMode="numeric"
@@ -25,15 +25,16 @@ export function AreaSearchBar({ search }: { search: AreaSearch }): ReactElement 
           testID="search-zip"
           style={styles.zip}
         />
-        <Button
-          kind="outlined"
-          icon={LocateFixed}
-          label="Use my location"
-          busy={search.locating}
-          onPress={search.locate}
-          testID="use-my-location"
-          style={styles.locate}
-        />
+        <View style={styles.locate}>
+          <RoundButton
+            icon={LocateFixed}
+            label="Use my location"
+            busy={search.locating}
+            onPress={search.locate}
+            testID="use-my-location"
+          />
+        </View>
+        {right}
       </Stack>
       <ErrorText message={search.zipError} testID="search-zip-error" />
       {search.locateProblem && (
@@ -49,6 +50,6 @@ export function AreaSearchBar({ search }: { search: AreaSearch }): ReactElement 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end' },
-  zip: { flexGrow: 1, flexBasis: 96 },
-  locate: { flexGrow: 1, maxWidth: '100%' },
+  zip: { flexGrow: 1, flexBasis: 110 },
+  locate: { paddingBottom: 2 },
 });

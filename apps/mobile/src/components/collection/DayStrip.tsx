@@ -1,43 +1,57 @@
 import { type CollectionOptions, formatDay } from '@luggage/core';
-import { type ReactElement, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { FieldFrame, type FrameProps } from '../../kit/FieldFrame';
+import { Stack } from '../../kit/Stack';
+import { Text } from '../../kit/Text';
 import { space } from '../../kit/tokens';
-import { DayTile } from './DayTile';
+import { type DayPrice, DayTile } from './DayTile';
 
 /** Keeps the day before the chosen one in sight too. */
-const LEAD_IN = 112;
+const LEAD_IN = 140;
 
 interface Props extends FrameProps {
   label: string;
-  days: CollectionOptions['days'];
+  /** Beside the label. */
+  action?: ReactNode;
+  dates: string[];
   options: CollectionOptions;
+  priceOf?: (date: string) => DayPrice;
+  recommended?: string;
   value: string | null;
   onChange: (date: string) => void;
 }
 
-export function DayStrip({ days, options, value, onChange, ...frame }: Props): ReactElement {
+export function DayStrip(props: Props): ReactElement {
+  const { label, action, dates, options, priceOf, recommended, value, onChange, hint, ...frame } = props;
   const strip = useRef<ScrollView>(null);
-  const { holidays, today } = options;
-  const tiles: { date: string; name?: string }[] = [...days, ...holidays].sort((one, other) =>
-    one.date.localeCompare(other.date),
+  const [first = '', last = ''] = [dates[0], dates.at(-1)];
+  const holidays = options.closedDays.filter(({ date }) => date > first && date < last);
+  const tiles: { date: string; name?: string }[] = [...dates.map((date) => ({ date })), ...holidays].sort(
+    (one, other) => one.date.localeCompare(other.date),
   );
-  const closures = holidays.map(({ date, name }) => `Closed ${formatDay(date)} for ${name}.`).join(' ');
-  const bringIntoView = ({ nativeEvent }: LayoutChangeEvent): void =>
-    strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - LEAD_IN), animated: false });
+  const closures = holidays.map(({ date, name }) => `Closed ${formatDay(date)} for ${name}.`);
+  const bringIntoView = (x: number): void =>
+    strip.current?.scrollTo({ x: Math.max(0, x - LEAD_IN), animated: false });
   return (
-    <FieldFrame {...frame} hint={closures || undefined}>
+    <FieldFrame {...frame} hint={[hint, ...closures].filter(Boolean).join(' ') || undefined}>
+      <Stack row spread wrap gap="none" style={!!action && styles.withAction}>
+        <Text variant="label">{label}</Text>
+        {action}
+      </Stack>
       <ScrollView ref={strip} horizontal keyboardShouldPersistTaps="handled" style={styles.bleed}>
-        <View role="radiogroup" aria-label={frame.label} testID={frame.testID} style={styles.days}>
+        <View role="radiogroup" aria-label={label} testID={frame.testID} style={styles.days}>
           {tiles.map(({ date, name }) => (
             <DayTile
               key={date}
               date={date}
-              today={today}
+              today={options.today}
               closedFor={name}
+              price={name ? undefined : priceOf?.(date)}
+              recommended={date === recommended}
               chosen={date === value}
               onPress={() => onChange(date)}
-              onLayout={(event) => date === value && bringIntoView(event)}
+              onLayout={({ nativeEvent }) => date === value && bringIntoView(nativeEvent.layout.x)}
               testID={`${frame.testID}-${date}`}
             />
           ))}
@@ -48,6 +62,8 @@ export function DayStrip({ days, options, value, onChange, ...frame }: Props): R
 }
 
 const styles = StyleSheet.create({
+  // The action's target is taller than its words.
+  withAction: { marginTop: -space.md, marginBottom: -6 },
   bleed: { marginHorizontal: -space.lg },
-  days: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  days: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingBottom: 2 },
 });

@@ -17,7 +17,8 @@ interface Props {
 export function DistanceMap({ origin, pins }: Props): ReactElement {
   const [frame, setFrame] = useState<{ width: number; height: number }>();
   const places = pins.map((pin) => pin.position);
-  const layout = frame && layOutBearingMap(origin, places, { ...frame, pinSize: size.target });
+  // Under a later screen it measures 0 by 0.
+  const layout = !!frame?.width && layOutBearingMap(origin, places, { ...frame, pinSize: size.target });
   const [x, y] = [(frame?.width ?? 0) / 2, (frame?.height ?? 0) / 2];
   return (
     <View testID="ring-map" style={styles.map} onLayout={(event) => setFrame(event.nativeEvent.layout)}>

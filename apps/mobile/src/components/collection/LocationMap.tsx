@@ -1,4 +1,10 @@
-import { type DropoffLocation, formatMiles, formatTown, type RankedLocation } from '@luggage/core';
+import {
+  type DropoffLocation,
+  formatMiles,
+  formatOpening,
+  formatTown,
+  type RankedLocation,
+} from '@luggage/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StreetMap } from '../../device/StreetMap';
@@ -11,12 +17,13 @@ import type { SearchArea } from './search-area';
 
 interface Props {
   area: SearchArea;
+  date: string;
   locations: RankedLocation[];
   chosen: DropoffLocation | null;
   onChoose: (location: DropoffLocation) => void;
 }
 
-export function LocationMap({ area, locations, chosen, onChoose }: Props): ReactElement {
+export function LocationMap({ area, date, locations, chosen, onChoose }: Props): ReactElement {
   const pins = locations.map((ranked) => {
     const { location } = ranked;
     const isChosen = location.id === chosen?.id;
@@ -38,11 +45,12 @@ export function LocationMap({ area, locations, chosen, onChoose }: Props): React
         />
       </View>
       <View aria-live="polite" testID="map-caption" style={styles.caption}>
-        <Text variant="strong">{chosen ? chosen.name : 'Tap a pin or a row to choose'}</Text>
+        <Text variant="strong">{chosen ? chosen.name : 'Tap a pin to choose'}</Text>
         <Text variant="small">
-          {chosen && `${formatTown(chosen)} · `}
+          {chosen && `${chosen.addressLine}, ${formatTown(chosen)} · `}
           {miles == null ? `Showing locations near ${area.name}` : `${formatMiles(miles)} from ${area.name}`}
         </Text>
+        {chosen && <Text variant="small">{formatOpening(chosen, date)}</Text>}
       </View>
     </View>
   );

@@ -22,6 +22,14 @@ export function LocationRow({ ranked, date, chosen, onPress }: Props): ReactElem
       left={<NumberBadge ranked={ranked} chosen={chosen} />}
       chosen={chosen}
       onPress={onPress}
+      disabled={!!refusal}
+      footer={
+        refusal && (
+          <Text variant="label" color={color.amber} testID={`refusal-${location.id}`}>
+            {refusal}
+          </Text>
+        )
+      }
       testID={`location-${location.id}`}
     >
       <Text variant="note">{formatOpening(location, date)}</Text>
@@ -31,11 +39,6 @@ export function LocationRow({ ranked, date, chosen, onPress }: Props): ReactElem
           {location.printsLabels ? 'Prints labels' : 'Bring printed labels'}
         </Text>
       </Stack>
-      {refusal && (
-        <Text variant="label" color={color.amber}>
-          {refusal}
-        </Text>
-      )}
     </ChoiceCard>
   );
 }

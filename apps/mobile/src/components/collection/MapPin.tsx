@@ -1,8 +1,8 @@
 import { formatMiles, type RankedLocation } from '@luggage/core';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../kit/Tappable';
-import { corner } from '../../kit/tokens';
+import { color, corner } from '../../kit/tokens';
 import { NumberBadge } from './NumberBadge';
 
 interface Props {
@@ -14,21 +14,27 @@ interface Props {
 export function MapPin({ ranked, chosen, onPress }: Props): ReactElement {
   const { number, location, miles, refusal } = ranked;
   return (
-    <Tappable
-      role="radio"
-      aria-checked={chosen}
-      aria-label={[`Pin ${number}`, location.name, miles !== null && formatMiles(miles), refusal]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={onPress}
-      testID={`pin-${location.id}`}
-      style={styles.target}
-    >
-      <NumberBadge ranked={ranked} chosen={chosen} />
-    </Tappable>
+    <View>
+      {/* Keeps the map from showing through a pin that is dimmed. */}
+      {refusal && <View style={styles.backing} />}
+      <Tappable
+        role="radio"
+        aria-checked={chosen}
+        aria-label={[`Pin ${number}`, location.name, miles !== null && formatMiles(miles), refusal]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={onPress}
+        disabled={!!refusal}
+        testID={`pin-${location.id}`}
+        style={styles.target}
+      >
+        <NumberBadge ranked={ranked} chosen={chosen} />
+      </Tappable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   target: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.round },
+  backing: { position: 'absolute', inset: 7, borderRadius: corner.round, backgroundColor: color.page },
 });

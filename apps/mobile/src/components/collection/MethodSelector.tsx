@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import type { CollectionDraft } from '../../data/collection-draft';
 import { Selector } from '../../kit/Selector';
 
-const METHODS = [
-  { value: 'pickup', label: 'Pickup' },
-  { value: 'dropoff', label: 'Drop-off' },
-] as const;
+export const METHOD_NAMES = { pickup: 'Pickup', dropoff: 'Drop-off' };
+const METHODS = (['pickup', 'dropoff'] as const).map((value) => ({ value, label: METHOD_NAMES[value] }));
 
 interface Props {
   value: CollectionDraft['method'];

@@ -13,6 +13,13 @@ const FIELDS = ['date', 'readyTime', 'closeTime', 'location'] as const;
 type FieldName = (typeof FIELDS)[number];
 type Problems = Partial<Record<FieldName, string>>;
 
+interface DayRules {
+  /** Admits days that are not on sale yet. */
+  planAhead?: boolean;
+  /** For a return: the day on which the bags get there. */
+  notBefore?: string | null;
+}
+
 export interface CollectionCheck {
   /** Ties an input to its message, and lets `passes` scroll to it. */
   field: (name: FieldName) => { error: string | undefined; ref: RefCallback<Focusable> };
@@ -26,12 +33,15 @@ function problemsOf(
   draft: CollectionDraft,
   options: CollectionOptions,
   bags: readonly DropoffBag[],
+  { planAhead, notBefore }: DayRules,
 ): Problems {
   const { date, method, location, noPrinter } = draft;
   const input = toCollectionInput(draft);
   if (!input || !date) return { date: 'Choose a day' };
-  const { pickupDate, shipDate, readyTime, closeTime } = collectionProblems(input, options);
-  const day = pickupDate ?? shipDate;
+  const { pickupDate, shipDate, readyTime, closeTime } = collectionProblems(input, options, { planAhead });
+  const tooEarly =
+    notBefore && date < notBefore ? `Your bags don’t get there before ${formatDay(notBefore)}` : undefined;
+  const day = pickupDate ?? shipDate ?? tooEarly;
   const refusal =
     method === 'dropoff' && location && refusalAt(location, { date, bags, noPrinter, now: options });
   return {
@@ -47,9 +57,10 @@ export function useCollectionCheck(
   draft: CollectionDraft,
   options: CollectionOptions | undefined,
   bags: readonly DropoffBag[],
+  rules: DayRules = {},
 ): CollectionCheck {
   const inputs = useRef<Partial<Record<FieldName, Focusable | null>>>({});
-  const problems = options && problemsOf(draft, options, bags);
+  const problems = options && problemsOf(draft, options, bags, rules);
   const atFault = FIELDS.find((name) => problems?.[name]);
   return {
     field: (name) => ({

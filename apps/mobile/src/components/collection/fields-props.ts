@@ -1,4 +1,4 @@
-import type { CollectionOptions, PostalAddress } from '@luggage/core';
+import type { CollectionOptions, DropoffBag, PostalAddress } from '@luggage/core';
 import type { CollectionDraft } from '../../data/collection-draft';
 import type { CollectionCheck } from './collection-check';
 
@@ -9,4 +9,7 @@ export interface CollectionFieldsProps {
   options: CollectionOptions;
   from: PostalAddress;
   check: CollectionCheck;
+  bags: readonly DropoffBag[];
+  /** Offered when a search for locations strays too far from `from`. */
+  onChangeFrom?: () => void;
 }

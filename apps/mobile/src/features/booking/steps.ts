@@ -1,18 +1,20 @@
 import { holdForSchema } from '@luggage/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { readBag } from '../../data/bag-draft';
-import { toCollectionInput } from '../../data/collection-draft';
 import { draftChanged } from '../../data/draft';
+import { hasValidBags, legOf, legsOf } from '../../data/legs';
 import { useAppNavigation, WIZARD_STEPS, wizardAt, type WizardStep } from '../../data/navigation';
 import { selectChosenQuote, selectPaying, selectRates } from '../../data/rates';
 import { type AppState, useAppDispatch, useAppSelector } from '../../data/store';
 
 const IS_DONE: Record<WizardStep, (state: AppState) => boolean> = {
-  FromTo: ({ draft: { fromAddressId, toAddressId, holdFor } }) =>
-    !!fromAddressId && !!toAddressId && (!holdFor.wanted || holdForSchema.safeParse(holdFor).success),
-  Bags: ({ draft: { bags } }) => bags.length > 0 && bags.every((bag) => readBag(bag).parcel),
-  Collection: ({ draft }) => toCollectionInput(draft.collection) !== null,
+  FromTo: ({ draft: { fromAddressId, toAddressId, holdFor, returnLeg, headsHomeOn } }) =>
+    (!returnLeg || !!headsHomeOn) &&
+    !!fromAddressId &&
+    !!toAddressId &&
+    (!holdFor.wanted || holdForSchema.safeParse(holdFor).success),
+  Bags: ({ draft }) => legsOf(draft).every((leg) => hasValidBags(legOf(draft, leg))),
+  Collection: ({ draft }) => legsOf(draft).every((leg) => legOf(draft, leg).collection.date !== null),
   Rates: (state) => !!selectRates(state) && !!selectChosenQuote(state),
   Review: () => false,
 };
@@ -50,7 +52,7 @@ export function useNextStep(step: WizardStep): () => void {
   const dispatch = useAppDispatch();
   return () => {
     const next = WIZARD_STEPS[WIZARD_STEPS.indexOf(step) + 1];
-    dispatch(draftChanged({ sentBack: null }));
+    dispatch(draftChanged({ sentBack: null, shownLeg: 'outbound' }));
     if (next) navigation.navigate(next);
   };
 }

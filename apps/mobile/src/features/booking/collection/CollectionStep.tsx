@@ -1,43 +1,43 @@
-import type { ReactElement } from 'react';
-import { shallowEqual } from 'react-redux';
+import { formatDay } from '@luggage/core';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { METHOD_NAMES } from '../../../components/collection/MethodSelector';
+import { Loaded } from '../../../components/Loaded';
 import { useAddresses } from '../../../data/addresses';
-import { measuredBags } from '../../../data/bag-draft';
-import { useCollectionOptions } from '../../../data/collection';
-import { type CollectionDraft, withFromAddress } from '../../../data/collection-draft';
-import { collectionChanged } from '../../../data/draft';
+import { draftChanged, legChanged } from '../../../data/draft';
+import { selectShownLeg } from '../../../data/legs';
 import { useAppNavigation } from '../../../data/navigation';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
 import { Notice } from '../../../kit/Notice';
-import { useCollectionCheck } from '../../../components/collection/collection-check';
-import { CollectionFields } from '../../../components/collection/CollectionFields';
-import { MethodSelector } from '../../../components/collection/MethodSelector';
-import { Loaded } from '../../../components/Loaded';
+import { HeadsHomeField } from '../from-to/HeadsHomeField';
+import { LegTabs } from '../LegTabs';
 import { useNextStep } from '../steps';
 import { WizardFrame } from '../WizardFrame';
-import { MethodSummary } from './MethodSummary';
+import { LegCollection } from './LegCollection';
+import { type CollectionPlan, useCollectionPlans } from './plan';
 
 const FRAME = { step: 'Collection', question: 'How will the carrier get your bags?' } as const;
+
+function summaryOf({ collection: { method, date }, loading }: CollectionPlan): string {
+  return date && !loading ? `${METHOD_NAMES[method]} ${formatDay(date)}` : METHOD_NAMES[method];
+}
 
 export function CollectionStep(): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const goOn = useNextStep('Collection');
-  const trip = useAppSelector(
-    ({ draft: { fromAddressId, collection, bags } }) => ({ fromAddressId, collection, bags }),
-    shallowEqual,
-  );
   const addresses = useAddresses();
-  const from = addresses.data?.find(({ id }) => id === trip.fromAddressId);
-  const options = useCollectionOptions(from ? { query: { addressId: from.id } } : null);
+  const { outbound, return: back } = useCollectionPlans();
+  const plans = back ? [outbound, back] : [outbound];
+  const shown = (useAppSelector(selectShownLeg) === 'return' && back) || outbound;
 
-  // Defaults are shown at once, but stored only by a change or by Continue. A stored day is never replaced.
-  const stored = from ? withFromAddress(trip.collection, from) : trip.collection;
-  const draft = stored.date ? stored : { ...stored, date: options.data?.days[0]?.date ?? null };
-  const bags = measuredBags(trip.bags);
-  const check = useCollectionCheck(draft, options.data, bags);
-  const change = (changed: CollectionDraft): void => void dispatch(collectionChanged(changed));
+  // Whatever the server refused, it knew the time better than the days on show do.
+  const sentBack = useAppSelector(({ draft }) => draft.sentBack?.step === 'Collection');
+  const reloadDays = useEffectEvent(() => plans.forEach(({ options }) => void options.refetch()));
+  useEffect(() => {
+    if (sentBack) reloadDays();
+  }, [sentBack]);
 
-  if (!from) {
+  if (!shown.from) {
     return (
       <WizardFrame {...FRAME} continueLabel="Choose addresses" onContinue={() => navigation.popTo('FromTo')}>
         <Loaded query={addresses} what="your addresses">
@@ -48,30 +48,31 @@ export function CollectionStep(): ReactElement {
   }
 
   function submit(): void {
-    if (!options.data) void options.refetch();
-    if (!check.passes()) return;
-    change(draft);
+    const faulty = [shown, ...plans].find(({ check }) => !check.passes());
+    if (faulty) {
+      if (!faulty.options.data) void faulty.options.refetch();
+      dispatch(draftChanged({ shownLeg: faulty.leg }));
+      return;
+    }
+    for (const { leg, collection } of plans) dispatch(legChanged({ leg, collection }));
     goOn();
   }
 
   return (
-    <WizardFrame {...FRAME} onContinue={submit} busy={!options.data && !options.failure}>
-      <MethodSelector value={draft.method} onChange={(method) => change({ ...draft, method })} />
-      <Loaded query={options} what="collection days">
-        {(offered) => (
-          <>
-            <MethodSummary method={draft.method} from={from} pickupFeeCents={offered.pickupFeeCents} />
-            <CollectionFields
-              draft={draft}
-              onChange={change}
-              options={offered}
-              from={from}
-              check={check}
-              bags={bags}
-            />
-          </>
-        )}
-      </Loaded>
+    <WizardFrame {...FRAME} onContinue={submit} busy={plans.some(({ loading }) => loading)}>
+      {back && (
+        <LegTabs
+          summaries={{ outbound: summaryOf(outbound), return: summaryOf(back) }}
+          testID="collection-leg"
+        />
+      )}
+      {outbound.homeward && <HeadsHomeField clock={outbound.options} optional />}
+      <LegCollection
+        key={shown.leg}
+        plan={shown}
+        from={shown.from}
+        arriveBy={shown === outbound ? (back?.collection.date ?? null) : null}
+      />
     </WizardFrame>
   );
 }

@@ -12,12 +12,22 @@ interface Props extends FrameProps {
   label: string;
   /** The server knows what day it is where the trip starts. */
   clock: Loadable<{ today: string }>;
+  /** The earliest day on offer, if later than today. */
+  from?: string | null;
+  opensAtOnce?: boolean;
   value: string | null;
   onChange: (date: string | null) => void;
 }
 
-export function DateField({ clock, value, onChange, ...frame }: Props): ReactElement {
-  const [open, setOpen] = useState(false);
+export function DateField({
+  clock,
+  from,
+  opensAtOnce = false,
+  value,
+  onChange,
+  ...frame
+}: Props): ReactElement {
+  const [open, setOpen] = useState(opensAtOnce);
   const { label, testID } = frame;
   const picker = { title: label.replace(' (optional)', ''), onClose: () => setOpen(false) };
   return (
@@ -32,7 +42,7 @@ export function DateField({ clock, value, onChange, ...frame }: Props): ReactEle
       {open && clock.data && (
         <DatePicker
           {...picker}
-          first={clock.data.today}
+          first={from && from > clock.data.today ? from : clock.data.today}
           value={value}
           onChoose={onChange}
           onClear={() => onChange(null)}

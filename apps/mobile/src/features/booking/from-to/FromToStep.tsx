@@ -1,3 +1,4 @@
+import { looksLikeLodging } from '@luggage/core';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { type ReactElement, useState } from 'react';
 import { useAddresses } from '../../../data/addresses';
@@ -24,12 +25,14 @@ export function FromToStep(): ReactElement {
   const toId = useAppSelector((state) => state.draft.toAddressId);
   const holdFor = useAppSelector((state) => state.draft.holdFor);
   const needBy = useAppSelector((state) => state.draft.needBy);
+  const headsHomeOn = useAppSelector((state) => state.draft.headsHomeOn);
+  const roundTrip = useAppSelector((state) => state.draft.returnLeg !== null);
   const { from, to } = useEnds(addresses.data);
   const clock = useCollectionOptions(from ? { query: { addressId: from.id } } : null);
   const { refOf, focus } = useFieldFocus<FromToField>();
   const [checked, setChecked] = useState(false);
 
-  const problems = fromToProblems({ from, to, holdFor, needBy }, clock.data?.today);
+  const problems = fromToProblems({ from, to, holdFor, needBy, roundTrip, headsHomeOn }, clock.data?.today);
   const shown = checked ? problems : {};
 
   function setEnds(fromAddressId: string | null, toAddressId: string | null): void {
@@ -87,6 +90,7 @@ export function FromToStep(): ReactElement {
               <TimingFields
                 clock={clock}
                 contactName={to?.name ?? from.name}
+                lodging={to && looksLikeLodging(to) ? (to.company ?? to.label) : undefined}
                 problems={shown}
                 refOf={refOf}
               />

@@ -1,4 +1,4 @@
-import { addDays } from '@luggage/core';
+import { addDays, formatDay } from '@luggage/core';
 import type { ReactElement, RefCallback } from 'react';
 import { type Draft, draftChanged } from '../../../data/draft';
 import type { Loadable } from '../../../data/loadable';
@@ -10,19 +10,22 @@ import { SwitchRow } from '../../../kit/SwitchRow';
 import { NAME_INPUT } from '../../../components/input-kinds';
 import { DateField } from './DateField';
 import type { FromToField, FromToProblems } from './problems';
+import { deadlineOfLeg } from '../../../data/legs';
 
 const NEED_BY_HINT =
-  'We’ll show which services get there in time. For a cruise, choose the day before you sail; for a hotel, the day before check-in; for a term, move-in day.';
+  'We’ll find the best day to ship. For a cruise or hotel, choose the day before you arrive.';
 
 interface Props {
   clock: Loadable<{ today: string }>;
   /** The likely guest. */
   contactName: string;
+  /** The To address's name, where it reads like a hotel's. */
+  lodging: string | undefined;
   problems: FromToProblems;
   refOf: (field: FromToField) => RefCallback<Focusable>;
 }
 
-export function TimingFields({ clock, contactName, problems, refOf }: Props): ReactElement {
+export function TimingFields({ clock, contactName, lodging, problems, refOf }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const holdFor = useAppSelector((state) => state.draft.holdFor);
   const needBy = useAppSelector((state) => state.draft.needBy);
@@ -39,12 +42,23 @@ export function TimingFields({ clock, contactName, problems, refOf }: Props): Re
     if (!needBy || suggested) dispatch(draftChanged({ needBy: suggestionFor(arrivalDate) }));
   }
 
+  function needByHint(): string {
+    const deadline = deadlineOfLeg({ needBy, holdFor });
+    if (needBy && deadline && deadline < needBy)
+      return `The guest arrives before this, so we’ll aim for ${formatDay(deadline)}.`;
+    return needBy && suggested ? 'Set so that your bags are there when you arrive.' : NEED_BY_HINT;
+  }
+
   return (
     <>
       <Card>
         <SwitchRow
-          label="Hotel, resort or cruise"
-          note="Puts “Hold for” and your arrival on each label."
+          label={lodging ? `Staying at ${lodging}?` : 'Hotel, resort or cruise'}
+          note={
+            lodging
+              ? 'Put “Hold for” and your arrival on each label, so the desk keeps your bags.'
+              : 'Puts “Hold for” and your arrival on each label.'
+          }
           value={holdFor.wanted}
           onChange={(wanted) => hold({ wanted, guestName: holdFor.guestName || contactName })}
           testID="hold-for"
@@ -77,7 +91,7 @@ export function TimingFields({ clock, contactName, problems, refOf }: Props): Re
       <DateField
         ref={refOf('needBy')}
         label="Bags needed by (optional)"
-        hint={needBy && suggested ? 'Set so that your bags are there when you arrive.' : NEED_BY_HINT}
+        hint={needByHint()}
         clock={clock}
         value={needBy}
         onChange={(date) => dispatch(draftChanged({ needBy: date }))}
