@@ -35,12 +35,12 @@ test('Addresses and My bags open offline after a restart, though neither was eve
   server,
 }) => {
   const traveller = await server.traveller();
-  const [{ id: bagModelId }] = (await traveller.call('listProducts')).items.filter(
+  const [{ id: bagModelId, name }] = (await traveller.call('listProducts')).items.filter(
     ({ series }) => series === 'I',
   );
-  await traveller.call('addOwnedBag', { body: { bagModelId, nickname: 'Old faithful', quantity: 1 } });
+  await traveller.call('addOwnedBag', { body: { bagModelId, quantity: 1 } });
   await signIn(page, traveller.email);
-  for (const text of ['Biscayne', 'Old faithful', '"products"'])
+  for (const text of ['Biscayne', '"quantity"', '"products"'])
     await expect.poll(() => savedAnswers(page)).toContain(text);
 
   await goOffline(page);
@@ -49,7 +49,7 @@ test('Addresses and My bags open offline after a restart, though neither was eve
   await expect(page.getByText(/1100 Biscayne Boulevard/)).toBeVisible();
   await tap(page, 'Back');
   await page.getByTestId('to-my-bags').click();
-  await expect(page.getByText('Old faithful')).toBeVisible();
+  await expect(page.getByTestId('my-bags-screen').getByText(name)).toBeVisible();
 });
 
 test('what Trip detail learns shows everywhere offline, with the whole timeline and the same resend wait', async ({

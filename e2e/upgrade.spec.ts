@@ -57,7 +57,7 @@ test('a device that is upgraded while offline opens with all that the first rele
     expect(lostValues(V1.account[part], upgraded[part]), `Lost from ${part}`).toEqual([]);
 
   await page.goto('/my-bags');
-  await expect(page.getByText('Blue weekender')).toBeVisible();
+  await expect(page.getByText('Weekender 22')).toBeVisible();
   await page.goto('/shop');
   await expect(page.getByTestId('product-S1-FAIRWAY')).toBeVisible();
   await page.goto('/cart');
