@@ -1,7 +1,7 @@
 import { codeSentBy, otherThan } from '../apps/server/test/account/codes';
 import { addPasskey } from '../apps/server/test/account/handoffs';
 import { buy } from '../apps/server/test/admin/set-up';
-import { boxes, PASSWORD } from '../apps/server/test/support/travellers';
+import { boxes, PASSWORD, TODAY } from '../apps/server/test/support/travellers';
 import { expect, signIn, test } from './support/fixtures';
 import { checkView } from './support/views';
 
@@ -161,7 +161,7 @@ test('a forgotten password is reset, then the name and e-mail address are change
   await signIn(page, newEmail, password);
 });
 
-test('a support message survives a failure and a reload, and signing out clears the device', async ({
+test('a support message survives a lost reply and a reload, is sent once, and signing out clears the device', async ({
   page,
   context,
   server,
@@ -173,7 +173,9 @@ test('a support message survives a failure and a reload, and signing out clears 
   await page.getByTestId('support-subject').fill('Delivery door');
   await page.getByTestId('support-message').fill(message);
   await page.route('**/api/support', (route) =>
-    route.request().method() === 'POST' ? route.fulfill({ status: 502 }) : route.continue(),
+    route.request().method() === 'POST'
+      ? route.fetch().then(() => route.fulfill({ status: 502 }))
+      : route.continue(),
   );
   await button(page, 'Send message').click();
   await expect(page.getByTestId('retry-banner')).toBeVisible();
@@ -188,6 +190,8 @@ test('a support message survives a failure and a reload, and signing out clears 
   await expect(page.getByText('Message sent')).toBeVisible();
   await checkView(page, 'account-support-sent');
   const received = () => supportMailsFrom(server, traveller);
+  // Setting the clock sends whatever is queued.
+  await server.setClock(TODAY);
   await expect.poll(received).toHaveLength(1);
   const [{ subject, text }] = await received();
   expect(subject).toBe(`Support: ${trip.reference} · Delivery door`);

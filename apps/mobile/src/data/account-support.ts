@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
+import uuid from 'react-native-uuid';
 import { z } from 'zod';
 
 const KEY = 'support-draft';
@@ -12,6 +13,8 @@ const draftSchema = z.object({
   subject: z.string(),
   message: z.string(),
   topic: topicSchema.default({}),
+  /** Kept with the draft, so that sending it again after a lost reply sends nothing new, even after a restart. */
+  lastTry: z.object({ body: z.string(), key: z.string() }).optional(),
 });
 export type SupportDraft = z.infer<typeof draftSchema>;
 
@@ -20,6 +23,15 @@ const ignore = (): undefined => undefined;
 
 export function keepSupportDraft(draft: SupportDraft): void {
   AsyncStorage.setItem(KEY, JSON.stringify(draft)).catch(ignore);
+}
+
+/** The last try again if the message is the same, or else a try under a new key. */
+export function tryAt(
+  message: object,
+  lastTry: SupportDraft['lastTry'],
+): NonNullable<SupportDraft['lastTry']> {
+  const body = JSON.stringify(message);
+  return lastTry?.body === body ? lastTry : { body, key: uuid.v4() };
 }
 
 export function dropSupportDraft(): Promise<void> {

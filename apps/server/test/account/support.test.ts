@@ -41,3 +41,17 @@ test('a message names its trip, bag or order, and waits in the staff queue until
   for (const { id } of items) await staff.call('resolveFlag', { params: { id } });
   expect((await staff.call('listFlags')).items).toEqual([]);
 });
+
+test('a message that is sent again under its key is mailed, and queued for staff, once', async () => {
+  const traveller = await server.traveller();
+  const send = () =>
+    traveller.call('contactSupport', { body: { message: 'Hello' }, headers: { 'idempotency-key': 'once' } });
+  await Promise.all([send(), send()]);
+  await send();
+  for (const table of ['mails', 'staff_flags']) {
+    const { rows } = await server.services.db.runSql(`select id from ${table} where user_id = $1`, [
+      traveller.user.id,
+    ]);
+    expect(rows).toHaveLength(1);
+  }
+});

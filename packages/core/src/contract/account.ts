@@ -121,6 +121,7 @@ export const supportRoutes = {
     summary: 'E-mail support, who reply to the user’s address',
     access: 'user',
     body: supportBody,
+    repeatable: true,
     response: nothing,
   },
 } as const satisfies RouteGroup;

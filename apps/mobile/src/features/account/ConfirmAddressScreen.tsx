@@ -54,7 +54,7 @@ export function ConfirmAddressScreen(): ReactElement {
       <Text muted>Your labels carry your home address, so we first make sure that they will reach you.</Text>
       <Card>
         <Stack gap="none" style={{ alignItems: 'flex-start' }}>
-          <Text variant="note">A code is on its way to</Text>
+          <Text variant="note">Look for our code at</Text>
           <Text variant="heading" style={{ maxWidth: '100%' }} testID="confirm-address-email">
             {email}
           </Text>

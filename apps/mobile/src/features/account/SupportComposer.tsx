@@ -1,13 +1,12 @@
 import { bagName, describeCoverage, supportBody } from '@luggage/core';
 import Luggage from 'lucide-react-native/icons/luggage';
 import { type ReactElement, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { FailureNotice } from '../../components/FailureNotice';
 import { useZodForm } from '../../components/form';
 import { FormField } from '../../components/FormField';
 import { Screen } from '../../components/Screen';
 import { useContactSupport } from '../../data/account';
-import { dropSupportDraft, keepSupportDraft, type SupportDraft } from '../../data/account-support';
+import { dropSupportDraft, keepSupportDraft, type SupportDraft, tryAt } from '../../data/account-support';
 import { useOnline } from '../../data/connection';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
@@ -28,24 +27,31 @@ const writtenSchema = supportBody.pick({ subject: true, message: true });
 export function SupportComposer({ draft, replyTo, onSent }: Props): ReactElement {
   const online = useOnline();
   const contact = useContactSupport();
-  const [topic, setTopic] = useState(draft.topic);
-  const { options, value, parcel, reference } = useSupportTopics(topic);
-  const form = useZodForm(writtenSchema, draft, async (values) => {
-    const outcome = await contact.run({ body: { ...values, ...topic } });
-    if (!outcome.ok) return outcome;
-    await dropSupportDraft();
-    return onSent();
-  });
-  const typed = useWatch({ control: form.control });
-  const written = { subject: typed.subject ?? '', message: typed.message ?? '' };
-  const keep = (change: Partial<SupportDraft>): void =>
-    keepSupportDraft({ ...draft, ...written, topic, ...change });
+  const [kept, setKept] = useState(draft);
+  const { options, value, parcel, reference } = useSupportTopics(kept.topic);
+
+  function keep(change: Partial<SupportDraft>): void {
+    const changed = { ...kept, ...change };
+    setKept(changed);
+    keepSupportDraft(changed);
+  }
+
+  const form = useZodForm(
+    writtenSchema,
+    { subject: draft.subject, message: draft.message },
+    async (written) => {
+      const body = { ...written, ...kept.topic };
+      const lastTry = tryAt(body, kept.lastTry);
+      keep({ lastTry });
+      const outcome = await contact.run({ body, idempotencyKey: lastTry.key });
+      if (!outcome.ok) return outcome;
+      await dropSupportDraft();
+      return onSent();
+    },
+  );
 
   function choose(chosen: string): void {
-    if (chosen === value) return;
-    const next = options.find((option) => option.value === chosen)?.topic ?? {};
-    setTopic(next);
-    keep({ topic: next });
+    if (chosen !== value) keep({ topic: options.find((option) => option.value === chosen)?.topic ?? {} });
   }
 
   return (
@@ -96,10 +102,7 @@ export function SupportComposer({ draft, replyTo, onSent }: Props): ReactElement
         onChangeText={(message) => keep({ message })}
         testID="support-message"
       />
-      <MailAppLink
-        subject={[reference, written.subject].filter(Boolean).join(' · ')}
-        body={written.message}
-      />
+      <MailAppLink subject={[reference, kept.subject].filter(Boolean).join(' · ')} body={kept.message} />
     </Screen>
   );
 }
