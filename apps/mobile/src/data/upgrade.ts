@@ -51,12 +51,17 @@ function openCallsFromV1(pending: Stored): Stored {
 }
 
 function parcelFromV1(parcel: Stored): Stored {
-  return { ...parcel };
+  return { ...parcel, leftBehind: false };
 }
 
 function tripFromV1(trip: Stored): Stored {
   return {
     ...trip,
+    returnOf: null,
+    returnTripId: null,
+    booksOn: null,
+    payments: [],
+    pickupCancelPending: false,
     parcels: records(trip.parcels).map(parcelFromV1),
   };
 }
