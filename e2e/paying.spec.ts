@@ -221,6 +221,7 @@ test('an open trip payment can be left, is given up after a minute, and names a 
   await wizard.pay();
   await expect(shown(page, 'retry-banner')).toContainText('The carrier isn’t answering');
   await checkView(page, 'booking-review-carrier-down');
+  await checkSizes(page, 'booking-review-carrier-down');
   await server.sandbox.call('clearFaults');
   await page.clock.fastForward(60_000);
   await expect(get('continue-Review')).toBeEnabled();

@@ -16,8 +16,7 @@ export function CheckingNotice({ phase, what, testID }: Props): ReactElement | n
     <Notice
       pinned
       kind="info"
-      title={`Checking your ${what}`}
-      message="You can leave this screen. We’ll tell you how it ended, and it can’t happen twice."
+      message={`Checking your ${what}. You can leave: we’ll tell you how it ended.`}
       testID={testID}
     />
   );

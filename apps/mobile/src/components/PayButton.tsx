@@ -1,6 +1,7 @@
 import { formatCents } from '@luggage/core';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useOnline } from '../data/connection';
 import type { Failure } from '../data/failure';
 import { Button } from '../kit/Button';
@@ -27,11 +28,17 @@ interface Props {
 export function PayButton({ cents, label, busy, refusal, onPress, testID }: Props): ReactElement {
   const online = useOnline();
   const focused = useIsFocused();
+  const { height } = useWindowDimensions();
   const words = label ?? (cents === undefined ? 'Pay' : `Pay ${formatCents(cents)}`);
   const ready = useReadyForTap(online && focused && !busy ? `${words} ${cents}` : null);
   return (
     <>
-      {!busy && <FailureNotice failure={refusal} onRetry={() => ready && onPress()} />}
+      {refusal && !busy && (
+        // Capped, so that large text cannot push the page off a small screen.
+        <ScrollView tabIndex={0} style={{ maxHeight: height / 4 }}>
+          <FailureNotice failure={refusal} onRetry={() => ready && onPress()} />
+        </ScrollView>
+      )}
       <Button label={words} busy={busy} disabled={!ready} onPress={onPress} testID={testID} />
     </>
   );

@@ -100,6 +100,7 @@ export async function launch() {
     type: async (testId: string, text: string) => fireEventAsync.changeText(await find(testId), text),
     fire: fireEventAsync,
     pressAndroidBack: () => act(async () => native.DeviceEventEmitter.emit('hardwareBackPress')),
+    sendToBack: () => notify(native.AppState, 'change', 'background'),
     returnToFront: () => notify(native.AppState, 'change', 'active'),
     openLink: (url: string) => notify(native.Linking, 'url', { url }),
   };

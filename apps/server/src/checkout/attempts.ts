@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { conflict, Refusal, signedOut } from '../errors';
+import { conflict, keyReused, Refusal, signedOut } from '../errors';
 import { newId } from '../ids';
 import type { Services } from '../services';
 import { CLOSED_KEY } from './close-key';
@@ -60,11 +60,7 @@ async function findToFollow({ db }: Services, asked: Asked<unknown>): Promise<Pr
   const repeated = related.find((attempt) => attempt.key === asked.key);
   if (repeated?.procedure === CLOSED_KEY) return repeated;
   if (repeated && repeated.fingerprint !== asked.fingerprint) {
-    throw new Refusal(
-      422,
-      'idempotency_key_reused',
-      'This Idempotency-Key was already used for a different request',
-    );
+    throw keyReused();
   }
   const found = repeated ?? related[0];
   const differs = asked.followOnlyRepeats
