@@ -188,6 +188,7 @@ test('a whole address on one line is split, and a street alone is not', () => {
   expect(splitAddress('48 Beacon St, Boston, MA 02108, United States')).toEqual(parts);
   expect(splitAddress('48 Beacon St, Apt 3, Boston MA 02108')).toEqual({ ...parts, line2: 'Apt 3' });
   expect(splitAddress('48 Beacon St, Boston, Massachusetts 02108')).toEqual(parts);
+  expect(splitAddress('48 Beacon St Suite 3, Boston, MA 02108')).toEqual({ ...parts, line2: 'Suite 3' });
   expect(splitAddress('48 Beacon St, Suite 12345')).toBeNull();
 });
 

@@ -22,6 +22,7 @@ export function printedLine(
   return z
     .string('Enter some text')
     .overwrite(withoutEmoji)
+    .trim()
     .max(maxLength, {
       error({ input }) {
         const shorter = fit?.(String(input), maxLength);

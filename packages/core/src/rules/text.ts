@@ -18,16 +18,19 @@ export function withoutInvisible(text: string): string {
 }
 
 /** Line breaks, control characters and runs of spaces become one space. */
-export function tidyLine(text: string): string {
+function oneLine(text: string): string {
   return withoutInvisible(text)
     .normalize()
-    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
-    .trim();
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ');
 }
 
-/** A line for a label, which cannot print emoji. */
+export function tidyLine(text: string): string {
+  return oneLine(text).trim();
+}
+
+/** A line for a label, which cannot print emoji. It is not trimmed, since a space must have a width. */
 export function withoutEmoji(text: string): string {
-  return tidyLine(text.replace(EMOJI, ''));
+  return oneLine(text.replace(EMOJI, ''));
 }
 
 /** For a code or a number: full-width digits and letters and every kind of dash become the plain ones. */

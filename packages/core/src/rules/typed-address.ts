@@ -27,15 +27,16 @@ export function tidyCity(city: string, listed?: string): string {
 
 const WHOLE_ADDRESS =
   /^([^,]+), (?:(.+), )?([^,]+?),? ([a-z]{2}|(?<=, )[a-z. ]+),? (\d{5}(?:-\d{4})?)(?:,? (?:usa?|united states))?$/i;
+const ENDS_IN_UNIT = /^(.+) ((?:(?:apartment|apt|suite|ste|unit|room)\.? |#)#?[\w-]{1,6})$/i;
 
 /** The parts of a whole address on one line, as it is copied from a map or a booking. */
 export function splitAddress(
   text: string,
 ): Record<'line1' | 'line2' | 'city' | 'state' | 'zip', string> | null {
-  const [, line1, line2 = '', city, typedState = '', zip] =
+  const [, street, second, city, typedState = '', zip] =
     WHOLE_ADDRESS.exec(tidyLine(text).slice(0, 200)) ?? [];
   const state = stateCode(typedState);
-  return line1 && city && zip && Object.hasOwn(STATE_NAMES, state)
-    ? { line1, line2, city, state, zip }
-    : null;
+  if (!street || !city || !zip || !Object.hasOwn(STATE_NAMES, state)) return null;
+  const [, line1 = street, line2 = second ?? ''] = (!second && ENDS_IN_UNIT.exec(street)) || [];
+  return { line1, line2, city, state, zip };
 }

@@ -20,7 +20,7 @@ interface Props extends FieldProps {
 export function AddressLine(props: Props): ReactElement {
   const { form, name, testID } = props;
   const typed = useWatch({ control: form.control, name }) ?? '';
-  const line = withoutEmoji(typed);
+  const line = withoutEmoji(typed).trim();
   const shorter = name !== 'name' && line.length > LONGEST && shortenedLine(line, LONGEST);
   const replace = (text: string): void =>
     form.setValue(name, text, { shouldDirty: true, shouldValidate: true });
