@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-const RESET_SCRIPT = /ResetPasswordScreen-\w+\.js/;
+const LATER_SCRIPT = /later-screens-\w+\.js/;
 
 test('a tab from before a deploy reloads into the screen whose script is gone', async ({ page, server }) => {
   // The first visit gets an index of another version, whose lazy script the server no longer has.
@@ -14,7 +14,7 @@ test('a tab from before a deploy reloads into the screen whose script is gone', 
     },
     { times: 1 },
   );
-  await page.route(RESET_SCRIPT, (route) =>
+  await page.route(LATER_SCRIPT, (route) =>
     visits === 1 ? route.fulfill({ status: 404 }) : route.fallback(),
   );
 
@@ -27,7 +27,7 @@ test('a tab from before a deploy reloads into the screen whose script is gone', 
 test('a script that is missing from the current version causes no reload loop', async ({ page }) => {
   let visits = 0;
   page.on('request', (request) => void (request.isNavigationRequest() && visits++));
-  await page.route(RESET_SCRIPT, (route) => route.fulfill({ status: 404 }));
+  await page.route(LATER_SCRIPT, (route) => route.fulfill({ status: 404 }));
   await page.goto('/reset-password');
   await expect(page.getByTestId('crash-restart')).toBeVisible();
   expect(visits).toBe(1);

@@ -5,7 +5,6 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import type { NativeStackNavigationOptions, NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 
 export const SIGNED_OUT_SCREENS = ['SignIn', 'SignUp', 'ResetPassword'] as const;
 /** Open to everyone, signed in or not. */
@@ -55,7 +54,6 @@ export interface ScreenSpec {
   path: string;
   /** The browser tab's title. */
   title: string;
-  component: ComponentType;
   options?: NativeStackNavigationOptions;
 }
 

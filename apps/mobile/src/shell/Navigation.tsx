@@ -1,31 +1,40 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useUser } from '../data/auth';
+import { pause } from '../data/pause';
 import { color } from '../kit/tokens';
-import { preloadScreens } from '../components/lazy-screen';
-import { linkingFor } from './linking';
-import { screenLayout } from './screen-layout';
-import { signedOutScreens, stackScreens } from './screens';
 import { Splash } from './Splash';
-import { NativeStack, stackScreen } from './stack';
 import { Tabs } from './Tabs';
 import { Wizard } from './Wizard';
+import { linkingFor } from './linking';
+import { loadLaterScreens } from './screen-components';
+import { screenLayout } from './screen-layout';
+import { signedOutScreens, stackScreens } from './screens';
+import { NativeStack, stackScreen } from './stack';
 
 const theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: color.red, background: color.page },
 };
 
+/** Time for the first screen to be painted. */
+const BEFORE_PRELOAD_MS = 300;
+
+/** So that screens open at once, and after the connection drops. After a failure, opening one asks again. */
+function preloadScreens(): void {
+  pause(BEFORE_PRELOAD_MS)
+    .then(loadLaterScreens)
+    .catch(() => undefined);
+}
+
 export function Navigation(): ReactElement {
   const userId = useUser()?.id;
   const signedIn = userId !== undefined;
   const linking = useMemo(() => linkingFor(signedIn), [signedIn]);
-  useEffect(() => {
-    if (signedIn) void preloadScreens();
-  }, [signedIn]);
   return (
     <NavigationContainer
       theme={theme}
+      onReady={preloadScreens}
       linking={linking}
       fallback={<Splash />}
       documentTitle={{

@@ -1,8 +1,10 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../data/store';
-import { ConfirmAddress } from '../features/account/screens';
+import { laterScreen } from './screen-components';
 import { signedOutScreens } from './screens';
+
+const ConfirmAddress = laterScreen('ConfirmAddress');
 
 /** Covers each screen that needs an account, so that the one that was asked for shows once the address is confirmed. */
 export function UntilConfirmed({ children }: { children: ReactNode }): ReactNode {

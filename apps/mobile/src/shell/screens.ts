@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import { PUBLIC_SCREENS, type ScreenSpec, SIGNED_OUT_SCREENS, TABS, WIZARD_STEPS } from '../data/navigation';
 import { accountScreens } from '../features/account/screens';
 import { addressScreens } from '../features/addresses/screens';
@@ -12,8 +13,11 @@ import { rescheduleScreens } from '../features/reschedule/screens';
 import { shopScreens } from '../features/shop/screens';
 import { signInScreens } from '../features/sign-in/screens';
 import { tripScreens } from '../features/trips/screens';
+import { componentOf } from './screen-components';
 
-const screens = [
+export type AppScreen = ScreenSpec & { component: ComponentType };
+
+const screens: AppScreen[] = [
   ...signInScreens,
   ...priceScreens,
   ...homeScreens,
@@ -27,9 +31,9 @@ const screens = [
   ...accountScreens,
   ...addressScreens,
   ...bagScreens,
-];
+].map((spec) => ({ ...spec, component: componentOf(spec.name) }));
 
-function named<Name extends ScreenSpec['name']>(names: readonly Name[]): (ScreenSpec & { name: Name })[] {
+function named<Name extends ScreenSpec['name']>(names: readonly Name[]): (AppScreen & { name: Name })[] {
   return names.flatMap((name) =>
     screens.filter((screen) => screen.name === name).map((screen) => ({ ...screen, name })),
   );

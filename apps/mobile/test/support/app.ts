@@ -53,7 +53,7 @@ export async function launch() {
   );
   const { App } = jest.requireActual('../../src/shell/App');
   // Babel blocks for long enough to run out a request's time, so it does its work first.
-  await jest.requireActual('../../src/components/lazy-screen').preloadScreens();
+  await jest.requireActual('../../src/shell/screen-components').loadLaterScreens();
   const screen = await renderAsync(createElement(App));
   quit = async () => {
     quit = async () => {};

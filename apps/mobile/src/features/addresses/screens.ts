@@ -1,18 +1,6 @@
 import type { ScreenSpec } from '../../data/navigation';
-import { lazyScreen } from '../../components/lazy-screen';
 
 export const addressScreens: ScreenSpec[] = [
-  {
-    name: 'Addresses',
-    path: 'addresses',
-    title: 'Addresses',
-    component: lazyScreen(async () => (await import('./AddressesScreen')).AddressesScreen),
-  },
-  {
-    name: 'AddressForm',
-    path: 'address',
-    title: 'Address',
-    component: lazyScreen(async () => (await import('./AddressFormScreen')).AddressFormScreen),
-    options: { presentation: 'fullScreenModal' },
-  },
+  { name: 'Addresses', path: 'addresses', title: 'Addresses' },
+  { name: 'AddressForm', path: 'address', title: 'Address', options: { presentation: 'fullScreenModal' } },
 ];

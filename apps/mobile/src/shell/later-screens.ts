@@ -1,0 +1,31 @@
+// Every screen that the app does not start on, under its route's name. The web build makes one script of them.
+// A script for each would be worse: Expo moves whatever two scripts share into one that the first screen waits for.
+export { AccountScreen as Account } from '../features/account/AccountScreen';
+export { ProfileScreen as Profile } from '../features/account/ProfileScreen';
+export { PasskeyListScreen as Passkeys } from '../features/account/PasskeyListScreen';
+export { SupportScreen as Support } from '../features/account/SupportScreen';
+export { AccountDeletionScreen as DeleteAccount } from '../features/account/AccountDeletionScreen';
+export { ConfirmAddressScreen as ConfirmAddress } from '../features/account/ConfirmAddressScreen';
+export { AddressesScreen as Addresses } from '../features/addresses/AddressesScreen';
+export { AddressFormScreen as AddressForm } from '../features/addresses/AddressFormScreen';
+export { OrdersAdminScreen as OrdersAdmin } from '../features/admin/OrdersAdminScreen';
+export { MyBagsScreen as MyBags } from '../features/bags/MyBagsScreen';
+export { AddBagScreen as AddBag } from '../features/bags/AddBagScreen';
+export { CurrentStep as FromTo } from '../features/booking/CurrentStep';
+export { CurrentStep as Bags } from '../features/booking/CurrentStep';
+export { CurrentStep as Collection } from '../features/booking/CurrentStep';
+export { CurrentStep as Rates } from '../features/booking/CurrentStep';
+export { CurrentStep as Review } from '../features/booking/CurrentStep';
+export { LabelViewerScreen as LabelViewer } from '../features/labels/LabelViewerScreen';
+export { OrdersScreen as Orders } from '../features/orders/OrdersScreen';
+export { PayBalanceScreen as PayBalance } from '../features/orders/PayBalanceScreen';
+export { PricesScreen as Prices } from '../features/prices/PricesScreen';
+export { RescheduleScreen as Reschedule } from '../features/reschedule/RescheduleScreen';
+export { DropoffLocationsScreen as DropoffLocations } from '../features/reschedule/DropoffLocationsScreen';
+export { ShopScreen as Shop } from '../features/shop/ShopScreen';
+export { ProductScreen as Product } from '../features/shop/ProductScreen';
+export { CartScreen as Cart } from '../features/shop/CartScreen';
+export { CheckoutScreen as Checkout } from '../features/shop/CheckoutScreen';
+export { ResetPasswordScreen as ResetPassword } from '../features/sign-in/ResetPasswordScreen';
+export { TripDetailScreen as TripDetail } from '../features/trips/TripDetailScreen';
+export { ParcelTrackingScreen as ParcelTracking } from '../features/trips/ParcelTrackingScreen';
