@@ -60,7 +60,7 @@ export function bagValuesOf(bag: Bag): BagValues {
 }
 
 /** Numbers a nickname that another bag has: "Medium box 2", or "Room 5 (2)" where it ends in a number of its own. */
-export function freeNickname(nickname: string, bags: BagDraft[]): string {
+function freeNickname(nickname: string, bags: BagDraft[]): string {
   const taken = new Set(bags.map((bag) => bag.nickname));
   if (!nickname || !taken.has(nickname)) return nickname;
   const [, before = '', count] = /^(.*) (\d)$/.exec(nickname) ?? [];

@@ -29,7 +29,7 @@ export const confirmEmailBody = z.object({ code: mailedCode });
 export const deleteAccountBody = z.object({
   confirm: z
     .string('Type DELETE to confirm')
-    .trim()
+    .overwrite(tidyLine)
     .regex(/^DELETE$/, 'Type DELETE, in capitals, to confirm'),
 });
 export const supportBody = z.object({

@@ -27,9 +27,9 @@ const UNITS: Record<MeasureUnit, [name: RegExp, worth: number][]> = {
 };
 
 const LONGEST_TEXT = 40;
-const FRACTION = /(?:(?<whole>\d+)[ -]+)?(?<over>\d{1,2})\/(?<under>\d{1,2})/;
-const DECIMAL = /(?<decimal>\d+[.,]?\d*|[.,]\d+)/;
-const QUANTITY = new RegExp(`^(?:${FRACTION.source}|${DECIMAL.source}) ?(?<unit>[a-z#"”“'’′]*)\\.? ?`);
+const FRACTION = /(?:(\d+)[ -]+)?(\d{1,2})\/(\d{1,2})/;
+const DECIMAL = /(\d+[.,]?\d*|[.,]\d+)/;
+const QUANTITY = new RegExp(`^(?:${FRACTION.source}|${DECIMAL.source}) ?([a-z#"”“'’′]*)\\.? ?`);
 const THOUSANDS = /^[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/;
 
 /** Lower case, with plain digits, spaces and dashes. `12¼` gives `12 1/4`. */
@@ -60,7 +60,7 @@ function firstQuantity(
   unit: MeasureUnit,
 ): { amount: number; worth: number; rest: string } | null {
   const match = QUANTITY.exec(text);
-  const { whole = 0, over, under, decimal, unit: name = '' } = match?.groups ?? {};
+  const [, whole = 0, over, under, decimal, name = ''] = match ?? [];
   const worth = UNITS[unit].find(([pattern]) => pattern.test(name))?.[1];
   // `103/4` may be 10 3/4, so only a proper fraction is read.
   if (!match || !worth || Number(over) >= Number(under)) return null;
