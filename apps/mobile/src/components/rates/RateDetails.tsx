@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     columnGap: space.sm,
-    paddingVertical: space.xs,
+    paddingVertical: 6,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   details: { paddingBottom: space.md },

@@ -13,10 +13,12 @@ interface Props {
 
 export function TimingNote({ service, deadline, safer }: Props): ReactElement {
   const timing = timingOf(service, deadline);
+  // Just in time is often the recommendation, and should not read as a fault.
+  const tint = timing === 'just_in_time' ? undefined : tones[TIMING_TONES[timing]].text;
   const extraCents = safer ? safer.totalCents - service.totalCents : 0;
   const difference = `${formatCents(Math.abs(extraCents))} ${extraCents < 0 ? 'less' : 'more'}`;
   return (
-    <Text variant="note" color={tones[TIMING_TONES[timing]].text} testID="timing-note">
+    <Text variant="note" color={tint} testID="timing-note">
       {timing === 'just_in_time' && safer
         ? `${spareWords(service, deadline)}. ${safer.serviceName} leaves one, for ${difference}.`
         : `Needed ${formatDay(deadline)}: ${spareWords(service, deadline).toLowerCase()}`}
