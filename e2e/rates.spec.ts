@@ -33,7 +33,9 @@ test('a visitor sees golf prices in three taps, and books them through sign-up',
   const taps = await countTaps(page);
   await tap('see-prices');
   await expect(get('prices-from')).toBeFocused();
-  await page.keyboard.type('6060785251');
+  await page.keyboard.type('60607\n');
+  await expect(get('prices-to')).toBeFocused();
+  await page.keyboard.type('85251');
   await tap('prices-bag-golf');
   await tap('show-prices');
   await expectAllInSight(page);
@@ -95,7 +97,7 @@ test('a signed-in traveller has prices too, and is told when a day is too soon',
   await tap('collection-method-dropoff');
   await expect(get('rate-next_day_saver')).toContainText('Leaves by Tue, Mar 9');
   await expect(get('rate-ground')).toContainText('Too late');
-  await expect(get('rate-ground')).toBeDisabled();
+  await expect(page.getByRole('radio', { name: /Ground/ })).toHaveCount(0);
   await checkView(page, 'prices-tight');
   await tap('book-this');
   await at('FromTo');

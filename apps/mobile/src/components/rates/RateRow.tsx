@@ -18,65 +18,66 @@ interface Props {
   /** Plays down a service that few would want. */
   muted?: boolean;
   chosen: boolean;
-  disabled?: boolean;
-  onPress: () => void;
+  /** Without it the row is only for comparison. */
+  onPress: (() => void) | undefined;
   /** Inside the outline but outside the control, so it may hold controls. */
   children?: ReactNode;
 }
 
 /** One service in two lines, so that all seven fit on a phone. */
 export function RateRow(props: Props): ReactElement {
-  const { service, tag, note, priceNote, chosen, children, muted, ...control } = props;
+  const { service, tag, note, priceNote, chosen, children, muted, onPress } = props;
   const quiet = muted && !chosen;
+  const testID = `rate-${service.serviceCode}`;
+  const words = (
+    <View style={styles.words}>
+      <View style={styles.line}>
+        <View style={styles.name}>
+          <Text variant="strong" muted={quiet}>
+            {service.serviceName}
+          </Text>
+          {tag && (
+            <Text
+              variant="chip"
+              color={tones[tag.tone].text}
+              style={[styles.tag, { backgroundColor: tones[tag.tone].fill }]}
+            >
+              {tag.label}
+            </Text>
+          )}
+        </View>
+        <Text variant="heading" muted={quiet} style={styles.price} testID={`price-${service.serviceCode}`}>
+          {formatCents(service.totalCents)}
+        </Text>
+      </View>
+      <View style={styles.line}>
+        <Text variant="small">{note}</Text>
+        {priceNote && <Text variant="small">{priceNote}</Text>}
+      </View>
+    </View>
+  );
   return (
     <View style={[styles.frame, chosen && styles.chosen]}>
-      <Tappable
-        {...control}
-        role="radio"
-        aria-checked={chosen}
-        style={styles.row}
-        testID={`rate-${service.serviceCode}`}
-      >
-        <View style={[styles.mark, chosen && styles.marked]}>
-          {chosen && <Check size={14} strokeWidth={3} color={color.onDark} />}
-        </View>
-        <View style={styles.words}>
-          <View style={styles.line}>
-            <View style={styles.name}>
-              <Text variant="action" muted={quiet}>
-                {service.serviceName}
-              </Text>
-              {tag && (
-                <Text
-                  variant="chip"
-                  color={tones[tag.tone].text}
-                  style={[styles.tag, { backgroundColor: tones[tag.tone].fill }]}
-                >
-                  {tag.label}
-                </Text>
-              )}
-            </View>
-            <Text
-              variant="heading"
-              muted={quiet}
-              style={styles.price}
-              testID={`price-${service.serviceCode}`}
-            >
-              {formatCents(service.totalCents)}
-            </Text>
+      {onPress ? (
+        <Tappable role="radio" aria-checked={chosen} onPress={onPress} style={styles.row} testID={testID}>
+          <View style={[styles.mark, chosen && styles.marked]}>
+            {chosen && <Check size={14} strokeWidth={3} color={color.onDark} />}
           </View>
-          <View style={styles.line}>
-            <Text variant="small">{note}</Text>
-            {priceNote && <Text variant="small">{priceNote}</Text>}
-          </View>
+          {words}
+        </Tappable>
+      ) : (
+        <View accessible style={[styles.row, { paddingLeft: NAME_INSET }]} testID={testID}>
+          {words}
         </View>
-      </Tappable>
+      )}
       {children && <View style={styles.opened}>{children}</View>}
     </View>
   );
 }
 
 const MARK = 20;
+/** Where a service's name starts, past its mark. */
+export const NAME_INSET = space.md + MARK + space.sm;
 
 const styles = StyleSheet.create({
   frame: { borderBottomWidth: 1, borderColor: color.rule },
@@ -89,7 +90,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: 7,
   },
@@ -114,7 +115,7 @@ const styles = StyleSheet.create({
     flexBasis: 140,
     columnGap: 6,
   },
-  tag: { paddingHorizontal: 6, borderRadius: corner.round, overflow: 'hidden' },
+  tag: { fontSize: 11, paddingHorizontal: 6, borderRadius: corner.round, overflow: 'hidden' },
   price: { fontWeight: '700', fontVariant: ['tabular-nums'] },
   opened: { marginHorizontal: space.md, borderTopWidth: 1, borderColor: color.rule },
 });

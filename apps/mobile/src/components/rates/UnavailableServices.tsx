@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../kit/Text';
 import { space } from '../../kit/tokens';
+import { NAME_INSET } from './RateRow';
 
 export function UnavailableServices({
   services,
@@ -14,7 +15,7 @@ export function UnavailableServices({
     <View testID="unavailable">
       {services.map(({ serviceCode, serviceName, reason }) => (
         <View key={serviceCode} style={styles.row}>
-          <Text variant="action" muted>
+          <Text variant="strong" muted>
             {serviceName}
           </Text>
           <Text variant="small">{reason}</Text>
@@ -25,6 +26,5 @@ export function UnavailableServices({
 }
 
 const styles = StyleSheet.create({
-  // In line with the names of the services that can be chosen.
-  row: { paddingVertical: space.sm, paddingLeft: 42, paddingRight: space.md },
+  row: { paddingVertical: space.sm, paddingLeft: NAME_INSET, paddingRight: space.md },
 });

@@ -46,9 +46,8 @@ export function EstimateList(props: Props): ReactElement {
               tag={tagOf({ ...ranked, fastest: ranked.fastest && !deadline }, { deadline, recommended })}
               note={daysOf(service, deadline)}
               muted={isLate(service)}
-              disabled={isLate(service)}
               chosen={service === chosen}
-              onPress={() => onChoose(service)}
+              onPress={isLate(service) ? undefined : () => onChoose(service)}
             >
               {service === chosen && deadline && (
                 <View style={styles.timing}>

@@ -67,7 +67,6 @@ export function SeePricesScreen(): ReactElement {
           label="From ZIP"
           {...ZIP_INPUT}
           autoFocus
-          onChangeText={(text) => /^\d{5}$/.test(text) && !form.getValues('toZip') && form.setFocus('toZip')}
           style={styles.half}
           testID="prices-from"
         />
