@@ -1,6 +1,7 @@
 import { addDays, bestDayOfEachService, dateIn, LIMITS, recommend } from '@luggage/core';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { batched } from '../../src/db/batched';
 import { taxRates } from '../../src/features/taxes/tables';
 import { startTestServer, useServer } from '../support/server';
 import { BOSTON, BOX, MIAMI, PICKUP } from '../support/travellers';
@@ -160,6 +161,24 @@ describe('the recommendation', () => {
     expect(body.booksOn).toBe('2027-03-10');
     expect((await golfer.try('payForTrip', golfer.payment(body))).status).toBeGreaterThanOrEqual(400);
   });
+});
+
+test('reads that arrive together share a statement, and a bad one fails alone', async () => {
+  const sizes = [];
+  const parse = batched(async (db, texts) => {
+    sizes.push(texts.length);
+    return (await db.runSql('select unnest($1::text[])::int as value', [texts])).rows.map(
+      ({ value }) => value,
+    );
+  });
+  const together = (texts) => Promise.allSettled(texts.map((text) => parse(server.services.db, text)));
+  expect(await together(['1', '2'])).toMatchObject([{ value: 1 }, { value: 2 }]);
+  expect(sizes).toEqual([2]);
+  expect(await together(['1', 'bad', '3'])).toMatchObject([
+    { value: 1 },
+    { status: 'rejected' },
+    { value: 3 },
+  ]);
 });
 
 /** The rule as it is stated, worked out from quotes alone. */

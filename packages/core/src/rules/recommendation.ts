@@ -115,8 +115,10 @@ export function bestDayOfEachService(days: Estimate['days']): DatedService[] {
 }
 
 /** Every service of every day, each naming its day. */
-export function optionsOfDays<Service>(
+export function optionsOfDays<Service extends object>(
   days: readonly { shipDate: string; services: readonly Service[] }[],
 ): (Service & { shipDate: string })[] {
-  return days.flatMap(({ shipDate, services }) => services.map((service) => ({ ...service, shipDate })));
+  return days.flatMap(({ shipDate, services }) =>
+    services.map((service) => Object.assign({ shipDate }, service)),
+  );
 }

@@ -48,19 +48,21 @@ export function quote(request: RateRequest, pricing: Pricing, now: Date): Outcom
   }
 
   const deadlineDay = request.deadline === null ? null : dayOf(request.deadline);
-  const servicesOn = (shipDay: number): ServiceRate[] =>
-    rated.map(({ service, parcels }) => {
-      const deliveryDay = addBusinessDays(shipDay, entry(service.businessDays, zoneIndex));
+  function servicesOn(shipDay: number): ServiceRate[] {
+    const daysLeft = deadlineDay === null ? null : businessDaysBetween(shipDay, deadlineDay);
+    return rated.map(({ service, parcels }) => {
+      const transitDays = entry(service.businessDays, zoneIndex);
       return {
         serviceCode: service.code,
         serviceName: service.name,
-        estDeliveryDate: dateOf(deliveryDay),
+        estDeliveryDate: dateOf(addBusinessDays(shipDay, transitDays)),
         dueBy: service.dueBy,
-        spareBusinessDays: deadlineDay === null ? null : businessDaysBetween(deliveryDay, deadlineDay),
+        spareBusinessDays: daysLeft === null ? null : daysLeft - transitDays,
         parcels,
         pickupCents,
       };
     });
+  }
 
   const offered = collectionDays(now, route.from.timeZone);
   const onSale = request.collection === 'pickup' ? offered.days : offered.dropoffDays;

@@ -1,17 +1,22 @@
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { batched } from '../../db/batched';
 import { statement, type Given } from '../../db/statement';
 import type { Services } from '../../services';
 import { taxRates } from '../taxes/tables';
 
-const findRate = statement((orm, given: Given<{ state: string }>) =>
+const findRates = statement((orm, given: Given<{ states: readonly string[] }>) =>
   orm
-    .select({ ppm: taxRates.shippingPpm })
+    .select()
     .from(taxRates)
-    .where(eq(taxRates.state, given('state'))),
+    .where(sql`${taxRates.state} = any(${given('states')}::text[])`),
 );
 
+const findRate = batched(async (db, states: readonly string[]) => {
+  const rates = await findRates(db, { states });
+  return states.map((wanted) => rates.find(({ state }) => state === wanted)?.shippingPpm ?? 0);
+});
+
 /** The operator's tax on shipping from this state, in parts per million. */
-export async function shippingTaxPpm({ db }: Services, state: string): Promise<number> {
-  const [rate] = await findRate(db, { state });
-  return rate?.ppm ?? 0;
+export function shippingTaxPpm({ db }: Services, state: string): Promise<number> {
+  return findRate(db, state);
 }
