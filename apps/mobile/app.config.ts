@@ -31,6 +31,9 @@ const config: ExpoConfig = {
   // babel.config.js says where it applies.
   experiments: { reactCompiler: true },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/no-label-backups',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 96, backgroundColor: '#FFFFFF' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
@@ -40,7 +43,8 @@ const config: ExpoConfig = {
           'Your location sorts drop-off points by distance. It stays on this device.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. App Store Connect wants it because the library links Core Motion (ITMS-90683).
+        motionUsagePermission: 'Luggage Shipping does not read your motion or fitness activity.',
       },
     ],
     'expo-mail-composer',

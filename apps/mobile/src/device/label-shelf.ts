@@ -8,7 +8,7 @@ export interface LabelShelf {
   remove: (key: string) => Promise<void>;
 }
 
-/** Not in the cache folder, which the system may empty just before the trip. */
+/** Not in the cache folder, which the system may empty just before the trip. app.config.ts keeps it out of backups. */
 const root = (): Directory => new Directory(Paths.document, 'labels');
 const fileAt = (key: string): File => new File(root(), ...key.split('/'));
 

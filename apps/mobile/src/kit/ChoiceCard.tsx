@@ -7,7 +7,7 @@ import { outlined } from './shapes';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { color, space } from './tokens';
+import { color, corner, space } from './tokens';
 
 interface Props {
   title: string;
@@ -40,7 +40,13 @@ export function ChoiceCard(props: Props): ReactElement {
           {note && <Text variant="note">{note}</Text>}
           {children}
         </View>
-        {right ?? (chosen && <Check size={20} color={color.red} />)}
+        {right}
+        {/* A field at fault has a red outline too. The black tick tells the two apart. */}
+        {chosen && (
+          <View style={[styles.tick, !!right && styles.onCorner]}>
+            <Check size={14} strokeWidth={3} color={color.onDark} />
+          </View>
+        )}
       </Tappable>
       {footer && <Stack style={styles.footer}>{footer}</Stack>}
     </View>
@@ -50,6 +56,8 @@ export function ChoiceCard(props: Props): ReactElement {
 const styles = StyleSheet.create({
   chosen: { borderColor: color.red, boxShadow: `0 0 0 1px ${color.red}` },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
+  tick: { padding: space.xs, borderRadius: corner.round, backgroundColor: color.text },
+  onCorner: { position: 'absolute', top: -6, right: -6 },
   words: { flex: 1, gap: 2 },
   footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });

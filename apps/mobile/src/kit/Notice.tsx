@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from './announce';
 import type { Icon } from './icon';
+import { Stack } from './Stack';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 import { corner, space, tones } from './tokens';
@@ -44,7 +45,8 @@ export function Notice({
   const Glyph = icon ?? look.icon;
   useAnnouncement(title ? `${title}. ${message}` : message);
   return (
-    <View
+    <Stack
+      gap="none"
       role={kind === 'trouble' ? 'alert' : 'status'}
       aria-live={kind === 'trouble' ? 'assertive' : 'polite'}
       testID={testID}
@@ -67,7 +69,7 @@ export function Notice({
           </View>
         )}
       </View>
-    </View>
+    </Stack>
   );
 }
 

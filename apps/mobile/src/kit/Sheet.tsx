@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetPanel } from '../device/SheetPanel';
 import { Overlay, type OverlayProps } from './Overlay';
 import { RoundButton } from './RoundButton';
 import { Stack } from './Stack';
@@ -10,20 +11,27 @@ import { color, corner, size, space } from './tokens';
 
 export function Sheet({ children, footer, ...overlay }: OverlayProps & { footer?: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const header = (
+    <Stack row style={styles.padded}>
+      <Text variant="section" style={styles.title}>
+        {overlay.title}
+      </Text>
+      <RoundButton icon={X} label="Close" onPress={overlay.onClose} testID={`${overlay.testID}-close`} />
+    </Stack>
+  );
   return (
     <Overlay {...overlay} align="flex-end">
-      <View style={[styles.sheet, { paddingBottom: bottom }]}>
-        <Stack row style={styles.padded}>
-          <Text variant="section" style={styles.title}>
-            {overlay.title}
-          </Text>
-          <RoundButton icon={X} label="Close" onPress={overlay.onClose} testID={`${overlay.testID}-close`} />
-        </Stack>
+      <SheetPanel
+        header={header}
+        onClose={overlay.onClose}
+        testID={overlay.testID}
+        style={[styles.sheet, { paddingBottom: bottom }]}
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
         {footer && <Stack style={styles.padded}>{footer}</Stack>}
-      </View>
+      </SheetPanel>
     </Overlay>
   );
 }

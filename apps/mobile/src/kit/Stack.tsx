@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { liveRegion } from './announce';
 import { space } from './tokens';
 
 interface Props extends ViewProps {
@@ -17,6 +18,7 @@ export function Stack({ gap = 'md', row, spread, wrap, grow, style, ...rest }: P
   return (
     <View
       {...rest}
+      {...liveRegion(rest['aria-live'])}
       style={[
         gap !== 'none' && gaps[gap],
         row && styles.row,

@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -24,7 +25,8 @@ export function Tappable({ role = 'button', style, pressedStyle, onPress, ...res
     <Pressable
       {...rest}
       {...(role !== 'button' && !rest.disabled && pressOnSpace(onPress))}
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would not say that it can be pressed.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
+import { liveRegion } from './announce';
 import { color as palette, typeScale } from './tokens';
 
 type Variant = keyof typeof typeScale;
@@ -9,6 +10,7 @@ interface Props extends TextProps {
   color?: string;
   muted?: boolean;
   centred?: boolean;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 const HEADING_LEVELS: Partial<Record<Variant, number>> = { display: 1, headline: 1, title: 1, section: 2 };
@@ -32,6 +34,7 @@ export function Text({
     <PlainText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
+      {...liveRegion(rest['aria-live'])}
       style={[
         styles.text,
         variants[variant],

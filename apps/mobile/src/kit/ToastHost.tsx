@@ -1,9 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useAnnouncement } from './announce';
+import { useKeyboardHeight } from './keyboard-height';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { color, corner, space } from './tokens';
@@ -13,20 +14,23 @@ const CLEARANCE = 88;
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  // The library's own way round the keyboard works on iOS only.
+  const keyboard = useKeyboardHeight();
   const config: ToastConfig = {
     done: ({ text1, isVisible }) => (isVisible ? <Bubble message={text1} /> : null),
   };
   return (
-    <View role="status" aria-live="polite" style={styles.layer}>
+    <Stack role="status" aria-live="polite" style={styles.layer}>
       <Toast
         config={config}
         type="done"
         swipeable={false}
         position="bottom"
-        bottomOffset={bottom + CLEARANCE}
+        avoidKeyboard={false}
+        bottomOffset={bottom + keyboard + CLEARANCE}
         visibilityTime={3000}
       />
-    </View>
+    </Stack>
   );
 }
 

@@ -1,9 +1,20 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, type ViewProps } from 'react-native';
 
 /** Speaks a text when it appears or changes. Only iOS needs this: elsewhere `aria-live` does it. */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
     if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
+}
+
+/**
+ * What makes `aria-live` work on Android, where a view that only lays out loses its children, and where `Text`
+ * does not know the ARIA name. `Stack` and `Text` apply it.
+ */
+export function liveRegion(
+  politeness: ViewProps['aria-live'],
+): Pick<ViewProps, 'collapsable' | 'accessibilityLiveRegion'> | undefined {
+  if (Platform.OS !== 'android' || !politeness || politeness === 'off') return undefined;
+  return { collapsable: false, accessibilityLiveRegion: politeness };
 }

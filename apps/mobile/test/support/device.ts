@@ -21,6 +21,9 @@ export function resetDevice() {
     reload: jest.fn(async () => {}),
     authBrowser: jest.fn(async () => ({ type: 'cancel' })),
     androidTimeDialog: jest.fn(),
+    androidDateDialog: jest.fn(),
+    /** iOS has finished putting a modal away when this settles. */
+    dismissModal: async () => {},
   });
 }
 

@@ -2,6 +2,7 @@
 import { beforeEach, jest } from '@jest/globals';
 import { hash, randomFillSync } from 'node:crypto';
 import { device, fileSystem, resetDevice } from './device';
+import { gestureHandler, modal, reanimated } from './motion';
 import { nativeNetworking } from './network';
 
 const mockDefault = (path, make) => jest.doMock(path, () => ({ __esModule: true, default: make() }));
@@ -57,7 +58,10 @@ jest.doMock('expo-crypto', () => ({
 }));
 jest.doMock('expo', () => ({ ...jest.requireMock('expo-modules-core'), reloadAppAsync: device.reload }));
 jest.doMock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.doMock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'GestureRoot' }));
+jest.doMock('react-native-gesture-handler', () => gestureHandler);
+jest.doMock('react-native-reanimated', () => reanimated(jest.requireActual('react')));
+jest.doMock('react-native-worklets', () => ({ scheduleOnRN: (call) => call() }));
+jest.doMock('react-native/Libraries/Modal/Modal', () => modal(jest.requireActual('react')));
 jest.doMock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -72,7 +76,11 @@ jest.doMock('expo-location', () => ({
 
 const PICKER_SPECS = '@react-native-community/datetimepicker/src/specs';
 mockDefault(`${PICKER_SPECS}/NativeModuleTimePicker`, () => ({ open: device.androidTimeDialog }));
-for (const unused of ['DatePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
+mockDefault(`${PICKER_SPECS}/NativeModuleDatePicker`, () => ({
+  open: device.androidDateDialog,
+  dismiss: async () => false,
+}));
+for (const unused of ['MaterialDatePicker', 'MaterialTimePicker'])
   mockDefault(`${PICKER_SPECS}/NativeModule${unused}`, () => ({}));
 
 // Nothing is laid out here, so the list is told of a phone's screen.

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type BagDraft, bagDraftName, type BagValues, measuredBags, readBag } from '../../data/bag-draft';
+import { Unfold } from '../../device/Motion';
 import { outlined } from '../../kit/shapes';
 import { Stack } from '../../kit/Stack';
 import { Tappable } from '../../kit/Tappable';
@@ -89,10 +90,10 @@ export const BagCard = memo(function BagCard(props: Props): ReactElement {
         <Chevron size={20} color={color.faint} />
       </Tappable>
       {focusOn && (
-        <Stack gap="xs" style={styles.body}>
+        <Unfold style={styles.body}>
           <BagFields bag={bag} model={model} checked={checked} focusOn={focusOn} onEdit={onEdit} />
           {actions}
-        </Stack>
+        </Unfold>
       )}
     </View>
   );
@@ -107,5 +108,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   picture: { width: 48, height: 48, borderRadius: corner.card },
-  body: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  body: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.xs },
 });

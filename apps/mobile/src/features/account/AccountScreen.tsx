@@ -12,6 +12,7 @@ import { useUser } from '../../data/auth';
 import { signOut } from '../../data/client';
 import { useAppNavigation } from '../../data/navigation';
 import { Dialog } from '../../kit/Dialog';
+import { useDismissal } from '../../kit/dismissal';
 import { MenuGroup } from '../../kit/MenuGroup';
 import { MenuItem } from '../../kit/MenuItem';
 import { Text } from '../../kit/Text';
@@ -23,6 +24,8 @@ export function AccountScreen(): ReactElement {
   const user = useUser();
   const { refetch } = useAccountRefresh({});
   const [signingOut, setSigningOut] = useState(false);
+  const stay = (): void => setSigningOut(false);
+  const dismissal = useDismissal(stay);
   return (
     <Screen title="Account" testID="account-screen" onRefresh={refetch}>
       {user && <ProfileSummary user={user} />}
@@ -88,8 +91,9 @@ export function AccountScreen(): ReactElement {
         title="Sign out?"
         message="Your trips stay in your account. Saved labels, your cart and any unfinished booking are removed from this device."
         confirmLabel="Sign out"
-        onConfirm={() => void signOut()}
-        onClose={() => setSigningOut(false)}
+        onConfirm={() => dismissal.closeThen(() => void signOut())}
+        onClose={stay}
+        dismissal={dismissal}
         testID="sign-out-dialog"
       />
     </Screen>

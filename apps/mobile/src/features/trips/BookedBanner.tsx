@@ -2,6 +2,7 @@ import { formatDay, formatTime, type Trip } from '@luggage/core';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { PopIn } from '../../device/Motion';
 import { useAnnouncement } from '../../kit/announce';
 import { IconWell } from '../../kit/IconWell';
 import { Stack } from '../../kit/Stack';
@@ -23,7 +24,9 @@ export function BookedBanner({ trip }: { trip: Trip }): ReactElement {
   useAnnouncement('You’re booked');
   return (
     <Stack role="status" gap="sm" testID="booked" style={styles.banner}>
-      <IconWell icon={Check} size={64} fill={color.green} tint={color.onDark} />
+      <PopIn>
+        <IconWell icon={Check} size={64} fill={color.green} tint={color.onDark} />
+      </PopIn>
       <Text variant="title" aria-level={2} centred>
         You’re booked
       </Text>
