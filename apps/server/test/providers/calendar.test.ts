@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import { collectionDays } from '../../src/adapters/carrier/collection-days';
 import { createPricing } from '../../src/adapters/carrier/pricing';
 import { quote } from '../../src/adapters/carrier/quote';
-import { check, rateRequest, valueOf } from './requests';
+import { check } from './check';
+import { rateRequest, valueOf } from './requests';
 
 const ZONES = ['New_York', 'Chicago', 'Denver', 'Phoenix', 'Los_Angeles'].map((city) => `America/${city}`);
 

@@ -1,12 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import fc from 'fast-check';
 import { expect } from 'vitest';
 
 export const newReference = () => randomBytes(16).toString('hex');
-
-export function check(property, numRuns = 300) {
-  fc.assert(property, { seed: 2027, numRuns });
-}
 
 export function valueOf(outcome) {
   expect(outcome).toMatchObject({ state: 'done' });

@@ -5,7 +5,8 @@ import { baseCents, createPricing } from '../../src/adapters/carrier/pricing';
 import { quote } from '../../src/adapters/carrier/quote';
 import { zoneIndexFor } from '../../src/adapters/carrier/route';
 import { TARIFF, tariffSchema } from '../../src/adapters/carrier/tariff';
-import { bag, boston, check, rateRequest, seattle, valueOf } from './requests';
+import { check } from './check';
+import { bag, boston, rateRequest, seattle, valueOf } from './requests';
 
 // From Boston, zones 2 to 8.
 const ZIPS = ['02903', '10007', '20500', '60607', '33130', '75201', '98104'];
