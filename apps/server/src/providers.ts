@@ -1,5 +1,5 @@
 import { createCarrier } from './adapters/carrier';
-import { loadAdapter } from './adapters/installed';
+import { CARRIER, loadAdapter, PROCESSOR } from './adapters/installed';
 import { createMailer } from './adapters/mail';
 import { createPayments } from './adapters/payments';
 import type { Endpoint } from './http/endpoint';
@@ -27,24 +27,10 @@ export async function openProviders({
 }: Omit<Services, keyof Providers>): Promise<OpenProviders> {
   const builtInCarrier = createCarrier({ db, clock, markupPercent: settings.markupPercent });
   const builtInProcessor = createPayments({ db });
-  const carrier = await loadAdapter<Carrier>(
-    {
-      setting: 'CARRIER_MODULE',
-      module: settings.carrierModule,
-      factory: 'createCarrier',
-      builtIn: builtInCarrier,
-    },
-    { log },
-  );
-  const payments = await loadAdapter<Processor>(
-    {
-      setting: 'PROCESSOR_MODULE',
-      module: settings.processorModule,
-      factory: 'createProcessor',
-      builtIn: builtInProcessor,
-    },
-    { log },
-  );
+  const carrier = await loadAdapter<Carrier>(CARRIER, settings.carrierModule, builtInCarrier, { log });
+  const payments = await loadAdapter<Processor>(PROCESSOR, settings.processorModule, builtInProcessor, {
+    log,
+  });
   const mailer = createMailer({
     smtpUrl: settings.smtpUrl,
     folder: settings.mailFolder,

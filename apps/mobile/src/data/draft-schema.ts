@@ -1,4 +1,4 @@
-import { PAYMENT_METHODS, quotedTripSchema, quoteRoutes } from '@luggage/core';
+import { quotedTripSchema, quoteRoutes } from '@luggage/core';
 import { z } from 'zod';
 import { bagDraftSchema } from './bag-draft';
 import { collectionDraftSchema, EMPTY_COLLECTION } from './collection-draft';
@@ -90,7 +90,7 @@ export const EMPTY_DRAFT: Draft = {
   promoText: '',
   promo: null,
   acceptedTerms: false,
-  paymentMethodRef: PAYMENT_METHODS[0].ref,
+  paymentMethodRef: '',
   step: 'FromTo',
   shownLeg: 'outbound',
   sentBack: null,

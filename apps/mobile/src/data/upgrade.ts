@@ -63,6 +63,7 @@ function tripFromV1(trip: Stored): Stored {
     payments: [],
     pickupCancelPending: false,
     parcels: records(trip.parcels).map(parcelFromV1),
+    paymentNotice: 'Test payment: no money moved',
   };
 }
 

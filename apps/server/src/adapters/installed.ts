@@ -4,33 +4,52 @@ import { z } from 'zod';
 import { SetupProblem } from '../errors';
 import type { AdapterContext } from '../ports/adapter';
 
-interface Wanted<Provider> {
-  setting: string;
-  /** A package's name, or a path from the working folder. */
-  module: string | undefined;
-  factory: string;
-  /** Serves when no module is named. An installed adapter must have the same calls. */
-  builtIn: Provider;
-}
-
 const callable = z.custom<(...values: unknown[]) => unknown>(
   (value) => typeof value === 'function',
   'must be a function',
 );
+const holding = (shape: z.ZodRawShape): z.ZodObject => z.object(shape, 'must be an object');
+const IDENTITY = { name: z.string('must be text'), notice: z.string('must be text or null').nullable() };
 
-const identity = z.object(
-  { name: z.string('must be text'), notice: z.string('must be text or null').nullable() },
-  'must be an object',
-);
-
-function withFunctionsOf(model: object): z.ZodObject {
-  const names = Object.keys(model).filter((name) => typeof Reflect.get(model, name) === 'function');
-  return z.object(Object.fromEntries(names.map((name) => [name, callable])), 'must be an object');
+interface AdapterKind {
+  setting: string;
+  factory: string;
+  /** What it has besides its calls. */
+  members: z.ZodRawShape;
 }
 
-/** Loads an operator's own adapter and checks its shape, so that a mistake shows at start and not in a payment. */
+export const CARRIER: AdapterKind = {
+  setting: 'CARRIER_MODULE',
+  factory: 'createCarrier',
+  members: {
+    identity: holding({ ...IDENTITY, labelLifeDays: z.int('must be a whole number') }),
+    forget: callable,
+    expectDropoff: callable.optional(),
+  },
+};
+
+export const PROCESSOR: AdapterKind = {
+  setting: 'PROCESSOR_MODULE',
+  factory: 'createProcessor',
+  members: { identity: holding(IDENTITY) },
+};
+
+/** A plain copy of some members. A class's methods would be lost in a spread. */
+function bound(holder: object, names: string[]): object {
+  const member = (name: string): unknown => Reflect.get(holder, name);
+  return Object.fromEntries(
+    names.map((name) => [name, callable.safeParse(member(name)).data?.bind(holder) ?? member(name)]),
+  );
+}
+
+/**
+ * Loads an operator's own adapter from a package, or from a path in the working folder, and checks that it has
+ * the built-in one's calls. A mistake then shows at start and not in a payment.
+ */
 export async function loadAdapter<Provider extends { calls: object }>(
-  { setting, module, factory, builtIn }: Wanted<Provider>,
+  { setting, factory, members }: AdapterKind,
+  module: string | undefined,
+  builtIn: Provider,
   context: AdapterContext,
 ): Promise<Provider> {
   if (!module) return builtIn;
@@ -46,21 +65,13 @@ export async function loadAdapter<Provider extends { calls: object }>(
   if (!create) throw problem(`must export a function named ${factory}`);
   const provider = await Promise.resolve(context).then(create).catch(failed('could not start'));
 
-  const shape = withFunctionsOf(builtIn).extend({ identity, calls: withFunctionsOf(builtIn.calls) });
-  const { error } = shape.safeParse(provider);
+  const callNames = Object.keys(builtIn.calls);
+  const calls = holding(Object.fromEntries(callNames.map((name) => [name, callable])));
+  const { error } = holding({ ...members, calls }).safeParse(provider);
   if (error) {
     const faults = error.issues.map(({ path, message }) => `${path.join('.') || 'the result'} ${message}`);
     throw problem(`is not a whole adapter: ${faults.join(', ')}`);
   }
   const own = provider as Provider;
-  return { ...boundTo(own, builtIn), calls: boundTo(own.calls, builtIn.calls) };
-}
-
-/** A plain copy of the members that `model` has. A class's methods would be lost in a spread. */
-function boundTo<Holder extends object>(holder: Holder, model: Holder): Holder {
-  const members = Object.keys(model).map((name) => {
-    const member: unknown = Reflect.get(holder, name);
-    return [name, callable.safeParse(member).data?.bind(holder) ?? member];
-  });
-  return Object.fromEntries(members) as Holder;
+  return { ...bound(own, Object.keys(members)), calls: bound(own.calls, callNames) } as Provider;
 }

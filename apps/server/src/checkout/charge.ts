@@ -5,7 +5,8 @@ import { referenceFor } from './procedure';
 import type { LedgerRow } from './tables';
 
 export interface Charge {
-  request: AuthorizeRequest;
+  /** The attempt knows whose it is. */
+  request: Omit<AuthorizeRequest, 'customerId'>;
   /** What it pays for. One payment covers both orders of a mixed cart. */
   parts: Pick<LedgerRow, 'subjectId' | 'amountCents' | 'reason'>[];
 }

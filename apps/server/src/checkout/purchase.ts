@@ -48,7 +48,7 @@ async function buy(
   const callEach = callerFor(services, attempt, subjectKind);
 
   const [hold] = await callEach(
-    plan.charge ? [plan.charge.request] : [],
+    plan.charge ? [{ ...plan.charge.request, customerId: attempt.userId }] : [],
     processor.authorize,
     (_, unanswered) => [unanswered ? 'payment_unanswered' : 'payment_declined', NOT_PAID],
   );

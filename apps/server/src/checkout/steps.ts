@@ -116,7 +116,9 @@ export function undosOf(attempt: AnyAttempt, failure: StepFailed): Undo[] {
     ...pickupUpdates.map((update) => ({ kind: 'pickup_update' as const, ...update })),
   ];
   const sent = [
-    ...(charge ? [{ kind: 'hold' as const, request: charge.request }] : []),
+    ...(charge
+      ? [{ kind: 'hold' as const, request: { ...charge.request, customerId: attempt.userId } }]
+      : []),
     ...(hasReached(attempt, 'labels') ? labels.map((request) => ({ kind: 'label' as const, request })) : []),
     ...(hasReached(attempt, 'pickup') ? visits : []),
   ];

@@ -20,3 +20,8 @@ export interface Email {
   footer?: string;
   blocks: readonly (Block | null | false)[];
 }
+
+/** A stand-in provider's notice. A real provider has none, and gets no block. */
+export function standInNotice(notice: string | null | undefined): Block[] {
+  return notice ? [{ kind: 'notice', text: notice }] : [];
+}

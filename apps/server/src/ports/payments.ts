@@ -3,6 +3,8 @@ import type { ProviderCall, Referenced } from './outcome';
 
 export interface AuthorizeRequest extends Referenced {
   amountCents: number;
+  /** The paying user's id. Refuse a method that is not theirs. */
+  customerId: string;
   paymentMethodRef: string;
 }
 

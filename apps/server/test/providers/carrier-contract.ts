@@ -124,6 +124,24 @@ export function describeCarrier(make) {
       expect(await carrier.schedulePickup(request)).toEqual(first);
     });
 
+    test('updates a pickup once for a reference, also when it has been cancelled, and no unknown one', async () => {
+      const labelReferences = [(await buy()).request.reference];
+      const { handle } = valueOf(
+        await carrier.schedulePickup(pickupRequest({ date: shipDate, labelReferences })),
+      );
+      labelReferences.push((await buy()).request.reference);
+      const update = { reference: newReference(), handle, labelReferences, spot: null, note: 'Ring twice' };
+      const updated = valueOf(await carrier.updatePickup(update));
+      expect(updated).toEqual({ handle: expect.any(String), confirmation: expect.any(String) });
+      expect(valueOf(await carrier.updatePickup(update))).toEqual(updated);
+
+      const standing = { handle: updated.handle, reference: newReference() };
+      valueOf(await carrier.cancelPickup({ ...standing, dropoffDate: null }));
+      valueOf(await carrier.updatePickup({ ...update, ...standing, reference: newReference() }));
+      const unknown = await carrier.updatePickup({ ...update, reference: newReference(), handle: 'none' });
+      expect(unknown).toMatchObject({ state: 'refused' });
+    });
+
     test('refuses a day or a window that it does not offer', async () => {
       for (const change of [
         { date: options.today },

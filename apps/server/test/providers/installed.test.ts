@@ -2,15 +2,14 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { loadAdapter } from '../../src/adapters/installed';
+import { loadAdapter, PROCESSOR } from '../../src/adapters/installed';
 import { SetupProblem } from '../../src/errors';
 
 const folder = mkdtempSync(join(tmpdir(), 'luggage-adapter-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 const builtIn = { calls: { authorize() {}, capture() {} } };
-const load = (module) =>
-  loadAdapter({ setting: 'PROCESSOR_MODULE', module, factory: 'createProcessor', builtIn }, { log: null });
+const load = (module) => loadAdapter(PROCESSOR, module, builtIn, { log: null });
 
 let count = 0;
 function moduleOf(source) {

@@ -3,19 +3,24 @@ import { newReference, valueOf, withDeadline } from './requests';
 
 const CUSTOMER_ID = '01900000-0000-7000-8000-000000000000';
 
-/** What the server relies on in any processor. `make` gives `{ calls, approves, declines }`: two methods for $100. */
+/**
+ * What the server relies on in any processor. `make` gives `{ calls, approves, declines, customerId? }`: two methods
+ * for $100, and whose they are.
+ */
 export function describePayments(make) {
   describe('the payments contract', () => {
-    let payments, approves, declines;
+    let payments, customerId, approves, declines;
 
     beforeEach(async () => {
       const made = await make();
       [payments, approves, declines] = [withDeadline(made.calls), made.approves, made.declines];
+      customerId = made.customerId ?? CUSTOMER_ID;
     });
 
     const charge = (paymentMethodRef) => ({
       reference: newReference(),
       amountCents: 10_000,
+      customerId,
       paymentMethodRef,
     });
     const hold = async () => valueOf(await payments.authorize(charge(approves))).handle;
@@ -29,9 +34,7 @@ export function describePayments(make) {
     }
 
     test('offers the method that it approves', async () => {
-      const methods = valueOf(
-        await payments.listMethods({ customerId: CUSTOMER_ID, email: 'maya@example.com' }),
-      );
+      const methods = valueOf(await payments.listMethods({ customerId, email: 'maya@example.com' }));
       expect(methods.map(({ ref }) => ref)).toContain(approves);
     });
 

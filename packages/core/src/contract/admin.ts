@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { cents, id, idParams, instant, nothing, optionalText, pageOf, pageQuery, plainDate } from './fields';
+import { paymentNotice } from './payment-methods';
 import type { RouteGroup } from './route';
 import { orderSchema } from './shop';
 import { parcelStatus, tripStatus } from './trips';
@@ -48,6 +49,7 @@ const tripRecordSchema = z.object({
   totalCents: cents,
   refundOwedCents: cents,
   refundedCents: cents,
+  paymentNotice,
   parcels: z.array(z.object({ trackingNumber: z.string(), status: parcelStatus })),
 });
 export type TripRecord = z.infer<typeof tripRecordSchema>;

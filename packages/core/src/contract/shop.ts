@@ -5,6 +5,7 @@ import { productSchema } from './bags';
 import { cents, id, idParams, instant, nothing, pageOf, pageQuery, plainDate } from './fields';
 import { paymentsField, refundSchema } from './ledger';
 import { optionalPromoCode } from './quotes';
+import { paymentNotice } from './payment-methods';
 import type { RouteGroup } from './route';
 import { paymentFields } from './trips';
 
@@ -66,6 +67,7 @@ export const orderSchema = orderAmountsSchema.extend({
   promoCode: z.string().nullable(),
   paidCents: cents.describe('Charged so far, which is what cancelling returns'),
   payments: paymentsField,
+  paymentNotice,
   refund: refundSchema.nullable(),
   createdAt: instant,
   shippedAt: instant.nullable(),

@@ -15,6 +15,7 @@ import {
 } from './fields';
 import { paymentsField, refundSchema } from './ledger';
 import { bagSchema } from './parcel-input';
+import { paymentNotice } from './payment-methods';
 import type { RouteGroup } from './route';
 
 export const tripStatus = z.enum([
@@ -116,6 +117,7 @@ export const tripSchema = z.object({
   promoCode: z.string().nullable(),
   paymentId: id.nullable(),
   payments: paymentsField,
+  paymentNotice,
   refund: refundSchema.nullable(),
   refundableCents: cents.describe('What cancelling now would return'),
   labelMail: z
@@ -134,7 +136,10 @@ export const tripSchema = z.object({
 export type Trip = z.infer<typeof tripSchema>;
 
 /** What every paying call carries. */
-export const paymentFields = { paymentMethodRef: opaque, expectedTotalCents: cents };
+export const paymentFields = {
+  paymentMethodRef: z.string('Choose a payment method').min(1, 'Choose a payment method').pipe(opaque),
+  expectedTotalCents: cents,
+};
 
 export const tripRoutes = {
   listTrips: {

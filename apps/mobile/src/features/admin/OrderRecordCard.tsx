@@ -15,6 +15,7 @@ import { AmountLine } from '../../kit/AmountLine';
 import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
+import { PaymentNote } from '../../components/PaymentNote';
 import { StaffCard } from './StaffCard';
 import { STAFF_ORDER_CHIPS, subjectTitle } from './status-text';
 
@@ -60,6 +61,7 @@ export function OrderRecordCard({ record, onShip, onRequestBalance }: Props): Re
             value={formatCents(refund.amountCents)}
           />
         )}
+        <PaymentNote notice={order.paymentNotice} />
       </Stack>
       {orderAllows(order, 'request_balance') && (
         <Button

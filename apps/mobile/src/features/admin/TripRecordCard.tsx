@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AmountLine } from '../../kit/AmountLine';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
+import { PaymentNote } from '../../components/PaymentNote';
 import { PARCEL_CHIPS, TRIP_CHIPS } from '../../components/trip-text';
 import { StaffCard } from './StaffCard';
 import { subjectTitle } from './status-text';
@@ -38,6 +39,7 @@ export function TripRecordCard({ trip }: { trip: TripRecord }): ReactElement {
         {isBookedTrip(trip.status) && <AmountLine label="Paid" value={formatCents(trip.totalCents)} />}
         {refundedCents > 0 && <AmountLine label="Refunded" value={formatCents(refundedCents)} />}
         {owedCents > 0 && <AmountLine label="Refund under way" value={formatCents(owedCents)} />}
+        {isBookedTrip(trip.status) && <PaymentNote notice={trip.paymentNotice} />}
       </Stack>
     </StaffCard>
   );

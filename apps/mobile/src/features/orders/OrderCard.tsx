@@ -13,6 +13,8 @@ import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
 import { color, space } from '../../kit/tokens';
 import { OrderLines } from '../../components/OrderLines';
+import { PaymentNote } from '../../components/PaymentNote';
+import { Unfold } from '../../device/Motion';
 import { ORDER_CHIPS, describeOrderStatus } from './order-status';
 import { OrderFacts } from './OrderFacts';
 
@@ -32,6 +34,7 @@ export function OrderCard({ order, onCancel }: { order: Order; onCancel: () => v
       </Stack>
       <OrderLines lines={order.lines} />
       <Text>{describeOrderStatus(order)}</Text>
+      <PaymentNote notice={order.paymentNotice} />
       {order.status === 'balance_due' && (
         <Button
           label="Pay balance"
@@ -41,7 +44,11 @@ export function OrderCard({ order, onCancel }: { order: Order; onCancel: () => v
           testID="pay-balance"
         />
       )}
-      {open && <OrderFacts order={order} />}
+      {open && (
+        <Unfold style={{ gap: space.md }}>
+          <OrderFacts order={order} />
+        </Unfold>
+      )}
       <Stack gap="xs">
         <Rule />
         <Stack row spread wrap gap="sm">

@@ -1,4 +1,3 @@
-import { PAYMENT_METHODS } from '@luggage/core';
 import { type ReactElement, useState } from 'react';
 import { useKeyedCall } from '../../data/keyed-call';
 import { useAppNavigation, useParams } from '../../data/navigation';
@@ -18,7 +17,7 @@ export function PayBalanceScreen(): ReactElement {
   const navigation = useAppNavigation();
   const params = { id: useParams('PayBalance').orderId };
   const loaded = useOrder({ params });
-  const [method, setMethod] = useState<string>(PAYMENT_METHODS[0].ref);
+  const [method, setMethod] = useState('');
   const { phase, refusal, start } = useKeyedCall('payBalance', {
     scope: params.id,
     onDone: () => navigation.popTo('Tabs', { screen: 'Orders' }),

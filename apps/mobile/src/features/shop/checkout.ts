@@ -1,4 +1,4 @@
-import { type Address, type CartPrice, PAYMENT_METHODS } from '@luggage/core';
+import type { Address, CartPrice } from '@luggage/core';
 import { useState } from 'react';
 import { useAddresses } from '../../data/addresses';
 import { useProducts } from '../../data/bags';
@@ -37,7 +37,7 @@ export function useCheckout(): Checkout {
   const addresses = useAddresses();
   const { lines, addressId, promoCode } = useAppSelector((state) => state.cart);
   const [typedCode, setTypedCode] = useState('');
-  const [method, setMethod] = useState<string>(PAYMENT_METHODS[0].ref);
+  const [method, setMethod] = useState('');
   const [triedToPay, setTriedToPay] = useState(false);
 
   const saved = addresses.data ?? [];

@@ -5,6 +5,7 @@ import { Card } from '../../kit/Card';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { DiscountLine } from '../../components/DiscountLine';
+import { PaymentNote } from '../../components/PaymentNote';
 
 export function Receipt({ trip }: { trip: Trip }): ReactElement {
   const { pickupCents, coverageCents, discountCents, refund } = trip;
@@ -38,6 +39,7 @@ export function Receipt({ trip }: { trip: Trip }): ReactElement {
             testID="receipt-refund"
           />
         )}
+        <PaymentNote notice={trip.paymentNotice} />
       </Card>
     </Stack>
   );

@@ -34,6 +34,7 @@ function tripSummary(trip: Trip): Omit<TripRecord, 'id' | 'traveller' | 'history
     serviceName,
     pickupConfirmation,
     totalCents,
+    paymentNotice: trip.paymentNotice,
     refundOwedCents: trip.refund?.amountCents ?? 0,
     refundedCents: sum(refunded.map(({ amountCents }) => amountCents)),
     parcels: trip.parcels.flatMap(({ trackingNumber, status }) =>

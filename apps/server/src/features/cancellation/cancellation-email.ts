@@ -1,4 +1,5 @@
 import { counted, formatCents, formatTown, type Refund, type Trip } from '@luggage/core';
+import { standInNotice } from '../../mail/blocks';
 import { layOut, type Email } from '../../mail/layout';
 import type { MailKind } from '../../mail/outbox';
 import { trackingNumbers } from '../trips/email-blocks';
@@ -49,6 +50,7 @@ export function cancellationEmail(trip: Trip, { refundCents, voidedPositions }: 
       partly && trackingNumbers(kept),
       { kind: 'heading', text: 'Your money' },
       { kind: 'paragraph', text: refundText(refundCents, trip.refund) },
+      ...standInNotice(trip.paymentNotice),
     ],
   };
 }

@@ -8,6 +8,7 @@ import {
   type Parcel,
   type Trip,
 } from '@luggage/core';
+import { standInNotice } from '../../mail/blocks';
 import { layOut, type Email } from '../../mail/layout';
 import type { MailKind } from '../../mail/outbox';
 import { collectionFacts } from '../labels/collection-facts';
@@ -164,6 +165,7 @@ export const collectionChangedMail = collectionMail<CollectionChange>(
           kind: 'paragraph',
           text: `The pickup fee of ${formatCents(feeCents)} is on its way back to you.`,
         },
+        ...(feeCents > 0 ? standInNotice(trip.paymentNotice) : []),
       ],
     };
   },

@@ -8,6 +8,7 @@ import {
   sum,
   type Order,
 } from '@luggage/core';
+import { standInNotice } from '../../mail/blocks';
 import type { Block, Email } from '../../mail/layout';
 
 function paragraph(text: string): Block {
@@ -60,6 +61,7 @@ export function receiptEmail(orders: Order[]): Email {
     title: 'Thank you for your order',
     blocks: [
       paragraph(paidCents > 0 ? `You paid ${formatCents(paidCents)}.` : 'There was nothing to pay.'),
+      ...standInNotice(orders[0]?.paymentNotice),
       orders.length > 1 &&
         paragraph('What we have in stock ships first, so your pre-order is a separate order.'),
       ...orders.flatMap(receiptPart),
@@ -98,6 +100,7 @@ export function balanceReceiptEmail(order: Order): Email {
     blocks: [
       paragraph('Thank you. We will e-mail you when it ships.'),
       balanceSum(order, 'Balance paid'),
+      ...standInNotice(order.paymentNotice),
       { kind: 'facts', rows: [destination(order)] },
     ],
   };
@@ -129,6 +132,10 @@ export function cancelledEmail(order: Order): Email {
   return {
     subject: `Order ${order.reference} is cancelled`,
     title: 'Your order is cancelled',
-    blocks: [paragraph(refundText(order)), { kind: 'facts', rows: [contents(order)] }],
+    blocks: [
+      paragraph(refundText(order)),
+      ...standInNotice(order.paymentNotice),
+      { kind: 'facts', rows: [contents(order)] },
+    ],
   };
 }

@@ -7,7 +7,7 @@ import { notFound } from '../../errors';
 import type { Services } from '../../services';
 import { isPlaced, orders, type OrderRow } from './tables';
 
-function toOrder(order: OrderRow, entries: LedgerRow[]): Order {
+function toOrder({ payments }: Services, order: OrderRow, entries: LedgerRow[]): Order {
   return {
     id: order.id,
     userId: order.userId,
@@ -28,6 +28,7 @@ function toOrder(order: OrderRow, entries: LedgerRow[]): Order {
     promoCode: order.promoCode,
     paidCents: centsOf(entries, 'charge'),
     payments: entries.map(toLedgerEntry),
+    paymentNotice: payments.identity.notice,
     refund: refundOf(entries),
     createdAt: order.createdAt.toISOString(),
     shippedAt: order.shippedAt?.toISOString() ?? null,
@@ -41,6 +42,7 @@ export async function toOrders(services: Services, rows: OrderRow[]): Promise<Or
   );
   return rows.map((row) =>
     toOrder(
+      services,
       row,
       entries.filter(({ subjectId }) => subjectId === row.id),
     ),
@@ -48,7 +50,7 @@ export async function toOrders(services: Services, rows: OrderRow[]): Promise<Or
 }
 
 export async function showOrder(services: Services, row: OrderRow): Promise<Order> {
-  return toOrder(row, await entriesOf(services, [row.id]));
+  return toOrder(services, row, await entriesOf(services, [row.id]));
 }
 
 export async function ownedOrder({ db }: Services, userId: string, id: string): Promise<OrderRow> {

@@ -9,6 +9,7 @@ import {
   type Parcel,
   type Trip,
 } from '@luggage/core';
+import { standInNotice } from '../../mail/blocks';
 import type { Block } from '../../mail/layout';
 
 export function stacked(lines: (string | null)[]): string {
@@ -40,5 +41,6 @@ export function receiptBlocks(trip: Trip): Block[] {
     { kind: 'amounts', lines: tripPriceLines(trip), totalLabel: isSimple ? 'Total paid' : 'Total' },
     ...(isSimple ? [] : [{ kind: 'amounts' as const, lines: movements, totalLabel: 'Paid in all' }]),
     ...[...notes].map((text) => ({ kind: 'paragraph' as const, text })),
+    ...standInNotice(trip.paymentNotice),
   ];
 }

@@ -72,7 +72,7 @@ function toLabelMail({ mail, resentAt }: TripRow & WithMail, now: Date): Trip['l
 
 /** What a draft shows. A trip adds its service, price and progress to it. */
 function toUnpaidTrip(
-  { carrier, clock }: Services,
+  { carrier, payments: processor, clock }: Services,
   row: TripRow | DraftRow,
   collection: TripCollection,
 ): Trip {
@@ -110,6 +110,7 @@ function toUnpaidTrip(
     noPrinter: dropoff?.noPrinter ?? false,
     carrierName: carrier.identity.name,
     carrierNotice: carrier.identity.notice,
+    paymentNotice: processor.identity.notice,
     serviceCode: null,
     serviceName: null,
     estDeliveryDate: null,
