@@ -23,6 +23,7 @@ test('Check 10: a Series II bag costs only its deposit until staff request the b
   for (const name of ['Add to cart', 'View cart', 'Check out', 'Pay $100.00'])
     await page.getByRole('button', { name }).click();
   await expect(page.getByTestId('order-status')).toHaveText('Deposit paid');
+  await expect(page.getByTestId('payment-notice')).toContainText('no money moved');
   await expect(page.getByRole('button', { name: 'Pay balance' })).toBeHidden();
   const [order] = (await traveller.call('listOrders')).items;
   expect(order.status).toBe('deposit_paid');
@@ -33,6 +34,7 @@ test('Check 10: a Series II bag costs only its deposit until staff request the b
   await office.getByTestId('admin-search').fill(order.reference.toLowerCase().replace('-', ' '));
   const card = office.getByTestId('admin-order');
   await expect(card).toHaveText([new RegExp(order.reference)]);
+  await expect(card).toContainText('no money moved');
   await expect(card.getByTestId('admin-mark-shipped')).toBeHidden();
   await card.getByTestId('admin-request-balance').click();
   await office.getByTestId('admin-dialog-confirm').click();

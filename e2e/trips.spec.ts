@@ -86,6 +86,7 @@ test('a booked trip shows its bags, receipt and labels, resends once, and is can
   expect(lines).toHaveLength(5);
   expect(lines.reduce((total, line) => total + centsIn(line), 0)).toBe(expectedTotalCents);
   await expect(page.getByTestId('receipt-total')).toHaveText(formatCents(expectedTotalCents));
+  await expect(page.getByTestId('receipt')).toContainText('no money moved');
   await checkView(page, 'trips-detail-booked');
 
   await page.getByTestId('resend-label-2').click();
