@@ -15,6 +15,13 @@ export default defineConfig(
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXOpeningElement[name.name="View"] > JSXAttribute[name.name="aria-live"]',
+          message: 'Use a Stack: on Android a bare View loses its children, and TalkBack says nothing.',
+        },
+      ],
     },
   },
   { files: ['**/*.{ts,tsx,mjs}'], extends: [typescript.configs.recommended] },

@@ -5,6 +5,7 @@ import { useAppNavigation, wizardAt } from '../data/navigation';
 import { selectPaying } from '../data/rates';
 import { store, useAppSelector } from '../data/store';
 import { Dialog } from '../kit/Dialog';
+import { useDismissal } from '../kit/dismissal';
 import { draftTitle } from './draft-title';
 
 interface DraftStarter {
@@ -18,9 +19,10 @@ export function useStartDraft(): DraftStarter {
   const navigation = useAppNavigation();
   const addresses = useAppSelector(selectAddresses);
   const [asked, setAsked] = useState<{ next: Draft; current: Draft }>();
+  const close = (): void => setAsked(undefined);
+  const dismissal = useDismissal(close);
 
   function replaceWith(draft: Draft): void {
-    setAsked(undefined);
     store.dispatch(draftStarted(draft));
     navigation.navigate('Booking', wizardAt(draft.step));
   }
@@ -41,8 +43,9 @@ export function useStartDraft(): DraftStarter {
       confirmLabel="Replace it"
       cancelLabel="Keep it"
       destructive
-      onConfirm={() => replaceWith(asked.next)}
-      onClose={() => setAsked(undefined)}
+      onConfirm={() => dismissal.closeThen(() => replaceWith(asked.next))}
+      onClose={close}
+      dismissal={dismissal}
       testID="replace-draft"
     />
   ) : null;

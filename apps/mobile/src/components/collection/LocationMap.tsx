@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StreetMap } from '../../device/StreetMap';
 import { outlined } from '../../kit/shapes';
+import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { color, space } from '../../kit/tokens';
 import { MapPin } from './MapPin';
@@ -44,14 +45,14 @@ export function LocationMap({ area, date, locations, chosen, onChoose }: Props):
           fallback={area.origin ? <DistanceMap origin={area.origin} pins={pins} /> : waiting}
         />
       </View>
-      <View aria-live="polite" testID="map-caption" style={styles.caption}>
+      <Stack gap="none" aria-live="polite" testID="map-caption" style={styles.caption}>
         <Text variant="strong">{chosen ? chosen.name : 'Tap a pin to choose'}</Text>
         <Text variant="small">
           {chosen && `${chosen.addressLine}, ${formatTown(chosen)} · `}
           {miles == null ? `Showing locations near ${area.name}` : `${formatMiles(miles)} from ${area.name}`}
         </Text>
         {chosen && <Text variant="small">{formatOpening(chosen, date)}</Text>}
-      </View>
+      </Stack>
     </View>
   );
 }

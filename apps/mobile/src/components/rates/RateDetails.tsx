@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Unfold } from '../../device/Motion';
 import { Stack } from '../../kit/Stack';
 import { Tappable } from '../../kit/Tappable';
 import { Text } from '../../kit/Text';
@@ -50,10 +51,10 @@ export function RateDetails(props: Props): ReactElement {
         </Stack>
       </Tappable>
       {open && (
-        <Stack style={styles.details}>
+        <Unfold style={styles.details}>
           <SavingTips quote={quote} bagNames={bagNames} onEditBags={onEditBags} />
           <ChargeList quote={quote} bagNames={bagNames} />
-        </Stack>
+        </Unfold>
       )}
     </>
   );
@@ -69,5 +70,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
-  details: { paddingBottom: space.md },
+  details: { gap: space.md, paddingBottom: space.md },
 });

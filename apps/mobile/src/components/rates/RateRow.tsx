@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: color.faint,
   },
-  marked: { borderColor: color.red, backgroundColor: color.red },
+  marked: { borderColor: color.text, backgroundColor: color.text },
   words: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   name: {
