@@ -25,7 +25,7 @@ export function printedLine(
     .trim()
     .max(maxLength, {
       error({ input }) {
-        const shorter = fit?.(String(input), maxLength);
+        const shorter = typeof input === 'string' && fit?.(input, maxLength);
         return `Use at most ${maxLength} characters${shorter ? `. “${shorter}” fits` : ''}`;
       },
     });
