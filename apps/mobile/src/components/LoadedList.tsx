@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Loadable, PagedLoadable } from '../data/loadable';
-import { PausedWhileCovered } from '../device/PausedWhileCovered';
+import { List } from '../device/List';
 import { usePullToRefresh } from '../kit/pull-to-refresh';
 import { column } from '../kit/shapes';
 import { Skeleton } from '../kit/Skeleton';
@@ -25,31 +24,25 @@ export function LoadedList<Item extends { id: string }>(props: Props<Item>): Rea
   const { query, what, renderItem, header, empty } = props;
   const pull = usePullToRefresh(query.refetch);
   return (
-    <PausedWhileCovered>
-      <FlashList
-        {...pull}
-        data={query.data}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <View style={[column, styles.row]}>{renderItem(item)}</View>}
-        onEndReached={query.loadMore}
-        // Lets a keyboard scroll a list whose controls are all disabled, as they are offline.
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        // New items arrive at the top, and should be seen there.
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          <Stack gap="lg" style={[column, styles.header]}>
-            {header}
-            <Loaded query={query} what={what}>
-              {(items) => items.length === 0 && empty}
-            </Loaded>
-          </Stack>
-        }
-        ListFooterComponent={
-          <View style={[column, styles.row]}>{query.loadingMore && <Skeleton cards={1} />}</View>
-        }
-      />
-    </PausedWhileCovered>
+    <List
+      {...pull}
+      data={query.data}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View style={[column, styles.row]}>{renderItem(item)}</View>}
+      onEndReached={query.loadMore}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <Stack gap="lg" style={[column, styles.header]}>
+          {header}
+          <Loaded query={query} what={what}>
+            {(items) => items.length === 0 && empty}
+          </Loaded>
+        </Stack>
+      }
+      ListFooterComponent={
+        <View style={[column, styles.row]}>{query.loadingMore && <Skeleton cards={1} />}</View>
+      }
+    />
   );
 }
 
