@@ -5,7 +5,7 @@ import type { OutputOf } from './client';
 import type { Failure } from './failure';
 import { type KeyedName, type RequestOf, slotOf } from './keyed-routes';
 import { openCall, watchCall, type Watcher } from './open-calls';
-import { callClosed, isOpen } from './pending';
+import { isOpen } from './pending';
 import { store, useAppSelector } from './store';
 
 /** The callbacks run only while the screen is in front. What must always happen belongs in `KEYED_ROUTES`. */
@@ -48,10 +48,13 @@ export function useKeyedCall<Name extends KeyedName>(name: Name, options: Option
   const timesLookedAway = useRef(0);
 
   const onDone = useEffectEvent(options.onDone);
+  const onRefused = useEffectEvent((failure: Failure, request: RequestOf<Name>) => {
+    if (!options.onRefused?.(failure, request)) setRefusal(failure);
+  });
   useEffect(() => {
     if (!focused) return;
     const lookAway = (): void => void (timesLookedAway.current += 1);
-    const stopWatching = watchCall<Name>(slot, { quiet, onDone: (request) => onDone(request) });
+    const stopWatching = watchCall<Name>(slot, { quiet, onDone, onRefused });
     const appState = AppState.addEventListener('change', (state) => state === 'background' && lookAway());
     return () => {
       lookAway();
@@ -59,16 +62,6 @@ export function useKeyedCall<Name extends KeyedName>(name: Name, options: Option
       appState.remove();
     };
   }, [focused, slot, quiet]);
-
-  const takeRefusal = useEffectEvent(() => {
-    if (!pending?.refusal) return;
-    store.dispatch(callClosed(slot));
-    const handled = options.onRefused?.(pending.refusal, pending.input as RequestOf<Name>);
-    if (!handled) setRefusal(pending.refusal);
-  });
-  useEffect(() => {
-    if (focused) takeRefusal();
-  }, [focused, pending]);
 
   function start(request: RequestOf<Name>): void {
     // The store is asked, not this render, so that a second tap in the same frame is ignored too.

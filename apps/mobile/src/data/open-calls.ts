@@ -22,11 +22,13 @@ interface OpenCall<Name extends KeyedName> {
   request: RequestOf<Name>;
 }
 
-/** The screen in front, if it wants to hear that a call has succeeded. */
+/** The screen in front, if it wants to hear how a call has ended. */
 export interface Watcher<Name extends KeyedName> {
   onDone: (request: RequestOf<Name>) => void;
   /** The screen shows the success itself, so there is no toast. */
   quiet?: boolean;
+  /** Without it, a refusal stays in the store for Home to show. */
+  onRefused?: (failure: Failure, request: RequestOf<Name>) => void;
 }
 
 interface Sender<Name extends KeyedName> {
@@ -41,8 +43,17 @@ const watchers = new Map<string, unknown>();
 /** The keys that are being sent or asked about. */
 const followed = new Set<string>();
 
+function handOverRefusal(slot: string): void {
+  const pending = store.getState().pending[slot];
+  const watcher = watchers.get(slot) as Watcher<KeyedName> | undefined;
+  if (!pending?.refusal || !watcher?.onRefused) return;
+  store.dispatch(callClosed(slot));
+  watcher.onRefused(pending.refusal, pending.input as RequestOf<KeyedName>);
+}
+
 export function watchCall<Name extends KeyedName>(slot: string, watcher: Watcher<Name>): () => void {
   watchers.set(slot, watcher);
+  handOverRefusal(slot);
   return () => {
     if (watchers.get(slot) === watcher) watchers.delete(slot);
   };
@@ -70,6 +81,7 @@ function succeed<Name extends KeyedName>(open: OpenCall<Name>, answer?: OutputOf
 
 function refuse({ slot }: { slot: string }, { kind, code, message, fields }: CallRefusal): void {
   store.dispatch(callRefused({ slot, refusal: { kind, code, message, fields } }));
+  handOverRefusal(slot);
 }
 
 /** Resolves to the server's reason, if it gave one for not starting the work, such as a carrier outage. */
