@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 import uuid from 'react-native-uuid';
 import { z } from 'zod';
+import { upgradeSupportDraft } from './upgrade';
 
 const KEY = 'support-draft';
 
@@ -12,7 +13,7 @@ const draftSchema = z.object({
   userId: z.string(),
   subject: z.string(),
   message: z.string(),
-  topic: topicSchema.default({}),
+  topic: topicSchema,
   /** Kept with the draft, so that sending it again after a lost reply sends nothing new, even after a restart. */
   lastTry: z.object({ body: z.string(), key: z.string() }).optional(),
 });
@@ -44,7 +45,7 @@ export function useSupportDraft(userId: string | undefined): SupportDraft | unde
   useEffect(() => {
     if (!userId) return;
     void AsyncStorage.getItem(KEY)
-      .then((text) => draftSchema.parse(JSON.parse(text ?? 'null')))
+      .then((text) => draftSchema.parse(upgradeSupportDraft(JSON.parse(text ?? 'null'))))
       .catch(ignore)
       .then((kept) =>
         setDraft(kept?.userId === userId ? kept : { userId, subject: '', message: '', topic: {} }),

@@ -1,3 +1,7 @@
+import type { Address, Parcel, Product, Trip, User } from '@luggage/core';
+import type deviceV1 from '../../test/fixtures/device-v1.generated.json';
+import type { Draft } from './draft-schema';
+
 // The only file that knows what an earlier release stored on the device. Each step only moves and adds
 // fields; the result is then checked against today's schemas, like anything else that is read.
 
@@ -6,13 +10,19 @@ export const STORAGE_VERSION = 2;
 
 type Stored = Record<string, unknown>;
 
+/** Demands each field that `Now` has gained since `Then`, whose type comes from what a device really stored. */
+type Upgraded<Now, Then> = Stored & { [Field in keyof Omit<Now, keyof Then>]: unknown };
+
+type AnswersV1 = typeof deviceV1.answers.saved;
+type TripV1 = AnswersV1['trips'][number];
+
 const isRecord = (value: unknown): value is Stored => typeof value === 'object' && value !== null;
 const record = (value: unknown): Stored => (isRecord(value) ? value : {});
 const records = (value: unknown): Stored[] => (Array.isArray(value) ? value.map(record) : []);
 
 // Version 1 to 2. A field that a stored thing has gained gets the value that was true of it before.
 
-function userFromV1(user: Stored): Stored {
+function userFromV1(user: Stored): Upgraded<User, typeof deviceV1.account.user> {
   return { ...user, emailConfirmed: true };
 }
 
@@ -21,7 +31,7 @@ function ratesFromV1(rates: Stored, deadline: unknown): Stored {
   return { ...rates, answer: { ...record(rates.answer), ...gained } };
 }
 
-function draftFromV1({ setback, ...draft }: Stored): Stored {
+function draftFromV1({ setback, ...draft }: Stored): Upgraded<Draft, typeof deviceV1.account.draft> {
   return {
     ...draft,
     rates: draft.rates && ratesFromV1(record(draft.rates), draft.needBy),
@@ -46,15 +56,11 @@ function cartFromV1(cart: Stored): Stored {
   };
 }
 
-function openCallsFromV1(pending: Stored): Stored {
-  return { ...pending };
-}
-
-function parcelFromV1(parcel: Stored): Stored {
+function parcelFromV1(parcel: Stored): Upgraded<Parcel, TripV1['parcels'][number]> {
   return { ...parcel, leftBehind: false };
 }
 
-function tripFromV1(trip: Stored): Stored {
+function tripFromV1(trip: Stored): Upgraded<Trip, TripV1> {
   return {
     ...trip,
     returnOf: null,
@@ -67,11 +73,11 @@ function tripFromV1(trip: Stored): Stored {
   };
 }
 
-function addressFromV1(address: Stored): Stored {
+function addressFromV1(address: Stored): Upgraded<Address, AnswersV1['addresses'][number]> {
   return { ...address };
 }
 
-function productFromV1(product: Stored): Stored {
+function productFromV1(product: Stored): Upgraded<Product, AnswersV1['products'][number]> {
   return { ...product };
 }
 
@@ -80,7 +86,7 @@ function accountFromV1(account: Stored): Stored {
     user: userFromV1(record(account.user)),
     draft: draftFromV1(record(account.draft)),
     cart: cartFromV1(record(account.cart)),
-    pending: openCallsFromV1(record(account.pending)),
+    pending: account.pending,
   };
 }
 
@@ -108,4 +114,9 @@ export function upgradeAccount(account: Stored, version: number): Stored {
 export function upgradeAnswers(stored: unknown): Stored {
   const { version, userId, saved } = record(stored);
   return version === undefined ? { userId, answers: answersFromV1(record(saved)) } : record(stored);
+}
+
+/** The unsent support message, in today's shape. In version 1 it had no topic. */
+export function upgradeSupportDraft(stored: unknown): Stored {
+  return { topic: {}, ...record(stored) };
 }
