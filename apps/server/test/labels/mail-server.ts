@@ -16,7 +16,7 @@ export async function startMailServer(options = {}) {
   const refuse = { signIn: 0, sender: 0, recipient: 0, message: 0 };
   const signIns = [];
   /** Replace `before` to keep the sender waiting for the answer to a message that has arrived. */
-  const answering = { before: async (_mail) => {} };
+  const answering = { before: async () => {} };
   let server;
   let port = 0;
 
