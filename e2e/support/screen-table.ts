@@ -114,7 +114,7 @@ export function signedInRows({ trip, moving, dropoff, product, order, toAddressI
     { name: 'TripDetail-moving', url: `/trips/${moving.id}`, from: ['Home', `trip-${moving.id}`], ready: 'trip-status' },
     { name: 'ParcelTracking', url: `/trips/${moving.id}/parcels/${moving.parcels[0].id}`, from: ['TripDetail-moving', 'track-parcel-1'], ready: 'timeline', loads: true },
     { name: 'TripDetail-dropoff', url: `/trips/${dropoff.id}`, from: ['Home', `trip-${dropoff.id}`], ready: 'dropoff-where' },
-    { name: 'DropoffLocations', url: `/trips/${dropoff.id}/locations`, from: ['TripDetail-dropoff', 'show-locations'], ready: 'ring-map', loads: true },
+    { name: 'DropoffLocations', url: `/trips/${dropoff.id}/locations`, from: ['TripDetail-dropoff', 'show-locations'], ready: /^location-(?!search)/, loads: true },
 
     { name: 'Shop', url: '/shop', from: ['Home', 'tab-shop'], ready: `product-${product.sku}`, loads: true },
     { name: 'Product', url: `/shop/${product.id}`, from: ['Shop', `product-${product.sku}`], ready: 'product-price', loads: true, fill: addToCart },
