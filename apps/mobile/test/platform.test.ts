@@ -4,11 +4,11 @@ import { isIos, launchAs, timers } from './support/app';
 import { device, setConnected } from './support/device';
 import { server } from './support/network';
 
-async function show(file, name, props, prepare = (_native) => {}) {
+async function show(file, name, props, prepare?) {
   jest.resetModules();
   globalThis.IS_REACT_ACT_ENVIRONMENT = true;
   const native = jest.requireActual('react-native');
-  prepare(native);
+  prepare?.(native);
   const { createElement } = jest.requireActual('react');
   const { renderAsync, ...tools } = jest.requireActual('@testing-library/react-native/pure');
   const screen = await renderAsync(createElement(jest.requireActual(`../src/${file}`)[name], props));

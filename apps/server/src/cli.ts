@@ -11,6 +11,8 @@ Settings are environment variables:
   DATABASE_URL    use a PostgreSQL server
   SMTP_URL        send mail through this server
   MODE            sandbox (default) or production
+  CARRIER_MODULE, PROCESSOR_MODULE
+                  your own adapters, in place of the built-in stand-ins
 docs/production.md lists them all.`;
 
 const program = new Command('luggage-shipping')

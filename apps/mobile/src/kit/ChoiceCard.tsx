@@ -43,7 +43,7 @@ export function ChoiceCard(props: Props): ReactElement {
         {right}
         {/* A field at fault has a red outline too. The black tick tells the two apart. */}
         {chosen && (
-          <View style={[styles.tick, !!right && styles.onCorner]}>
+          <View style={styles.tick}>
             <Check size={14} strokeWidth={3} color={color.onDark} />
           </View>
         )}
@@ -57,7 +57,6 @@ const styles = StyleSheet.create({
   chosen: { borderColor: color.red, boxShadow: `0 0 0 1px ${color.red}` },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
   tick: { padding: space.xs, borderRadius: corner.round, backgroundColor: color.text },
-  onCorner: { position: 'absolute', top: -6, right: -6 },
   words: { flex: 1, gap: 2 },
   footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });
