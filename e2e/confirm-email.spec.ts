@@ -56,3 +56,19 @@ test('a mistyped address is corrected and confirmed across a restart, before any
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByTestId('no-trips')).toBeVisible();
 });
+
+test('"Book this" waits through sign-up, a restart and the code', async ({ page }) => {
+  const email = 'sam.ortega@example.com';
+  await page.goto('/prices/60607/85251?bag=skis');
+  await page.getByTestId('book-this').click();
+  await page.getByTestId('sign-up-name').fill('Sam Ortega');
+  await page.getByTestId('sign-up-email').fill(email);
+  await page.getByTestId('sign-up-password').fill(PASSWORD);
+  await page.getByTestId('sign-up-submit').click();
+  const code = await takeCode(email);
+  await expect(page.getByTestId('confirm-address-email')).toHaveText(email);
+  await page.reload();
+  await page.getByTestId('confirm-address-code').fill(code);
+  await page.getByTestId('confirm-address-submit').click();
+  await expect(page.getByTestId('to-add')).toContainText('85251');
+});

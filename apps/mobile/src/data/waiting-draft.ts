@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Draft } from './draft-schema';
 
-/** A visitor's "Book this". It waits through sign-up and confirmation, until Home opens the wizard on it. */
+/** The trip asked for with "Book this". It waits, through sign-up and confirmation if need be, until Home opens the wizard on it. */
 export const waitingDraftSlice = createSlice({
   name: 'waitingDraft',
   initialState: null as Draft | null,

@@ -5,7 +5,6 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { MethodSelector } from '../../components/collection/MethodSelector';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { useStartDraft } from '../../components/start-draft';
 import { useUser } from '../../data/auth';
 import { readBag } from '../../data/bag-draft';
 import type { CollectionDraft } from '../../data/collection-draft';
@@ -32,7 +31,6 @@ export function PriceResults({ search }: { search: Search }): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const user = useUser();
-  const { start, dialog } = useStartDraft();
   const [collection, setCollection] = useState<CollectionDraft['method']>('pickup');
   const [pickedCode, setPickedCode] = useState<string>();
   const estimate = useEstimate(estimateInputOf(search, collection));
@@ -56,9 +54,9 @@ export function PriceResults({ search }: { search: Search }): ReactElement {
       shipDate: own?.shipDate ?? null,
       serviceCode: own?.serviceCode ?? null,
     });
-    if (user) return start(draft);
     dispatch(draftWaits(draft));
-    navigation.navigate('SignUp');
+    if (user) navigation.popTo('Tabs', { screen: 'Home' });
+    else navigation.navigate('SignUp');
   }
 
   return (
@@ -110,7 +108,6 @@ export function PriceResults({ search }: { search: Search }): ReactElement {
           )
         }
       </Loaded>
-      {dialog}
     </Screen>
   );
 }
