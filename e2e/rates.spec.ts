@@ -1,7 +1,7 @@
 import { formatCents } from '@luggage/core';
 import type { Page } from '@playwright/test';
 import { clientOf } from '../apps/server/test/support/client';
-import { BOSTON, PASSWORD } from '../apps/server/test/support/travellers';
+import { BOSTON, PASSWORD, TODAY } from '../apps/server/test/support/travellers';
 import { expect, resume, test } from './support/fixtures';
 import { checkSizes, checkView } from './support/views';
 import { centsIn, wizardOn } from './support/wizard';
@@ -96,12 +96,16 @@ test('a signed-in traveller has prices too, and is told when a day is too soon',
   page,
   traveller,
 }) => {
-  const { get, tap, at } = wizardOn(page);
+  const { get, tap, at, pickDate } = wizardOn(page);
+  await page.clock.setSystemTime(TODAY);
   await checkView(page, 'prices-from-home');
   await tap('home-see-prices');
   await expect(get('show-prices')).toBeVisible();
   await checkView(page, 'prices-empty-form');
-  await page.goto(`/prices/${BOSTON.zip}/33132?needBy=2027-03-10`);
+  await get('prices-from').fill('02108-1234');
+  await get('prices-to').fill('33132');
+  await pickDate('prices-need-by', '2027-03-10');
+  await tap('show-prices');
   await expect(get('too-soon')).toContainText('No service can arrive by Wed, Mar 10');
   await tap('collection-method-dropoff');
   await expect(get('rate-next_day_saver')).toContainText('Leaves by Tue, Mar 9');
@@ -182,16 +186,6 @@ test('the Rates step follows the deadline, the spare day and the traveller’s o
     await expect(get('rate-ground')).toContainText('Arrives Thu, Jan 14');
   });
 
-  await test.step('arriving weeks early is a warning, with the later day', async () => {
-    await ratesFor('2027-01-08', () => wizard.pickDate('need-by', '2027-01-30'));
-    await expect(get('too-early')).toContainText('Arrives 16 days early');
-    await expect(get('step-Rates')).not.toContainText(/Recommended|to spare/);
-    await expectAllInSight(page);
-    await checkView(page, 'rates-too-early');
-    await tap('too-early-action');
-    await expect(get('rate-ground')).toContainText(/Recommended.*Arrives Thu, Jan 28/);
-  });
-
   await test.step('a guest who arrives before the need-by date sets the deadline', async () => {
     await ratesFor('2027-01-07', async () => {
       await tap('hold-for');
@@ -200,5 +194,18 @@ test('the Rates step follows the deadline, the spare day and the traveller’s o
     });
     await expect(get('rate-ground')).toContainText('Too late');
     await expect(get('rate-next_day_saver')).toContainText('Recommended');
+  });
+
+  await test.step('arriving weeks early is a warning, with the later day', async () => {
+    await ratesFor('2027-01-08', async () => {
+      await tap('hold-for');
+      await wizard.pickDate('need-by', '2027-01-30');
+    });
+    await expect(get('too-early')).toContainText('Arrives 16 days early');
+    await expect(get('step-Rates')).not.toContainText(/Recommended|to spare/);
+    await expectAllInSight(page);
+    await checkView(page, 'rates-too-early');
+    await tap('too-early-action');
+    await expect(get('rate-ground')).toContainText(/Recommended.*Arrives Thu, Jan 28/);
   });
 });
