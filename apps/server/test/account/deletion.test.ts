@@ -120,7 +120,11 @@ test('erasure leaves no name, address or phone anywhere, and keeps the amounts',
   await server.anonymous.call('askForPasswordReset', { body: { email } });
   const paymentsOfUser = () => rows('select * from ledger where user_id = $1 order by id', [user.id]);
   const payments = await paymentsOfUser();
-  expect(payments.map((payment) => payment.amount_cents)).toEqual([trip.totalCents, bag.priceCents, bag.priceCents]);
+  expect(payments.map((payment) => payment.amount_cents)).toEqual([
+    trip.totalCents,
+    bag.priceCents,
+    bag.priceCents,
+  ]);
   const mailIds = (await rows('select id from mails where user_id = $1', [user.id])).map(({ id }) => id);
 
   expect((await remove(traveller)).status).toBe(200);
@@ -134,8 +138,8 @@ test('erasure leaves no name, address or phone anywhere, and keeps the amounts',
   await expect.poll(() => placesHolding(server, [...words, trip.parcels[0].id, draftId])).toEqual([]);
   expect(await placesHolding(server, mailIds)).toEqual(['public.stray_mails']);
   expect((await placesHolding(server, [user.id])).sort()).toEqual([
+    'public.ledger',
     'public.orders',
-    'public.payments',
     'public.users',
   ]);
   expect(await paymentsOfUser()).toEqual(payments);
