@@ -21,7 +21,7 @@ export function TimingNote({ service, deadline, safer }: Props): ReactElement {
     <Text variant="note" color={tint} testID="timing-note">
       {timing === 'just_in_time' && safer
         ? `${spareWords(service, deadline)}. ${safer.serviceName} leaves one, for ${difference}.`
-        : `Needed ${formatDay(deadline)}: ${spareWords(service, deadline).toLowerCase()}`}
+        : `${spareWords(service, deadline)} (needed ${formatDay(deadline)})`}
     </Text>
   );
 }
