@@ -4,7 +4,13 @@ const server = '^apps/server/src/';
 
 module.exports = {
   forbidden: [
-    forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbid('no-cycles', {}, { circular: true }),
+    { ...forbid('folders-import-one-way', {}, { circular: true }), scope: 'folder' },
+    forbid(
+      'shared-code-knows-no-features',
+      { path: `${server}(checkout|db|http|jobs|mail|ports|printing|staff-queue|users)/` },
+      { path: `${server}features/` },
+    ),
     forbid('apps-are-separate', { path: '^apps/([^/]+)/' }, { path: '^apps/', pathNot: '^apps/$1/' }),
     forbid(
       'core-is-pure',
@@ -38,12 +44,12 @@ module.exports = {
     ),
     forbid(
       'shared-layers-know-no-screens',
-      { path: `${mobile}(data|device|components)/` },
+      { path: `${mobile}(data|device|pickers|components)/` },
       { path: `${mobile}(features|shell)/` },
     ),
     forbid(
       'only-device-differs',
-      { path: '\\.(web|ios|android|native)\\.tsx?$', pathNot: `${mobile}device/` },
+      { path: '\\.(web|ios|android|native)\\.tsx?$', pathNot: `${mobile}(device|pickers)/` },
       {},
     ),
   ],

@@ -7,7 +7,7 @@ import { expect, signIn, test } from './support/fixtures';
 const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
 const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const showList = (page: Page, name: string) => page.getByRole('radio', { name }).click();
-const goOffline = (page: Page) => page.route('**/api/**', (route) => route.abort());
+const cutNetwork = (page: Page) => page.route('**/api/**', (route) => route.abort());
 const savedAnswers = (page: Page) => page.evaluate(() => localStorage['saved-answers'] ?? '');
 
 const scan = (server, { parcels: [{ trackingNumber }] }, kind: string) =>
@@ -43,7 +43,7 @@ test('Addresses and My bags open offline after a restart, though neither was eve
   for (const text of ['Biscayne', '"quantity"', '"products"'])
     await expect.poll(() => savedAnswers(page)).toContain(text);
 
-  await goOffline(page);
+  await cutNetwork(page);
   await page.goto('/account');
   await page.getByTestId('to-addresses').click();
   await expect(page.getByText(/1100 Biscayne Boulevard/)).toBeVisible();
@@ -66,7 +66,7 @@ test('what Trip detail learns shows everywhere offline, with the whole timeline 
   await expect(page.getByTestId('resend-label-1')).toHaveText('Resend in 5 minutes');
 
   await test.step('the wait goes on through a restart', async () => {
-    await goOffline(page);
+    await cutNetwork(page);
     await page.clock.setSystemTime(Date.now() + 3 * 60_000);
     await page.reload();
     await expect(page.getByTestId('resend-label-1')).toHaveText('Resend in 2 minutes');
@@ -84,7 +84,7 @@ test('what Trip detail learns shows everywhere offline, with the whole timeline 
   expect(events.length).toBeGreaterThan(1);
   await expect.poll(() => savedAnswers(page)).toContain(events[0].description);
 
-  await goOffline(page);
+  await cutNetwork(page);
   await tap(page, 'Back');
   for (const restart of [false, true]) {
     if (restart) await page.goto('/');
@@ -118,7 +118,7 @@ test('a slow list does not undo a cancellation that overtook it', async ({ page,
   await tap(page, 'Yes, cancel it');
   await expect(page.getByTestId('cancellation-notice')).toContainText('has been refunded');
 
-  await goOffline(page);
+  await cutNetwork(page);
   slowList.emit('release');
   await tap(page, 'Back');
   await expect(page.getByTestId('offline-banner').filter({ visible: true })).toBeVisible();

@@ -85,7 +85,7 @@ test('the date picker offers the given days, and gives the day that was picked',
   device.androidDateDialog.mockResolvedValue({ action: 'dateSetAction', timestamp: picked });
   const [onChoose, onClose] = [jest.fn(), jest.fn()];
   const days = { first: '2027-03-10', last: '2028-03-09', value: '2027-01-01' };
-  const { screen, fire } = await show('device/DatePicker', 'DatePicker', {
+  const { screen, fire } = await show('pickers/DatePicker', 'DatePicker', {
     ...days,
     title: 'Ship on',
     onChoose,

@@ -14,7 +14,7 @@ test('finds drop-off locations with location refused and granted, on the app’s
   await app.tap('collection-method-dropoff');
   await app.tap('toggle-map');
   const layout = { x: 0, y: 0, width: 358, height: 300 };
-  await app.fire(await app.find('ring-map'), 'layout', { nativeEvent: { layout } });
+  await app.fire(await app.find('distance-map'), 'layout', { nativeEvent: { layout } });
   await app.tap(/^pin-/);
 
   await app.tap('use-my-location');

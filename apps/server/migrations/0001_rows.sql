@@ -224,7 +224,7 @@ CREATE FUNCTION v1.agreement(trip v1.trips, quote jsonb, shares jsonb, price jso
 $$;
 --> statement-breakpoint
 
--- Trips and their parts.
+-- Trips, parcels, labels and pickups.
 INSERT INTO drafts (id, user_id, reference, activity, failure, revision, created_at, from_address_id, to_address_id, "from", "to",
   time_zone, need_by, hold_for, from_version, to_version, collection, tax_rate_ppm, quotes, quoted_at, bags)
 SELECT id, user_id, reference, activity, failure, revision, created_at, from_address_id, to_address_id, "from", "to",
@@ -334,9 +334,9 @@ WHERE charge.kind = 'charge' AND charge.state = 'done' AND cents > 0;
 UPDATE reversals SET undo = (undo::jsonb || jsonb_build_object('handle', processor_id))::json
 FROM v1.payments payment WHERE undo ->> 'kind' = 'refund' AND payment.id = (undo ->> 'paymentId')::uuid;
 --> statement-breakpoint
-CREATE FUNCTION v1.plan(plan jsonb, parts jsonb, detail jsonb) RETURNS json LANGUAGE sql AS $$
+CREATE FUNCTION v1.plan(plan jsonb, entries jsonb, detail jsonb) RETURNS json LANGUAGE sql AS $$
   SELECT json_build_object(
-    'charge', CASE WHEN plan -> 'charge' <> 'null' THEN jsonb_build_object('request', plan #> '{charge,request}', 'parts', parts) END,
+    'charge', CASE WHEN plan -> 'charge' <> 'null' THEN jsonb_build_object('request', plan #> '{charge,request}', 'entries', entries) END,
     'labels', plan -> 'labels',
     'pickups', CASE WHEN plan -> 'pickup' = 'null' THEN '[]' ELSE jsonb_build_array(plan -> 'pickup') END,
     'pickupUpdates', '[]'::json, 'detail', detail)

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { adviceWords, perParcelWords, rankQuotes, secondsLeft } from '../src';
+import { adviceText, perParcelText, rankQuotes, secondsLeft } from '../src';
 import { check } from './seeded';
 
 const quote = (id, totalCents, day, dueBy = null, spareBusinessDays = null) => ({
@@ -58,7 +58,7 @@ test('neither the cheapest nor the fastest is ever played down', () => {
 });
 
 test('the price of a bag is one figure, or a range when the bags differ', () => {
-  const words = (...rates) => perParcelWords({ parcels: rates.map((rateCents) => ({ rateCents })) });
+  const words = (...rates) => perParcelText({ parcels: rates.map((rateCents) => ({ rateCents })) });
   expect(words(6_120)).toBeUndefined();
   expect(words(6_120, 6_120)).toBe('$61.20 a bag');
   expect(words(14_005, 6_120, 9_000)).toBe('$61.20 to $140.05 a bag');
@@ -66,8 +66,8 @@ test('the price of a bag is one figure, or a range when the bags differ', () => 
 
 test('advice names the fee that it avoids, if there is one', () => {
   const advice = { action: '2 in shorter', savingCents: 6_422 };
-  expect(adviceWords({ ...advice, avoids: null })).toBe('2 in shorter saves $64.22');
-  expect(adviceWords({ ...advice, avoids: 'the large-parcel fee' })).toBe(
+  expect(adviceText({ ...advice, avoids: null })).toBe('2 in shorter saves $64.22');
+  expect(adviceText({ ...advice, avoids: 'the large-parcel fee' })).toBe(
     '2 in shorter avoids the large-parcel fee and saves $64.22',
   );
 });

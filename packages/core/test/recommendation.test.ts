@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { cheapestWithSpareDay, deadlineOf, recommend, spareWords, timingOf } from '../src';
+import { cheapestWithSpareDay, deadlineOf, recommend, spareText, timingOf } from '../src';
 
 const option = (id, totalCents, spareBusinessDays, shipDate?, estDeliveryDate = '2027-03-12') => ({
   id,
@@ -51,5 +51,5 @@ test.each([
   ['01-14', 38, '03-11', 'too_early', '56 days early'],
 ])('due %s with %i spare days before %s is %s: "%s"', (due, spareBusinessDays, by, timing, words) => {
   const arrival = { estDeliveryDate: `2027-${due}`, spareBusinessDays };
-  expect([timingOf(arrival, `2027-${by}`), spareWords(arrival, `2027-${by}`)]).toEqual([timing, words]);
+  expect([timingOf(arrival, `2027-${by}`), spareText(arrival, `2027-${by}`)]).toEqual([timing, words]);
 });

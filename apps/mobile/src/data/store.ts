@@ -42,11 +42,11 @@ function reducer(state: AppState | undefined, action: UnknownAction): AppState {
 }
 
 /** Keeps each stored part that fits its schema. */
-function readableParts(stored: PersistedState): PersistedState {
+function readableSlices(stored: PersistedState): PersistedState {
   if (!stored?._persist) return undefined;
-  const parts = upgradeAccount(stored, stored._persist.version);
+  const slices = upgradeAccount(stored, stored._persist.version);
   const readable = Object.entries(STORED).flatMap(([name, schema]) => {
-    const { success, data } = schema.safeParse(parts[name]);
+    const { success, data } = schema.safeParse(slices[name]);
     return success ? [[name, data] as const] : [];
   });
   const state: Partial<AppState> = Object.fromEntries(readable);
@@ -60,7 +60,7 @@ export const store = configureStore({
       version: STORAGE_VERSION,
       storage: AsyncStorage,
       whitelist: Object.keys(STORED),
-      migrate: (stored) => Promise.resolve(stored).then(readableParts),
+      migrate: (stored) => Promise.resolve(stored).then(readableSlices),
       // Giving up on a slow read would overwrite an open payment's key.
       timeout: 0,
     },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   ReduceMotion,
@@ -8,7 +8,6 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { color, corner, space } from '../kit/tokens';
 import type { SheetPanelProps } from './sheet-panel';
 
 /** A drag closes the sheet if it would pass this many points, had it coasted on for a moment. */
@@ -17,7 +16,14 @@ const COASTING_SECONDS = 0.1;
 const SETTLING = { overshootClamping: true, reduceMotion: ReduceMotion.System };
 
 /** Follows a finger down, then closes or springs back. */
-export function SheetPanel({ header, children, onClose, style, testID }: SheetPanelProps): ReactElement {
+export function SheetPanel({
+  header,
+  grip,
+  children,
+  onClose,
+  style,
+  testID,
+}: SheetPanelProps): ReactElement {
   const offset = useSharedValue(0);
   const drag = Gesture.Pan()
     // Less than this is a tap on the close button.
@@ -32,7 +38,7 @@ export function SheetPanel({ header, children, onClose, style, testID }: SheetPa
     <Animated.View style={[style, dragged]}>
       <GestureDetector gesture={drag}>
         <View collapsable={false} testID={`${testID}-handle`}>
-          <View style={styles.grip} />
+          {grip}
           {header}
         </View>
       </GestureDetector>
@@ -40,15 +46,3 @@ export function SheetPanel({ header, children, onClose, style, testID }: SheetPa
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({
-  grip: {
-    position: 'absolute',
-    top: space.sm,
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    borderRadius: corner.round,
-    backgroundColor: color.fillPressed,
-  },
-});

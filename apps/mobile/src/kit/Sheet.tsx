@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetPanel } from '../device/SheetPanel';
 import { Overlay, type OverlayProps } from './Overlay';
@@ -23,6 +23,7 @@ export function Sheet({ children, footer, ...overlay }: OverlayProps & { footer?
     <Overlay {...overlay} align="flex-end">
       <SheetPanel
         header={header}
+        grip={<View style={styles.grip} />}
         onClose={overlay.onClose}
         testID={overlay.testID}
         style={[styles.sheet, { paddingBottom: bottom }]}
@@ -44,6 +45,15 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: corner.tile,
     borderTopRightRadius: corner.tile,
     backgroundColor: color.page,
+  },
+  grip: {
+    position: 'absolute',
+    top: space.sm,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: corner.round,
+    backgroundColor: color.fillPressed,
   },
   padded: { padding: space.lg },
   title: { flex: 1 },

@@ -8,7 +8,7 @@ export interface Charge {
   /** The attempt knows whose it is. */
   request: Omit<AuthorizeRequest, 'customerId'>;
   /** What it pays for. One payment covers both orders of a mixed cart. */
-  parts: Pick<LedgerRow, 'subjectId' | 'amountCents' | 'reason'>[];
+  entries: Pick<LedgerRow, 'subjectId' | 'amountCents' | 'reason'>[];
 }
 
 /** What the processor knows a payment by. A payment has its attempt's id. */
@@ -20,12 +20,12 @@ export function holdReference(attemptId: string): string {
 export function chargeOf(
   attemptId: string,
   paymentMethodRef: string,
-  wanted: Charge['parts'],
+  wanted: Charge['entries'],
 ): Charge | null {
-  const parts = wanted.filter(({ amountCents }) => amountCents > 0);
-  if (parts.length === 0) return null;
-  const amountCents = sum(parts.map((part) => part.amountCents));
-  return { parts, request: { reference: holdReference(attemptId), amountCents, paymentMethodRef } };
+  const entries = wanted.filter(({ amountCents }) => amountCents > 0);
+  if (entries.length === 0) return null;
+  const amountCents = sum(entries.map((entry) => entry.amountCents));
+  return { entries, request: { reference: holdReference(attemptId), amountCents, paymentMethodRef } };
 }
 
 /** Nobody is charged an amount that they were not shown. */

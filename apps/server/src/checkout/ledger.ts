@@ -54,13 +54,13 @@ export function toLedgerEntry(row: LedgerRow): LedgerEntry {
 export function recordCharge(
   { db, clock }: Services,
   payment: Omit<Subject, 'subjectId'> & Pick<LedgerRow, 'paymentId' | 'processorId'>,
-  { request, parts }: Charge,
+  { request, entries }: Charge,
 ): Promise<void> {
   return insertEntries(
     db,
-    parts.map((part) => ({
+    entries.map((entry) => ({
       ...payment,
-      ...part,
+      ...entry,
       id: newId(),
       kind: 'charge',
       state: payment.processorId ? 'done' : 'failed',

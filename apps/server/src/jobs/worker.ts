@@ -1,7 +1,7 @@
 import type { Background } from './background';
 import type { Job } from './queues';
 
-interface WorkerParts {
+interface WorkerOptions {
   name: string;
   atOnce: number;
   background: Background;
@@ -17,7 +17,7 @@ export class Worker {
   private moreWaiting = false;
   private toTakeEarly = 0;
 
-  constructor(private readonly parts: WorkerParts) {}
+  constructor(private readonly options: WorkerOptions) {}
 
   wake(): void {
     this.moreWaiting = true;
@@ -33,7 +33,7 @@ export class Worker {
   }
 
   private pump(): void {
-    const { name, atOnce, background } = this.parts;
+    const { name, atOnce, background } = this.options;
     if (!this.moreWaiting || this.fetching || background.stopping || this.running.size >= atOnce) return;
     this.moreWaiting = false;
     this.fetching = background
@@ -45,16 +45,16 @@ export class Worker {
   }
 
   private async fillSlots(): Promise<void> {
-    const { parts, running } = this;
+    const { options, running } = this;
     const early = this.toTakeEarly > 0;
-    const wanted = Math.min(parts.atOnce - running.size, early ? this.toTakeEarly : Infinity);
-    const jobs = await parts.take(wanted, early);
+    const wanted = Math.min(options.atOnce - running.size, early ? this.toTakeEarly : Infinity);
+    const jobs = await options.take(wanted, early);
     const gotAll = jobs.length === wanted;
     if (early) this.toTakeEarly = gotAll ? this.toTakeEarly - wanted : 0;
     this.moreWaiting ||= gotAll;
     for (const job of jobs) {
-      const task: Promise<void> = parts.background
-        .run(`Job ${parts.name}`, () => parts.perform(job))
+      const task: Promise<void> = options.background
+        .run(`Job ${options.name}`, () => options.perform(job))
         .then(() => {
           running.delete(task);
           this.pump();

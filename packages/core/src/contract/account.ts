@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { plainCharacters, tidyLine } from '../rules/text';
+import { plainCharacters, tidyLine } from '../values/text';
 import { currentPassword, newPassword, personName, signedInSchema, userSchema } from './auth';
 import { emailAddress, id, nothing, optionalText } from './fields';
 import type { RouteGroup } from './route';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { isBoxNumber, isGeneralDelivery, isPoBox } from '../rules/address';
-import { LIMITS } from '../rules/limits';
-import { shortenedLine } from '../rules/postal-words';
-import { STATE_NAMES, stateCode } from '../rules/states';
-import { tidyLine } from '../rules/text';
+import { isBoxNumber, isGeneralDelivery, isPoBox } from '../values/address';
+import { LIMITS } from '../values/limits';
+import { shortenedLine } from '../values/postal-abbreviations';
+import { STATE_NAMES, stateCode } from '../values/states';
+import { tidyLine } from '../values/text';
 import { pickupSpot } from './collection';
 import {
   id,

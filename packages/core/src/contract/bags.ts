@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from '../rules/limits';
+import { LIMITS } from '../values/limits';
 import { cents, id, idParams, instant, nothing, pageOf, pageQuery, plainDate } from './fields';
 import type { RouteGroup } from './route';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from '../rules/limits';
+import { LIMITS } from '../values/limits';
 import { collectionBody, dropoffChoice, pickupChoice } from './collection';
 import { cents, clockTime, id, idParams, opaque, plainDate, yesOrNo } from './fields';
 import { packaging } from './parcel-input';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from '../rules/limits';
+import { LIMITS } from '../values/limits';
 import { addressBody } from './addresses';
 import { plainDate, zipCode } from './fields';
 import { parcelList, quoteSchema, unavailableServices } from './quotes';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { plainCharacters, tidyLine, withoutEmoji } from '../rules/text';
+import { plainCharacters, tidyLine, withoutEmoji } from '../values/text';
 
 type OptionalText = z.ZodPipe<
   z.ZodOptional<z.ZodNullable<z.ZodString>>,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { LIMITS } from '../rules/limits';
-import { formatCents } from '../rules/money';
-import { SIDE_FIELDS, sizeProblem } from '../rules/parcel-size';
-import { hundredths, type MeasureUnit, readMeasure } from '../rules/typed-numbers';
+import { LIMITS } from '../values/limits';
+import { formatCents } from '../values/money';
+import { SIDE_FIELDS, sizeProblem } from '../values/parcel-size';
+import { hundredths, type MeasureUnit, readMeasure } from '../values/typed-numbers';
 import { id, optional, printedLine, yesOrNo } from './fields';
 
 const WEIGHT = `Weight must be from ${LIMITS.minWeightLb} to ${LIMITS.maxWeightLb} lb`;

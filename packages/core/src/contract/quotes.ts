@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from '../rules/limits';
+import { LIMITS } from '../values/limits';
 import { dropoffChoice, pickupChoice } from './collection';
 import {
   cents,

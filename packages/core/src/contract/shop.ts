@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CART_LIMITS } from '../rules/limits';
+import { CART_LIMITS } from '../values/limits';
 import { postalAddressSchema } from './addresses';
 import { productSchema } from './bags';
 import { cents, id, idParams, instant, nothing, pageOf, pageQuery, plainDate } from './fields';

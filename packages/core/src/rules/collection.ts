@@ -2,7 +2,7 @@ import type { CollectionOptions, PickupSpot } from '../contract/collection';
 import { formatDay, formatFullDay, formatTime } from './format-dates';
 import { minutesOfDay } from './dates';
 import { canShipOn, daysOnSale } from './ship-days';
-import { counted } from './text';
+import { counted } from '../values/text';
 
 export const PICKUP_SPOT_NAMES: Record<PickupSpot, string> = {
   front_door: 'Front door',

@@ -1,4 +1,4 @@
-import { formatCents } from './money';
+import { formatCents } from '../values/money';
 import { INCLUDED_LIABILITY_CENTS } from './totals';
 
 /** What a traveller and support both need to know when a bag is lost or damaged. */

@@ -1,9 +1,9 @@
 import type { DropoffArea, DropoffLocation } from '../contract/collection';
 import { formatDay, formatTime, formatWindow } from './format-dates';
 import { milesBetween, type Position } from './distance';
-import { formatCents } from './money';
-import { longestFirst, type Sides } from './parcel-size';
-import { bagName } from './text';
+import { formatCents } from '../values/money';
+import { longestFirst, type Sides } from '../values/parcel-size';
+import { bagName } from '../values/text';
 import { instantAt } from './dates';
 
 /** About an hour's drive. */

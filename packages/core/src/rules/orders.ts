@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { CartPrice, Order, OrderAmounts, OrderLine, OrderStatus } from '../contract/shop';
 import type { Product } from '../contract/bags';
-import { allocate, sum } from './money';
+import { allocate, sum } from '../values/money';
 import { discountOn, type Discount } from './promo';
 import { taxOn } from './totals';
 

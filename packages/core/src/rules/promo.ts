@@ -1,5 +1,5 @@
 import { dateIn } from './dates';
-import { fractionOf } from './money';
+import { fractionOf } from '../values/money';
 
 export interface Discount {
   percentOff?: number | null;

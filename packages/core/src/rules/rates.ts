@@ -1,5 +1,5 @@
 import type { QuotedTrip, SavingAdvice, ServicePrice } from '../contract/quotes';
-import { formatCents } from './money';
+import { formatCents } from '../values/money';
 import { byArrival, isLate, type ShippingOption } from './recommendation';
 
 export interface RankedQuote<Option> {
@@ -31,7 +31,7 @@ export function rankQuotes<Option extends ShippingOption>(quotes: readonly Optio
 }
 
 /** "$61.20 a bag", or "$61.20 to $140.05 a bag". One bag has just the one price, its total. */
-export function perParcelWords({ parcels }: ServicePrice): string | undefined {
+export function perParcelText({ parcels }: ServicePrice): string | undefined {
   if (parcels.length === 1) return undefined;
   const rates = parcels.map((parcel) => parcel.rateCents);
   const ends = new Set([Math.min(...rates), Math.max(...rates)]);
@@ -39,7 +39,7 @@ export function perParcelWords({ parcels }: ServicePrice): string | undefined {
 }
 
 /** "3 lb lighter avoids the weight fee and saves $64.22" */
-export function adviceWords({ action, avoids, savingCents }: SavingAdvice): string {
+export function adviceText({ action, avoids, savingCents }: SavingAdvice): string {
   return `${action} ${avoids ? `avoids ${avoids} and ` : ''}saves ${formatCents(savingCents)}`;
 }
 

@@ -1,7 +1,7 @@
 import type { LedgerEntry } from '../contract/ledger';
 import type { PriceLine } from '../contract/quotes';
 import type { Parcel, Trip } from '../contract/trips';
-import { sum } from './money';
+import { sum } from '../values/money';
 
 /** "Bag 2 (Golf clubs)": the number matches the label, the nickname the traveller's memory. */
 export function bagTitle({ position, nickname }: Pick<Parcel, 'position' | 'nickname'>): string {

@@ -1,7 +1,7 @@
 // The one rule for choosing a service and a ship day. Estimates, quotes and the app all apply it.
 import type { DatedService, Estimate } from '../contract/estimates';
 import { daysBetween } from './dates';
-import { counted } from './text';
+import { counted } from '../values/text';
 
 /** A business day to spare is preferred while it costs at most this much more. */
 export const SPARE_DAY_PERCENT = 20;
@@ -47,7 +47,7 @@ export function timingOf(arrival: Arrival, deadline: string): Timing {
 }
 
 /** "2 business days to spare", "No day to spare", "38 days early" or "Too late". */
-export function spareWords(arrival: Arrival, deadline: string): string {
+export function spareText(arrival: Arrival, deadline: string): string {
   switch (timingOf(arrival, deadline)) {
     case 'late':
       return 'Too late';

@@ -1,4 +1,4 @@
-import { allocate, fractionOf, sum } from './money';
+import { allocate, fractionOf, sum } from '../values/money';
 import { discountOn, type Discount } from './promo';
 
 /** What the carrier owes for a lost parcel when no coverage is bought. */

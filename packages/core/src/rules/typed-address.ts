@@ -1,8 +1,8 @@
 // Imported as `@luggage/core/typed-address`, so that it and its library stay out of the app's first script.
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import type { PostalAddress } from '../contract/addresses';
-import { STATE_NAMES, stateCode } from './states';
-import { plainCharacters, tidyLine } from './text';
+import { STATE_NAMES, stateCode } from '../values/states';
+import { plainCharacters, tidyLine } from '../values/text';
 
 export type Phone = Pick<PostalAddress, 'phone' | 'phoneExtension'>;
 

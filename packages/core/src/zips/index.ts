@@ -1,5 +1,5 @@
 import { milesBetween, type Position } from '../rules/distance';
-import { isContinental } from '../rules/states';
+import { isContinental } from '../values/states';
 import table from './zips.generated.json';
 
 export interface ZipPlace extends Position {

@@ -6,7 +6,7 @@ import { Text } from '../../kit/Text';
 
 const INCLUDED = formatCents(INCLUDED_LIABILITY_CENTS).replace('.00', '');
 
-function coverageWords({ coverage, declaredValueCents: typed }: BagDraft): string {
+function coverageText({ coverage, declaredValueCents: typed }: BagDraft): string {
   if (!coverage) return `Without it, liability for loss or damage is limited to ${INCLUDED}.`;
   const value = readCents(typed);
   if (!value.ok || value.value > LIMITS.maxDeclaredValueCents)
@@ -22,11 +22,11 @@ interface Props {
 
 export function Coverage({ bag, onChange }: Props): ReactElement {
   if (bag.bagModelId)
-    return <Text variant="note">{`Our bags always include coverage. ${coverageWords(bag)}`}</Text>;
+    return <Text variant="note">{`Our bags always include coverage. ${coverageText(bag)}`}</Text>;
   return (
     <SwitchRow
       label="Declared value coverage"
-      note={coverageWords(bag)}
+      note={coverageText(bag)}
       value={bag.coverage}
       onChange={onChange}
       testID="bag-coverage"

@@ -21,7 +21,7 @@ export function DistanceMap({ origin, pins }: Props): ReactElement {
   const layout = !!frame?.width && layOutBearingMap(origin, places, { ...frame, pinSize: size.target });
   const [x, y] = [(frame?.width ?? 0) / 2, (frame?.height ?? 0) / 2];
   return (
-    <View testID="ring-map" style={styles.map} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
+    <View testID="distance-map" style={styles.map} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
       {layout && (
         <>
           <View aria-hidden style={StyleSheet.absoluteFill}>

@@ -1,7 +1,7 @@
 import { counted, formatTown, LIMITS, PICKUP_SPOT_NAMES, pickupSpot } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { TimeField } from '../../device/TimeField';
+import { TimeField } from '../../pickers/TimeField';
 import { Field } from '../../kit/Field';
 import { FieldFrame } from '../../kit/FieldFrame';
 import { FilterChips } from '../../kit/FilterChips';

@@ -5,7 +5,7 @@ import {
   type OtherDay,
   type QuotedTrip,
   type ServicePrice,
-  spareWords,
+  spareText,
   timingOf,
 } from '@luggage/core';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -33,7 +33,7 @@ export function DayAdvice({ answer, chosen, onMove }: Props): ReactElement | nul
     return (
       <Notice
         kind="warning"
-        message={`Arrives ${spareWords(chosen, deadline)}. A hotel may refuse the bags, or charge for keeping them.`}
+        message={`Arrives ${spareText(chosen, deadline)}. A hotel may refuse the bags, or charge for keeping them.`}
         action={later ? moveTo(later, atItsPrice(later)) : undefined}
         testID="too-early"
       />

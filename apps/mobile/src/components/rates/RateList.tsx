@@ -4,7 +4,7 @@ import {
   formatDelivery,
   formatDue,
   isLate,
-  perParcelWords,
+  perParcelText,
   type QuotedTrip,
   rankQuotes,
   recommend,
@@ -62,7 +62,7 @@ export function RateList<Price extends ServicePrice>(props: Props<Price>): React
               service={quote}
               tag={tagOf(ranked, { deadline, recommended, safer })}
               note={`Arrives ${formatDue(quote.estDeliveryDate, quote.dueBy)}`}
-              priceNote={perParcelWords(quote)}
+              priceNote={perParcelText(quote)}
               muted={ranked.outdone || isLate(quote)}
               chosen={chosen}
               onPress={() => choose(quote)}

@@ -1,4 +1,4 @@
-import { adviceWords, type ServicePrice, sum } from '@luggage/core';
+import { adviceText, type ServicePrice, sum } from '@luggage/core';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
 import { Notice } from '../../kit/Notice';
@@ -16,7 +16,7 @@ function tipsFor({ parcels }: ServicePrice, bagNames: string[]): string[] {
   return tips.flatMap((tip) => {
     const alike = tips.filter(({ action, avoids }) => action === tip.action && avoids === tip.avoids);
     if (alike[0] !== tip) return [];
-    const words = adviceWords({ ...tip, savingCents: sum(alike.map(({ savingCents }) => savingCents)) });
+    const words = adviceText({ ...tip, savingCents: sum(alike.map(({ savingCents }) => savingCents)) });
     if (alike.length === 1) return `${tip.bag}: ${words}.`;
     return `${alike.length === parcels.length ? 'Every bag' : alike.map(({ bag }) => bag).join(', ')}: ${words} in all.`;
   });

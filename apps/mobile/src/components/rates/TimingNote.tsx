@@ -1,4 +1,4 @@
-import { type EstimatedService, formatCents, formatDay, spareWords, timingOf } from '@luggage/core';
+import { type EstimatedService, formatCents, formatDay, spareText, timingOf } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { Text } from '../../kit/Text';
 import { tones } from '../../kit/tokens';
@@ -20,8 +20,8 @@ export function TimingNote({ service, deadline, safer }: Props): ReactElement {
   return (
     <Text variant="note" color={tint} testID="timing-note">
       {timing === 'just_in_time' && safer
-        ? `${spareWords(service, deadline)}. ${safer.serviceName} leaves one, for ${difference}.`
-        : `${spareWords(service, deadline)} (needed ${formatDay(deadline)})`}
+        ? `${spareText(service, deadline)}. ${safer.serviceName} leaves one, for ${difference}.`
+        : `${spareText(service, deadline)} (needed ${formatDay(deadline)})`}
     </Text>
   );
 }

@@ -1,4 +1,4 @@
-import { type RankedQuote, type ShippingOption, spareWords, type Timing, timingOf } from '@luggage/core';
+import { type RankedQuote, type ShippingOption, spareText, type Timing, timingOf } from '@luggage/core';
 import type { Chip } from '../../kit/StateChip';
 import type { Tone } from '../../kit/tokens';
 
@@ -24,7 +24,7 @@ export function tagOf(
   if (deadline) {
     const timing = timingOf(quote, deadline);
     if (timing === 'late' || timing === 'too_early')
-      return { tone: TIMING_TONES[timing], label: spareWords(quote, deadline) };
+      return { tone: TIMING_TONES[timing], label: spareText(quote, deadline) };
     if (quote === recommended) return { tone: 'moving', label: 'Recommended' };
     if (quote === safer) return { tone: 'good', label: 'Day to spare' };
   }

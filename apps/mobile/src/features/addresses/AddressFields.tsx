@@ -36,10 +36,10 @@ export function AddressFields({
   const kindChosen = useRef(line1 !== '');
 
   function spreadPasted(text: string): void {
-    const parts = text.length > line1.length + 1 && splitAddress(text);
-    if (!parts) return;
+    const pasted = text.length > line1.length + 1 && splitAddress(text);
+    if (!pasted) return;
     for (const name of ['line1', 'line2', 'city', 'state', 'zip'] as const) {
-      if (parts[name]) form.setValue(name, parts[name], { shouldDirty: true, shouldValidate: true });
+      if (pasted[name]) form.setValue(name, pasted[name], { shouldDirty: true, shouldValidate: true });
     }
   }
 

@@ -33,7 +33,7 @@ interface FrameProps {
   /** What is missing, shown above the button. */
   problem?: string;
   /** Above the question. */
-  news?: ReactNode;
+  notice?: ReactNode;
   /** Pinned above the button. */
   summary?: ReactNode;
   children: ReactNode;
@@ -44,7 +44,7 @@ type Props = FrameProps & (ContinueProps | { button: ReactElement });
 
 /** The frame of a step. Its test id is `step-<step>`, and its button's is `continue-<step>`. */
 export function WizardFrame(props: Props): ReactElement {
-  const { step, question, note, problem, news, summary, children } = props;
+  const { step, question, note, problem, notice, summary, children } = props;
   const navigation = useAppNavigation();
   const sentBack = useAppSelector((state) => state.draft.sentBack);
   const paying = useAppSelector(selectPaying);
@@ -103,7 +103,7 @@ export function WizardFrame(props: Props): ReactElement {
           <Notice kind="warning" message={sentBack.message} testID="sent-back" />
         </ScrollIntoView>
       )}
-      {news}
+      {notice}
       <Stack gap="xs">
         <Text variant="section">{question}</Text>
         {note && <Text muted>{note}</Text>}

@@ -2,7 +2,7 @@ import { addMonths, formatFullDay, LIMITS } from '@luggage/core';
 import dayjs from 'dayjs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
-import { DatePicker } from '../../device/DatePicker';
+import { DatePicker } from '../../pickers/DatePicker';
 import { PickerField } from '../../kit/PickerField';
 
 interface Props {

@@ -20,7 +20,7 @@ import { Text } from '../../kit/Text';
 import { EstimateList } from './EstimateList';
 import { bagsOf, estimateInputOf, presetNamed, type Search } from './search';
 
-function bagWords(search: Search): string {
+function bagText(search: Search): string {
   const [bag] = bagsOf(search);
   const many = search.count !== '1';
   const what = `${presetNamed(search.bag)?.name}, ${bag && readBag(bag).parcel?.weightLb} lb`;
@@ -77,7 +77,7 @@ export function PriceResults({ search }: { search: Search }): ReactElement {
         <Text variant="heading">
           {`${estimate.data?.fromTown ?? search.fromZip} → ${estimate.data?.toTown ?? search.toZip}`}
         </Text>
-        <Text variant="note">{`${bagWords(search)}${deadline ? ` · needed by ${formatDay(deadline)}` : ''}`}</Text>
+        <Text variant="note">{`${bagText(search)}${deadline ? ` · needed by ${formatDay(deadline)}` : ''}`}</Text>
       </Stack>
       <MethodSelector value={collection} onChange={setCollection} />
       <Loaded query={estimate} what="prices">

@@ -9,18 +9,18 @@ import { labelsMail } from '../labels/trip-mails';
 import { returnPromoUse } from '../promos/promos';
 import { costOf, type Agreement } from '../trips/agreement';
 import { freeDraft, takeDraft } from '../trips/draft-store';
-import { insertParts, insertTrip, labelRowsOf } from '../trips/store';
+import { insertParcelsAndPickup, insertTrip, labelRowsOf } from '../trips/store';
 
-interface BookingDetail {
+interface BookingTerms {
   agreement: Agreement;
 }
-export type BookingPlan = PurchasePlan<BookingDetail>;
+export type BookingPlan = PurchasePlan<BookingTerms>;
 
 export function bookingPlanOf(
   attemptId: string,
   trip: { id: string; reference: string },
   paymentMethodRef: string,
-  detail: BookingDetail,
+  detail: BookingTerms,
 ): BookingPlan {
   const { agreement } = detail;
   const labels = labelRequestsOf(attemptId, trip.reference, agreement);
@@ -40,7 +40,7 @@ export function bookingPlanOf(
 }
 
 /** `paid` and `labeled` are recorded together, after the capture. */
-export const booking = purchaseProcedure<BookingDetail>({
+export const booking = purchaseProcedure<BookingTerms>({
   name: 'book-trip',
   subjectKind: 'trip',
 
@@ -57,7 +57,13 @@ export const booking = purchaseProcedure<BookingDetail>({
       nextPollAt: addMinutes(now, LIMITS.trackingPollHours * 60),
     };
     await insertTrip(services, trip, agreement);
-    await insertParts(services, id, agreement, labelRowsOf(agreement, plan, bought), bought.pickups[0]);
+    await insertParcelsAndPickup(
+      services,
+      id,
+      agreement,
+      labelRowsOf(agreement, plan, bought),
+      bought.pickups[0],
+    );
   },
 
   async fail(services, { subjectId, plan }, reason) {

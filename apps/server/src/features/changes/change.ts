@@ -43,7 +43,7 @@ export async function previewChange(
   return previewOf(await planChange(services, trip, input), trip.status !== 'scheduled');
 }
 
-function inWords(cents: number): string {
+function differenceText(cents: number): string {
   return cents === 0 ? 'nothing' : `${formatCents(Math.abs(cents))} ${cents > 0 ? 'more' : 'less'}`;
 }
 
@@ -52,7 +52,7 @@ function checkDifference({ differenceCents }: Change, expectedCents: number | un
   if (expectedCents === undefined ? differenceCents <= 0 : differenceCents === expectedCents) return;
   throw conflict(
     'total_changed',
-    `This change costs ${inWords(differenceCents)}, not ${inWords(expectedCents ?? 0)}. Nothing has changed: check it and confirm again`,
+    `This change costs ${differenceText(differenceCents)}, not ${differenceText(expectedCents ?? 0)}. Nothing has changed: check it and confirm again`,
   );
 }
 

@@ -64,7 +64,7 @@ async function prepareCheckout(
     promoCode,
     createdAt: services.clock.now(),
   }));
-  const parts = rows.map((order) => ({
+  const entries = rows.map((order) => ({
     subjectId: order.id,
     amountCents: dueAtCheckout(order),
     reason: order.preorder ? ('deposit' as const) : ('order' as const),
@@ -72,7 +72,7 @@ async function prepareCheckout(
   return {
     subjectId: checkoutId,
     plan: {
-      charge: chargeOf(attemptId, input.paymentMethodRef, parts),
+      charge: chargeOf(attemptId, input.paymentMethodRef, entries),
       ...NO_SHIPPING,
       detail: null,
     },

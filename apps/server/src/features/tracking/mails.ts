@@ -5,13 +5,13 @@ import type { MailKind } from '../../mail/outbox';
 import { getTrip } from '../trips/view';
 
 function latestScans(trip: Trip, parcels: Parcel[]): Block {
-  const news = ({ trackingNumber, lastEvent: event }: Parcel): string => {
+  const scanText = ({ trackingNumber, lastEvent: event }: Parcel): string => {
     if (!event) return trackingNumber ?? '';
     const place = [event.city, event.state].filter(Boolean).join(', ');
     const when = `${formatMoment(event.occurredAt, locateZip(trip.to.zip)?.timeZone)}, ${trip.to.city} time`;
     return [event.description, place, when, trackingNumber].filter(Boolean).join('\n');
   };
-  return { kind: 'facts', rows: parcels.map((parcel) => [bagTitle(parcel), news(parcel)]) };
+  return { kind: 'facts', rows: parcels.map((parcel) => [bagTitle(parcel), scanText(parcel)]) };
 }
 
 export const deliveredMail: MailKind<null> = {

@@ -76,7 +76,7 @@ export async function parcelsOf({ db }: Services, tripIds: readonly string[]): P
   return rows.map(({ label, hasFile, ...parcel }) => ({ ...parcel, label: label && { ...label, hasFile } }));
 }
 
-export async function withParts<Row extends TripRow>(
+export async function withParcelsAndPickups<Row extends TripRow>(
   services: Services,
   rows: Row[],
 ): Promise<(Row & StoredTrip)[]> {
@@ -96,7 +96,7 @@ export async function findTrip(
   userId: string,
   id: string,
 ): Promise<StoredTrip | undefined> {
-  return (await withParts(services, await findTripRow(services.db, { id, userId })))[0];
+  return (await withParcelsAndPickups(services, await findTripRow(services.db, { id, userId })))[0];
 }
 
 export async function findDraft({ db }: Services, userId: string, id: string): Promise<DraftRow | undefined> {
@@ -117,7 +117,7 @@ export async function ownedTrip(
 
 /** Inside a transaction. Everything that changes a trip or its parts takes this lock first. */
 export async function lockTrip(services: Services, id: string): Promise<StoredTrip> {
-  const [trip] = await withParts(services, await lockRow(services.db, { id }));
+  const [trip] = await withParcelsAndPickups(services, await lockRow(services.db, { id }));
   if (!trip) throw notFound('trip');
   return trip;
 }

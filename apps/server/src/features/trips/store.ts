@@ -115,7 +115,7 @@ export async function insertTrip({ db }: Services, trip: NewTrip, agreement: Agr
 }
 
 /** For a trip that has no parts yet. */
-export async function insertParts(
+export async function insertParcelsAndPickup(
   { db }: Services,
   tripId: string,
   agreement: Agreement,

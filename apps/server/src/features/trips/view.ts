@@ -20,7 +20,13 @@ import { notFound } from '../../errors';
 import { mails, type MailRow } from '../../mail/tables';
 import type { Services } from '../../services';
 import { agreementOf, bagOf, collectionOf, costOf } from './agreement';
-import { currentPickup, findDraft, withParts, type StoredParcel, type StoredTrip } from './queries';
+import {
+  currentPickup,
+  findDraft,
+  withParcelsAndPickups,
+  type StoredParcel,
+  type StoredTrip,
+} from './queries';
 import { isOpen, trips, type DraftRow, type TripCollection, type TripRow } from './tables';
 
 type WithMail = { mail: Pick<MailRow, 'status' | 'recipient' | 'sentAt'> | null };
@@ -188,7 +194,7 @@ function toTrip(services: Services, trip: StoredTrip & WithMail, entries: Ledger
 }
 
 async function toTrips(services: Services, rows: (TripRow & WithMail)[]): Promise<Trip[]> {
-  const stored = await withParts(services, rows);
+  const stored = await withParcelsAndPickups(services, rows);
   const entries = await entriesOf(
     services,
     rows.map(({ id }) => id),

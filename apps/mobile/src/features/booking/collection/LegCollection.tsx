@@ -11,7 +11,7 @@ import { useAppDispatch } from '../../../data/store';
 import { Notice } from '../../../kit/Notice';
 import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
-import { handoverWarning } from './handover-words';
+import { handoverWarning } from './handover-text';
 import type { CollectionPlan } from './plan';
 import { ShipDays } from './ShipDays';
 

@@ -50,7 +50,7 @@ export function FromToStep(): ReactElement {
     <WizardFrame
       step="FromTo"
       question="Where are your bags going?"
-      news={<StartOver />}
+      notice={<StartOver />}
       onContinue={onContinue}
     >
       <Loaded query={addresses} what="your addresses">

@@ -24,7 +24,7 @@ import { ChosenRate } from './ChosenRate';
 import { Countdown } from './Countdown';
 
 /** Also explains why the bags' own prices add up to less than the total. */
-function finalPriceWords({ parcels, pickupCents, coverageCents, taxCents }: Quote): string {
+function finalPriceText({ parcels, pickupCents, coverageCents, taxCents }: Quote): string {
   const extras = [pickupCents > 0 && 'pickup', coverageCents > 0 && 'coverage', taxCents > 0 && 'tax'].filter(
     Boolean,
   );
@@ -117,7 +117,7 @@ export function RatesStep(): ReactElement {
             testID="refresh-rates"
           />
         </Stack>
-        {chosen && <Text variant="note">{finalPriceWords(chosen)}</Text>}
+        {chosen && <Text variant="note">{finalPriceText(chosen)}</Text>}
       </Stack>
     </WizardFrame>
   );

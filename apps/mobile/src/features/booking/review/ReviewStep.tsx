@@ -54,7 +54,7 @@ export function ReviewStep(): ReactElement {
     <WizardFrame
       step="Review"
       question={HEADINGS[payment.phase]}
-      news={!paying && <RepricingNotice checkout={checkout} />}
+      notice={!paying && <RepricingNotice checkout={checkout} />}
       button={
         <PayButton
           cents={amounts.totalCents}

@@ -1,4 +1,4 @@
-import { shortForm } from './postal-words';
+import { shortForm } from './postal-abbreviations';
 import { isContinental, STATE_NAMES } from './states';
 
 export interface AddressProblem {
