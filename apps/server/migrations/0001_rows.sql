@@ -347,11 +347,13 @@ CREATE FUNCTION v1.whole_charge(attempt attempts, reason text) RETURNS jsonb LAN
     'subjectId', attempt.subject_id, 'amountCents', attempt.plan #> '{charge,request,amountCents}', 'reason', reason))
 $$;
 --> statement-breakpoint
-UPDATE attempts SET plan = v1.plan(plan::jsonb, v1.whole_charge(attempts, 'booking'), jsonb_build_object('agreement',
+UPDATE attempts SET plan = v1.plan(plan::jsonb, v1.whole_charge(attempts, 'booking'), jsonb_build_object(
+  'returnLeg', NULL, 'paymentMethodRef', coalesce(plan #>> '{charge,request,paymentMethodRef}', ''), 'promoTaken', plan ->> 'promoCode',
+  'trip', jsonb_build_object('id', trip.id, 'reference', trip.reference, 'booksOn', NULL, 'wasScheduled', false, 'copyTo', NULL, 'agreement',
   v1.agreement(trip, plan::jsonb #> '{detail,quote}', plan::jsonb #> '{detail,shares,parcels}',
     v1.price(plan::jsonb #> '{detail,quote}', plan ->> 'promoCode', (plan #>> '{detail,totals,discountCents}')::int,
       (plan #>> '{detail,totals,taxCents}')::int, trip.tax_rate_ppm, (plan #>> '{detail,shares,pickup}')::int, false),
-    plan ->> 'promoCode')))
+    plan ->> 'promoCode'))))
 FROM v1.trips trip WHERE trip.id = subject_id AND attempts.status = 'running' AND procedure = 'book-trip';
 --> statement-breakpoint
 UPDATE attempts SET plan = v1.plan(plan::jsonb, NULL, jsonb_build_object(
@@ -361,13 +363,13 @@ UPDATE attempts SET plan = v1.plan(plan::jsonb, NULL, jsonb_build_object(
     || ((plan::jsonb -> 'detail') - 'refundCents'),
   'waitingIds', (SELECT jsonb_agg(id ORDER BY position) FROM parcels WHERE trip_id = trip.id),
   'pickup', CASE WHEN plan::jsonb -> 'pickup' = 'null' THEN 'given_up' ELSE 'booked' END,
-  'moved', true, 'sentences', NULL,
+  'moved', true, 'booksOn', NULL, 'sentences', NULL,
   'standing', CASE WHEN trip.pickup_missed THEN 'No pickup is booked.' ELSE 'Your earlier pickup still stands.' END))
 FROM v1.trips trip JOIN trips USING (id) WHERE trip.id = subject_id AND attempts.status = 'running' AND procedure = 'reschedule';
 --> statement-breakpoint
 UPDATE attempts SET plan = json_build_object(
   'parcelIds', (SELECT json_agg(id ORDER BY position) FROM parcels WHERE trip_id = trip.id),
-  'costCents', trip.total_cents - trip.refund_owed_cents)
+  'costCents', trip.total_cents - trip.refund_owed_cents, 'cause', 'traveller')
 FROM v1.trips trip WHERE trip.id = subject_id AND attempts.status = 'running' AND procedure = 'cancel-trip';
 --> statement-breakpoint
 UPDATE attempts SET plan = v1.plan(plan::jsonb, CASE procedure WHEN 'pay-balance' THEN v1.whole_charge(attempts, 'balance') ELSE
@@ -379,6 +381,8 @@ WHERE status = 'running' AND procedure IN ('place-order', 'pay-balance');
 UPDATE mails SET data = (data::jsonb || jsonb_build_object('moved', true, 'switched', v1.switched(trip),
   'refundCents', CASE WHEN v1.switched(trip) THEN pickup_share_cents ELSE 0 END))::json
 FROM v1.trips trip WHERE trip.id = subject_id AND kind = 'collection changed';
+--> statement-breakpoint
+UPDATE mails SET data = (data::jsonb || '{"cause": "traveller"}')::json WHERE kind = 'cancellation';
 --> statement-breakpoint
 
 ALTER TABLE "tracking_events" ADD CONSTRAINT "tracking_events_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE cascade ON UPDATE no action;

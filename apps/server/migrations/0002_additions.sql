@@ -5,6 +5,23 @@ CREATE TABLE "known_networks" (
 	CONSTRAINT "known_networks_user_id_network_hash_pk" PRIMARY KEY("user_id","network_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "promo_uses" (
+	"code" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "promo_uses_code_user_id_pk" PRIMARY KEY("code","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "copies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"labels" boolean NOT NULL,
+	"stop_token" text NOT NULL,
+	"stopped" boolean DEFAULT false NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "kept_answers" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -24,8 +41,33 @@ DROP INDEX "mailed_codes_user";--> statement-breakpoint
 ALTER TABLE "mailed_codes" ADD COLUMN "asked_from" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "mailed_codes" ADD COLUMN "tries_from_elsewhere" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "email_confirmed" boolean DEFAULT true NOT NULL;--> statement-breakpoint
+ALTER TABLE "promo_codes" ADD COLUMN "uses_per_user" integer;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "schedule" json;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "promo_shared_with" uuid;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "share_token" text;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "warned_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "ended_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "schedule_due_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "parcels" ADD COLUMN "late" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "known_networks" ADD CONSTRAINT "known_networks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "copies" ADD CONSTRAINT "copies_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "known_networks_age" ON "known_networks" USING btree ("seen_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "copies_trip" ON "copies" USING btree ("trip_id","email");--> statement-breakpoint
+CREATE UNIQUE INDEX "copies_stop_token" ON "copies" USING btree ("stop_token");--> statement-breakpoint
 CREATE INDEX "kept_answers_age" ON "kept_answers" USING btree ("kept_at");--> statement-breakpoint
 CREATE INDEX "ended_sign_ins_age" ON "ended_sign_ins" USING btree ("ended_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "mailed_codes_asker" ON "mailed_codes" USING btree ("user_id","purpose","asked_from");
+CREATE UNIQUE INDEX "mailed_codes_asker" ON "mailed_codes" USING btree ("user_id","purpose","asked_from");--> statement-breakpoint
+CREATE INDEX "trips_schedule_due" ON "trips" USING btree ("schedule_due_at") WHERE "trips"."schedule_due_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "trips_share_token" ON "trips" USING btree ("share_token") WHERE "trips"."share_token" is not null;--> statement-breakpoint
+-- A payment that was in flight has taken its promo use already.
+INSERT INTO promo_uses (code, user_id, count)
+SELECT code, user_id, count(*) FROM (
+  SELECT promo_code, user_id, id FROM trips WHERE status <> 'cancelled'
+  UNION SELECT promo_code, user_id, checkout_id FROM orders
+    WHERE status NOT IN ('cancelled', 'refunded') AND (status <> 'pending_payment' OR activity IS NOT NULL)
+  UNION SELECT plan #>> '{detail,promoTaken}', user_id, subject_id FROM attempts
+    WHERE status = 'running' AND procedure = 'book-trip'
+) AS uses(code, user_id, subject_id) WHERE code IS NOT NULL GROUP BY code, user_id;
+--> statement-breakpoint
+-- A trip ends, by delivery or cancelling, when the carrier is asked for the last time.
+UPDATE trips SET ended_at = coalesce(checked_at, created_at) WHERE status IN ('delivered', 'cancelled');

@@ -44,3 +44,8 @@ export function keyReused(): Refusal {
     'This Idempotency-Key was already used for a different request',
   );
 }
+
+/** For work that the server starts by itself: a refusal has nobody to go to, and the trip keeps its reason. */
+export function ignoreRefusal(error: unknown): void {
+  if (!(error instanceof Refusal)) throw error;
+}

@@ -120,3 +120,8 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     logLevel: env.LOG_LEVEL,
   };
 }
+
+/** Where people reach this server, for links and passkeys. */
+export function ownOrigin({ publicUrl, port }: Settings): string {
+  return publicUrl ?? `http://localhost:${port}`;
+}

@@ -50,6 +50,6 @@ export function startWork(services: Services): void {
 
 /** For the sandbox clock. Jobs go last, since sweeps queue some. */
 export async function doDueWork(services: Services): Promise<void> {
-  for (const sweep of sweeps) await sweep(services);
+  for (const sweep of sweeps) await services.background.runInTurn(sweep.name, () => sweep(services));
   await services.jobs.runWaiting();
 }

@@ -20,6 +20,7 @@ export const TRIP_CHIPS: Record<TripStatus, Chip> = {
   delivered: PARCEL_CHIPS.delivered,
   exception: PARCEL_CHIPS.exception,
   cancelled: { label: 'Cancelled', tone: 'finished' },
+  closed: { label: 'Closed', tone: 'finished' },
 };
 
 export function tripChip(trip: Trip): Chip {

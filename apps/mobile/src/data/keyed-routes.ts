@@ -7,7 +7,8 @@ import { draftCleared } from './draft';
 import { tripSeen } from './known-trips';
 import { store } from './store';
 
-export type KeyedName = 'payForTrip' | 'reschedule' | 'placeOrder' | 'payBalance';
+export type KeyedName =
+  'payForTrip' | 'scheduleTrip' | 'changeTrip' | 'reschedule' | 'placeOrder' | 'payBalance';
 export type RequestOf<Name extends KeyedName> = Omit<InputOf<Name>, 'idempotencyKey'>;
 
 /** What a keyed call means to the app. It holds wherever the traveller is when the call ends. */
@@ -36,14 +37,27 @@ export const KEYED_ROUTES: { [Name in KeyedName]: KeyedRoute<Name> } = {
     onSuccess: clearDraftOf,
     confirmation: () => 'Your trip is booked',
   },
+  scheduleTrip: {
+    what: 'trip schedule',
+    tags: ['Trips', 'Addresses'],
+    keep: tripSeen,
+    onSuccess: clearDraftOf,
+    confirmation: () => 'Your trip is scheduled',
+  },
+  changeTrip: {
+    what: 'trip change',
+    tags: ['Trips', 'Addresses'],
+    keep: tripSeen,
+    confirmation: () => 'Your trip is changed',
+  },
   reschedule: {
     what: 'collection change',
     tags: ['Trips', 'Addresses'],
     keep: tripSeen,
     confirmation: ({ body }) =>
       body.collection === 'pickup'
-        ? `Pickup booked for ${formatDay(body.pickupDate)}`
-        : 'Switched to drop-off',
+        ? `Pickup set for ${formatDay(body.pickupDate)}`
+        : `Drop-off set for ${formatDay(body.shipDate)}`,
   },
   placeOrder: {
     what: 'shop payment',

@@ -57,7 +57,7 @@ function cartFromV1(cart: Stored): Stored {
 }
 
 function parcelFromV1(parcel: Stored): Upgraded<Parcel, TripV1['parcels'][number]> {
-  return { ...parcel, leftBehind: false };
+  return { ...parcel, leftBehind: false, late: false };
 }
 
 function tripFromV1(trip: Stored): Upgraded<Trip, TripV1> {
@@ -66,7 +66,12 @@ function tripFromV1(trip: Stored): Upgraded<Trip, TripV1> {
     returnOf: null,
     returnTripId: null,
     booksOn: null,
+    paymentMethodRef: null,
     payments: [],
+    copyTo: [],
+    shareUrl: null,
+    cancelsOn: null,
+    pickupOutcome: trip.pickupMissed ? 'missed' : null,
     pickupCancelPending: false,
     parcels: records(trip.parcels).map(parcelFromV1),
     paymentNotice: 'Test payment: no money moved',

@@ -29,8 +29,15 @@ export interface Purchase<Detail> {
     attempt: Attempt<PurchasePlan<Detail>>,
     bought: Bought,
   ): Promise<string[] | void>;
-  /** Runs in the settling transaction. */
-  fail(services: Services, attempt: Attempt<PurchasePlan<Detail>>, reason: Refusal): Promise<void>;
+  /** Runs in the settling transaction. `unanswered` is set if no provider refused: one was silent for too long. */
+  fail(
+    services: Services,
+    attempt: Attempt<PurchasePlan<Detail>>,
+    reason: Refusal,
+    unanswered: boolean,
+  ): Promise<void>;
+  /** Runs once success is recorded, with no transaction open. A crash skips it. */
+  afterSuccess?(services: Services, detail: Detail): Promise<void>;
   /** Says where a failure leaves the traveller. By default, they can pay again. */
   afterFailure?(detail: Detail): string;
 }
@@ -101,6 +108,7 @@ export function purchaseProcedure<Detail>(purchase: Purchase<Detail>): Procedure
       return purchase.succeed(services, attempt, bought);
     });
     await tryReversals(services, queued ?? []);
+    await purchase.afterSuccess?.(services, attempt.plan.detail);
   }
 
   /** "No charge remains" is said only once the processor has let go of the hold. */
@@ -124,7 +132,7 @@ export function purchaseProcedure<Detail>(purchase: Purchase<Detail>): Procedure
           );
 
     const queued = await settle(services, attempt, reason, async () => {
-      await purchase.fail(services, attempt, reason);
+      await purchase.fail(services, attempt, reason, failure.refusedReference === null);
       await record(services, attempt, null);
       return queueReversals(services, { userId, subjectKind, subjectId }, undos);
     });

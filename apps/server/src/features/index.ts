@@ -13,6 +13,7 @@ import { passkeysFeature } from './passkeys';
 import { paymentMethodsFeature } from './payment-methods';
 import { promosFeature } from './promos';
 import { quotesFeature } from './quotes';
+import { schedulesFeature } from './schedules';
 import { shopFeature } from './shop';
 import { supportFeature } from './support';
 import { trackingFeature } from './tracking';
@@ -30,6 +31,7 @@ export const features: Feature[] = [
   tripsFeature,
   quotesFeature,
   bookingFeature,
+  schedulesFeature,
   keysFeature,
   paymentMethodsFeature,
   changesFeature,

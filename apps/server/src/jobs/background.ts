@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 /** Work that outlives a request. Shutdown waits for it. */
 export class Background {
   private readonly running = new Set<Promise<unknown>>();
+  private readonly latest = new Map<string, Promise<unknown>>();
   private readonly stopper = new AbortController();
 
   constructor(private readonly log: Logger) {
@@ -24,6 +25,14 @@ export class Background {
     return task;
   }
 
+  /** Like `run`, but only once any earlier work of this name has ended. */
+  runInTurn(name: string, work: () => Promise<unknown>): Promise<unknown> {
+    const earlier = this.latest.get(name) ?? Promise.resolve();
+    const task = this.run(name, () => earlier.then(work));
+    this.latest.set(name, task);
+    return task;
+  }
+
   /** Ends early at shutdown. */
   async pause(ms: number): Promise<void> {
     await setTimeout(ms, undefined, { signal: this.stopper.signal }).catch(() => undefined);
@@ -33,7 +42,7 @@ export class Background {
   repeat(name: string, pauseMs: number, work: () => Promise<unknown>): void {
     void this.run(name, async () => {
       while (!this.stopping) {
-        await this.run(name, work);
+        await this.runInTurn(name, work);
         await this.pause(pauseMs);
       }
     });

@@ -1,3 +1,5 @@
+import type { MailContent } from '../ports/mail';
+
 /** What an e-mail is made of. Every string is plain text: the layout does all the escaping. */
 export type Block =
   | { kind: 'heading'; text: string }
@@ -12,7 +14,7 @@ export type Block =
   | { kind: 'code'; text: string }
   | { kind: 'notice'; text: string };
 
-export interface Email {
+export interface Email extends Pick<MailContent, 'attachments' | 'replyTo'> {
   subject: string;
   /** The headline. */
   title: string;

@@ -4,6 +4,7 @@ import { TryAgain, type Job } from '../jobs/jobs';
 import type { Outcome } from '../ports/outcome';
 import type { Services } from '../services';
 import { addStaffTask } from '../staff-queue/tasks';
+import { layOut } from './layout';
 import type { MailKind, QueuedMail } from './outbox';
 import { mails, type MailRow } from './tables';
 
@@ -49,8 +50,9 @@ async function send(
 ): Promise<Outcome<null> | null> {
   const kind = kinds.find(({ name }) => name === mail.kind);
   if (!kind) throw new Error(`No feature lists the ${mail.kind} e-mail`);
-  const content = await kind.compose(services, mail as QueuedMail<never>);
-  if (!content) return null;
+  const email = await kind.compose(services, mail as QueuedMail<never>);
+  if (!email) return null;
+  const content = layOut(email);
   const replyTo = content.replyTo ?? services.settings.supportEmail;
   return services.mailer.sendMail({ ...content, replyTo, id: mail.id, to: mail.recipient });
 }

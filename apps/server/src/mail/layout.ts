@@ -2,8 +2,6 @@ import { formatCents, sum } from '@luggage/core';
 import type { MailContent } from '../ports/mail';
 import type { Block, Email } from './blocks';
 
-export type { Block, Email };
-
 const BRAND = 'Luggage Shipping';
 const FOOTER = 'Need a hand? Reply to this e-mail, and a person will answer.';
 
@@ -118,9 +116,18 @@ ${body}
 }
 
 /** The branded e-mail, as HTML and as text. */
-export function layOut({ subject, title, blocks, footer = FOOTER }: Email): MailContent {
+export function layOut({
+  subject,
+  title,
+  blocks,
+  footer = FOOTER,
+  attachments,
+  replyTo,
+}: Email): MailContent {
   const parts = blocks.flatMap((block) => (block ? [render(block)] : []));
   return {
+    attachments,
+    replyTo,
     subject: oneLine(subject),
     html: page(title, parts.map((part) => part.html).join('\n'), footer),
     text: [title, ...parts.map((part) => part.text), `${BRAND}\n${footer}\n`].join('\n\n'),

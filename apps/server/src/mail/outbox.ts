@@ -1,10 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 import { statement, type Given } from '../db/statement';
 import { newId } from '../ids';
-import type { MailContent } from '../ports/mail';
 import type { Services } from '../services';
 import type { SubjectKind } from '../staff-queue/tables';
 import { users } from '../users/tables';
+import type { Email } from './blocks';
 import { mails, type MailRow } from './tables';
 
 export interface QueuedMail<Data> extends Omit<MailRow, 'data'> {
@@ -18,7 +18,7 @@ export interface MailKind<Data> {
   /** Someone is waiting for it, as for a code, so it does not queue behind other mail. */
   urgent?: boolean;
   /** `null` when there is no longer anything to say. */
-  compose(services: Services, mail: QueuedMail<Data>): Promise<MailContent | null>;
+  compose(services: Services, mail: QueuedMail<Data>): Promise<Email | null>;
 }
 
 export interface NewMail<Data> {
@@ -62,4 +62,15 @@ export function queueMail<Data>(
     await jobs.enqueue(kind.urgent ? 'send-urgent-mail' : 'send-mail', id);
     return id;
   });
+}
+
+const SEND_WAIT_MS = 5_000;
+
+/** How a mail's delivery stands, after giving it a few seconds. A withdrawn one counts as failed. */
+export async function awaitDelivery({ db, background }: Services, id: string): Promise<MailRow['status']> {
+  for (const deadline = Date.now() + SEND_WAIT_MS; ; await background.pause(50)) {
+    const [mail] = await db.orm.select({ status: mails.status }).from(mails).where(eq(mails.id, id));
+    if (mail?.status !== 'sending' || Date.now() > deadline || background.stopping)
+      return mail?.status ?? 'failed';
+  }
 }

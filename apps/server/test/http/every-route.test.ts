@@ -46,7 +46,7 @@ test('every route that takes input has a well-formed sample', () => {
 test('the OpenAPI document describes every route', async () => {
   const { paths } = await (await fetch(`${server.url}/api/openapi.json`)).json();
   for (const { name, route } of everyRoute) {
-    expect(paths[`/api${route.path.replace(':id', '{id}')}`][route.method.toLowerCase()].operationId).toBe(
+    expect(paths[`/api${route.path.replace(/:(\w+)/, '{$1}')}`][route.method.toLowerCase()].operationId).toBe(
       name,
     );
   }
@@ -115,7 +115,7 @@ describe('bad input', () => {
         const inBody = path[0] === 'body';
         for (const wrong of inBody ? WRONG[typeof value] : [...NUL, '1e308', `'; --`, 'é'.repeat(300)]) {
           // A refund is a negative difference.
- if (wrong === -1 && path[1] === 'expectedDifferenceCents') continue;
+          if (wrong === -1 && path[1] === 'expectedDifferenceCents') continue;
           const { status } = await callerOf(route).try(name, withValue(input, path, wrong));
           // A search may be for any text, and simply finds nothing.
           const allowed = path[1] === 'search' ? [200, 400] : [400, 404, 414];

@@ -10,6 +10,7 @@ export const promoSchema = z
     appliesTo: z.enum(['trip', 'shop', 'both']),
     validUntil: plainDate,
     maxUses: z.int32().min(0),
+    usesPerUser: z.int32().min(1).nullish().describe('Left out, one account may take every use'),
     usedCount: z
       .int32()
       .min(0)

@@ -30,7 +30,10 @@ export const parcelList = z
   .max(LIMITS.parcelsPerTrip, BAG_COUNT);
 
 const everyQuote = {
-  tripId: id.nullish().describe('Re-quotes this unpaid trip, which ends its earlier quotes'),
+  tripId: id.nullish().describe('Re-quotes this unpaid or scheduled trip, which ends its earlier quotes'),
+  returnOf: id
+    .nullish()
+    .describe('The outbound trip, quoted, scheduled or booked, that this one brings back'),
   fromAddressId: id,
   toAddressId: id,
   parcels: parcelList,
@@ -150,6 +153,11 @@ export const optionalPromoCode = z
   .transform((code) => code || null)
   .pipe(promoCodeText.nullable());
 
+const discounted = { discountCents: cents, taxCents: cents, totalCents: cents };
+
+const promoTrial = z.object({ code: promoCodeText, quoteId: opaque, returnQuoteId: opaque.nullish() });
+export type PromoTrial = z.output<typeof promoTrial>;
+
 export const quoteRoutes = {
   quoteTrip: {
     method: 'POST',
@@ -164,7 +172,7 @@ export const quoteRoutes = {
     path: '/promo/validate',
     summary: 'Price a quote with a promo code, using none of its uses',
     access: 'user',
-    body: z.object({ code: promoCodeText, quoteId: opaque }),
-    response: z.object({ code: z.string(), discountCents: cents, taxCents: cents, totalCents: cents }),
+    body: promoTrial,
+    response: z.object({ code: z.string(), ...discounted, returnLeg: z.object(discounted).optional() }),
   },
 } as const satisfies RouteGroup;

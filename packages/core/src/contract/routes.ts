@@ -13,6 +13,8 @@ import { labelRoutes } from './labels';
 import { passkeyRoutes } from './passkeys';
 import { paymentMethodRoutes } from './payment-methods';
 import { quoteRoutes } from './quotes';
+import { receiptRoutes } from './receipts';
+import { sharingRoutes } from './sharing';
 import { shopRoutes } from './shop';
 import { trackingRoutes } from './tracking';
 import { tripRoutes } from './trips';
@@ -35,7 +37,9 @@ export const routes = {
   ...changeRoutes,
   ...labelRoutes,
   ...trackingRoutes,
+  ...sharingRoutes,
   ...shopRoutes,
+  ...receiptRoutes,
   ...adminRoutes,
 } as const;
 

@@ -3,6 +3,10 @@ import { id, idParams, instant, nothing } from './fields';
 import type { RouteGroup } from './route';
 import { parcelStatus, trackingEventSchema, tripSchema } from './trips';
 
+const checkFailed = z
+  .boolean()
+  .describe('The carrier was asked and did not answer. It can be tried again at once');
+
 export const parcelTrackingSchema = z.object({
   status: parcelStatus,
   events: z.array(trackingEventSchema),
@@ -19,7 +23,10 @@ export const trackingRoutes = {
     summary: 'A parcel’s timeline. Asks the carrier at most once in 5 minutes',
     access: 'user',
     params: idParams,
-    response: parcelTrackingSchema.extend({ events: z.array(storedEventSchema).describe('Oldest first') }),
+    response: parcelTrackingSchema.extend({
+      events: z.array(storedEventSchema).describe('Oldest first'),
+      checkFailed,
+    }),
   },
   trackTrip: {
     method: 'POST',
@@ -28,6 +35,14 @@ export const trackingRoutes = {
     access: 'user',
     params: idParams,
     body: nothing,
-    response: tripSchema,
+    response: tripSchema.extend({ checkFailed }),
+  },
+  trackTrips: {
+    method: 'POST',
+    path: '/trips/track',
+    summary: 'Ask the carrier about the user’s active trips, each at most once in 5 minutes',
+    access: 'user',
+    body: nothing,
+    response: z.object({ checkFailed }),
   },
 } as const satisfies RouteGroup;

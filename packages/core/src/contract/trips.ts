@@ -28,6 +28,7 @@ export const tripStatus = z.enum([
   'delivered',
   'cancelled',
   'exception',
+  'closed',
 ]);
 export type TripStatus = z.infer<typeof tripStatus>;
 
@@ -66,8 +67,15 @@ export const parcelSchema = bagSchema.extend({
   lastEventAt: instant.nullable(),
   lastEvent: trackingEventSchema.nullable(),
   leftBehind: z.boolean().describe('The other bags were handed over without it'),
+  late: z.boolean().describe('Under way, and a business day or more past its estimate'),
 });
 export type Parcel = z.infer<typeof parcelSchema>;
+
+const copySchema = z.object({
+  email: z.string(),
+  labels: z.boolean().describe('Otherwise they get only the tracking link'),
+  stopped: z.boolean().describe('They asked for no more e-mails about this trip'),
+});
 
 export const tripSchema = z.object({
   id,
@@ -79,7 +87,9 @@ export const tripSchema = z.object({
     .nullable()
     .describe('Work still running on it'),
   paymentStep: paymentStep.nullable().describe('How far a running payment has come'),
-  failure: problemSchema.nullable().describe('Why its last payment, change or cancellation failed'),
+  failure: problemSchema
+    .nullable()
+    .describe('Why its last payment, change or cancellation failed. A scheduled trip then awaits a decision'),
   fromAddressId: id,
   toAddressId: id,
   from: postalAddressSchema,
@@ -90,6 +100,7 @@ export const tripSchema = z.object({
   returnOf: id.nullable().describe('The outbound trip, if this is a return'),
   returnTripId: id.nullable(),
   booksOn: plainDate.nullable().describe('While it is scheduled: the day on which it is booked and charged'),
+  paymentMethodRef: z.string().nullable().describe('While it is scheduled: what will be charged'),
   collection: z.enum(['pickup', 'dropoff']),
   shipDate: plainDate,
   pickupDate: plainDate.nullable(),
@@ -99,6 +110,7 @@ export const tripSchema = z.object({
   driverNote: z.string().nullable(),
   pickupConfirmation: z.string().nullable(),
   pickupMissed: z.boolean().describe('The window closed with nothing scanned'),
+  pickupOutcome: z.enum(['made', 'missed']).nullable().describe('Known once its window has closed'),
   pickupCancelPending: z.boolean().describe('The carrier has yet to confirm that an earlier pickup is off'),
   dropoffLocation: dropoffLocationSchema.nullable(),
   noPrinter: z.boolean(),
@@ -106,7 +118,7 @@ export const tripSchema = z.object({
   carrierNotice: z.string().nullable().describe('Shown wherever a label is, while the carrier is a stand-in'),
   serviceCode: z.string().nullable(),
   serviceName: z.string().nullable(),
-  estDeliveryDate: plainDate.nullable(),
+  estDeliveryDate: plainDate.nullable().describe('null while it cannot come true, as after a missed pickup'),
   dueBy: clockTime.nullable(),
   subtotalCents: cents.describe('Shipping, pickupCents included'),
   pickupCents: cents,
@@ -128,6 +140,11 @@ export const tripSchema = z.object({
       resendAt: instant.nullable().describe('When a resend is next allowed; null if it is now'),
     })
     .nullable(),
+  copyTo: z.array(copySchema),
+  shareUrl: z.string().nullable().describe('Its tracking link, while there is one'),
+  cancelsOn: plainDate
+    .nullable()
+    .describe('Once warned: the day it is cancelled if still nothing is scanned'),
   checkedAt: instant.nullable().describe('When the carrier was last asked for tracking'),
   asOf: instant.describe('The server’s time'),
   createdAt: instant,

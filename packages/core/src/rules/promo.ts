@@ -17,6 +17,7 @@ export const PROMO_REFUSALS = {
   promo_unknown: 'We don’t know that code',
   promo_expired: 'Code expired',
   promo_used_up: 'This code has been used up',
+  promo_used_by_you: 'You have already used this code as often as one account can',
   promo_shop_only: 'This code is for the shop, not for trips',
   promo_trip_only: 'This code is for trips, not for the shop',
 } as const;

@@ -1,10 +1,14 @@
 import type { ParcelStatus, TripStatus } from '../contract/trips';
 
-/** Paid for, and neither delivered nor cancelled. */
+/** Paid for, and not yet ended. */
 export const ACTIVE_TRIP_STATUSES = ['paid', 'labeled', 'in_transit', 'exception'] as const;
 
 export function isActiveTrip(status: TripStatus): boolean {
   return (ACTIVE_TRIP_STATUSES as readonly TripStatus[]).includes(status);
+}
+
+export function hasEnded(status: TripStatus): boolean {
+  return status === 'delivered' || status === 'cancelled' || status === 'closed';
 }
 
 export function isBookedTrip(status: TripStatus): boolean {

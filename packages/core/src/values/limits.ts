@@ -2,6 +2,7 @@
 export const LIMITS = {
   parcelsPerTrip: 10,
   copiesPerTrip: 3,
+  linkDaysAfterTrip: 30,
   minWeightLb: 1,
   maxWeightLb: 150,
   maxSideIn: 108,

@@ -5,6 +5,7 @@ import type { Services } from '../../services';
 import { endEverySignIn } from '../../users/sign-ins';
 import { users } from '../../users/tables';
 import { lockUser, markDeleted } from '../../users/users';
+import { cancelSchedulesOf } from '../cancellation/scheduled';
 import { hasOpenOrders } from '../shop/erasure';
 import { isActive, trips } from '../trips/tables';
 
@@ -49,6 +50,7 @@ export function deleteAccount(services: Services, userId: string): Promise<void>
   return services.db.transaction(async () => {
     await lockUser(services, userId);
     await refuseUnfinishedBusiness(services, userId);
+    await cancelSchedulesOf(services, userId);
     await markDeleted(services, eq(users.id, userId));
     await endEverySignIn(services, userId, 'account_deleted');
   });

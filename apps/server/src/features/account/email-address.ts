@@ -1,7 +1,6 @@
 import type { User } from '@luggage/core';
 import { eq } from 'drizzle-orm';
 import { conflict, invalid, type Refusal } from '../../errors';
-import { layOut } from '../../mail/layout';
 import { queueMail, type MailKind } from '../../mail/outbox';
 import type { Services } from '../../services';
 import { users, type UserRow } from '../../users/tables';
@@ -29,19 +28,17 @@ export const emailChangedMail: MailKind<null> = {
   name: 'address changed',
   subjectKind: 'account',
   compose: () =>
-    Promise.resolve(
-      layOut({
-        subject: 'Your e-mail address was changed',
-        title: 'Your e-mail address was changed',
-        blocks: [
-          {
-            kind: 'paragraph',
-            text: 'Your Luggage Shipping account now uses a different e-mail address. Labels and receipts go there from now on.',
-          },
-          { kind: 'notice', text: 'If you didn’t make this change, reply to this e-mail right away.' },
-        ],
-      }),
-    ),
+    Promise.resolve({
+      subject: 'Your e-mail address was changed',
+      title: 'Your e-mail address was changed',
+      blocks: [
+        {
+          kind: 'paragraph',
+          text: 'Your Luggage Shipping account now uses a different e-mail address. Labels and receipts go there from now on.',
+        },
+        { kind: 'notice', text: 'If you didn’t make this change, reply to this e-mail right away.' },
+      ],
+    }),
 };
 
 async function moveTo(services: Services, user: UserRow, email: string): Promise<User> {

@@ -1,6 +1,5 @@
 import { counted } from '@luggage/core';
 import { eq } from 'drizzle-orm';
-import { layOut } from '../../mail/layout';
 import { queueMail, type MailKind } from '../../mail/outbox';
 import type { Services } from '../../services';
 import { beginSignIn, endEverySignIn, type Tokens } from '../../users/sign-ins';
@@ -17,23 +16,21 @@ export const passwordChangedMail: MailKind<{ passkeysRemoved: number }> = {
   name: 'password changed',
   subjectKind: 'account',
   compose: (_services, { data: { passkeysRemoved } }) =>
-    Promise.resolve(
-      layOut({
-        subject: 'Your password was changed',
-        title: 'Your password was changed',
-        blocks: [
-          {
-            kind: 'paragraph',
-            text: 'Every other device is now signed out of your Luggage Shipping account.',
-          },
-          passkeysRemoved > 0 && {
-            kind: 'paragraph',
-            text: `We also removed ${counted(passkeysRemoved, 'passkey')}. You can add a new one under Account, Passkeys.`,
-          },
-          { kind: 'notice', text: 'If you didn’t make this change, reply to this e-mail right away.' },
-        ],
-      }),
-    ),
+    Promise.resolve({
+      subject: 'Your password was changed',
+      title: 'Your password was changed',
+      blocks: [
+        {
+          kind: 'paragraph',
+          text: 'Every other device is now signed out of your Luggage Shipping account.',
+        },
+        passkeysRemoved > 0 && {
+          kind: 'paragraph',
+          text: `We also removed ${counted(passkeysRemoved, 'passkey')}. You can add a new one under Account, Passkeys.`,
+        },
+        { kind: 'notice', text: 'If you didn’t make this change, reply to this e-mail right away.' },
+      ],
+    }),
 };
 
 export async function askForPasswordReset(services: Services, email: string, network: string): Promise<void> {

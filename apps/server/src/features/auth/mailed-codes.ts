@@ -3,7 +3,6 @@ import { addMinutes, MAILED_CODE } from '@luggage/core';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { invalid, type Refusal } from '../../errors';
 import type { Services } from '../../services';
-import { layOut } from '../../mail/layout';
 import { queueMail, type MailKind } from '../../mail/outbox';
 import { fingerprint } from './rate-limits';
 import { mailedCodes, type MailedCodeRow } from './tables';
@@ -48,7 +47,7 @@ export const codeMail: MailKind<{ codeId: string }> = {
     const [row] = await services.db.orm.select().from(mailedCodes).where(eq(mailedCodes.id, data.codeId));
     if (!row) return null;
     const { title, use, otherwise } = WORDS[row.purpose];
-    return layOut({
+    return {
       subject: title,
       title,
       blocks: [
@@ -59,7 +58,7 @@ export const codeMail: MailKind<{ codeId: string }> = {
           text: `We will never ask you for this code. If you didn’t request it, ignore this e-mail: ${otherwise}.`,
         },
       ],
-    });
+    };
   },
 };
 

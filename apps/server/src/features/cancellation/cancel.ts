@@ -1,34 +1,18 @@
-import { isActiveTrip, isUnscanned, tripStatusOf } from '@luggage/core';
+import { isActiveTrip, isUnscanned } from '@luggage/core';
 import { eq } from 'drizzle-orm';
 import { Raced, runAttempt, type AttemptAnswer, type Opening } from '../../checkout/attempts';
-import {
-  referenceFor,
-  repeatUntilAnswered,
-  settle,
-  type Attempt,
-  type Procedure,
-} from '../../checkout/procedure';
-import {
-  dropReversal,
-  pendingReversals,
-  queueReversals,
-  tryReversals,
-  type PlannedUndo,
-} from '../../checkout/reversals';
-import { conflict, type Refusal } from '../../errors';
+import { referenceFor, repeatUntilAnswered, settle, type Procedure } from '../../checkout/procedure';
+import { tryReversals } from '../../checkout/reversals';
+import { conflict, Refusal } from '../../errors';
 import { newId } from '../../ids';
-import { queueMail } from '../../mail/outbox';
 import { carrierUnavailable } from '../../ports/guard';
 import { UNKNOWN } from '../../ports/outcome';
 import type { Services } from '../../services';
-import { addStaffTask, closeStaffTask } from '../../staff-queue/tasks';
-import { contentsOf, giveUpPickup, updatePickup } from '../collection/pickups';
-import { returnPromoUse } from '../promos/promos';
+import { endOfShipDay } from '../schedules/timing';
 import { askCarrier } from '../tracking/ask-carrier';
 import { agreementOf, costOf } from '../trips/agreement';
-import { refundExcess, subjectOf } from '../trips/money';
+import { lockLegs } from '../trips/legs';
 import {
-  currentPickup,
   liveParcels,
   lockTrip,
   ownedTrip,
@@ -37,14 +21,11 @@ import {
   type StoredTrip,
 } from '../trips/queries';
 import { labels, parcels } from '../trips/tables';
-import { cancellationMail } from './cancellation-email';
+import type { CancelCause } from './cancellation-email';
+import { recordCancellation, type Cancelling, type CancelPlan } from './record';
+import { cancelSchedule } from './scheduled';
 
-/** The trip when the attempt opened, which tells what this attempt has voided since. */
-interface CancelPlan {
-  parcelIds: string[];
-  costCents: number;
-}
-type Cancelling = Attempt<CancelPlan>;
+const CANNOT_BE_CANCELLED = ['already_scanned', 'cancel_refused', 'partly_cancelled'];
 
 /** Returns the carrier's reason if it will never void this label. */
 async function voidLabel(
@@ -75,59 +56,6 @@ async function voidLabel(
   return null;
 }
 
-/** The pickup goes with its last bag. Until then, the carrier is told which bags are left on it. */
-async function adjustPickup(services: Services, trip: StoredTrip): Promise<PlannedUndo[]> {
-  const pickup = currentPickup(trip);
-  if (!pickup?.handle) return [];
-  // An older list of bags must not reach the carrier after this one.
-  for (const id of await pendingReversals(services, subjectOf(trip), ['pickup_bags', 'pickup_update']))
-    await dropReversal(services, id);
-  const parcelIds = liveParcels(trip).flatMap(({ id }) => (pickup.parcelIds.includes(id) ? id : []));
-  if (parcelIds.length === 0) return giveUpPickup(services, trip);
-  if (pickup.state !== 'booked' || pickup.outcome) return [];
-  await updatePickup(services, pickup.id, { parcelIds });
-  return [
-    { kind: 'pickup_bags', handle: pickup.handle, contents: contentsOf(trip, { ...pickup, parcelIds }) },
-  ];
-}
-
-/** Refunds what was voided: everything, or those parcels' shares if the carrier kept the rest. */
-async function recordCancellation(
-  services: Services,
-  { subjectId, plan }: Cancelling,
-  stoppedBy: Refusal | null,
-): Promise<string[]> {
-  const trip = await lockTrip(services, subjectId);
-  const live = liveParcels(trip);
-  const whole = live.length === 0;
-  await updateTrip(services, trip.id, {
-    activity: null,
-    failure: stoppedBy?.problem ?? null,
-    status: tripStatusOf(live.map(({ status }) => status)),
-    ...(whole && { nextPollAt: null, remindAt: null, handoverCheckAt: null }),
-  });
-  const voided = trip.parcels.filter(({ id, status }) => status === 'voided' && plan.parcelIds.includes(id));
-  if (voided.length === 0) return [];
-
-  const subject = subjectOf(trip);
-  if (whole) {
-    await returnPromoUse(services, trip.promoCode);
-    await closeStaffTask(services, trip.id);
-  } else {
-    const reason = `Cancelling left ${live.length} of ${plan.parcelIds.length} labels live. ${stoppedBy?.message}`;
-    await addStaffTask(services, { ...subject, kind: 'partial_cancel', sourceId: trip.id, reason });
-  }
-  const data = {
-    refundCents: plan.costCents - costOf(agreementOf(trip)),
-    voidedPositions: voided.map(({ position }) => position),
-  };
-  await queueMail(services, cancellationMail, { userId: trip.userId, subjectId, data });
-  return [
-    ...(await refundExcess(services, trip, 'cancellation')),
-    ...(await queueReversals(services, subject, await adjustPickup(services, trip))),
-  ];
-}
-
 /** One label at a time, so that a bag scanned meanwhile stops it while nothing has changed. After that, all are tried. */
 export const cancellation: Procedure<CancelPlan> = {
   name: 'cancel-trip',
@@ -149,10 +77,10 @@ export const cancellation: Procedure<CancelPlan> = {
       ? ['partly_cancelled', 'The other labels are void, and their share is being refunded.']
       : ['cancel_refused', 'Nothing has changed.'];
     const stoppedBy = kept.length > 0 ? conflict(code, [...kept, rest].join(' ')) : null;
-    await tryReversals(
-      services,
-      await settle(services, attempt, stoppedBy, () => recordCancellation(services, attempt, stoppedBy)),
+    const queued = await settle(services, attempt, stoppedBy, async () =>
+      recordCancellation(services, (await lockLegs(services, trip)).trip, attempt, stoppedBy),
     );
+    await tryReversals(services, queued);
   },
 };
 
@@ -171,14 +99,43 @@ function refuseIfScanned(trip: StoredTrip): void {
   );
 }
 
+/**
+ * When the server gives up on a trip, its return goes too. That goes first, so that it cannot book itself in between,
+ * and so that a crash leaves the outbound due again. Only a return that is travelling stays.
+ */
+async function cancelReturnFirst(services: Services, trip: StoredTrip, cause: CancelCause): Promise<void> {
+  if (!trip.returnTripId || (cause !== 'never_booked' && cause !== 'never_scanned')) return;
+  if (trip.activity) throw new Raced();
+  await cancelTrip(services, trip.userId, trip.returnTripId, 'outbound_cancelled').catch((error: unknown) => {
+    if (!(error instanceof Refusal && CANNOT_BE_CANCELLED.includes(error.code))) throw error;
+  });
+}
+
+function cancelUnbooked(services: Services, read: StoredTrip, cause: CancelCause): Promise<null> {
+  return services.db.transaction(async () => {
+    const { trip } = await lockLegs(services, read);
+    if (trip.status !== 'scheduled' || trip.activity) throw new Raced();
+    if (cause !== 'never_booked' || endOfShipDay(trip) <= services.clock.now())
+      await cancelSchedule(services, trip, cause);
+    return null;
+  });
+}
+
 async function prepareCancellation(
   services: Services,
   userId: string,
   tripId: string,
+  cause: CancelCause,
 ): Promise<Opening<CancelPlan> | null> {
   const notBooked = conflict('not_booked', 'This trip isn’t booked, so there is nothing to cancel');
   const stored = await ownedTrip(services, userId, tripId, notBooked);
   if (stored.status === 'cancelled') return null;
+  if (stored.status === 'scheduled') {
+    await cancelReturnFirst(services, stored, cause);
+    return cancelUnbooked(services, stored, cause);
+  }
+  // It was paid for in its last moment.
+  if (cause === 'never_booked') return null;
   refuseIfScanned(stored);
   // Stored tracking can be two hours old, so the carrier decides.
   const answered = await askCarrier(services, [tripId]);
@@ -186,9 +143,10 @@ async function prepareCancellation(
   if (trip.activity || trip.status === 'cancelled') throw new Raced();
   refuseIfScanned(trip);
   if (!answered.has(tripId)) throw carrierUnavailable();
+  await cancelReturnFirst(services, trip, cause);
   return {
     subjectId: tripId,
-    plan: { parcelIds: liveParcels(trip).map(({ id }) => id), costCents: costOf(agreementOf(trip)) },
+    plan: { parcelIds: liveParcels(trip).map(({ id }) => id), costCents: costOf(agreementOf(trip)), cause },
     async claim() {
       const now = await lockTrip(services, tripId);
       if (
@@ -204,8 +162,14 @@ async function prepareCancellation(
 }
 
 /** Needs no key from the caller: a second request follows the first, or finds the trip cancelled. */
-export function cancelTrip(services: Services, userId: string, tripId: string): Promise<AttemptAnswer> {
-  const prepare = (): Promise<Opening<CancelPlan> | null> => prepareCancellation(services, userId, tripId);
+export function cancelTrip(
+  services: Services,
+  userId: string,
+  tripId: string,
+  cause: CancelCause = 'traveller',
+): Promise<AttemptAnswer> {
+  const prepare = (): Promise<Opening<CancelPlan> | null> =>
+    prepareCancellation(services, userId, tripId, cause);
   return runAttempt(services, {
     procedure: cancellation,
     userId,

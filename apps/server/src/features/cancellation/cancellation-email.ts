@@ -1,11 +1,23 @@
 import { counted, formatCents, formatTown, type Refund, type Trip } from '@luggage/core';
 import { standInNotice } from '../../mail/blocks';
-import { layOut, type Email } from '../../mail/layout';
+import type { Email } from '../../mail/blocks';
 import type { MailKind } from '../../mail/outbox';
 import { trackingNumbers } from '../trips/email-blocks';
 import { getTrip } from '../trips/view';
 
+/** The last three are the server's own: nothing was scanned, the ship day passed unbooked, or the outbound trip went. */
+export type CancelCause = 'traveller' | 'staff' | 'never_scanned' | 'never_booked' | 'outbound_cancelled';
+
+export const CAUSE_TEXTS: Record<CancelCause, string> = {
+  traveller: '',
+  staff: 'Our staff have cancelled this trip. ',
+  never_scanned: 'The carrier never received these bags, so we have cancelled the trip. ',
+  never_booked: 'Its ship day passed before it could be booked. ',
+  outbound_cancelled: 'We cancelled its outbound trip, so this return is cancelled too. ',
+};
+
 export interface Cancellation {
+  cause: CancelCause;
   refundCents: number;
   /** Fewer than all when the carrier would not void the rest. */
   voidedPositions: number[];
@@ -27,14 +39,14 @@ function pickupText({ collection, pickupCancelPending }: Trip): string {
 }
 
 /** For a cancelled trip, and for one where the carrier would void only some labels. */
-export function cancellationEmail(trip: Trip, { refundCents, voidedPositions }: Cancellation): Email {
+export function cancellationEmail(trip: Trip, { cause, refundCents, voidedPositions }: Cancellation): Email {
   const voided = trip.parcels.filter((parcel) => voidedPositions.includes(parcel.position));
   const kept = trip.parcels.filter((parcel) => parcel.status !== 'voided');
   const partly = kept.length > 0;
   const route = `from ${formatTown(trip.from)} to ${formatTown(trip.to)}`;
   const opening = partly
     ? `We cancelled ${voided.length} of your ${counted(trip.parcels.length, 'bag')} ${route}. The carrier would not cancel the rest, so our staff are looking into it. You can try again in the app.`
-    : `Your ${counted(voided.length, 'bag')} ${route} will not be shipped.${pickupText(trip)}`;
+    : `${CAUSE_TEXTS[cause]}Your ${counted(voided.length, 'bag')} ${route} will not be shipped.${pickupText(trip)}`;
   return {
     subject: `Trip ${trip.reference} is ${partly ? 'partly ' : ''}cancelled`,
     title: partly ? 'Part of your trip is cancelled' : 'Your trip is cancelled',
@@ -59,6 +71,6 @@ export const cancellationMail: MailKind<Cancellation> = {
   name: 'cancellation',
   subjectKind: 'trip',
   async compose(services, { userId, subjectId, data }) {
-    return layOut(cancellationEmail(await getTrip(services, userId, subjectId), data));
+    return cancellationEmail(await getTrip(services, userId, subjectId), data);
   },
 };

@@ -4,12 +4,13 @@ import type { Feature } from '../feature';
 import { answerWithTrip } from '../trips/answer';
 import { cancellation, cancelTrip } from './cancel';
 import { cancellationMail } from './cancellation-email';
+import { scheduleCancelledMail } from './scheduled';
 
 export const cancellationFeature: Feature = {
   endpoints: implement(cancellationRoutes, {
     cancelTrip: (services, call) =>
       answerWithTrip(services, call, cancelTrip(services, call.user.id, call.params.id)),
   }),
-  mails: [cancellationMail],
+  mails: [cancellationMail, scheduleCancelledMail],
   procedures: [cancellation],
 };

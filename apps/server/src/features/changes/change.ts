@@ -4,6 +4,7 @@ import { Raced, runAttempt, stillWorking, type AttemptAnswer, type Opening } fro
 import { chargeOf } from '../../checkout/charge';
 import { referenceFor, type Procedure } from '../../checkout/procedure';
 import { pendingReversals } from '../../checkout/reversals';
+import { NO_SHIPPING } from '../../checkout/steps';
 import { conflict, invalid } from '../../errors';
 import { carrierUnavailable } from '../../ports/guard';
 import type { Services } from '../../services';
@@ -11,17 +12,11 @@ import { lockAddress } from '../addresses/addresses';
 import { contentsOf, pickupRequestsOf } from '../collection/pickups';
 import { labelRequestsOf } from '../labels/requests';
 import { askCarrier } from '../tracking/ask-carrier';
+import { checkLegOrder, lockLegs, requireIdleOtherLeg } from '../trips/legs';
 import { subjectOf } from '../trips/money';
-import {
-  currentPickup,
-  liveParcels,
-  lockTrip,
-  ownedTrip,
-  updateTrip,
-  type StoredTrip,
-} from '../trips/queries';
+import { currentPickup, liveParcels, ownedTrip, updateTrip, type StoredTrip } from '../trips/queries';
 import { changeSentences, changesNothing, previewOf } from './describe';
-import { planChange, refuseUnlessChangeable, type Change } from './plan';
+import { datesToCheck, planChange, refuseUnlessChangeable, type Change } from './plan';
 import type { ChangePlan } from './record';
 
 function changeable(services: Services, userId: string, tripId: string): Promise<StoredTrip> {
@@ -69,7 +64,19 @@ function planOf(
   { paymentMethodRef }: ChangeConfirmation,
   collectionOnly: boolean,
 ): ChangePlan {
-  const { after, differenceCents, waitingIds, moved, pickup } = change;
+  const { after, differenceCents, waitingIds, moved, pickup, booksOn } = change;
+  const isPlain = collectionOnly && change.newLabelIds.length === 0 && differenceCents <= 0;
+  const sentences = isPlain ? null : changeSentences(change);
+  const detail = {
+    after,
+    waitingIds,
+    moved,
+    pickup,
+    booksOn,
+    sentences,
+    standing: standingOf(trip, collectionOnly),
+  };
+  if (booksOn) return { charge: null, ...NO_SHIPPING, detail };
   if (differenceCents > 0 && !paymentMethodRef)
     throw invalid({ paymentMethodRef: 'Choose how to pay the difference' });
   const numbers = after.parcels.flatMap(({ id, position }) =>
@@ -100,7 +107,6 @@ function planOf(
         }
       : [],
   );
-  const isPlain = collectionOnly && labels.length === 0 && differenceCents <= 0;
   return {
     charge: chargeOf(attemptId, paymentMethodRef ?? '', [
       { subjectId: trip.id, amountCents: differenceCents, reason: 'change' },
@@ -108,14 +114,7 @@ function planOf(
     labels,
     pickups: pickup === 'booked' ? visits : [],
     pickupUpdates: updates,
-    detail: {
-      after,
-      waitingIds,
-      moved,
-      pickup,
-      sentences: isPlain ? null : changeSentences(change),
-      standing: standingOf(trip, collectionOnly),
-    },
+    detail,
   };
 }
 
@@ -151,13 +150,18 @@ async function prepare(
     async claim() {
       for (const { id, version } of change.copied)
         if ((await lockAddress(services, userId, id)).version !== version) throw new Raced();
-      const now = await lockTrip(services, tripId);
+      const { trip: now, other } = await lockLegs(services, trip);
       const isUnchanged =
         now.revision === trip.revision &&
         now.status === trip.status &&
         isDeepStrictEqual(now.price, trip.price);
       if (now.activity || !isUnchanged || liveParcels(now).length !== change.before.parcels.length)
         throw new Raced();
+      const dates = datesToCheck(trip, change);
+      if (dates) {
+        await requireIdleOtherLeg(services, now, other);
+        await checkLegOrder(services, now, dates);
+      }
       // An earlier list of bags that is still on its way to the carrier would overwrite this one.
       if (
         change.pickup === 'updated' &&

@@ -1,5 +1,5 @@
 import { bagTitle, counted, formatDelivery, formatTown, type Trip } from '@luggage/core';
-import { layOut, type Email } from '../../mail/layout';
+import type { Email } from '../../mail/blocks';
 import type { MailKind } from '../../mail/outbox';
 import { collectionFacts } from '../labels/collection-facts';
 import { labelsAttachment } from '../labels/label-files';
@@ -59,7 +59,7 @@ export const changeMail: MailKind<ChangeReport> = {
     const printed = await labelsAttachment(services, trip, data.labelIds);
     const entry = trip.status === 'labeled' ? await pickupCalendarEntry(trip) : null;
     const attachments = [printed?.attachment, entry].flatMap((attachment) => attachment ?? []);
-    return { ...layOut(changeEmail(trip, data, printed?.positions ?? [])), attachments };
+    return { ...changeEmail(trip, data, printed?.positions ?? []), attachments };
   },
 };
 
@@ -70,7 +70,7 @@ export const oldLabelUsedMail: MailKind<{ position: number }> = {
     const trip = await getTrip(services, userId, subjectId);
     const parcel = trip.parcels.find(({ position }) => position === data.position);
     if (!parcel) return null;
-    return layOut({
+    return {
       subject: `A bag left under its old label (trip ${trip.reference})`,
       title: 'A bag left under its old label',
       blocks: [
@@ -84,6 +84,6 @@ export const oldLabelUsedMail: MailKind<{ position: number }> = {
           text: 'If you printed a new label for this bag, destroy it. Reply to this e-mail if the bag is going to the wrong place.',
         },
       ],
-    });
+    };
   },
 };

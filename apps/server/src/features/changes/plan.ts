@@ -1,6 +1,7 @@
 // What a change costs, and what the carrier must do for it.
 import { isDeepStrictEqual } from 'node:util';
 import {
+  booksOnFor,
   daysBetween,
   isActiveTrip,
   isUnscanned,
@@ -12,6 +13,7 @@ import { conflict, invalid, type Refusal } from '../../errors';
 import type { Services } from '../../services';
 import type { AddressRow } from '../addresses/tables';
 import { agreementOf, bagOf, costOf, type Agreement } from '../trips/agreement';
+import { checkLegOrder, type Dates } from '../trips/legs';
 import { currentPickup, liveParcels, type StoredTrip } from '../trips/queries';
 import { priceEachService } from './price';
 import { isSameAddress, isSameTime, wantedTrip, type Wanted } from './wanted';
@@ -35,6 +37,8 @@ export interface Change {
   /** The bags are to be handed over at another time, or in another way. */
   moved: boolean;
   copied: AddressRow[];
+  /** Set for a scheduled trip, which stays one. */
+  booksOn: string | null;
 }
 
 function tooLate(trip: StoredTrip): Refusal {
@@ -82,6 +86,31 @@ function pickupChangeOf(
   return sameBags && isDeepStrictEqual(after.collection, before.collection) ? 'kept' : 'updated';
 }
 
+/** A day that is on sale is booked only by a tap on Pay, unless the trip is about to book itself for it anyway. */
+function booksOnAfter(trip: StoredTrip, { collection, options }: Wanted): string | null {
+  if (trip.status !== 'scheduled') return null;
+  const shipDate = shipDateOf(collection);
+  const booksOn =
+    booksOnFor(shipDate, options) ?? (shipDate === trip.shipDate && !trip.failure ? trip.booksOn : null);
+  if (booksOn) return booksOn;
+  throw conflict(
+    'payment_needed',
+    'Labels for that day are on sale already, so it needs a new quote and Pay. The schedule is as it was',
+  );
+}
+
+/** The dates that the other leg of a round trip must still fit. `null` if they cannot have got in its way. */
+export function datesToCheck(
+  { returnOf }: StoredTrip,
+  { before, after }: Pick<Change, 'before' | 'after'>,
+): Dates | null {
+  const shipDate = shipDateOf(after.collection);
+  const isTighter = returnOf
+    ? shipDate !== shipDateOf(before.collection)
+    : after.estDeliveryDate > before.estDeliveryDate;
+  return isTighter ? { shipDate, estDeliveryDate: after.estDeliveryDate } : null;
+}
+
 export async function planChange(services: Services, trip: StoredTrip, input: ChangeInput): Promise<Change> {
   refuseUnlessChangeable(trip);
   const before = agreementOf(trip);
@@ -117,6 +146,9 @@ export async function planChange(services: Services, trip: StoredTrip, input: Ch
       'That speed isn’t offered for these bags on that day. Choose another',
     );
 
+  const dates = datesToCheck(trip, { before, after });
+  if (dates) await checkLegOrder(services, trip, dates);
+
   const hasLapsed = (id: string): boolean =>
     moved &&
     daysBetween(stored(id)?.label?.shipDate ?? labelDate, labelDate) >
@@ -134,5 +166,6 @@ export async function planChange(services: Services, trip: StoredTrip, input: Ch
     moved,
     pickup: pickupChangeOf(trip, before, after, { moved, waitingIds, newLabelIds }),
     copied: wanted.copied,
+    booksOn: booksOnAfter(trip, wanted),
   };
 }

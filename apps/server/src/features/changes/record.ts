@@ -10,8 +10,10 @@ import type { Services } from '../../services';
 import { rememberPickupHabits } from '../addresses/addresses';
 import { collectionChangedMail } from '../collection/mails';
 import { collectionAlarms, giveUpPickup, updatePickup } from '../collection/pickups';
+import { planMail } from '../schedules/mails';
+import { scheduleColumns } from '../schedules/timing';
 import { trackingEvents } from '../tracking/tables';
-import { agreementOf, costOf, pricedParcelOf } from '../trips/agreement';
+import { agreementOf, costOf, pricedParcelOf, type Agreement } from '../trips/agreement';
 import { refundExcess, subjectOf } from '../trips/money';
 import {
   currentPickup,
@@ -24,10 +26,12 @@ import {
 import {
   insertLabels,
   insertParcels,
+  insertParcelsAndPickup,
   insertPickups,
   labelRowsOf,
   parcelRowOf,
   pickupRowsOf,
+  replaceAgreement,
   tripColumnsOf,
 } from '../trips/store';
 import { parcels, type LabelRow } from '../trips/tables';
@@ -35,7 +39,7 @@ import { changeMail } from './emails';
 import { giveUpLabels } from './old-labels';
 import type { Change } from './plan';
 
-export interface ChangeDetail extends Pick<Change, 'after' | 'waitingIds' | 'pickup' | 'moved'> {
+export interface ChangeDetail extends Pick<Change, 'after' | 'waitingIds' | 'pickup' | 'moved' | 'booksOn'> {
   /** What changes, for the e-mail. `null` if it is only the collection, at no charge. */
   sentences: string[] | null;
   /** Where a failure leaves the traveller. */
@@ -114,9 +118,24 @@ async function storePickup(
   return [];
 }
 
+/** Its new total becomes the agreed one. */
+async function changeSchedule(
+  services: Services,
+  trip: StoredTrip,
+  after: Agreement,
+  booksOn: string,
+): Promise<void> {
+  const { id, userId, schedule } = trip;
+  const plan = { booksOn, timeZone: after.timeZone, paymentMethodRef: schedule?.paymentMethodRef ?? '' };
+  await replaceAgreement(services, trip, after, scheduleColumns(plan, services.clock.now()));
+  await insertParcelsAndPickup(services, id, after);
+  await queueMail(services, planMail, { userId, subjectId: id, data: { changed: true } });
+}
+
 const succeed: Purchase<ChangeDetail>['succeed'] = async (services, { subjectId, userId, plan }, bought) => {
-  const { after, moved, waitingIds, sentences } = plan.detail;
+  const { after, moved, waitingIds, sentences, booksOn } = plan.detail;
   const before = await lockTrip(services, subjectId);
+  if (booksOn) return changeSchedule(services, before, after, booksOn);
   const labels = labelRowsOf(after, plan, bought);
   const keepsItsLabel = (id: string): boolean =>
     after.parcels.some((parcel) => parcel.id === id) && !labels.some(({ parcelId }) => parcelId === id);

@@ -9,7 +9,7 @@ import {
   type Trip,
 } from '@luggage/core';
 import { standInNotice } from '../../mail/blocks';
-import { layOut, type Email } from '../../mail/layout';
+import type { Email } from '../../mail/blocks';
 import type { MailKind } from '../../mail/outbox';
 import { collectionFacts } from '../labels/collection-facts';
 import { pickupCalendarEntry } from '../labels/pickup-calendar';
@@ -36,10 +36,8 @@ function collectionMail<Data extends { revision: number }>(
       const { blocks, ...email } = write(trip, data);
       const entry = withCalendar ? await pickupCalendarEntry(trip) : null;
       return {
-        ...layOut({
-          ...email,
-          blocks: [...blocks, trip.carrierNotice !== null && { kind: 'notice', text: trip.carrierNotice }],
-        }),
+        ...email,
+        blocks: [...blocks, trip.carrierNotice !== null && { kind: 'notice', text: trip.carrierNotice }],
         attachments: entry ? [entry] : [],
       };
     },

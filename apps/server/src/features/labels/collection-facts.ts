@@ -7,7 +7,7 @@ import {
   type Trip,
 } from '@luggage/core';
 import { townLine } from '../../printing/address-lines';
-import type { Block } from '../../mail/layout';
+import type { Block } from '../../mail/blocks';
 import { stacked } from '../trips/email-blocks';
 
 type Facts = Extract<Block, { kind: 'facts' }>['rows'];

@@ -7,7 +7,7 @@ import {
   type PostalAddress,
   type Trip,
 } from '@luggage/core';
-import type { Email } from '../../mail/layout';
+import type { Email } from '../../mail/blocks';
 import { holdForLine, streetLines, townLine } from '../../printing/address-lines';
 import { receiptBlocks, stacked, trackingNumbers } from '../trips/email-blocks';
 import { collectionFacts } from './collection-facts';

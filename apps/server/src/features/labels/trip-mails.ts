@@ -1,5 +1,4 @@
 import { TryAgain } from '../../jobs/jobs';
-import { layOut } from '../../mail/layout';
 import type { MailKind } from '../../mail/outbox';
 import { getTrip } from '../trips/view';
 import { labelsAttachment } from './label-files';
@@ -15,6 +14,6 @@ export const labelsMail: MailKind<null> = {
     const pdf = (await labelsAttachment(services, trip))?.attachment;
     if (!pdf) return null;
     const calendarEntry = await pickupCalendarEntry(trip);
-    return { ...layOut(labelsEmail(trip)), attachments: calendarEntry ? [pdf, calendarEntry] : [pdf] };
+    return { ...labelsEmail(trip), attachments: calendarEntry ? [pdf, calendarEntry] : [pdf] };
   },
 };

@@ -2,9 +2,10 @@ import type { MadeCredential, UsedCredential } from '@luggage/core';
 import { and, eq, isNull } from 'drizzle-orm';
 import { Refusal } from '../../errors';
 import type { Services } from '../../services';
+import { ownOrigin } from '../../settings';
 import { users } from '../../users/tables';
 import { getUser } from '../../users/users';
-import { challengeOf, issueCode, ownOrigin, renewChallenge } from './handoffs';
+import { challengeOf, issueCode, renewChallenge } from './handoffs';
 import { passkeys, type HandoffRow } from './tables';
 
 /** In order: Android also says Linux, and an iPhone also says Mac. */

@@ -9,7 +9,7 @@ import {
 import { and, eq, gt, isNull, lt, type SQL } from 'drizzle-orm';
 import { invalid, Refusal } from '../../errors';
 import type { Services } from '../../services';
-import type { Settings } from '../../settings';
+import { ownOrigin, type Settings } from '../../settings';
 import { passkeyHandoffs as handoffs, type HandoffRow, type NewPasskey } from './tables';
 
 const WINDOW_MINUTES = 10;
@@ -17,10 +17,6 @@ const CODE_MINUTES = 2;
 const EXPO_GO_RETURN = new RegExp(`^exps?://[\\w.:-]+/--/${PASSKEY_RETURN_PATH}$`);
 
 const digest = (text: string): string => hash('sha256', text, 'base64url');
-
-export function ownOrigin({ publicUrl, port }: Settings): string {
-  return publicUrl ?? `http://localhost:${port}`;
-}
 
 export function isOwnReturn(settings: Settings, address: string): boolean {
   if (address === PASSKEY_APP_RETURN || address === `${ownOrigin(settings)}/${PASSKEY_RETURN_PATH}`)

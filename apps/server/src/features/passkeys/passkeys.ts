@@ -8,7 +8,6 @@ import { requirePassword } from '../auth/passwords';
 import { spend, type RateLimit } from '../auth/rate-limits';
 import { beginSignIn, type Tokens } from '../../users/sign-ins';
 import { getUser, lockUser } from '../../users/users';
-import { layOut } from '../../mail/layout';
 import { queueMail, type MailKind } from '../../mail/outbox';
 import { handoffEnded, openHandoff, redeemCode } from './handoffs';
 import { passkeyHandoffs, passkeys, type PasskeyRow } from './tables';
@@ -20,19 +19,17 @@ export const passkeyAddedMail: MailKind<{ name: string }> = {
   name: 'passkey added',
   subjectKind: 'account',
   compose: (_services, { data }) =>
-    Promise.resolve(
-      layOut({
-        subject: 'A passkey was added to your account',
-        title: 'You have a new passkey',
-        blocks: [
-          { kind: 'paragraph', text: `“${data.name}” can now sign in to your Luggage Shipping account.` },
-          {
-            kind: 'notice',
-            text: 'If you didn’t add it, reset your password. That removes every passkey and signs out every other device.',
-          },
-        ],
-      }),
-    ),
+    Promise.resolve({
+      subject: 'A passkey was added to your account',
+      title: 'You have a new passkey',
+      blocks: [
+        { kind: 'paragraph', text: `“${data.name}” can now sign in to your Luggage Shipping account.` },
+        {
+          kind: 'notice',
+          text: 'If you didn’t add it, reset your password. That removes every passkey and signs out every other device.',
+        },
+      ],
+    }),
 };
 
 function toPasskey({ id, name, createdAt, lastUsedAt }: PasskeyRow): Passkey {

@@ -1,4 +1,12 @@
-import { addMinutes, isSamePlace, LIMITS, recommend, type QuotedTrip, type QuoteInput } from '@luggage/core';
+import {
+  addMinutes,
+  isSamePlace,
+  LIMITS,
+  recommend,
+  shipDateOf,
+  type QuotedTrip,
+  type QuoteInput,
+} from '@luggage/core';
 import { eq, sql } from 'drizzle-orm';
 import { batched } from '../../db/batched';
 import { statement, type Given } from '../../db/statement';
@@ -8,9 +16,10 @@ import { writtenOnce } from '../../json';
 import type { Services } from '../../services';
 import { addresses } from '../addresses/tables';
 import { taxRates } from '../taxes/tables';
-import { insertDraft, nextRevision, storeRequote } from '../trips/draft-store';
+import { beginRequote, storeQuotes, tripBehind } from '../trips/draft-store';
 import { checkDraftLimit } from './drafts';
 import { measureBags } from './measure-bags';
+import { checkOutbound } from './outbound';
 import { priceTrip } from './price-trip';
 
 const findAddresses = statement((orm, given: Given<{ ids: string[] }>) =>
@@ -43,9 +52,14 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
     throw invalid({ toAddressId: 'From and To must be different addresses' });
   const bags = await measureBags(services, input.parcels);
 
-  const id = input.tripId ?? newId();
   if (!input.tripId) await checkDraftLimit(services, userId);
-  const revision = input.tripId ? await nextRevision(services, userId, id) : 1;
+  const target = input.tripId
+    ? await beginRequote(services, userId, input.tripId)
+    : { id: newId(), revision: 1, reference: null, isNew: true };
+  const { id, revision, reference, isNew } = target;
+  // A scheduled trip keeps its place in a round trip.
+  const { returnOf = null } = (await tripBehind(services, { id, userId, reference })) ?? input;
+  if (returnOf) await checkOutbound(services, userId, { id, returnOf, shipDate: shipDateOf(input) });
 
   const taxRatePpm = from.taxRatePpm ?? 0;
   const { prices, collection, options, ...details } = await priceTrip(
@@ -76,6 +90,9 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
     id,
     userId,
     revision,
+    reference,
+    isNew,
+    returnOf,
     fromAddressId,
     toAddressId,
     fromVersion: from.version,
@@ -90,6 +107,6 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
     quotedAt,
     createdAt: quotedAt,
   };
-  await (input.tripId ? storeRequote : insertDraft)(db, row);
+  await storeQuotes(db, row);
   return answer;
 }

@@ -22,7 +22,7 @@ async function recordCancellation(
   if (!order) return [];
   if (order.activity) throw stillWorking();
   await moveOrder(services, order, 'cancel');
-  if (standing.length === 1) await returnPromoUse(services, order.promoCode);
+  if (standing.length === 1) await returnPromoUse(services, userId, order.promoCode);
   await queueMail(services, orderCancelledMail, { userId, subjectId: id, data: null });
   const amountCents = netPaidCents(await entriesOf(services, [id]));
   return queueRefund(

@@ -9,7 +9,7 @@ import {
   type Order,
 } from '@luggage/core';
 import { standInNotice } from '../../mail/blocks';
-import type { Block, Email } from '../../mail/layout';
+import type { Block, Email } from '../../mail/blocks';
 
 function paragraph(text: string): Block {
   return { kind: 'paragraph', text };

@@ -1,5 +1,5 @@
 import { isCancelledOrder, type Order } from '@luggage/core';
-import { layOut, type Email } from '../../mail/layout';
+import type { Email } from '../../mail/blocks';
 import type { MailKind } from '../../mail/outbox';
 import {
   balanceNoticeEmail,
@@ -16,7 +16,7 @@ function orderMail(name: string, write: (order: Order) => Email | null): MailKin
     subjectKind: 'order',
     async compose(services, { userId, subjectId }) {
       const email = write(await getOrder(services, userId, subjectId));
-      return email && layOut(email);
+      return email && email;
     },
   };
 }
@@ -24,8 +24,7 @@ function orderMail(name: string, write: (order: Order) => Email | null): MailKin
 export const receiptMail: MailKind<null> = {
   name: 'order-receipt',
   subjectKind: 'order',
-  compose: async (services, { subjectId }) =>
-    layOut(receiptEmail(await ordersOfCheckout(services, subjectId))),
+  compose: async (services, { subjectId }) => receiptEmail(await ordersOfCheckout(services, subjectId)),
 };
 
 /** A notice that was held up never asks for money on an order that has been cancelled since. */

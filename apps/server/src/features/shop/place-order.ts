@@ -26,13 +26,13 @@ export const shopPurchase = purchaseProcedure<null>({
     await queueMail(services, receiptMail, { userId, subjectId, data: null });
   },
 
-  async fail(services, { subjectId }) {
+  async fail(services, { subjectId, userId }) {
     const [order] = await services.db.orm
       .update(orders)
       .set({ activity: null, shipTo: null })
       .where(eq(orders.checkoutId, subjectId))
       .returning({ promoCode: orders.promoCode });
-    await returnPromoUse(services, order?.promoCode ?? null);
+    await returnPromoUse(services, userId, order?.promoCode ?? null);
   },
 });
 
@@ -44,7 +44,7 @@ async function prepareCheckout(
 ): Promise<Opening<PurchasePlan<null>>> {
   const { shipToAddressId, promoCode, expectedLaterCents } = input;
   const { postal: shipTo } = await ownedAddress(services, userId, shipToAddressId);
-  const price = await priceOf(services, input, shipTo);
+  const price = await priceOf(services, userId, input, shipTo);
   checkExpectedTotal(price.dueNowCents, input.expectedTotalCents);
   if (expectedLaterCents !== undefined && expectedLaterCents !== price.dueLaterCents) {
     const change = `${formatCents(price.dueLaterCents)}, not ${formatCents(expectedLaterCents)}`;
@@ -85,7 +85,7 @@ async function prepareCheckout(
         .onConflictDoNothing({ target: orders.reference })
         .returning({ id: orders.id });
       if (inserted.length < rows.length) throw new Raced();
-      await takePromoUse(services, promoCode);
+      await takePromoUse(services, userId, promoCode);
     },
   };
 }

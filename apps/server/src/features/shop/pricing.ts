@@ -42,12 +42,13 @@ async function goodsTaxPpm({ db }: Services, { state }: PostalAddress): Promise<
 
 export async function priceOf(
   services: Services,
+  userId: string,
   { lines, promoCode }: CartInput,
   shipTo: PostalAddress | null,
 ): Promise<CartPrice> {
   const price = priceCart(
     await freezeLines(services, lines),
-    promoCode ? await usablePromo(services, promoCode, 'shop') : null,
+    promoCode ? await usablePromo(services, userId, promoCode, 'shop') : null,
     shipTo ? await goodsTaxPpm(services, shipTo) : 0,
   );
   if (price.subtotalCents > CART_LIMITS.subtotalCents)
@@ -57,5 +58,5 @@ export async function priceOf(
 
 export async function previewOrder(services: Services, userId: string, cart: CartInput): Promise<CartPrice> {
   const address = cart.shipToAddressId ? await ownedAddress(services, userId, cart.shipToAddressId) : null;
-  return priceOf(services, cart, address?.postal ?? null);
+  return priceOf(services, userId, cart, address?.postal ?? null);
 }

@@ -1,6 +1,5 @@
 import type { SupportRequest } from '@luggage/core';
 import { newId } from '../../ids';
-import { layOut } from '../../mail/layout';
 import { queueMail, type MailKind } from '../../mail/outbox';
 import type { Services } from '../../services';
 import { addStaffTask } from '../../staff-queue/tasks';
@@ -20,9 +19,10 @@ export const supportMail: MailKind<SupportMessage> = {
   subjectKind: 'account',
   compose(_services, { data: { name, email, subject, message, references, trip, bag, order } }) {
     const title = subject ?? `Message from ${name}`;
-    const content = layOut({
+    return Promise.resolve({
       subject: references ? `Support: ${references} · ${title}` : `Support: ${title}`,
       title,
+      replyTo: email,
       footer: 'A reply to this e-mail goes to the traveller.',
       blocks: [
         {
@@ -37,7 +37,6 @@ export const supportMail: MailKind<SupportMessage> = {
         { kind: 'paragraph', text: message },
       ],
     });
-    return Promise.resolve({ ...content, replyTo: email });
   },
 };
 

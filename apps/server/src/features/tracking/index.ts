@@ -17,8 +17,12 @@ export const trackingFeature: Feature = {
       return { ...tracking, events };
     },
     async trackTrip(services, { user, params }) {
-      await refreshTracking(services, user.id, params.id);
-      return getTrip(services, user.id, params.id);
+      const { checkFailed } = await refreshTracking(services, user.id, params.id);
+      return { ...(await getTrip(services, user.id, params.id)), checkFailed };
+    },
+    async trackTrips(services, { user }) {
+      const { checkFailed } = await refreshTracking(services, user.id);
+      return { checkFailed };
     },
   }),
   mails: [deliveredMail, exceptionMail],

@@ -1,6 +1,6 @@
 import { bagTitle, counted, formatMoment, formatTown, type Parcel, type Trip } from '@luggage/core';
 import { locateZip } from '@luggage/core/zips';
-import { layOut, type Block } from '../../mail/layout';
+import type { Block } from '../../mail/blocks';
 import type { MailKind } from '../../mail/outbox';
 import { getTrip } from '../trips/view';
 
@@ -20,7 +20,7 @@ export const deliveredMail: MailKind<null> = {
   async compose(services, { userId, subjectId }) {
     const trip = await getTrip(services, userId, subjectId);
     const delivered = trip.parcels.filter((parcel) => parcel.status === 'delivered');
-    return layOut({
+    return {
       subject: `Your luggage was delivered in ${formatTown(trip.to)} (trip ${trip.reference})`,
       title: 'Your luggage has arrived',
       blocks: [
@@ -35,7 +35,7 @@ export const deliveredMail: MailKind<null> = {
           text: 'Coming back the same way? Open this trip in the app and choose “Book the return”.',
         },
       ],
-    });
+    };
   },
 };
 
@@ -45,7 +45,7 @@ export const exceptionMail: MailKind<number[]> = {
   subjectKind: 'trip',
   async compose(services, { userId, subjectId, data: positions }) {
     const trip = await getTrip(services, userId, subjectId);
-    return layOut({
+    return {
       subject: `A delivery problem with your luggage (trip ${trip.reference})`,
       title: 'The carrier reported a problem',
       blocks: [
@@ -63,6 +63,6 @@ export const exceptionMail: MailKind<number[]> = {
           text: 'The app shows each new scan. If nothing moves within a business day, reply to this e-mail.',
         },
       ],
-    });
+    };
   },
 };

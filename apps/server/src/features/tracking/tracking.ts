@@ -1,5 +1,5 @@
 import { addMinutes, LIMITS, type ParcelTracking } from '@luggage/core';
-import { and, eq, gt, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, or } from 'drizzle-orm';
 import { statement, type Given } from '../../db/statement';
 import { notFound } from '../../errors';
 import type { Services } from '../../services';
@@ -16,8 +16,16 @@ const findParcel = statement((orm, given: Given<{ id: string; userId: string }>)
     .where(and(eq(parcels.id, given('id')), eq(trips.userId, given('userId')))),
 );
 
-/** Inside the five minutes it does nothing, and the caller shows what is stored. Returns whether it asked. */
-export async function refreshTracking(services: Services, userId: string, tripId: string): Promise<boolean> {
+/**
+ * For one of the user's active trips, or all. Inside a trip's five minutes it does nothing, and the caller shows what
+ * is stored. A try that the carrier did not answer does not use them up.
+ */
+export async function refreshTracking(
+  services: Services,
+  userId: string,
+  tripId?: string,
+): Promise<{ asked: boolean; checkFailed: boolean }> {
+  const { orm } = services.db;
   const now = services.clock.now();
   const longEnoughAgo = or(
     isNull(trips.refreshedAt),
@@ -25,24 +33,34 @@ export async function refreshTracking(services: Services, userId: string, tripId
     // The clock was set back.
     gt(trips.refreshedAt, addMinutes(now, 1)),
   );
-  const claimed = await services.db.orm
+  const claimed = await orm
     .update(trips)
     .set({ refreshedAt: now })
-    .where(and(eq(trips.id, tripId), eq(trips.userId, userId), isActive, longEnoughAgo))
+    .where(and(tripId ? eq(trips.id, tripId) : undefined, eq(trips.userId, userId), isActive, longEnoughAgo))
     .returning({ id: trips.id });
-  if (claimed.length > 0) await askCarrier(services, [tripId]);
-  return claimed.length > 0;
+  const ids = claimed.map(({ id }) => id);
+  if (ids.length === 0) return { asked: false, checkFailed: false };
+  const answered = await askCarrier(services, ids);
+  const unanswered = ids.filter((id) => !answered.has(id));
+  if (unanswered.length > 0)
+    await orm.update(trips).set({ refreshedAt: null }).where(inArray(trips.id, unanswered));
+  return { asked: true, checkFailed: unanswered.length > 0 };
 }
 
-export async function trackParcel(services: Services, userId: string, id: string): Promise<ParcelTracking> {
+export async function trackParcel(
+  services: Services,
+  userId: string,
+  id: string,
+): Promise<ParcelTracking & { checkFailed: boolean }> {
   let [parcel] = await findParcel(services.db, { id, userId });
-  if (parcel && (await refreshTracking(services, userId, parcel.tripId)))
-    [parcel] = await findParcel(services.db, { id, userId });
+  const refresh = parcel && (await refreshTracking(services, userId, parcel.tripId));
+  if (refresh?.asked) [parcel] = await findParcel(services.db, { id, userId });
   if (!parcel?.status) throw notFound('parcel');
   return {
     status: parcel.status,
     events: await eventsOf(services, id),
     checkedAt: parcel.checkedAt?.toISOString() ?? null,
+    checkFailed: refresh?.checkFailed ?? false,
   };
 }
 

@@ -1,4 +1,4 @@
-import { sum, tripShares, tripTotals, type Bag } from '@luggage/core';
+import { sum, tripShares, tripTotals, type Bag, type ServicePrice } from '@luggage/core';
 import { currentPickup, liveParcels, type StoredTrip } from './queries';
 import type { ParcelRow, TripCollection, TripPrice, TripRow } from './tables';
 
@@ -73,17 +73,25 @@ export function collectionOf(trip: StoredTrip): TripCollection {
   return { collection: 'pickup', pickupDate: date, readyTime, closeTime, pickupSpot: spot, driverNote: note };
 }
 
+/** Where and when the bags go, which a draft knows too. */
+type Journey = Pick<
+  Agreement,
+  'fromAddressId' | 'toAddressId' | 'from' | 'to' | 'timeZone' | 'needBy' | 'holdFor' | 'collection'
+>;
+
+function journeyOf(journey: Journey): Journey {
+  const { fromAddressId, toAddressId, from, to, timeZone, needBy, holdFor, collection } = journey;
+  return { fromAddressId, toAddressId, from, to, timeZone, needBy, holdFor, collection };
+}
+
 export function agreementOf(trip: StoredTrip): Agreement {
-  const { fromAddressId, toAddressId, from, to, timeZone, needBy, holdFor } = trip;
   const { serviceCode, serviceName, estDeliveryDate, dueBy, price, promoCode } = trip;
-  const journey = { fromAddressId, toAddressId, from, to, timeZone, needBy, holdFor };
   const service = { serviceCode, serviceName, estDeliveryDate, dueBy };
   return {
-    ...journey,
+    ...journeyOf({ ...trip, collection: collectionOf(trip) }),
     ...service,
     price,
     promoCode,
-    collection: collectionOf(trip),
     parcels: liveParcels(trip).map(pricedParcelOf),
   };
 }
@@ -110,6 +118,24 @@ export function withPrice(
       pickupRefunded: false,
     },
   };
+}
+
+/** A journey and its bags at one service's price. */
+export function agreementAtPrice(
+  journey: Journey,
+  bags: (Bag & Pick<ParcelRow, 'id' | 'position'>)[],
+  service: ServicePrice,
+  { promoCode, ...terms }: Pick<TripPrice, 'taxRatePpm' | 'discount'> & Pick<Agreement, 'promoCode'>,
+): Agreement {
+  const { serviceCode, serviceName, estDeliveryDate, dueBy, pickupCents } = service;
+  const rated = bags.map((bag, at) => {
+    const price = service.parcels[at];
+    if (!price) throw new Error(`The price of ${serviceCode} leaves a bag out`);
+    const { charges, rateCents, coverageCents } = price;
+    return { ...bag, charges, rateCents, coverageCents };
+  });
+  const chosen = { serviceCode, serviceName, estDeliveryDate, dueBy };
+  return { ...journeyOf(journey), ...chosen, promoCode, ...withPrice(rated, pickupCents, terms) };
 }
 
 /** What the trip costs as it stands. The traveller has paid exactly this, net, once every refund is made. */

@@ -3,10 +3,10 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { stillWorking } from '../../checkout/attempts';
 import type { Database } from '../../db/database';
 import { statement, type Given } from '../../db/statement';
-import { conflict, notFound } from '../../errors';
+import { conflict } from '../../errors';
 import { newId } from '../../ids';
 import type { Services } from '../../services';
-import { findDraft, findTrip } from './queries';
+import { findDraft, findTrip, ownedTrip, type StoredTrip } from './queries';
 import { drafts, type DraftRow } from './tables';
 
 /** What each quote writes anew. */
@@ -27,10 +27,10 @@ const QUOTED = [
   'quotes',
   'quotedAt',
 ] as const;
-const ON_INSERT = [...QUOTED, 'id', 'userId', 'createdAt', 'revision'] as const;
+const ON_INSERT = [...QUOTED, 'id', 'userId', 'createdAt', 'revision', 'reference'] as const;
 
 type Stored = Pick<DraftRow, (typeof ON_INSERT)[number]>;
-export type QuotedDraft = Omit<Stored, 'bags' | 'returnOf'> & { bags: Bag[]; returnOf?: string | null };
+export type QuotedDraft = Omit<Stored, 'bags'> & { bags: Bag[] };
 
 const insert = statement((orm, given: Given<Stored>) =>
   orm
@@ -45,7 +45,7 @@ const endQuotes = statement((orm, given: Given<Pick<DraftRow, 'id' | 'userId'>>)
     .update(drafts)
     .set({ revision: sql`${drafts.revision} + 1`, quotes: null, failure: null })
     .where(and(eq(drafts.id, given('id')), eq(drafts.userId, given('userId')), isNull(drafts.activity)))
-    .returning({ revision: drafts.revision }),
+    .returning({ revision: drafts.revision, reference: drafts.reference }),
 );
 
 const update = statement((orm, given: Given<Stored>) =>
@@ -56,26 +56,36 @@ const update = statement((orm, given: Given<Stored>) =>
     .returning({ id: drafts.id }),
 );
 
-function toStored({ bags, returnOf = null, ...draft }: QuotedDraft): Stored {
-  return { ...draft, returnOf, bags: bags.map((bag) => ({ ...bag, id: newId() })) };
+function toStored({ bags, ...draft }: QuotedDraft): Stored {
+  return { ...draft, bags: bags.map((bag) => ({ ...bag, id: newId() })) };
 }
 
-export async function insertDraft(db: Database, draft: QuotedDraft): Promise<void> {
-  await insert(db, toStored(draft));
+/** Which draft a quote is for, and which of its quotes it is. */
+export interface QuoteTarget extends Pick<DraftRow, 'id' | 'revision' | 'reference'> {
+  isNew: boolean;
 }
 
 /** Ends the trip's earlier quotes before the carrier is asked, so that they end even if it never answers. */
-export async function nextRevision(services: Services, userId: string, id: string): Promise<number> {
+export async function beginRequote(services: Services, userId: string, id: string): Promise<QuoteTarget> {
   const [ended] = await endQuotes(services.db, { id, userId });
-  if (ended) return ended.revision;
+  if (ended) return { ...ended, id, isNew: false };
   if (await findDraft(services, userId, id)) throw stillWorking();
-  if (!(await findTrip(services, userId, id))) throw notFound('trip');
-  throw conflict('already_booked', 'This trip is already booked');
+  const { status, revision, reference } = await ownedTrip(services, userId, id);
+  if (status !== 'scheduled') throw conflict('already_booked', 'This trip is already booked');
+  return { id, revision: revision + 1, reference, isNew: true };
 }
 
-export async function storeRequote(db: Database, draft: QuotedDraft): Promise<void> {
-  if ((await update(db, toStored(draft))).length === 0)
+export async function storeQuotes(db: Database, draft: QuotedDraft & QuoteTarget): Promise<void> {
+  if ((await (draft.isNew ? insert : update)(db, toStored(draft))).length === 0)
     throw conflict('quote_superseded', 'A newer quote for this trip has replaced this one');
+}
+
+/** The trip that a draft would replace. Only one with a reference can have one, which spares most a query. */
+export async function tripBehind(
+  services: Services,
+  { id, userId, reference }: Pick<DraftRow, 'id' | 'userId' | 'reference'>,
+): Promise<StoredTrip | undefined> {
+  return reference ? findTrip(services, userId, id) : undefined;
 }
 
 /** What a trip keeps of its draft, beside what was agreed. */
@@ -92,11 +102,9 @@ const remove = statement((orm, given: Given<{ id: string }>) => {
     .returning({ id, userId, reference, revision, createdAt, returnOf });
 });
 
-/** Deletes a draft that is becoming a trip. */
-export async function takeDraft({ db }: Services, id: string): Promise<DraftIdentity> {
-  const [draft] = await remove(db, { id });
-  if (!draft) throw new Error(`Draft ${id} went while it was being paid for`);
-  return draft;
+/** Deletes a draft that is becoming a trip, or whose scheduled trip has moved on. */
+export async function takeDraft({ db }: Services, id: string): Promise<DraftIdentity | undefined> {
+  return (await remove(db, { id }))[0];
 }
 
 /** After a failed payment. The reason is kept for an app that lost the answer. */

@@ -10,7 +10,7 @@ import {
   type Trip,
 } from '@luggage/core';
 import { standInNotice } from '../../mail/blocks';
-import type { Block } from '../../mail/layout';
+import type { Block } from '../../mail/blocks';
 
 export function stacked(lines: (string | null)[]): string {
   return lines.filter(Boolean).join('\n');

@@ -1,3 +1,4 @@
+import { hasEnded } from '@luggage/core';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { statement, type Given } from '../../db/statement';
 import { notFound, type Refusal } from '../../errors';
@@ -115,15 +116,23 @@ export async function ownedTrip(
   throw notBooked && (await findDraft(services, userId, id)) ? notBooked : notFound('trip');
 }
 
-/** Inside a transaction. Everything that changes a trip or its parts takes this lock first. */
+/** Inside a transaction. Everything that changes a trip or its rows takes this lock first. */
 export async function lockTrip(services: Services, id: string): Promise<StoredTrip> {
   const [trip] = await withParcelsAndPickups(services, await lockRow(services.db, { id }));
   if (!trip) throw notFound('trip');
   return trip;
 }
 
-export async function updateTrip({ db }: Services, id: string, changes: Partial<TripRow>): Promise<void> {
-  await db.orm.update(trips).set(changes).where(eq(trips.id, id));
+export async function updateTrip(
+  { db, clock }: Services,
+  id: string,
+  changes: Partial<TripRow>,
+): Promise<void> {
+  const ending = changes.status && { endedAt: hasEnded(changes.status) ? clock.now() : null };
+  await db.orm
+    .update(trips)
+    .set({ ...changes, ...ending })
+    .where(eq(trips.id, id));
 }
 
 /** Frees a trip whose attempt failed, and keeps the reason for an app that lost the answer. */

@@ -1,5 +1,6 @@
 // Writes an agreement, and what the carrier sold for it, as rows.
 import { shipDateOf } from '@luggage/core';
+import { eq, getTableColumns } from 'drizzle-orm';
 import type { Bought } from '../../checkout/purchase';
 import type { PurchasePlan } from '../../checkout/steps';
 import { rowInserter } from '../../db/statement';
@@ -7,6 +8,8 @@ import { newId } from '../../ids';
 import type { Pickup } from '../../ports/carrier';
 import type { Services } from '../../services';
 import type { Agreement } from './agreement';
+import { takeDraft } from './draft-store';
+import { updateTrip, type StoredTrip } from './queries';
 import {
   labels,
   parcels,
@@ -59,6 +62,7 @@ export function parcelRowOf(
     status: labelId ? 'labeled' : null,
     lastEvent: null,
     leftBehind: false,
+    late: false,
     removed: false,
   };
 }
@@ -95,26 +99,34 @@ export function pickupRowsOf(
 export type NewTrip = Pick<TripRow, 'id' | 'userId' | 'status' | 'reference' | 'revision' | 'createdAt'> &
   Partial<TripRow>;
 
+const UNSET = Object.fromEntries(Object.keys(getTableColumns(trips)).map((name) => [name, null])) as Record<
+  keyof TripRow,
+  null
+>;
+
 export async function insertTrip({ db }: Services, trip: NewTrip, agreement: Agreement): Promise<void> {
-  const unset = {
-    activity: null,
-    failure: null,
-    termsAcceptedAt: null,
-    returnOf: null,
-    returnTripId: null,
-    booksOn: null,
-    labelMailId: null,
-    resentAt: null,
-    checkedAt: null,
-    refreshedAt: null,
-    nextPollAt: null,
-    remindAt: null,
-    handoverCheckAt: null,
-  };
-  await insertTrips(db, [{ ...unset, ...tripColumnsOf(agreement), ...trip }]);
+  await insertTrips(db, [{ ...UNSET, ...tripColumnsOf(agreement), ...trip }]);
 }
 
-/** For a trip that has no parts yet. */
+/** For a scheduled trip, which is locked. Nothing was bought for its parcels or its pickup, so they simply go. */
+export async function replaceAgreement(
+  services: Services,
+  { id, revision }: StoredTrip,
+  agreement: Agreement,
+  changes: Partial<TripRow>,
+): Promise<void> {
+  const draft = await takeDraft(services, id);
+  for (const table of [parcels, pickups]) await services.db.orm.delete(table).where(eq(table.tripId, id));
+  await updateTrip(services, id, {
+    ...tripColumnsOf(agreement),
+    ...changes,
+    activity: null,
+    failure: null,
+    revision: Math.max(revision, draft?.revision ?? 0) + 1,
+  });
+}
+
+/** For a trip that has neither yet. */
 export async function insertParcelsAndPickup(
   { db }: Services,
   tripId: string,

@@ -117,6 +117,15 @@ export interface TripPrice {
   pickupRefunded: boolean;
 }
 
+/** What a trip holds until it books itself. */
+export interface Schedule {
+  paymentMethodRef: string;
+  /** The latest of its e-mails that has been queued. */
+  told: 'plan' | 'coming_charge' | 'failure' | 'reminder';
+  /** A lower total that we may charge once this e-mail has been sent. */
+  lowerPrice?: { totalCents: number; mailId: string };
+}
+
 /** A trip that was paid for or scheduled. */
 export const trips = pgTable(
   'trips',
@@ -127,6 +136,7 @@ export const trips = pgTable(
     returnTripId: uuid(),
     /** While it is scheduled, the day on which it books itself. */
     booksOn: date(),
+    schedule: document<Schedule>(),
 
     /** The latest day that bags were to be handed over. */
     shipDate: date().notNull(),
@@ -138,6 +148,13 @@ export const trips = pgTable(
     dueBy: text(),
     price: document<TripPrice>().notNull(),
     promoCode: text(),
+    /** The other leg, if the two took one use of the code between them. */
+    promoSharedWith: uuid(),
+    /** Of its tracking link. */
+    shareToken: text(),
+    /** When the traveller was told that it will be cancelled unless something is scanned. */
+    warnedAt: moment(),
+    endedAt: moment(),
 
     /** The latest label e-mail, and when it was asked for if it was a resend. */
     labelMailId: uuid(),
@@ -150,6 +167,7 @@ export const trips = pgTable(
     nextPollAt: moment(),
     remindAt: moment(),
     handoverCheckAt: moment(),
+    scheduleDueAt: moment(),
   },
   (table) => [
     index('trips_user').on(table.userId, table.id),
@@ -158,6 +176,8 @@ export const trips = pgTable(
     index('trips_poll').on(table.nextPollAt).where(isNotNull(table.nextPollAt)),
     index('trips_remind').on(table.remindAt).where(isNotNull(table.remindAt)),
     index('trips_handover_check').on(table.handoverCheckAt).where(isNotNull(table.handoverCheckAt)),
+    index('trips_schedule_due').on(table.scheduleDueAt).where(isNotNull(table.scheduleDueAt)),
+    uniqueIndex('trips_share_token').on(table.shareToken).where(isNotNull(table.shareToken)),
   ],
 );
 export type TripRow = typeof trips.$inferSelect;
@@ -198,6 +218,8 @@ export const parcels = pgTable(
     lastEvent: document<TrackingEvent>(),
     /** The others were handed over without it. */
     leftBehind: boolean().notNull().default(false),
+    /** Under way, and a business day past its estimate. */
+    late: boolean().notNull().default(false),
     /** Taken off the trip by a change. It no longer shows, and is no part of the price. */
     removed: boolean().notNull().default(false),
   },
@@ -252,3 +274,26 @@ export const pickups = pgTable(
   (table) => [index('pickups_trip').on(table.tripId)],
 );
 export type PickupRow = typeof pickups.$inferSelect;
+
+/** Someone else who gets a trip's e-mails. */
+export const copies = pgTable(
+  'copies',
+  {
+    id: uuid().primaryKey(),
+    tripId: uuid()
+      .notNull()
+      .references(() => trips.id, { onDelete: 'cascade' }),
+    email: text().notNull(),
+    labels: boolean().notNull(),
+    /** In the link that stops the e-mails. */
+    stopToken: text().notNull(),
+    stopped: boolean().notNull().default(false),
+    /** Taken off the list. The row stays, so that adding the person again cannot undo a stop. */
+    removed: boolean().notNull().default(false),
+  },
+  (table) => [
+    uniqueIndex('copies_trip').on(table.tripId, table.email),
+    uniqueIndex('copies_stop_token').on(table.stopToken),
+  ],
+);
+export type CopyRow = typeof copies.$inferSelect;

@@ -20,6 +20,7 @@ import { notFound } from '../../errors';
 import { mails, type MailRow } from '../../mail/tables';
 import type { Services } from '../../services';
 import { agreementOf, bagOf, collectionOf, costOf } from './agreement';
+import { COPY_LIST } from './copies';
 import {
   currentPickup,
   findDraft,
@@ -27,13 +28,15 @@ import {
   type StoredParcel,
   type StoredTrip,
 } from './queries';
+import { shareUrlOf } from './share-link';
 import { isOpen, trips, type DraftRow, type TripCollection, type TripRow } from './tables';
 
-type WithMail = { mail: Pick<MailRow, 'status' | 'recipient' | 'sentAt'> | null };
+type WithMail = { mail: Pick<MailRow, 'status' | 'recipient' | 'sentAt'> | null; copyTo: Trip['copyTo'] };
 
 const WITH_MAIL = {
   ...getTableColumns(trips),
   mail: { status: mails.status, recipient: mails.recipient, sentAt: mails.sentAt },
+  copyTo: COPY_LIST,
 };
 const itsLabelMail = eq(mails.id, trips.labelMailId);
 
@@ -60,6 +63,7 @@ function toParcel(parcel: StoredParcel): Parcel {
     lastEventAt: lastEvent?.occurredAt ?? null,
     lastEvent,
     leftBehind: parcel.leftBehind && status === 'labeled',
+    late: parcel.late,
   };
 }
 
@@ -102,6 +106,7 @@ function toUnpaidTrip(
     returnOf: row.returnOf,
     returnTripId: null,
     booksOn: null,
+    paymentMethodRef: null,
     collection: collection.collection,
     shipDate: shipDateOf(collection),
     pickupDate: pickup?.pickupDate ?? null,
@@ -111,6 +116,7 @@ function toUnpaidTrip(
     driverNote: pickup?.driverNote ?? null,
     pickupConfirmation: null,
     pickupMissed: false,
+    pickupOutcome: null,
     pickupCancelPending: false,
     dropoffLocation: dropoff?.location ?? null,
     noPrinter: dropoff?.noPrinter ?? false,
@@ -133,6 +139,9 @@ function toUnpaidTrip(
     refund: null,
     refundableCents: 0,
     labelMail: null,
+    copyTo: [],
+    shareUrl: null,
+    cancelsOn: null,
     checkedAt: null,
     asOf: clock.now().toISOString(),
     createdAt: row.createdAt.toISOString(),
@@ -142,7 +151,7 @@ function toUnpaidTrip(
 
 export function draftToTrip(services: Services, draft: DraftRow): Trip {
   const unpriced = { status: null, rateCents: null, shareCents: null, trackingNumber: null, labelUrl: null };
-  const untracked = { lastEventAt: null, lastEvent: null, leftBehind: false };
+  const untracked = { lastEventAt: null, lastEvent: null, leftBehind: false, late: false };
   return {
     ...toUnpaidTrip(services, draft, draft.collection),
     parcels: draft.bags.map((bag, at) => ({
@@ -168,8 +177,10 @@ function toTrip(services: Services, trip: StoredTrip & WithMail, entries: Ledger
     status,
     returnTripId: trip.returnTripId,
     booksOn: trip.booksOn,
+    paymentMethodRef: trip.schedule?.paymentMethodRef ?? null,
     pickupConfirmation: pickup?.confirmation ?? null,
     pickupMissed,
+    pickupOutcome: pickup?.outcome ?? null,
     pickupCancelPending: trip.pickups.some(({ state }) => state === 'cancelling'),
     serviceCode: trip.serviceCode,
     serviceName: trip.serviceName,
@@ -188,6 +199,8 @@ function toTrip(services: Services, trip: StoredTrip & WithMail, entries: Ledger
     refund: refundOf(entries, Math.max(0, paidCents - costCents)),
     refundableCents: status === 'labeled' ? Math.min(paidCents, costCents) : 0,
     labelMail: toLabelMail(trip, services.clock.now()),
+    copyTo: trip.copyTo,
+    shareUrl: shareUrlOf(services, trip),
     checkedAt: trip.checkedAt?.toISOString() ?? null,
     parcels: shown.map(toParcel),
   };
