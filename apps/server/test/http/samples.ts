@@ -130,6 +130,7 @@ export async function wellEquipped(server) {
     resendLabels: trip,
     trackParcel: parcel,
     trackTrip: trip,
+    trackTrips: { body: {} },
     setCopies: { ...trip, body: { copyTo: [{ email: `copy-${email}`, labels: true }] } },
     shareTrip: trip,
     unshareTrip: trip,
