@@ -14,10 +14,18 @@ export type Block =
   | { kind: 'code'; text: string }
   | { kind: 'notice'; text: string };
 
+export interface Button {
+  label: string;
+  /** On our own server, from its first slash. The app signs the reader in first, and then goes on to it. */
+  path: string;
+}
+
 export interface Email extends Pick<MailContent, 'attachments' | 'replyTo'> {
   subject: string;
   /** The headline. */
   title: string;
+  /** It leads to the place that the e-mail is about, and stands before the first heading, or else last. */
+  button?: Button;
   /** In place of the offer of help, for a reader who is not a traveller. */
   footer?: string;
   blocks: readonly (Block | null | false)[];

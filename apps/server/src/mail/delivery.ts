@@ -3,6 +3,7 @@ import { statement, type Given } from '../db/statement';
 import { TryAgain, type Job } from '../jobs/jobs';
 import type { Outcome } from '../ports/outcome';
 import type { Services } from '../services';
+import { ownOrigin } from '../settings';
 import { addStaffTask } from '../staff-queue/tasks';
 import { layOut } from './layout';
 import type { MailKind, QueuedMail } from './outbox';
@@ -52,7 +53,7 @@ async function send(
   if (!kind) throw new Error(`No feature lists the ${mail.kind} e-mail`);
   const email = await kind.compose(services, mail as QueuedMail<never>);
   if (!email) return null;
-  const content = layOut(email);
+  const content = layOut(email, ownOrigin(services.settings));
   const replyTo = content.replyTo ?? services.settings.supportEmail;
   return services.mailer.sendMail({ ...content, replyTo, id: mail.id, to: mail.recipient });
 }

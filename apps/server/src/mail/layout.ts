@@ -74,6 +74,15 @@ function steps(list: readonly string[]): Rendered {
   };
 }
 
+/** The cell carries the fill too, since Outlook ignores a link's padding. */
+function link(label: string, url: string): Rendered {
+  const style = 'display:block;padding:13px 20px;color:#fff;font-weight:600;text-decoration:none';
+  return {
+    html: `${TABLE} style="margin:4px 0 20px"><tr><td align="center" height="48" style="background:#d62828;border-radius:24px"><a href="${escape(url)}" style="${style}">${escape(label)}</a></td></tr></table>`,
+    text: `${label}: ${url}`,
+  };
+}
+
 const PANEL = 'margin:0 0 16px;padding:12px 16px;border-radius:12px';
 const TEXT_STYLES = {
   paragraph: 'margin:0 0 16px',
@@ -115,16 +124,14 @@ ${body}
 </table></body></html>`;
 }
 
-/** The branded e-mail, as HTML and as text. */
-export function layOut({
-  subject,
-  title,
-  blocks,
-  footer = FOOTER,
-  attachments,
-  replyTo,
-}: Email): MailContent {
-  const parts = blocks.flatMap((block) => (block ? [render(block)] : []));
+/** The branded e-mail, as HTML and as text. Its links start with `origin`. */
+export function layOut(email: Email, origin: string): MailContent {
+  const { subject, title, button, footer = FOOTER, attachments, replyTo } = email;
+  const blocks = email.blocks.flatMap((block) => block || []);
+  const parts = blocks.map(render);
+  const firstHeading = blocks.findIndex(({ kind }) => kind === 'heading');
+  if (button)
+    parts.splice(firstHeading < 0 ? parts.length : firstHeading, 0, link(button.label, origin + button.path));
   return {
     attachments,
     replyTo,

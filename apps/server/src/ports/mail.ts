@@ -12,6 +12,7 @@ export interface MailContent {
   html: string;
   attachments?: Attachment[];
   replyTo?: string;
+  headers?: Record<string, string>;
 }
 
 export interface OutgoingMail extends MailContent {

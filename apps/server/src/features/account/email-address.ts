@@ -31,6 +31,7 @@ export const emailChangedMail: MailKind<null> = {
     Promise.resolve({
       subject: 'Your e-mail address was changed',
       title: 'Your e-mail address was changed',
+      button: { label: 'Open your profile', path: '/account/profile' },
       blocks: [
         {
           kind: 'paragraph',

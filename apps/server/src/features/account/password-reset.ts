@@ -19,6 +19,7 @@ export const passwordChangedMail: MailKind<{ passkeysRemoved: number }> = {
     Promise.resolve({
       subject: 'Your password was changed',
       title: 'Your password was changed',
+      button: { label: 'Open your account', path: '/account' },
       blocks: [
         {
           kind: 'paragraph',

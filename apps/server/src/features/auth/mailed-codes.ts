@@ -16,21 +16,24 @@ export interface CodeRequest {
   network?: string;
 }
 
-const WORDS: Record<Purpose, { title: string; use: string; otherwise: string }> = {
+const WORDS: Record<Purpose, { title: string; use: string; otherwise: string; path: string }> = {
   reset_password: {
     title: 'Reset your password',
     use: 'Enter this code in the app to choose a new password.',
     otherwise: 'your password stays as it is',
+    path: '/reset-password',
   },
   confirm_email: {
     title: 'Confirm your e-mail address',
     use: 'Enter this code in the app to finish creating your account.',
     otherwise: 'no labels or receipts will be sent here',
+    path: '/',
   },
   change_email: {
     title: 'Confirm your new e-mail address',
     use: 'Enter this code in the app to have your labels and receipts sent here.',
     otherwise: 'no account will use this address',
+    path: '/account/profile',
   },
 };
 
@@ -46,10 +49,11 @@ export const codeMail: MailKind<{ codeId: string }> = {
   async compose(services, { data }) {
     const [row] = await services.db.orm.select().from(mailedCodes).where(eq(mailedCodes.id, data.codeId));
     if (!row) return null;
-    const { title, use, otherwise } = WORDS[row.purpose];
+    const { title, use, otherwise, path } = WORDS[row.purpose];
     return {
       subject: title,
       title,
+      button: { label: 'Open the app', path },
       blocks: [
         { kind: 'paragraph', text: `${use} It works once, for ${MAILED_CODE.minutes} minutes.` },
         { kind: 'code', text: codeOf(services, row.id) },

@@ -6,6 +6,7 @@ import type { Services } from '../../services';
 import { releasePromoUse } from '../promos/trip-use';
 import { NO_SCHEDULE } from '../schedules/timing';
 import { takeDraft } from '../trips/draft-store';
+import { tripButton } from '../trips/email-blocks';
 import { lockLegs } from '../trips/legs';
 import { updateTrip, type StoredTrip } from '../trips/queries';
 import { pickups, trips } from '../trips/tables';
@@ -21,6 +22,7 @@ export const scheduleCancelledMail: MailKind<{ cause: CancelCause }> = {
     return {
       subject: `Trip ${reference} is cancelled`,
       title: 'Your scheduled trip is cancelled',
+      button: tripButton({ id: subjectId }),
       blocks: [
         {
           kind: 'paragraph',

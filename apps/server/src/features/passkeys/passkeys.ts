@@ -22,6 +22,7 @@ export const passkeyAddedMail: MailKind<{ name: string }> = {
     Promise.resolve({
       subject: 'A passkey was added to your account',
       title: 'You have a new passkey',
+      button: { label: 'See your passkeys', path: '/account/passkeys' },
       blocks: [
         { kind: 'paragraph', text: `“${data.name}” can now sign in to your Luggage Shipping account.` },
         {

@@ -10,10 +10,14 @@ import {
   type Trip,
 } from '@luggage/core';
 import { standInNotice } from '../../mail/blocks';
-import type { Block } from '../../mail/blocks';
+import type { Block, Button } from '../../mail/blocks';
 
 export function stacked(lines: (string | null)[]): string {
   return lines.filter(Boolean).join('\n');
+}
+
+export function tripButton({ id }: Pick<Trip, 'id'>, label = 'Open your trip'): Button {
+  return { label, path: `/trips/${id}` };
 }
 
 export function trackingNumbers(parcels: Parcel[]): Block {
