@@ -42,6 +42,7 @@ ALTER TABLE "mailed_codes" ADD COLUMN "asked_from" text DEFAULT '' NOT NULL;--> 
 ALTER TABLE "mailed_codes" ADD COLUMN "tries_from_elsewhere" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "email_confirmed" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "promo_codes" ADD COLUMN "uses_per_user" integer;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "tracking_number" text;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "schedule" json;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "promo_shared_with" uuid;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "share_token" text;--> statement-breakpoint
@@ -57,6 +58,11 @@ CREATE UNIQUE INDEX "copies_stop_token" ON "copies" USING btree ("stop_token");-
 CREATE INDEX "kept_answers_age" ON "kept_answers" USING btree ("kept_at");--> statement-breakpoint
 CREATE INDEX "ended_sign_ins_age" ON "ended_sign_ins" USING btree ("ended_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "mailed_codes_asker" ON "mailed_codes" USING btree ("user_id","purpose","asked_from");--> statement-breakpoint
+CREATE INDEX "users_name_search" ON "users" USING gin (array_remove(regexp_split_to_array(lower(regexp_replace(normalize(coalesce(name, ''), NFD), '[\u0300-\u036f\u0027\u2019.]', '', 'g')), '[\s,-]+'), '')) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "users_email_search" ON "users" USING gin (string_to_array(regexp_replace(substr(email, 1), '(...)', '\1 ', 'g') || ' ' || regexp_replace(substr(email, 2), '(...)', '\1 ', 'g') || ' ' || regexp_replace(substr(email, 3), '(...)', '\1 ', 'g'), ' ')) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "orders_status" ON "orders" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "orders_tracking" ON "orders" USING btree ("tracking_number") WHERE "orders"."tracking_number" is not null;--> statement-breakpoint
+CREATE INDEX "orders_search" ON "orders" USING gin (array_remove(regexp_split_to_array(lower(regexp_replace(normalize(coalesce("ship_to"->>'name', '') || ' ' || coalesce("ship_to"->>'phone', ''), NFD), '[\u0300-\u036f\u0027\u2019.]', '', 'g')), '[\s,-]+'), '')) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "trips_schedule_due" ON "trips" USING btree ("schedule_due_at") WHERE "trips"."schedule_due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_share_token" ON "trips" USING btree ("share_token") WHERE "trips"."share_token" is not null;--> statement-breakpoint
 -- A payment that was in flight has taken its promo use already.

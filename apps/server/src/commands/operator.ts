@@ -30,6 +30,7 @@ function addPromos(promos: Command): void {
     .option('--for <use>', 'trip, shop or both (a new code: both)')
     .option('--until <date>', 'its last day, Pacific time, as YYYY-MM-DD')
     .option('--max-uses <count>', 'how often it can be used, by everyone together')
+    .option('--per-user <count>', 'how often one account can use it, or "any" (a new code: any)')
     .action(lazily(load, 'set'));
   promos.command('end <code>').description('make a code expire now').action(lazily(load, 'end'));
 }

@@ -26,13 +26,18 @@ const promoOptions = z
       .overwrite((text) => text.replace(/[\s,]/g, ''))
       .regex(/^\d{1,9}$/, 'Give a whole number, like 500')
       .transform(Number),
+    perUser: z
+      .string()
+      .overwrite((text) => text.replace(/[\s,]/g, '').toLowerCase())
+      .regex(/^(any|[1-9]\d{0,8})$/, 'Give a whole number from 1, or "any" for no limit')
+      .transform((text) => (text === 'any' ? null : Number(text))),
   })
   .partial()
   .refine(({ percent, amount }) => !percent || !amount, 'Give --percent or --amount, not both');
 
 function show({ clock }: Services, promos: Promo[]): void {
   printTable(
-    ['Code', 'Off', 'For', 'Until', 'Used', 'State'],
+    ['Code', 'Off', 'For', 'Until', 'Used', 'Per user', 'State'],
     promos.map((promo) => {
       const refusal = promoRefusal({ ...promo, appliesTo: 'both' }, 'trip', clock.now());
       return [
@@ -41,6 +46,7 @@ function show({ clock }: Services, promos: Promo[]): void {
         promo.appliesTo,
         promo.validUntil,
         `${promo.usedCount} of ${promo.maxUses}`,
+        String(promo.usesPerUser ?? 'any'),
         refusal === null ? 'live' : refusal === 'promo_expired' ? 'expired' : 'used up',
       ];
     }),
@@ -65,7 +71,9 @@ export function set(typedCode: string, typedOptions: object): Promise<void> {
     if (!discount || !validUntil || maxUses === undefined)
       throw optionProblem(`${code} is a new code, so it needs --percent or --amount, --until and --max-uses`);
     const appliesTo = options.for ?? before?.appliesTo ?? 'both';
-    const promo = { ...discount, code, appliesTo, validUntil, maxUses, usedCount: before?.usedCount ?? 0 };
+    const usesPerUser = options.perUser === undefined ? before?.usesPerUser : options.perUser;
+    const usedCount = before?.usedCount ?? 0;
+    const promo = { ...discount, code, appliesTo, validUntil, maxUses, usesPerUser, usedCount };
     await savePromo(services, promo);
     show(services, [promo]);
   });

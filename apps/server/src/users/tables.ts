@@ -2,6 +2,7 @@ import type { User } from '@luggage/core';
 import { isNotNull, isNull } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../db/columns';
+import { EMAIL_TRIGRAMS, searchIndex, USER_WORDS } from '../db/search-terms';
 
 export const users = pgTable(
   'users',
@@ -23,6 +24,8 @@ export const users = pgTable(
   (table) => [
     uniqueIndex('users_email').on(table.email).where(isNull(table.deletedAt)),
     index('users_to_erase').on(table.eraseAfter).where(isNotNull(table.eraseAfter)),
+    searchIndex('users_name_search', USER_WORDS),
+    searchIndex('users_email_search', EMAIL_TRIGRAMS),
   ],
 );
 export type UserRow = typeof users.$inferSelect;

@@ -143,6 +143,11 @@ export async function wellEquipped(server) {
     listOrders: page,
     getOrder: about(order),
     payBalance: { ...about(order), body: payment },
+    previewOrderAddress: { ...about(order), body: { shipToAddressId: owner.toAddressId } },
+    changeOrderAddress: {
+      ...about(order),
+      body: { shipToAddressId: owner.toAddressId, expectedDifferenceCents: 0, ...payment },
+    },
     cancelOrder: about(order),
 
     listRecords: { query: { cursor: '', kind: 'trip', search: email } },

@@ -21,7 +21,7 @@ export const orderStatus = z.enum([
 ]);
 export type OrderStatus = z.infer<typeof orderStatus>;
 
-/** The product as it was when ordered. */
+/** The product as it was when ordered. Only the ship date of a waiting pre-order follows the catalogue. */
 const orderLineSchema = productSchema
   .pick({ sku: true, series: true, name: true, estShipDate: true })
   .extend({
@@ -65,12 +65,13 @@ export const orderSchema = orderAmountsSchema.extend({
   shipToAddressId: id,
   shipTo: postalAddressSchema.nullable().describe('null once its account has been erased'),
   promoCode: z.string().nullable(),
-  paidCents: cents.describe('Charged so far, which is what cancelling returns'),
+  paidCents: cents.describe('Charged so far, less any tax given back. It is what cancelling returns'),
   payments: paymentsField,
   paymentNotice,
-  refund: refundSchema.nullable(),
+  refund: refundSchema.nullable().describe('For cancelling it'),
   createdAt: instant,
   shippedAt: instant.nullable(),
+  trackingNumber: z.string().nullable().describe('If staff gave one when it shipped'),
 });
 export type Order = z.infer<typeof orderSchema>;
 
@@ -99,6 +100,26 @@ export type CheckoutInput = z.output<typeof checkoutBody>;
 
 const balanceBody = z.object(paymentFields);
 export type BalanceInput = z.output<typeof balanceBody>;
+
+const newAddressBody = z.object({ shipToAddressId: id });
+
+const differenceCents = z.int32('Give the amount in whole cents');
+
+const addressPriceSchema = orderAmountsSchema
+  .pick({ taxCents: true, totalCents: true, balanceCents: true })
+  .extend({
+    differenceCents: differenceCents.describe(
+      'Charged now, or refunded if negative. 0 while a balance is unpaid, since tax is part of the balance',
+    ),
+  });
+export type OrderAddressPrice = z.infer<typeof addressPriceSchema>;
+
+const orderAddressBody = newAddressBody.extend({
+  expectedTotalCents: cents.describe('The order’s new total, as the buyer was shown it'),
+  expectedDifferenceCents: differenceCents,
+  paymentMethodRef: paymentFields.paymentMethodRef.optional().describe('Needed if there is more to pay now'),
+});
+export type OrderAddressInput = z.output<typeof orderAddressBody>;
 
 export const shopRoutes = {
   previewOrder: {
@@ -142,6 +163,25 @@ export const shopRoutes = {
     keyed: true,
     params: idParams,
     body: balanceBody,
+    response: orderSchema,
+  },
+  previewOrderAddress: {
+    method: 'POST',
+    path: '/orders/:id/address/preview',
+    summary: 'What an order would cost at another address. Nothing is stored',
+    access: 'user',
+    params: idParams,
+    body: newAddressBody,
+    response: addressPriceSchema,
+  },
+  changeOrderAddress: {
+    method: 'POST',
+    path: '/orders/:id/address',
+    summary: 'Send an order that has not shipped to another address, and settle any change in tax',
+    access: 'user',
+    keyed: true,
+    params: idParams,
+    body: orderAddressBody,
     response: orderSchema,
   },
   cancelOrder: {

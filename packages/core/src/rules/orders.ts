@@ -1,5 +1,12 @@
 import dayjs from 'dayjs';
-import type { CartPrice, Order, OrderAmounts, OrderLine, OrderStatus } from '../contract/shop';
+import type {
+  CartPrice,
+  Order,
+  OrderAddressPrice,
+  OrderAmounts,
+  OrderLine,
+  OrderStatus,
+} from '../contract/shop';
 import type { Product } from '../contract/bags';
 import { allocate, sum } from '../values/money';
 import { discountOn, type Discount } from './promo';
@@ -32,6 +39,15 @@ export function isCancelledOrder(status: OrderStatus): boolean {
   return status === 'cancelled' || status === 'refunded';
 }
 
+/** Paid for, at least in part, and still to be shipped. */
+export function awaitsShipping(status: OrderStatus): boolean {
+  return statusAfter(status, 'cancel') !== null;
+}
+
+export function owesBalance(status: OrderStatus): boolean {
+  return status === 'deposit_paid' || status === 'balance_due';
+}
+
 /** A pre-order that names no deposit is paid in full at once. */
 export function depositOf(product: Pick<Product, 'priceCents' | 'depositCents'>): number {
   return Math.min(product.depositCents ?? product.priceCents, product.priceCents);
@@ -56,6 +72,12 @@ export function lineCents({ qty, unitCents }: OrderLine): number {
   return qty * unitCents;
 }
 
+/** An order ships whole, so it waits for its latest line. */
+export function latestShipDate(lines: OrderLine[]): string | null {
+  const dates = lines.flatMap((line) => line.estShipDate ?? []);
+  return dates.sort().at(-1) ?? null;
+}
+
 function priceOrder(lines: OrderLine[], discountCents: number, taxRatePpm: number): OrderAmounts {
   const preorder = lines.some((line) => line.preorder);
   const subtotalCents = sum(lines.map(lineCents));
@@ -67,17 +89,30 @@ function priceOrder(lines: OrderLine[], discountCents: number, taxRatePpm: numbe
     goodsCents,
     sum(lines.map((line) => line.qty * (line.unitDepositCents ?? 0))),
   );
-  const shipDates = lines.flatMap((line) => line.estShipDate ?? []).sort();
   return {
     preorder,
     lines,
-    estShipDate: shipDates.at(-1) ?? null,
+    estShipDate: latestShipDate(lines),
     subtotalCents,
     discountCents,
     taxCents,
     totalCents,
     depositCents,
     balanceCents: preorder ? totalCents - depositCents : 0,
+  };
+}
+
+/** An order's amounts with another tax. An unpaid balance takes up the change; otherwise it is settled now. */
+export function priceWithTax(
+  order: Pick<Order, 'status' | 'preorder' | 'taxCents' | 'totalCents' | 'balanceCents'>,
+  taxCents: number,
+): OrderAddressPrice {
+  const change = taxCents - order.taxCents;
+  return {
+    taxCents,
+    totalCents: order.totalCents + change,
+    balanceCents: order.preorder ? order.balanceCents + change : 0,
+    differenceCents: owesBalance(order.status) ? 0 : change,
   };
 }
 

@@ -47,7 +47,7 @@ export async function addProduct({ db }: Services, sku: string, terms: ProductTe
   return product;
 }
 
-/** Orders and trips keep their own copies, so none of them changes. */
+/** Orders and trips keep their own copies, so only the ship date of a waiting pre-order changes with it. */
 export function changeProduct(
   { db }: Services,
   sku: string,

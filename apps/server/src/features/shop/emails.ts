@@ -5,11 +5,13 @@ import {
   formatShipDate,
   lineCents,
   lineTitle,
+  owesBalance,
   sum,
   type Order,
 } from '@luggage/core';
-import { standInNotice } from '../../mail/blocks';
-import type { Block, Email } from '../../mail/blocks';
+import { standInNotice, type Block, type Email } from '../../mail/blocks';
+
+const SEE_ORDER = { label: 'See your order', path: '/orders' };
 
 function paragraph(text: string): Block {
   return { kind: 'paragraph', text };
@@ -59,6 +61,7 @@ export function receiptEmail(orders: Order[]): Email {
   return {
     subject: `Receipt for ${orders.map((order) => order.reference).join(' and ')}`,
     title: 'Thank you for your order',
+    button: SEE_ORDER,
     blocks: [
       paragraph(paidCents > 0 ? `You paid ${formatCents(paidCents)}.` : 'There was nothing to pay.'),
       ...standInNotice(orders[0]?.paymentNotice),
@@ -69,7 +72,9 @@ export function receiptEmail(orders: Order[]): Email {
         paragraph(
           'We will e-mail you when the balance is due. Nothing more is charged until you pay it in the app.',
         ),
-      paragraph('Until an order ships, you can cancel it under Orders in the app for a full refund.'),
+      paragraph(
+        'Until an order ships, you can change its address, or cancel it for a full refund, under Orders in the app.',
+      ),
     ],
   };
 }
@@ -81,6 +86,7 @@ export function balanceNoticeEmail(order: Order): Email {
       ? `Balance of ${formatCents(order.balanceCents)} due for pre-order ${order.reference}`
       : `Pre-order ${order.reference} is ready, with no balance to pay`,
     title: 'Your pre-order is ready to ship',
+    button: owed ? { label: 'Pay the balance', path: `/orders/${order.id}/balance` } : SEE_ORDER,
     blocks: [
       paragraph(
         owed
@@ -97,6 +103,7 @@ export function balanceReceiptEmail(order: Order): Email {
   return {
     subject: `Receipt for the balance of ${order.reference}`,
     title: 'Your pre-order is paid in full',
+    button: SEE_ORDER,
     blocks: [
       paragraph('Thank you. We will e-mail you when it ships.'),
       balanceSum(order, 'Balance paid'),
@@ -106,12 +113,39 @@ export function balanceReceiptEmail(order: Order): Email {
   };
 }
 
+function settlementText(order: Order, differenceCents: number): string {
+  const amount = formatCents(Math.abs(differenceCents));
+  if (differenceCents > 0) return `Tax is higher there, so you paid ${amount} more.`;
+  if (differenceCents < 0) return `Tax is lower there, so ${amount} goes back the way you paid.`;
+  return owesBalance(order.status)
+    ? `Nothing was charged. With the tax for this address, your balance is ${formatCents(order.balanceCents)}.`
+    : 'Nothing was charged for the change.';
+}
+
+export function addressChangedEmail(order: Order, { differenceCents }: { differenceCents: number }): Email {
+  return {
+    subject: `Order ${order.reference} has a new address`,
+    title: 'Your order has a new address',
+    button: SEE_ORDER,
+    blocks: [
+      { kind: 'facts', rows: [destination(order)] },
+      paragraph(settlementText(order, differenceCents)),
+      { kind: 'amounts', lines: itemised(order), totalLabel: 'Total' },
+      ...standInNotice(differenceCents === 0 ? null : order.paymentNotice),
+    ],
+  };
+}
+
 export function shippedEmail(order: Order): Email {
   return {
     subject: `Order ${order.reference} has shipped`,
     title: 'Your order is on its way',
+    button: SEE_ORDER,
     blocks: [
-      { kind: 'facts', rows: [contents(order), destination(order)] },
+      {
+        kind: 'facts',
+        rows: [['Tracking number', order.trackingNumber], contents(order), destination(order)],
+      },
       order.lines.some((line) => line.series !== 'accessory') &&
         paragraph(
           'Add your new bag under My bags in the app, and its size is filled in whenever you ship it.',
@@ -132,6 +166,7 @@ export function cancelledEmail(order: Order): Email {
   return {
     subject: `Order ${order.reference} is cancelled`,
     title: 'Your order is cancelled',
+    button: SEE_ORDER,
     blocks: [
       paragraph(refundText(order)),
       ...standInNotice(order.paymentNotice),

@@ -1,9 +1,9 @@
-import { orderStatus, statusAfter } from '@luggage/core';
+import { awaitsShipping, orderStatus } from '@luggage/core';
 import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
 import type { Services } from '../../services';
 import { orders } from './tables';
 
-const UNSHIPPED = orderStatus.options.filter((status) => statusAfter(status, 'cancel'));
+const UNSHIPPED = orderStatus.options.filter(awaitsShipping);
 
 /** Whether any order is paid and unshipped, or is being paid for now. */
 export async function hasOpenOrders({ db }: Services, userId: string): Promise<boolean> {
@@ -11,7 +11,7 @@ export async function hasOpenOrders({ db }: Services, userId: string): Promise<b
   return (await db.orm.$count(orders, and(eq(orders.userId, userId), open))) > 0;
 }
 
-/** Removes the address copies. Products, amounts and dates stay. */
+/** Removes the address copies and tracking numbers. Products, amounts and dates stay. */
 export async function eraseOrders({ db }: Services, userId: string): Promise<void> {
-  await db.orm.update(orders).set({ shipTo: null }).where(eq(orders.userId, userId));
+  await db.orm.update(orders).set({ shipTo: null, trackingNumber: null }).where(eq(orders.userId, userId));
 }

@@ -2,7 +2,9 @@ import { shopRoutes } from '@luggage/core';
 import { implement } from '../../http/endpoint';
 import type { Feature } from '../feature';
 import { cancelOrder } from './cancel';
+import { addressPurchase, changeOrderAddress, previewOrderAddress } from './change-address';
 import {
+  addressChangedMail,
   balanceNoticeMail,
   balanceReceiptMail,
   orderCancelledMail,
@@ -30,9 +32,23 @@ export const shopFeature: Feature = {
       if (running) reply.code(202);
       return getOrder(services, user.id, params.id);
     },
+    previewOrderAddress: (services, { user, params, body }) =>
+      previewOrderAddress(services, user.id, params.id, body.shipToAddressId),
+    async changeOrderAddress(services, { user, params, idempotencyKey, body, reply }) {
+      const { running } = await changeOrderAddress(services, user.id, params.id, idempotencyKey, body);
+      if (running) reply.code(202);
+      return getOrder(services, user.id, params.id);
+    },
     cancelOrder: (services, { user, params }) => cancelOrder(services, user.id, params.id),
   }),
-  mails: [receiptMail, balanceNoticeMail, balanceReceiptMail, orderShippedMail, orderCancelledMail],
+  mails: [
+    receiptMail,
+    balanceNoticeMail,
+    balanceReceiptMail,
+    addressChangedMail,
+    orderShippedMail,
+    orderCancelledMail,
+  ],
   reversalListeners: [orderRefunded],
-  procedures: [shopPurchase, balancePurchase],
+  procedures: [shopPurchase, balancePurchase, addressPurchase],
 };

@@ -2,6 +2,7 @@ import { isCancelledOrder, type Order } from '@luggage/core';
 import type { Email } from '../../mail/blocks';
 import type { MailKind } from '../../mail/outbox';
 import {
+  addressChangedEmail,
   balanceNoticeEmail,
   balanceReceiptEmail,
   cancelledEmail,
@@ -10,14 +11,15 @@ import {
 } from './emails';
 import { getOrder, ordersOfCheckout } from './view';
 
-function orderMail(name: string, write: (order: Order) => Email | null): MailKind<null> {
+function orderMail<Data = null>(
+  name: string,
+  write: (order: Order, data: Data) => Email | null,
+): MailKind<Data> {
   return {
     name,
     subjectKind: 'order',
-    async compose(services, { userId, subjectId }) {
-      const email = write(await getOrder(services, userId, subjectId));
-      return email && email;
-    },
+    compose: async (services, { userId, subjectId, data }) =>
+      write(await getOrder(services, userId, subjectId), data),
   };
 }
 
@@ -32,5 +34,6 @@ export const balanceNoticeMail = orderMail('balance-notice', (order) =>
   isCancelledOrder(order.status) ? null : balanceNoticeEmail(order),
 );
 export const balanceReceiptMail = orderMail('balance-receipt', balanceReceiptEmail);
+export const addressChangedMail = orderMail('order-address-changed', addressChangedEmail);
 export const orderShippedMail = orderMail('order-shipped', shippedEmail);
 export const orderCancelledMail = orderMail('order-cancelled', cancelledEmail);

@@ -1,5 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import { statusAfter, type OrderEvent, type OrderStatus } from '@luggage/core';
 import { eq } from 'drizzle-orm';
+import { Raced } from '../../checkout/attempts';
 import { conflict, notFound } from '../../errors';
 import type { Services } from '../../services';
 import { orders, type OrderRow } from './tables';
@@ -27,6 +29,27 @@ export async function lockOrder({ db }: Services, id: string): Promise<OrderRow>
   const [order] = await db.orm.select().from(orders).where(eq(orders.id, id)).for('update');
   if (!order) throw notFound('order');
   return order;
+}
+
+/** Refuses while a payment for it is running. */
+export async function lockIdleOrder(services: Services, id: string): Promise<OrderRow> {
+  const order = await lockOrder(services, id);
+  if (!order.activity) return order;
+  throw conflict('work_in_progress', 'The buyer is paying for or changing this order. Try again in a moment');
+}
+
+/** Takes an order for a payment, provided that it is still as it was when the payment was priced. */
+export async function claimOrder(services: Services, priced: OrderRow): Promise<void> {
+  if (priced.activity || !isDeepStrictEqual(await lockOrder(services, priced.id), priced)) throw new Raced();
+  await updateOrder(services, priced.id, { activity: 'paying' });
+}
+
+export async function updateOrder(
+  { db }: Services,
+  id: string,
+  changes: Partial<Omit<OrderRow, 'status'>>,
+): Promise<void> {
+  await db.orm.update(orders).set(changes).where(eq(orders.id, id));
 }
 
 /** A checkout's orders, always locked in the same sequence. */

@@ -1,14 +1,13 @@
-import { orderAllows, type BalanceInput } from '@luggage/core';
-import { eq } from 'drizzle-orm';
-import { runAttempt, Raced, type AttemptAnswer, type Opening } from '../../checkout/attempts';
+import type { BalanceInput } from '@luggage/core';
+import { runAttempt, type AttemptAnswer, type Opening } from '../../checkout/attempts';
 import { chargeOf, checkExpectedTotal } from '../../checkout/charge';
 import { purchaseProcedure, type PurchasePlan } from '../../checkout/purchase';
 import { NO_SHIPPING } from '../../checkout/steps';
 import { queueMail } from '../../mail/outbox';
 import type { Services } from '../../services';
 import { balanceReceiptMail } from './mails';
-import { checkMove, lockOrder, moveOrder } from './moves';
-import { orders, type OrderRow } from './tables';
+import { checkMove, claimOrder, lockOrder, moveOrder, updateOrder } from './moves';
+import type { OrderRow } from './tables';
 import { ownedOrder } from './view';
 
 export const balancePurchase = purchaseProcedure<null>({
@@ -21,9 +20,7 @@ export const balancePurchase = purchaseProcedure<null>({
     await queueMail(services, balanceReceiptMail, { userId, subjectId, data: null });
   },
 
-  async fail({ db }, { subjectId }) {
-    await db.orm.update(orders).set({ activity: null }).where(eq(orders.id, subjectId));
-  },
+  fail: (services, { subjectId }) => updateOrder(services, subjectId, { activity: null }),
 });
 
 function prepareBalance(
@@ -44,10 +41,7 @@ function prepareBalance(
       ...NO_SHIPPING,
       detail: null,
     },
-    async claim() {
-      if (!orderAllows(await lockOrder(services, order.id), 'pay_balance')) throw new Raced();
-      await services.db.orm.update(orders).set({ activity: 'paying' }).where(eq(orders.id, order.id));
-    },
+    claim: () => claimOrder(services, order),
   };
 }
 

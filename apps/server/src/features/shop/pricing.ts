@@ -35,7 +35,7 @@ async function freezeLines({ db }: Services, wanted: CartInput['lines']): Promis
   });
 }
 
-async function goodsTaxPpm({ db }: Services, { state }: PostalAddress): Promise<number> {
+export async function goodsTaxPpm({ db }: Services, { state }: PostalAddress): Promise<number> {
   const [rates] = await db.orm.select().from(taxRates).where(eq(taxRates.state, state));
   return rates?.goodsPpm ?? 0;
 }

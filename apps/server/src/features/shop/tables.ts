@@ -1,7 +1,8 @@
 import type { OrderLine, OrderStatus, PostalAddress } from '@luggage/core';
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { document, moment } from '../../db/columns';
+import { ORDER_WORDS, searchIndex } from '../../db/search-terms';
 import { users } from '../../users/tables';
 
 /** Leaves out checkouts that are still running or have failed. Written out so that it matches its index. */
@@ -36,12 +37,16 @@ export const orders = pgTable(
     promoCode: text(),
     createdAt: moment().notNull(),
     shippedAt: moment(),
+    trackingNumber: text(),
   },
   (table) => [
     index('orders_user').on(table.userId, table.id),
     index('orders_checkout').on(table.checkoutId),
     index('orders_all_placed').on(table.id).where(isPlaced),
     uniqueIndex('orders_reference').on(table.reference),
+    index('orders_status').on(table.status, table.id),
+    index('orders_tracking').on(table.trackingNumber).where(isNotNull(table.trackingNumber)),
+    searchIndex('orders_search', ORDER_WORDS),
   ],
 );
 export type OrderRow = typeof orders.$inferSelect;

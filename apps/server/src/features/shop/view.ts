@@ -1,11 +1,14 @@
-import { type Order, type Page } from '@luggage/core';
+import { netPaidCents, type Order, type Page } from '@luggage/core';
 import { and, desc, eq, lt } from 'drizzle-orm';
-import { centsOf, entriesOf, refundOf, toLedgerEntry } from '../../checkout/ledger';
+import { entriesOf, refundOf, toLedgerEntry } from '../../checkout/ledger';
 import type { LedgerRow } from '../../checkout/tables';
 import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
 import { notFound } from '../../errors';
 import type { Services } from '../../services';
+import { currentShipDates } from './ship-dates';
 import { isPlaced, orders, type OrderRow } from './tables';
+
+const isForCancelling = ({ reason }: LedgerRow): boolean => reason === 'cancellation';
 
 function toOrder({ payments }: Services, order: OrderRow, entries: LedgerRow[]): Order {
   return {
@@ -26,12 +29,13 @@ function toOrder({ payments }: Services, order: OrderRow, entries: LedgerRow[]):
     depositCents: order.depositCents,
     balanceCents: order.balanceCents,
     promoCode: order.promoCode,
-    paidCents: centsOf(entries, 'charge'),
+    paidCents: netPaidCents(entries.filter((entry) => !isForCancelling(entry))),
     payments: entries.map(toLedgerEntry),
     paymentNotice: payments.identity.notice,
-    refund: refundOf(entries),
+    refund: refundOf(entries.filter(isForCancelling)),
     createdAt: order.createdAt.toISOString(),
     shippedAt: order.shippedAt?.toISOString() ?? null,
+    trackingNumber: order.trackingNumber,
   };
 }
 
@@ -40,17 +44,19 @@ export async function toOrders(services: Services, rows: OrderRow[]): Promise<Or
     services,
     rows.map(({ id }) => id),
   );
+  const dated = await currentShipDates(services, rows);
   return rows.map((row) =>
     toOrder(
       services,
-      row,
+      dated(row),
       entries.filter(({ subjectId }) => subjectId === row.id),
     ),
   );
 }
 
 export async function showOrder(services: Services, row: OrderRow): Promise<Order> {
-  return toOrder(services, row, await entriesOf(services, [row.id]));
+  const dated = await currentShipDates(services, [row]);
+  return toOrder(services, dated(row), await entriesOf(services, [row.id]));
 }
 
 export async function ownedOrder({ db }: Services, userId: string, id: string): Promise<OrderRow> {

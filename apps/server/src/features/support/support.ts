@@ -23,6 +23,7 @@ export const supportMail: MailKind<SupportMessage> = {
       subject: references ? `Support: ${references} · ${title}` : `Support: ${title}`,
       title,
       replyTo: email,
+      button: { label: 'Open Orders Admin', path: '/admin' },
       footer: 'A reply to this e-mail goes to the traveller.',
       blocks: [
         {
