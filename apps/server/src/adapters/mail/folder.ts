@@ -6,13 +6,13 @@ import type { Logger } from 'pino';
 import type { Mailer, OutgoingMail } from '../../ports/mail';
 import { done } from '../../ports/outcome';
 
-interface Parts {
+interface FolderOptions {
   folder: string;
   encode: (mail: OutgoingMail) => Promise<Uint8Array>;
   log: Pick<Logger, 'info'>;
 }
 
-export function folderMailer({ folder, encode, log }: Parts): Mailer {
+export function folderMailer({ folder, encode, log }: FolderOptions): Mailer {
   const fileOf = (id: string): string => join(folder, `${id}.eml`);
   return {
     calls: {

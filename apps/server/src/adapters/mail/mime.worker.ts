@@ -15,7 +15,7 @@ export default function encode({ mail, from }: { mail: OutgoingMail; from: strin
     from: { name: 'Luggage Shipping', address: from },
     messageId: `<${id}@${from.split('@').at(-1)}>`,
     attachments: attachments.map((file) => ({ ...file, content: Buffer.from(file.content) })),
-    headers: { 'Auto-Submitted': 'auto-generated' },
+    headers: { ...content.headers, 'Auto-Submitted': 'auto-generated' },
     textEncoding: 'quoted-printable',
   })
     .compile()

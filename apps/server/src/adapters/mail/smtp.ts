@@ -4,7 +4,7 @@ import { mailsAtOnce, SEND_LIMIT_MS, type Mailer, type OutgoingMail } from '../.
 import { done, UNKNOWN } from '../../ports/outcome';
 import { logLineOf, outcomeOf, type SmtpFailure } from './smtp-failures';
 
-interface Parts {
+interface SmtpOptions {
   smtpUrl: string;
   from: string;
   encode: (mail: OutgoingMail) => Promise<Uint8Array>;
@@ -37,7 +37,7 @@ async function connect(smtpUrl: string): Promise<Transporter> {
   });
 }
 
-export function smtpMailer({ smtpUrl, from, encode, log }: Parts): Mailer {
+export function smtpMailer({ smtpUrl, from, encode, log }: SmtpOptions): Mailer {
   let transport: Promise<Transporter> | undefined;
   return {
     calls: {
