@@ -12,8 +12,19 @@ export interface LabelFile {
   download: () => Promise<Outcome<Uint8Array>>;
 }
 
-function fileOf(trip: Trip, name: string, download: LabelFile['download']): LabelFile {
-  return { tripId: trip.id, name, key: `${trip.id}/${name}`, download };
+/** A few characters that differ whenever the text does: 32-bit FNV-1a. */
+function digest(text: string): string {
+  const hash = [...text].reduce(
+    (sum, letter) => Math.imul(sum ^ letter.charCodeAt(0), 0x01000193),
+    0x811c9dc5,
+  );
+  return (hash >>> 0).toString(36);
+}
+
+/** The folder is named after the labels in the file, so that a replaced label is never taken for its successor. */
+function fileOf(trip: Trip, parcels: Parcel[], name: string, download: LabelFile['download']): LabelFile {
+  const labels = digest(parcels.map(({ trackingNumber }) => trackingNumber).join());
+  return { tripId: trip.id, name, key: `${trip.id}-${labels}/${name}`, download };
 }
 
 /** The parcels whose labels still work. */
@@ -21,12 +32,14 @@ export function labeledParcels(trip: Trip): Parcel[] {
   return trip.parcels.filter((parcel) => parcel.labelUrl !== null);
 }
 
-export function labelPicture(trip: Trip, { id, position }: Parcel): LabelFile {
-  return fileOf(trip, `label-${position}.png`, () => call('getLabelPicture', { params: { id } }));
+export function labelPicture(trip: Trip, parcel: Parcel): LabelFile {
+  const { id, position } = parcel;
+  return fileOf(trip, [parcel], `label-${position}.png`, () => call('getLabelPicture', { params: { id } }));
 }
 
-export function counterCode(trip: Trip, { id, position }: Parcel): LabelFile {
-  return fileOf(trip, `code-${position}.png`, () => call('getCounterCode', { params: { id } }));
+export function counterCode(trip: Trip, parcel: Parcel): LabelFile {
+  const { id, position } = parcel;
+  return fileOf(trip, [parcel], `code-${position}.png`, () => call('getCounterCode', { params: { id } }));
 }
 
 /** One parcel's label, or without a parcel every label that still works. */
@@ -34,12 +47,14 @@ export function labelPdf(trip: Trip, paper: LabelPaper, parcel?: Parcel): LabelF
   const query = { paper };
   if (parcel) {
     const name = `label-${trip.reference}-bag-${parcel.position}-${paper}.pdf`;
-    return fileOf(trip, name, () => call('getLabel', { params: { id: parcel.id }, query }));
+    return fileOf(trip, [parcel], name, () => call('getLabel', { params: { id: parcel.id }, query }));
   }
   const live = labeledParcels(trip).map(({ position }) => position);
   const bags = live.length < trip.parcels.length ? `-bags-${live.join('-')}` : '';
   const name = `labels-${trip.reference}${bags}-${paper}.pdf`;
-  return fileOf(trip, name, () => call('getTripLabels', { params: { id: trip.id }, query }));
+  return fileOf(trip, labeledParcels(trip), name, () =>
+    call('getTripLabels', { params: { id: trip.id }, query }),
+  );
 }
 
 /** Every file that this device may hold for a trip, the most needed first. */

@@ -11,6 +11,9 @@ import { loadTrip } from './trips';
 /** Before each trip's files. A new device may have hundreds to fetch, and the screens come first. */
 const REST_MS = 1_000;
 
+const RECEIPTS = 'receipts/';
+
+const NOT_SAVED = unavailable('not_saved', 'The file couldn’t be saved. Free some space on this device.');
 const WITHDRAWN = unavailable('label_withdrawn', 'This label is no longer available.');
 
 const downloads = new Map<string, Promise<Outcome<unknown>>>();
@@ -18,6 +21,7 @@ const downloads = new Map<string, Promise<Outcome<unknown>>>();
 let holds = 0;
 
 const knownTrips = (): Trip[] => selectKnownTrips(store.getState());
+const isSignedIn = (): boolean => !!store.getState().user;
 const allowedKeys = (trips: Trip[]): Set<string> =>
   new Set(trips.flatMap(labelFilesOf).map(({ key }) => key));
 
@@ -55,16 +59,26 @@ async function findOrDownload(file: LabelFile): Promise<Outcome<string>> {
 
 /** The URI of a file on this device, which is downloaded first if need be. It never throws. */
 export function openLabelFile(file: LabelFile): Promise<Outcome<string>> {
-  return findOrDownload(file).catch(() =>
-    unavailable('not_saved', 'The label couldn’t be saved. Free some space on this device.'),
-  );
+  return findOrDownload(file).catch(() => NOT_SAVED);
 }
 
-/** Removes voided labels, and those of trips that this device no longer holds. */
+/** Gives its URI, and never throws. */
+export function saveReceipt(name: string, bytes: Uint8Array): Promise<Outcome<string>> {
+  const key = RECEIPTS + name;
+  return labelShelf
+    .remove(key)
+    .then(() => labelShelf.put(key, bytes))
+    .then(() => labelShelf.find(key))
+    .then((uri): Outcome<string> => (uri ? { ok: true, data: uri } : NOT_SAVED))
+    .catch(() => NOT_SAVED);
+}
+
+/** Removes voided and replaced labels, those of trips that this device no longer holds, and on signing out the receipts. */
 async function removeWithdrawn(): Promise<void> {
   const keys = await labelShelf.keys();
   const allowed = allowedKeys(knownTrips());
-  await Promise.all(keys.filter((key) => !allowed.has(key)).map(labelShelf.remove));
+  const stays = (key: string): boolean => (key.startsWith(RECEIPTS) ? isSignedIn() : allowed.has(key));
+  await Promise.all(keys.filter((key) => !stays(key)).map(labelShelf.remove));
 }
 
 /** One at a time, to leave the connection to the screens. A failure is tried again when a trip is next seen. */
@@ -95,14 +109,16 @@ export function holdLabelDownloads(): () => void {
 /** From now on, the labels on this device follow the trips in the store, which must have been restored. */
 export function keepLabelsSaved(): void {
   let followed: Trip[] | undefined;
+  let signedIn: boolean | undefined;
   let saving: Promise<unknown> | undefined;
   const follow = (): void => {
     followed = knownTrips();
+    signedIn = isSignedIn();
     void Promise.allSettled([removeWithdrawn()]);
     saving ??= Promise.allSettled([saveMissing()]).finally(() => (saving = undefined));
   };
   store.subscribe(() => {
-    if (knownTrips() !== followed) follow();
+    if (knownTrips() !== followed || isSignedIn() !== signedIn) follow();
   });
   onConnectionChange(follow);
   follow();
