@@ -29,7 +29,8 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
       ...features.flatMap((feature) => feature.endpoints ?? []),
       ...(sandbox?.endpoints ?? []),
     ];
-    const app = await createApp(services, endpoints);
+    const pages = features.flatMap((feature) => feature.pages ?? []);
+    const app = await createApp(services, endpoints, pages);
     await app
       .listen({ port: settings.port, host: settings.host })
       .catch((error: NodeJS.ErrnoException) => explainListenError(error, settings));

@@ -1,11 +1,13 @@
 import type { Procedure } from '../checkout/procedure';
 import type { Endpoint } from '../http/endpoint';
+import type { PageRoute } from '../http/pages';
 import type { MailKind } from '../mail/outbox';
 import type { ReversalListener, Services } from '../services';
 
 /** What a feature adds to the server. */
 export interface Feature {
   endpoints?: Endpoint[];
+  pages?: PageRoute[];
   mails?: MailKind<never>[];
   reversalListeners?: ReversalListener[];
   procedures?: Procedure<never>[];

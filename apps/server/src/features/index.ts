@@ -13,7 +13,9 @@ import { passkeysFeature } from './passkeys';
 import { paymentMethodsFeature } from './payment-methods';
 import { promosFeature } from './promos';
 import { quotesFeature } from './quotes';
+import { receiptsFeature } from './receipts';
 import { schedulesFeature } from './schedules';
+import { sharingFeature } from './sharing';
 import { shopFeature } from './shop';
 import { supportFeature } from './support';
 import { trackingFeature } from './tracking';
@@ -40,5 +42,7 @@ export const features: Feature[] = [
   labelsFeature,
   trackingFeature,
   shopFeature,
+  sharingFeature,
+  receiptsFeature,
   adminFeature,
 ];

@@ -14,6 +14,7 @@ import type { Settings } from '../settings';
 import { admit } from './access';
 import type { Endpoint } from './endpoint';
 import { acceptJsonOnly, readInput } from './input';
+import { addPages, type PageRoute } from './pages';
 import { sendProblem } from './problems';
 import { addSecurityHeaders, limitRequestRate, shedLoad } from './protections';
 import { answerOnce } from './repeats';
@@ -64,7 +65,11 @@ function createFastify(settings: Settings, log: FastifyBaseLogger): FastifyInsta
   }
 }
 
-export async function createApp(services: Services, endpoints: Endpoint[]): Promise<FastifyInstance> {
+export async function createApp(
+  services: Services,
+  endpoints: Endpoint[],
+  pages: PageRoute[],
+): Promise<FastifyInstance> {
   const { settings } = services;
   const app = createFastify(settings, services.log);
   app.setErrorHandler(sendProblem);
@@ -97,6 +102,10 @@ export async function createApp(services: Services, endpoints: Endpoint[]): Prom
     },
     { prefix: '/api' },
   );
+  await app.register(async (site) => {
+    if (settings.rateLimits) await limitRequestRate(site, services);
+    addPages(site, services, pages);
+  });
   await serveWebApp(app);
   return app;
 }

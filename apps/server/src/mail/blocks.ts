@@ -28,6 +28,8 @@ export interface Email extends Pick<MailContent, 'attachments' | 'replyTo'> {
   button?: Button;
   /** In place of the offer of help, for a reader who is not a traveller. */
   footer?: string;
+  /** For a reader who did not ask for the e-mail: the page where a POST stops any more. */
+  stopPath?: string;
   blocks: readonly (Block | null | false)[];
 }
 

@@ -1,4 +1,5 @@
 import { formatCents, sum } from '@luggage/core';
+import { escapeHtml } from '../html';
 import type { MailContent } from '../ports/mail';
 import type { Block, Email } from './blocks';
 
@@ -9,24 +10,12 @@ const MUTED = 'color:#5b6270';
 const RULE = 'border-top:1px solid #e5e7eb';
 const TABLE = '<table role="presentation" width="100%" cellpadding="0" cellspacing="0"';
 
-const ENTITIES: Record<string, string> = {
-  '&': '&amp;',
-  '<': '&lt;',
-  '>': '&gt;',
-  '"': '&quot;',
-  '\n': '<br>',
-};
-
-function escape(text: string): string {
-  return text.replace(/[&<>"\n]/g, (character) => ENTITIES[character] ?? '');
-}
-
 function oneLine(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
 function element(tag: string, style: string, text: string): string {
-  return `<${tag} style="${style}">${escape(text)}</${tag}>`;
+  return `<${tag} style="${style}">${escapeHtml(text)}</${tag}>`;
 }
 
 function table(rows: string[]): string {
@@ -78,7 +67,7 @@ function steps(list: readonly string[]): Rendered {
 function link(label: string, url: string): Rendered {
   const style = 'display:block;padding:13px 20px;color:#fff;font-weight:600;text-decoration:none';
   return {
-    html: `${TABLE} style="margin:4px 0 20px"><tr><td align="center" height="48" style="background:#d62828;border-radius:24px"><a href="${escape(url)}" style="${style}">${escape(label)}</a></td></tr></table>`,
+    html: `${TABLE} style="margin:4px 0 20px"><tr><td align="center" height="48" style="background:#d62828;border-radius:24px"><a href="${escapeHtml(url)}" style="${style}">${escapeHtml(label)}</a></td></tr></table>`,
     text: `${label}: ${url}`,
   };
 }
@@ -108,11 +97,20 @@ function render(block: Block): Rendered {
   }
 }
 
+function footerOf(text: string, stopUrl: string | undefined): Rendered {
+  if (!stopUrl) return { html: escapeHtml(text), text };
+  const stop = 'Stop these e-mails';
+  return {
+    html: `${escapeHtml(text)}<br><a href="${escapeHtml(stopUrl)}" style="display:inline-block;padding:12px 0;color:#111">${stop}</a>`,
+    text: `${text}\n${stop}: ${stopUrl}`,
+  };
+}
+
 /** Tables and inline styles, since mail programs drop the rest. Nothing is loaded from elsewhere. */
 function page(title: string, body: string, footer: string): string {
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1">
-<title>${escape(title)}</title></head>
+<title>${escapeHtml(title)}</title></head>
 <body style="margin:0;padding:16px 8px;background:#f4f4f4">
 ${TABLE} align="center" style="max-width:600px;table-layout:fixed;background:#fff;border-radius:12px;color:#111;font:16px/1.45 -apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;word-break:break-word">
 <tr>${element('td', 'padding:16px 20px;background:#d62828;border-radius:12px 12px 0 0;color:#fff;font-size:18px;font-weight:700', BRAND)}</tr>
@@ -120,13 +118,15 @@ ${TABLE} align="center" style="max-width:600px;table-layout:fixed;background:#ff
 ${element('h1', 'margin:0 0 12px;font-size:26px;line-height:1.2;letter-spacing:-.4px', title)}
 ${body}
 </td></tr>
-<tr>${element('td', `${RULE};padding:16px 20px;font-size:13px;${MUTED}`, footer)}</tr>
+<tr><td style="${RULE};padding:16px 20px;font-size:13px;${MUTED}">${footer}</td></tr>
 </table></body></html>`;
 }
 
 /** The branded e-mail, as HTML and as text. Its links start with `origin`. */
 export function layOut(email: Email, origin: string): MailContent {
-  const { subject, title, button, footer = FOOTER, attachments, replyTo } = email;
+  const { subject, title, button, stopPath, attachments, replyTo } = email;
+  const stopUrl = stopPath && origin + stopPath;
+  const footer = footerOf(email.footer ?? FOOTER, stopUrl);
   const blocks = email.blocks.flatMap((block) => block || []);
   const parts = blocks.map(render);
   const firstHeading = blocks.findIndex(({ kind }) => kind === 'heading');
@@ -135,8 +135,11 @@ export function layOut(email: Email, origin: string): MailContent {
   return {
     attachments,
     replyTo,
+    ...(stopUrl && {
+      headers: { 'List-Unsubscribe': `<${stopUrl}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+    }),
     subject: oneLine(subject),
-    html: page(title, parts.map((part) => part.html).join('\n'), footer),
-    text: [title, ...parts.map((part) => part.text), `${BRAND}\n${footer}\n`].join('\n\n'),
+    html: page(title, parts.map((part) => part.html).join('\n'), footer.html),
+    text: [title, ...parts.map((part) => part.text), `${BRAND}\n${footer.text}\n`].join('\n\n'),
   };
 }

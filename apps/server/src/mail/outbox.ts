@@ -17,6 +17,8 @@ export interface MailKind<Data> {
   subjectKind: SubjectKind;
   /** Someone is waiting for it, as for a code, so it does not queue behind other mail. */
   urgent?: boolean;
+  /** Runs in the transaction that queues it, for mail that goes along with it. */
+  afterQueueing?(services: Services, mail: NewMail<Data>): Promise<void>;
   /** `null` when there is no longer anything to say. */
   compose(services: Services, mail: QueuedMail<Data>): Promise<Email | null>;
 }
@@ -45,10 +47,11 @@ const insertMail = statement(
 
 /** Joins the caller's transaction, so the mail exists exactly when what it tells of does. Returns its id. */
 export function queueMail<Data>(
-  { db, jobs, clock }: Services,
+  services: Services,
   kind: MailKind<Data>,
   mail: NewMail<NoInfer<Data>>,
 ): Promise<string> {
+  const { db, jobs, clock } = services;
   return db.transaction(async () => {
     const id = newId();
     await insertMail(db, {
@@ -60,6 +63,7 @@ export function queueMail<Data>(
       createdAt: clock.now(),
     });
     await jobs.enqueue(kind.urgent ? 'send-urgent-mail' : 'send-mail', id);
+    await kind.afterQueueing?.(services, mail);
     return id;
   });
 }

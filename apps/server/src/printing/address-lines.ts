@@ -9,6 +9,10 @@ export function streetLines({ company, line1, line2 }: PostalAddress): (string |
   return [company, line1, line2];
 }
 
+export function addressLines(address: PostalAddress): (string | null)[] {
+  return [address.name, ...streetLines(address), townLine(address)];
+}
+
 export function holdForLine({ guestName, arrivalDate }: HoldFor): string {
   return `Hold for ${guestName}, arriving ${formatDay(arrivalDate)}`;
 }

@@ -14,6 +14,7 @@ export interface Box extends Size {
   y: number;
 }
 
+export const LETTER: Size = { width: 8.5 * INCH, height: 11 * INCH };
 export const LABEL_STOCK: Size = { width: 4 * INCH, height: 6 * INCH };
 
 export interface TextPlace {

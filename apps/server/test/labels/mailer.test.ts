@@ -148,19 +148,24 @@ describe('the layout', () => {
   const text = '<img src="x">&lt;';
 
   test('escapes every kind of block, and loads nothing', () => {
-    const laid = layOut({
-      subject: 'Two\r\nlines',
-      title: text,
-      blocks: [
-        ...['heading', 'paragraph', 'code', 'notice'].map((kind) => ({ kind, text })),
-        { kind: 'facts', rows: [[text, text]] },
-        { kind: 'steps', steps: [text] },
-        { kind: 'amounts', lines: [{ label: text, cents: 1 }], totalLabel: text },
-      ],
-    });
+    const laid = layOut(
+      {
+        subject: 'Two\r\nlines',
+        title: text,
+        button: { label: text, path: '/trips/1' },
+        blocks: [
+          ...['heading', 'paragraph', 'code', 'notice'].map((kind) => ({ kind, text })),
+          { kind: 'facts', rows: [[text, text]] },
+          { kind: 'steps', steps: [text] },
+          { kind: 'amounts', lines: [{ label: text, cents: 1 }], totalLabel: text },
+        ],
+      },
+      'https://bags.example',
+    );
     expect(laid.subject).toBe('Two lines');
-    expect(laid.html.split('&lt;img src=&quot;x&quot;&gt;&amp;lt;')).toHaveLength(12);
-    expect(laid.html).not.toMatch(/<img|<link|url\(|https?:/);
+    expect(laid.html.split('&lt;img src=&quot;x&quot;&gt;&amp;lt;')).toHaveLength(13);
+    expect(laid.html).not.toMatch(/<img|<link|url\(/);
+    expect(laid.html.match(/\S*https?:\S*/g)).toEqual(['href="https://bags.example/trips/1"']);
     expect(laid.text).toContain(`1. ${text}`);
   });
 
@@ -174,7 +179,10 @@ describe('the layout', () => {
       { kind: 'facts', rows: [['Note', null]] },
       { kind: 'amounts', lines, totalLabel: 'Total' },
     ];
-    const laid = layOut({ subject: 'Receipt', title: 'Receipt', blocks });
+    const laid = layOut(
+      { subject: 'Receipt', title: 'Receipt', button: { label: 'Open', path: '/' }, blocks },
+      '',
+    );
     expect(laid.text).toContain('Bag: $1,234.56\nPromo: -$5.00\nTotal: $1,229.56');
     expect(laid.html + laid.text).not.toContain('Note');
   });

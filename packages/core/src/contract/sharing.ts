@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../values/limits';
 import { emailAddress, idParams, instant, nothing, opaque, plainDate } from './fields';
 import type { RouteGroup } from './route';
-import { parcelStatus, trackingEventSchema, tripSchema, tripStatus } from './trips';
+import { parcelSchema, trackingEventSchema, tripSchema, tripStatus } from './trips';
 
 const COPY_COUNT = `A trip can be sent to at most ${LIMITS.copiesPerTrip} other people`;
 
@@ -19,10 +19,16 @@ const sharedTripSchema = z.object({
   status: tripStatus,
   fromTown: z.string(),
   toTown: z.string(),
+  timeZone: z.string().describe('Of the destination'),
   estDeliveryDate: plainDate.nullable(),
   checkedAt: instant.nullable(),
+  carrierNotice: tripSchema.shape.carrierNotice,
   parcels: z.array(
-    z.object({ position: z.int(), status: parcelStatus.nullable(), events: z.array(trackingEventSchema) }),
+    parcelSchema
+      .pick({ position: true, status: true, late: true })
+      .extend({
+        events: z.array(trackingEventSchema).describe('Oldest first, in our words rather than the carrier’s'),
+      }),
   ),
 });
 export type SharedTrip = z.infer<typeof sharedTripSchema>;
@@ -58,6 +64,7 @@ export const sharingRoutes = {
     path: '/tracking/:token',
     summary: 'What a tracking link shows',
     access: 'public',
+    requestsPerMinute: LIMITS.linkViewsPerMinute,
     params: z.object({ token: opaque }),
     response: sharedTripSchema,
   },

@@ -2,7 +2,11 @@
 export const LIMITS = {
   parcelsPerTrip: 10,
   copiesPerTrip: 3,
+  copyAddressesPerTrip: 10,
+  dailyCopiesPerUser: 60,
+  dailyCopiesPerAddress: 10,
   linkDaysAfterTrip: 30,
+  linkViewsPerMinute: 120,
   minWeightLb: 1,
   maxWeightLb: 150,
   maxSideIn: 108,

@@ -10,7 +10,8 @@ import { labelsMail } from '../labels/trip-mails';
 import { releasePromoUse } from '../promos/trip-use';
 import { planMail } from '../schedules/mails';
 import { NO_SCHEDULE, scheduleColumns } from '../schedules/timing';
-import { saveCopies } from '../trips/copies';
+import { welcomeCopies } from '../sharing/copies';
+import { copiesOf, saveCopies } from '../trips/copies';
 import { takeDraft } from '../trips/draft-store';
 import { lockLegs } from '../trips/legs';
 import { ownedTrip, updateTrip } from '../trips/queries';
@@ -49,13 +50,13 @@ async function store(services: Services, attempt: Booking, leg: AgreedTrip, colu
   await (leg.wasScheduled
     ? storeOverSchedule(services, attempt, leg, columns)
     : storeNew(services, leg, { ...columns, termsAcceptedAt: attempt.openedAt }));
-  if (leg.copyTo) await saveCopies(services, { id: leg.id, userId: attempt.userId }, leg.copyTo);
+  if (leg.copyTo) await saveCopies(services, leg.id, leg.copyTo);
 }
 
 /** `paid` and `labeled` are recorded together, after the capture. */
 async function storeBooked(services: Services, attempt: Booking, bought: Bought): Promise<void> {
   const { userId, plan } = attempt;
-  const { id, agreement } = plan.detail.trip;
+  const { id, agreement, copyTo, wasScheduled } = plan.detail.trip;
   const now = services.clock.now();
   for (const pickup of plan.pickups) await rememberPickupHabits(services, agreement.fromAddressId, pickup);
   await store(services, attempt, plan.detail.trip, {
@@ -72,6 +73,8 @@ async function storeBooked(services: Services, attempt: Booking, bought: Bought)
     labelRowsOf(agreement, plan, bought),
     bought.pickups[0],
   );
+  if (wasScheduled || copyTo?.length)
+    await welcomeCopies(services, { id, userId }, await copiesOf(services, id));
 }
 
 async function storeScheduled(

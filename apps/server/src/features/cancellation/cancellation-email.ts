@@ -1,9 +1,9 @@
 import { counted, formatCents, formatTown, type Refund, type Trip } from '@luggage/core';
-import { standInNotice } from '../../mail/blocks';
-import type { Email } from '../../mail/blocks';
-import type { MailKind } from '../../mail/outbox';
+import { standInNotice, type Block } from '../../mail/blocks';
+import { handoverFiles } from '../labels/handover-files';
+import { alwaysCopied, copiedMail, type Reading, type TripEmail } from '../trips/copy-mails';
 import { trackingNumbers } from '../trips/email-blocks';
-import { getTrip } from '../trips/view';
+import { ownedTrip } from '../trips/queries';
 
 /** The last three are the server's own: nothing was scanned, the ship day passed unbooked, or the outbound trip went. */
 export type CancelCause = 'traveller' | 'staff' | 'never_scanned' | 'never_booked' | 'outbound_cancelled';
@@ -38,14 +38,25 @@ function pickupText({ collection, pickupCancelPending }: Trip): string {
     : ' You don’t need to wait for the driver.';
 }
 
+function moneyBlocks({ refund, paymentNotice }: Trip, refundCents: number): Block[] {
+  return [
+    { kind: 'heading', text: 'Your money' },
+    { kind: 'paragraph', text: refundText(refundCents, refund) },
+    ...standInNotice(paymentNotice),
+  ];
+}
+
 /** For a cancelled trip, and for one where the carrier would void only some labels. */
-export function cancellationEmail(trip: Trip, { cause, refundCents, voidedPositions }: Cancellation): Email {
+function cancellationEmail(
+  { trip, copyFrom }: Reading,
+  { cause, refundCents, voidedPositions }: Cancellation,
+): TripEmail {
   const voided = trip.parcels.filter((parcel) => voidedPositions.includes(parcel.position));
   const kept = trip.parcels.filter((parcel) => parcel.status !== 'voided');
   const partly = kept.length > 0;
   const route = `from ${formatTown(trip.from)} to ${formatTown(trip.to)}`;
   const opening = partly
-    ? `We cancelled ${voided.length} of your ${counted(trip.parcels.length, 'bag')} ${route}. The carrier would not cancel the rest, so our staff are looking into it. You can try again in the app.`
+    ? `We cancelled ${voided.length} of your ${counted(trip.parcels.length, 'bag')} ${route}. The carrier would not cancel the rest, so our staff are looking into it.${copyFrom ? '' : ' You can try again in the app.'}`
     : `${CAUSE_TEXTS[cause]}Your ${counted(voided.length, 'bag')} ${route} will not be shipped.${pickupText(trip)}`;
   return {
     subject: `Trip ${trip.reference} is ${partly ? 'partly ' : ''}cancelled`,
@@ -60,17 +71,16 @@ export function cancellationEmail(trip: Trip, { cause, refundCents, voidedPositi
       trackingNumbers(voided),
       partly && { kind: 'heading', text: 'Still booked' },
       partly && trackingNumbers(kept),
-      { kind: 'heading', text: 'Your money' },
-      { kind: 'paragraph', text: refundText(refundCents, trip.refund) },
-      ...standInNotice(trip.paymentNotice),
+      ...(copyFrom ? [] : moneyBlocks(trip, refundCents)),
     ],
   };
 }
 
-export const cancellationMail: MailKind<Cancellation> = {
-  name: 'cancellation',
-  subjectKind: 'trip',
-  async compose(services, { userId, subjectId, data }) {
-    return cancellationEmail(await getTrip(services, userId, subjectId), data);
-  },
-};
+export const cancellationMail = alwaysCopied(
+  copiedMail<Cancellation>('cancellation', async (services, reading, cancellation) => {
+    const history = await ownedTrip(services, reading.trip.userId, reading.trip.id);
+    const attachments = await handoverFiles(services, reading, history);
+    return { ...cancellationEmail(reading, cancellation), attachments };
+  }),
+  { isLastWord: true },
+);

@@ -5,43 +5,33 @@ import {
   formatDay,
   formatDelivery,
   formatWindow,
-  type Parcel,
   type Trip,
 } from '@luggage/core';
 import { standInNotice } from '../../mail/blocks';
-import type { Email } from '../../mail/blocks';
 import type { MailKind } from '../../mail/outbox';
 import { collectionFacts } from '../labels/collection-facts';
-import { pickupCalendarEntry } from '../labels/pickup-calendar';
+import { handoverFiles, showCodesText } from '../labels/handover-files';
+import { alwaysCopied, copiedMail, type Reading, type TripEmail } from '../trips/copy-mails';
+import { waitingBags } from '../trips/email-blocks';
 import { ownedTrip } from '../trips/queries';
-import { getTrip } from '../trips/view';
-
-function waitingBags({ parcels }: Trip): Parcel[] {
-  return parcels.filter(({ status }) => status === 'labeled');
-}
 
 /** Each is withdrawn if the collection has changed again, or the bags have gone, before it could be sent. */
 function collectionMail<Data extends { revision: number }>(
   name: string,
-  write: (trip: Trip, data: Data) => Email,
-  withCalendar = false,
+  write: (reading: Reading, data: Data) => TripEmail,
+  withFiles = false,
 ): MailKind<Data> {
-  return {
-    name,
-    subjectKind: 'trip',
-    async compose(services, { userId, subjectId, data }) {
-      const { revision } = await ownedTrip(services, userId, subjectId);
-      const trip = await getTrip(services, userId, subjectId);
-      if (revision !== data.revision || waitingBags(trip).length === 0) return null;
-      const { blocks, ...email } = write(trip, data);
-      const entry = withCalendar ? await pickupCalendarEntry(trip) : null;
-      return {
-        ...email,
-        blocks: [...blocks, trip.carrierNotice !== null && { kind: 'notice', text: trip.carrierNotice }],
-        attachments: entry ? [entry] : [],
-      };
-    },
-  };
+  return copiedMail<Data>(name, async (services, reading, data) => {
+    const { trip } = reading;
+    const history = await ownedTrip(services, trip.userId, trip.id);
+    if (history.revision !== data.revision || waitingBags(trip).length === 0) return null;
+    const { blocks, ...email } = write(reading, data);
+    return {
+      ...email,
+      blocks: [...blocks, ...standInNotice(trip.carrierNotice)],
+      attachments: withFiles ? await handoverFiles(services, reading, history) : [],
+    };
+  });
 }
 
 function windowOf({ shipDate, readyTime, closeTime }: Trip): string {
@@ -50,31 +40,39 @@ function windowOf({ shipDate, readyTime, closeTime }: Trip): string {
     : formatDay(shipDate);
 }
 
-export const reminderMail = collectionMail('pickup reminder', (trip) => ({
-  subject: `Reminder: luggage pickup on ${windowOf(trip)} (trip ${trip.reference})`,
-  title: 'Your pickup is coming up',
-  blocks: [
-    {
-      kind: 'paragraph',
-      text: `A ${trip.carrierName} driver is coming for ${counted(waitingBags(trip).length, 'bag')}.`,
-    },
-    collectionFacts(trip),
-    {
-      kind: 'steps',
-      steps: [
-        'Take off old tags, and attach a label to each bag.',
-        'Put an address slip inside each one.',
-        'Have them ready when the window opens.',
-      ],
-    },
-    {
-      kind: 'paragraph',
-      text: 'Plans changed? Move the pickup or switch to drop-off in the app. It’s free, and your labels stay valid.',
-    },
-  ],
-}));
+function reminderEmail({ trip, copyFrom }: Reading): TripEmail {
+  const labels = trip.returnOf
+    ? 'the labels from the way out, and attach a return label'
+    : 'old tags, and attach a label';
+  return {
+    subject: `Reminder: luggage pickup on ${windowOf(trip)} (trip ${trip.reference})`,
+    title: 'Your pickup is coming up',
+    blocks: [
+      {
+        kind: 'paragraph',
+        text: `A ${trip.carrierName} driver is coming for ${counted(waitingBags(trip).length, 'bag')}.`,
+      },
+      collectionFacts(trip),
+      { kind: 'heading', text: 'Before the driver comes' },
+      {
+        kind: 'steps',
+        steps: [
+          `Take off ${labels} to each bag.`,
+          'Put an address slip inside each one.',
+          'Have them ready when the window opens.',
+        ],
+      },
+      {
+        kind: 'paragraph',
+        text: `Plans changed? ${copyFrom ?? 'You'} can move the pickup or switch to drop-off in the app. It’s free, and your labels stay valid.`,
+      },
+    ],
+  };
+}
 
-export const notCollectedMail = collectionMail('not collected', (trip) => ({
+export const reminderMail = alwaysCopied(collectionMail('pickup reminder', reminderEmail));
+
+export const notCollectedMail = collectionMail('not collected', ({ trip }) => ({
   subject: `Not collected: your luggage pickup (trip ${trip.reference})`,
   title: 'Your bags were not collected',
   blocks: [
@@ -94,7 +92,7 @@ export const notCollectedMail = collectionMail('not collected', (trip) => ({
   ],
 }));
 
-export const leftBehindMail = collectionMail('left behind', (trip) => {
+export const leftBehindMail = collectionMail('left behind', ({ trip }) => {
   const left = waitingBags(trip);
   const [title, them] =
     left.length === 1 ? ['A bag was left behind', 'it'] : [`${left.length} bags were left behind`, 'them'];
@@ -135,37 +133,38 @@ function changeTitle({ collection }: Trip, { moved, switched }: CollectionChange
   return moved ? `Your ${what} has moved` : `Your ${what} details have changed`;
 }
 
-export const collectionChangedMail = collectionMail<CollectionChange>(
-  'collection changed',
-  (trip, change) => {
-    const title = changeTitle(trip, change);
-    const feeCents = change.refundCents;
-    return {
-      subject: `${title}: ${windowOf(trip)} (trip ${trip.reference})`,
-      title,
-      blocks: [
-        {
-          kind: 'paragraph',
-          text: trip.noPrinter
-            ? 'There is nothing to print. Open this trip in the app and show each bag’s code at the counter.'
-            : 'Keep the labels that you have: they are still valid.',
-        },
-        collectionFacts(trip),
-        trip.pickupCancelPending && {
-          kind: 'paragraph',
-          text: 'We have asked the carrier to call off the earlier pickup.',
-        },
-        trip.estDeliveryDate !== null && {
-          kind: 'paragraph',
-          text: `Delivery is ${change.moved ? 'now' : 'still'} expected ${formatDelivery(trip.estDeliveryDate, trip.dueBy)}.`,
-        },
-        feeCents > 0 && {
-          kind: 'paragraph',
-          text: `The pickup fee of ${formatCents(feeCents)} is on its way back to you.`,
-        },
-        ...(feeCents > 0 ? standInNotice(trip.paymentNotice) : []),
-      ],
-    };
-  },
-  true,
+function collectionChangedEmail(reading: Reading, change: CollectionChange): TripEmail {
+  const { trip, copyFrom } = reading;
+  const title = changeTitle(trip, change);
+  const feeCents = copyFrom ? 0 : change.refundCents;
+  return {
+    subject: `${title}: ${windowOf(trip)} (trip ${trip.reference})`,
+    title,
+    blocks: [
+      {
+        kind: 'paragraph',
+        text: trip.noPrinter
+          ? `There is nothing to print. ${showCodesText(reading)}`
+          : 'Keep the labels that we e-mailed you: they are still valid. Each bag needs its label printed and attached.',
+      },
+      collectionFacts(trip),
+      trip.pickupCancelPending && {
+        kind: 'paragraph',
+        text: 'We have asked the carrier to call off the earlier pickup.',
+      },
+      trip.estDeliveryDate !== null && {
+        kind: 'paragraph',
+        text: `Delivery is ${change.moved ? 'now' : 'still'} expected ${formatDelivery(trip.estDeliveryDate, trip.dueBy)}.`,
+      },
+      feeCents > 0 && {
+        kind: 'paragraph',
+        text: `The pickup fee of ${formatCents(feeCents)} is on its way back to you.`,
+      },
+      ...(feeCents > 0 ? standInNotice(trip.paymentNotice) : []),
+    ],
+  };
+}
+
+export const collectionChangedMail = alwaysCopied(
+  collectionMail('collection changed', collectionChangedEmail, true),
 );

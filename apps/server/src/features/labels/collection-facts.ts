@@ -8,7 +8,7 @@ import {
 } from '@luggage/core';
 import { townLine } from '../../printing/address-lines';
 import type { Block } from '../../mail/blocks';
-import { stacked } from '../trips/email-blocks';
+import { stacked, waitingBags } from '../trips/email-blocks';
 
 type Facts = Extract<Block, { kind: 'facts' }>['rows'];
 
@@ -51,4 +51,15 @@ function dropoffFacts({ shipDate, dropoffLocation: place, carrierName, noPrinter
 /** When and where the bags change hands. */
 export function collectionFacts(trip: Trip): Block {
   return { kind: 'facts', rows: trip.collection === 'pickup' ? pickupFacts(trip) : dropoffFacts(trip) };
+}
+
+/** Some bags wait, and no driver has been and gone. */
+export function isHandoverAhead(trip: Trip): boolean {
+  return waitingBags(trip).length > 0 && trip.pickupOutcome === null;
+}
+
+/** The facts under a heading, while they are still to come. */
+export function collectionSection(trip: Trip): Block[] {
+  const text = trip.collection === 'pickup' ? 'Pickup' : 'Drop-off';
+  return isHandoverAhead(trip) ? [{ kind: 'heading', text }, collectionFacts(trip)] : [];
 }

@@ -1,3 +1,4 @@
+import type { FastifyReply } from 'fastify';
 import fastq, { type queueAsPromised } from 'fastq';
 import { Refusal } from '../../errors';
 
@@ -16,7 +17,7 @@ const ownLines = new Map<string, Line>();
 export async function inTurn<Result>(userId: string, download: () => Promise<Result>): Promise<Result> {
   const own = ownLines.get(userId) ?? newLine(1);
   if (own.length() + own.running() >= MOST_FOR_ONE_USER) {
-    const message = `Too many label downloads at once: the limit is ${MOST_FOR_ONE_USER}. Try again shortly`;
+    const message = `Too many downloads at once: the limit is ${MOST_FOR_ONE_USER}. Try again shortly`;
     throw new Refusal(429, 'rate_limited', message);
   }
   ownLines.set(userId, own);
@@ -25,4 +26,15 @@ export async function inTurn<Result>(userId: string, download: () => Promise<Res
   } finally {
     if (own.idle()) ownLines.delete(userId);
   }
+}
+
+export interface NamedPdf {
+  /** Made of our own references only, so that no one's text reaches a header. */
+  name: string;
+  pdf: Uint8Array;
+}
+
+export function named(reply: FastifyReply, { name, pdf }: NamedPdf): Uint8Array {
+  reply.header('content-disposition', `inline; filename="${name}"`);
+  return pdf;
 }

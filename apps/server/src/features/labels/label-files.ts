@@ -7,6 +7,7 @@ import type { Attachment } from '../../ports/mail';
 import type { Services } from '../../services';
 import { labels, parcels, trips } from '../trips/tables';
 import { getTrip } from '../trips/view';
+import type { NamedPdf } from './download-turns';
 import { composeSheets } from './printer';
 
 export interface LabelFile {
@@ -27,7 +28,7 @@ const FILE = {
 
 const findOwned = statement((orm, given: Given<{ id: string; userId: string }>) =>
   orm
-    .select(FILE)
+    .select({ ...FILE, returnOf: trips.returnOf })
     .from(parcels)
     .innerJoin(trips, eq(trips.id, parcels.tripId))
     .innerJoin(labels, eq(labels.id, parcels.labelId))
@@ -43,7 +44,11 @@ const findOfTrip = statement((orm, given: Given<{ tripId: string }>) =>
     .orderBy(parcels.position),
 );
 
-export async function ownedLabel({ db }: Services, userId: string, parcelId: string): Promise<LabelFile> {
+export async function ownedLabel(
+  { db }: Services,
+  userId: string,
+  parcelId: string,
+): Promise<LabelFile & Pick<Trip, 'returnOf'>> {
   const [file] = await findOwned(db, { id: parcelId, userId });
   if (!file) throw notFound('label');
   if (!file.pdf) throw new Refusal(410, 'label_voided', 'This label is void. Destroy any copies of it');
@@ -65,6 +70,7 @@ export function printLabels(trip: Trip, files: LabelFile[], paper: LabelPaper): 
       holdFor,
       carrierNotice,
       reference: trip.reference ?? '',
+      isReturn: trip.returnOf !== null,
       bagCount: trip.parcels.at(-1)?.position ?? 0,
     },
     labels: files.map(({ position, trackingNumber, pdf }) => ({
@@ -78,8 +84,7 @@ export function printLabels(trip: Trip, files: LabelFile[], paper: LabelPaper): 
   });
 }
 
-/** Made of our own references only, so that no one's text reaches a header. */
-export function labelsFileName({ reference }: Trip): string {
+function labelsFileName({ reference }: Trip): string {
   return `labels-${reference}.pdf`;
 }
 
@@ -102,11 +107,6 @@ export async function labelsAttachment(
   };
 }
 
-export interface NamedPdf {
-  name: string;
-  pdf: Uint8Array;
-}
-
 export async function printOne(
   services: Services,
   userId: string,
@@ -115,7 +115,7 @@ export async function printOne(
 ): Promise<NamedPdf> {
   const file = await ownedLabel(services, userId, parcelId);
   const name = `label-${encodeURIComponent(file.trackingNumber)}.pdf`;
-  if (paper === '4x6') return { name, pdf: file.pdf };
+  if (paper === '4x6' && !file.returnOf) return { name, pdf: file.pdf };
   return { name, pdf: await printLabels(await getTrip(services, userId, file.tripId), [file], paper) };
 }
 

@@ -1,9 +1,7 @@
 import { formatPhone, type PostalAddress } from '@luggage/core';
 import { holdForLine, streetLines, townLine } from '../../printing/address-lines';
-import { INCH, type Box, type Canvas, type Size } from '../../printing/canvas';
-import type { PrintableBag, PrintableTrip } from './printable';
-
-export const LETTER: Size = { width: 8.5 * INCH, height: 11 * INCH };
+import { INCH, type Box, type Canvas } from '../../printing/canvas';
+import { RETURN_MARK, type PrintableBag, type PrintableTrip } from './printable';
 
 /** Room for a 4 × 6 label, and for the slightly larger stock that some carriers use. */
 export const LABEL_SPACE: Box = { x: 30, y: 36, width: 4.25 * INCH, height: 6.5 * INCH };
@@ -22,6 +20,25 @@ const STEPS = [
   ],
 ] as const;
 
+const RETURN_STEPS = [
+  STEPS[0],
+  ['Keep this sheet for the way back', 'Pack it whole. Do the rest only when the bag is ready to come back.'],
+  ...STEPS.slice(1),
+] as const;
+
+export function drawReturnMark(canvas: Canvas, band: Box): void {
+  const size = band.height * 0.68;
+  canvas.fill(band);
+  canvas.text(RETURN_MARK, {
+    ...band,
+    y: band.y + band.height * 0.73,
+    size,
+    weight: 'bold',
+    align: 'center',
+    white: true,
+  });
+}
+
 export function drawCutLine(canvas: Canvas, { x, y, width, height }: Box): void {
   canvas.outline({ x: x - 3, y: y - 3, width: width + 6, height: height + 6 }, 'dashed');
 }
@@ -34,7 +51,7 @@ function drawGuide(canvas: Canvas, trip: PrintableTrip, bag: PrintableBag): void
   canvas.fill({ ...GUIDE, y: y + 14, height: 1.4 });
   y += 40;
   const indented = { x: GUIDE.x + 24, width: GUIDE.width - 24 };
-  for (const [at, [step, detail]] of STEPS.entries()) {
+  for (const [at, [step, detail]] of (trip.isReturn ? RETURN_STEPS : STEPS).entries()) {
     canvas.fill({ x: GUIDE.x, y: y - 12, width: 16, height: 16 });
     const number = { x: GUIDE.x, width: 16, y, size: 11 };
     canvas.text(`${at + 1}`, { ...number, weight: 'bold', align: 'center', white: true });
@@ -73,6 +90,7 @@ function drawSlip(canvas: Canvas, trip: PrintableTrip, bag: PrintableBag): void 
 
 /** Everything on a bag's page but the label. */
 export function drawLetterPage(canvas: Canvas, trip: PrintableTrip, bag: PrintableBag): void {
+  if (trip.isReturn) drawReturnMark(canvas, { ...SLIP, y: 21, height: 23 });
   drawGuide(canvas, trip, bag);
   drawSlip(canvas, trip, bag);
 }

@@ -1,5 +1,7 @@
 import type { LabelPaper, Trip } from '@luggage/core';
 
+export const RETURN_MARK = 'Return: pack this, do not attach it yet';
+
 export interface PrintableBag {
   position: number;
   nickname: string | null;
@@ -10,6 +12,7 @@ export interface PrintableBag {
 export interface PrintableTrip extends Pick<Trip, 'from' | 'to' | 'holdFor' | 'carrierNotice'> {
   reference: string;
   bagCount: number;
+  isReturn: boolean;
 }
 
 export interface PrintJob {

@@ -4,6 +4,7 @@ import { conflict, Refusal } from '../../errors';
 import { queueMail } from '../../mail/outbox';
 import type { Services } from '../../services';
 import { closeStaffTask } from '../../staff-queue/tasks';
+import { queueCopies } from '../trips/copy-mails';
 import { lockTrip } from '../trips/queries';
 import { trips } from '../trips/tables';
 import { getTrip } from '../trips/view';
@@ -27,6 +28,7 @@ function refuseUnlessDue({ status, activity, labelMail, asOf }: Trip): void {
     throw conflict('label_voided', 'The labels of a cancelled trip can’t be sent again');
   if (status === 'delivered')
     throw conflict('already_delivered', 'These bags were delivered, so their labels are used up');
+  if (status === 'closed') throw conflict('trip_ended', 'The labels of a closed trip can’t be sent again');
   if (labelMail?.resendAt)
     throw new TooSoon(Math.ceil((Date.parse(labelMail.resendAt) - Date.parse(asOf)) / 1000));
 }
@@ -40,7 +42,9 @@ export async function resendLabels(services: Services, userId: string, tripId: s
     refuseUnlessDue(await getTrip(services, userId, tripId));
     // The new mail takes over from a failed one, and is flagged itself if it fails too.
     if (earlierMailId) await closeStaffTask(services, earlierMailId);
-    const labelMailId = await queueMail(services, labelsMail, { userId, subjectId: tripId, data: null });
+    const mail = { userId, subjectId: tripId, data: { resent: true } } as const;
+    const labelMailId = await queueMail(services, labelsMail, mail);
+    await queueCopies(services, labelsMail, mail);
     await db.orm.update(trips).set({ labelMailId, resentAt: clock.now() }).where(eq(trips.id, tripId));
     return getTrip(services, userId, tripId);
   });

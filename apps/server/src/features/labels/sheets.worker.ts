@@ -1,8 +1,8 @@
-import { Canvas, INCH, LABEL_STOCK, type Box } from '../../printing/canvas';
+import { Canvas, INCH, LABEL_STOCK, LETTER, type Box } from '../../printing/canvas';
 import { makePdf } from '../../printing/document';
 import { typefaceFor } from '../../printing/typeface';
 import { embedCarrierPages, placedIn, type CarrierPage } from './carrier-pages';
-import { drawCutLine, drawLetterPage, LABEL_SPACE, LETTER } from './letter-page';
+import { drawCutLine, drawLetterPage, drawReturnMark, LABEL_SPACE } from './letter-page';
 import type { PrintJob } from './printable';
 
 const MARGIN = INCH / 4;
@@ -12,6 +12,8 @@ const WHOLE_LETTER = {
   width: LETTER.width - 2 * MARGIN,
   height: LETTER.height - 2 * MARGIN,
 };
+
+const MARK_HEIGHT = 14;
 
 function fitsBesideGuide({ width, height }: CarrierPage): boolean {
   return width <= LABEL_SPACE.width && height <= LABEL_SPACE.height;
@@ -25,7 +27,16 @@ export default function compose({ paper, trip, labels }: PrintJob): Promise<Uint
     );
     const addAlone = (page: CarrierPage, space: Box): void => {
       const canvas = new Canvas(typeface, paper === 'letter' ? LETTER : LABEL_STOCK);
-      canvas.form(page.form, placedIn(space, page));
+      const place = placedIn(space, page);
+      if (trip.isReturn) {
+        // Only the height gives way, so that each bar stays a whole number of a label printer's dots wide.
+        const y = Math.max(place.y, space.y + MARK_HEIGHT);
+        const height = Math.min(place.height, space.height - MARK_HEIGHT);
+        canvas.form(page.form, { ...place, y, height });
+        drawReturnMark(canvas, { ...space, height: MARK_HEIGHT });
+      } else {
+        canvas.form(page.form, place);
+      }
       canvas.addTo(document);
     };
 

@@ -2,7 +2,6 @@ import {
   counted,
   formatCents,
   formatDay,
-  formatDelivery,
   formatFullDay,
   formatTown,
   tripPriceLines,
@@ -10,6 +9,7 @@ import {
 } from '@luggage/core';
 import { standInNotice, type Block, type Email } from '../../mail/blocks';
 import { collectionFacts } from '../labels/collection-facts';
+import { deliveryFacts, tripButton } from '../trips/email-blocks';
 
 export type ScheduledTrip = Trip & { booksOn: string };
 
@@ -24,14 +24,7 @@ function planBlocks(trip: Trip): Block[] {
     { kind: 'heading', text: trip.collection === 'pickup' ? 'Planned pickup' : 'Planned drop-off' },
     collectionFacts(trip),
     { kind: 'heading', text: 'Planned delivery' },
-    {
-      kind: 'facts',
-      rows: [
-        ['Expected', trip.estDeliveryDate && formatDelivery(trip.estDeliveryDate, trip.dueBy)],
-        ['Service', trip.serviceName],
-        ['Trip', trip.reference],
-      ],
-    },
+    deliveryFacts(trip),
     { kind: 'heading', text: 'Agreed price' },
     { kind: 'amounts', lines: tripPriceLines(trip), totalLabel: 'To be charged' },
     ...standInNotice(trip.paymentNotice),
@@ -48,6 +41,7 @@ export function planEmail(trip: ScheduledTrip, { changed }: { changed: boolean }
   return {
     subject: `${title} (trip ${trip.reference})`,
     title,
+    button: tripButton(trip),
     blocks: [
       paragraph(
         `${counted(trip.parcels.length, 'bag')} will leave ${formatTown(trip.from)} on ${formatFullDay(trip.shipDate)}. Nothing has been charged for this yet.`,
@@ -62,6 +56,7 @@ export function comingChargeEmail(trip: ScheduledTrip): Email {
   return {
     subject: `We’ll charge ${formatCents(trip.totalCents)} on ${formatDay(trip.booksOn)} for your ${nameOf(trip)} (trip ${trip.reference})`,
     title: `Your labels come on ${formatDay(trip.booksOn)}`,
+    button: tripButton(trip),
     blocks: [paragraph(promiseOf(trip)), ...planBlocks(trip)],
   };
 }
@@ -70,6 +65,7 @@ export function lowerPriceEmail(trip: ScheduledTrip, { totalCents }: { totalCent
   return {
     subject: `Your ${nameOf(trip)} now costs ${formatCents(totalCents)} (trip ${trip.reference})`,
     title: 'The price has gone down',
+    button: tripButton(trip),
     blocks: [
       paragraph(
         `You agreed to ${formatCents(trip.totalCents)}. Today’s price is ${formatCents(totalCents)}, so that is what we are about to charge. Your labels follow in another e-mail.`,
@@ -84,6 +80,7 @@ export function decisionEmail(trip: ScheduledTrip, { reminder }: { reminder: boo
   return {
     subject: `${reminder ? 'Reminder: your' : 'Your'} ${nameOf(trip)} needs your decision (trip ${trip.reference})`,
     title: `We couldn’t book your ${nameOf(trip)}`,
+    button: tripButton(trip, 'Decide what to do'),
     blocks: [
       { kind: 'notice', text: trip.failure.message },
       paragraph(

@@ -1,9 +1,11 @@
 import {
   dateIn,
   formatDay,
+  formatDelivery,
+  hasEnded,
+  heldRefundLines,
   paymentTitle,
   signedCents,
-  sum,
   tripPriceLines,
   type LedgerEntry,
   type Parcel,
@@ -11,6 +13,7 @@ import {
 } from '@luggage/core';
 import { standInNotice } from '../../mail/blocks';
 import type { Block, Button } from '../../mail/blocks';
+import { addressLines, holdForLine } from '../../printing/address-lines';
 
 export function stacked(lines: (string | null)[]): string {
   return lines.filter(Boolean).join('\n');
@@ -20,10 +23,27 @@ export function tripButton({ id }: Pick<Trip, 'id'>, label = 'Open your trip'): 
   return { label, path: `/trips/${id}` };
 }
 
+/** Those that have yet to be handed over. */
+export function waitingBags({ parcels, status }: Trip): Parcel[] {
+  return hasEnded(status) ? [] : parcels.filter((parcel) => parcel.status === 'labeled');
+}
+
 export function trackingNumbers(parcels: Parcel[]): Block {
   return {
     kind: 'facts',
     rows: parcels.map((bag) => [`Bag ${bag.position}`, stacked([bag.trackingNumber, bag.nickname])]),
+  };
+}
+
+export function deliveryFacts(trip: Trip): Block {
+  return {
+    kind: 'facts',
+    rows: [
+      ['Expected', trip.estDeliveryDate && formatDelivery(trip.estDeliveryDate, trip.dueBy)],
+      ['To', stacked([...addressLines(trip.to), trip.holdFor && holdForLine(trip.holdFor)])],
+      ['Service', stacked([trip.serviceName, trip.carrierName])],
+      ['Trip', trip.reference],
+    ],
   };
 }
 
@@ -33,11 +53,9 @@ export function receiptBlocks(trip: Trip): Block[] {
   const isSimple = payments.length <= 1 && !refund;
   const dated = (entry: LedgerEntry): string =>
     `${formatDay(dateIn(new Date(entry.createdAt), timeZone))}: ${paymentTitle(entry)}`;
-  const heldCents =
-    (refund?.amountCents ?? 0) + sum(payments.map((entry) => Math.min(0, signedCents(entry))));
   const movements = [
     ...payments.map((entry) => ({ label: dated(entry), cents: signedCents(entry) })),
-    ...(heldCents > 0 ? [{ label: 'To be refunded once the old label is void', cents: -heldCents }] : []),
+    ...heldRefundLines(trip),
   ];
   const notes = new Set(payments.flatMap(({ note }) => note ?? []));
   return [
