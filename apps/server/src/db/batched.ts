@@ -34,3 +34,15 @@ export function batched<Input, Output>(
     return loader.load(input);
   };
 }
+
+/** The same for a write of one row each. Each caller gets what the statement returned for its row, if anything. */
+export function batchedWrite<Row extends { id: string }, Written extends { id: string }>(
+  write: (db: Database, rows: readonly Row[]) => Promise<Written[]>,
+): (db: Database, row: Row) => Promise<Written | undefined> {
+  return batched(async (db, rows: readonly Row[]) => {
+    // A statement writes a row only once, so two callers with the same row must each go alone.
+    if (new Set(rows.map(({ id }) => id)).size < rows.length) throw new Error('A row is in the batch twice');
+    const written = await write(db, rows);
+    return rows.map((row) => written.find(({ id }) => id === row.id));
+  });
+}

@@ -19,58 +19,94 @@ export interface Given<Values> {
 
 export type Statement<Values, Result> = (db: Database, values: Values) => Promise<Result>;
 
+interface Prepared<Result> {
+  execute(values?: Record<string, unknown>): Promise<Result>;
+}
+
 interface Preparable<Result> {
-  prepare(name: string): { execute(values?: Record<string, unknown>): Promise<Result> };
+  prepare(name: string): Prepared<Result>;
 }
 
-function columnPlaceholders<Name extends string>(
-  table: Table,
-  names: readonly Name[],
-  suffix = '',
-): Record<Name, SQL> {
-  const columns = getTableColumns(table);
-  const entries = names.map((name) => [
-    name,
-    sql`${sql.param(sql.placeholder(name + suffix), columns[name])}`,
-  ]);
-  return Object.fromEntries(entries) as Record<Name, SQL>;
+/** `keyOf` says under which key each named value will be passed. */
+function placeholders<Values>(keyOf: (name: string) => string): Given<Values> {
+  function columns<Name extends string>(table: Table, names: readonly Name[]): Record<Name, SQL> {
+    const encoders = getTableColumns(table);
+    const entries = names.map((name) => [
+      name,
+      sql`${sql.param(sql.placeholder(keyOf(name)), encoders[name])}`,
+    ]);
+    return Object.fromEntries(entries) as Record<Name, SQL>;
+  }
+  return Object.assign((name: string) => sql`${sql.placeholder(keyOf(name))}`, { columns });
 }
-
-const placeholders = Object.assign((name: string) => sql`${sql.placeholder(name)}`, {
-  columns: columnPlaceholders,
-});
 
 let statementCount = 0;
+
+function preparer<Result>(build: (orm: Orm) => Preparable<Result>): (db: Database) => Prepared<Result> {
+  const name = `statement_${++statementCount}`;
+  const prepared = new WeakMap<Database, Prepared<Result>>();
+  return (db) => {
+    let query = prepared.get(db);
+    if (!query) prepared.set(db, (query = build(db.orm).prepare(name)));
+    return query;
+  };
+}
 
 export function statement<Values extends object, Result>(
   build: (orm: Orm, given: Given<Values>) => Preparable<Result>,
 ): Statement<Values, Result> {
-  const name = `statement_${++statementCount}`;
-  const prepared = new WeakMap<Database, ReturnType<Preparable<Result>['prepare']>>();
-  return (db, values) => {
-    let query = prepared.get(db);
-    if (!query) prepared.set(db, (query = build(db.orm, placeholders).prepare(name)));
-    return query.execute(values as Record<string, unknown>);
-  };
+  const given = placeholders<Values>((name) => name);
+  const queryOn = preparer((orm) => build(orm, given));
+  return (db, values) => queryOn(db).execute(values as Record<string, unknown>);
 }
 
-/** Inserts a few whole rows in one statement, prepared once for each number of rows. */
+/** A statement about a few rows at once, prepared once for each number of rows. */
+export function rowsStatement<Row extends object, Result>(
+  build: (orm: Orm, rows: Given<Row>[]) => Preparable<Result>,
+): Statement<readonly Row[], Result> {
+  function prepareFor(count: number): Statement<readonly Row[], Result> {
+    const keys = Array.from({ length: count }, () => new Map<string, string>());
+    const given = keys.map((own, at) =>
+      placeholders<Row>((name) => (own.set(name, `${name}_${at}`), `${name}_${at}`)),
+    );
+    const queryOn = preparer((orm) => build(orm, given));
+    return (db, rows) => {
+      const query = queryOn(db);
+      const values: Record<string, unknown> = {};
+      rows.forEach((row, at) => keys[at]?.forEach((key, name) => (values[key] = row[name as keyof Row])));
+      return query.execute(values);
+    };
+  }
+  const byCount: Statement<readonly Row[], Result>[] = [];
+  return (db, rows) => (byCount[rows.length] ??= prepareFor(rows.length))(db, rows);
+}
+
+/** Inserts a few whole rows in one statement. */
 export function rowInserter<Target extends Table>(
   table: Target,
 ): Statement<readonly Target['$inferSelect'][], void> {
-  const names = Object.keys(getTableColumns(table));
-  const byCount = new Map<number, Statement<object, unknown>>();
+  const names = Object.keys(getTableColumns(table)) as never[];
+  const insert = rowsStatement((orm, rows: Given<Target['$inferSelect']>[]) =>
+    orm.insert(table).values(rows.map((given) => given.columns(table, names)) as never[]),
+  );
   return async (db, rows) => {
-    const count = rows.length;
-    if (count === 0) return;
-    const blanks = (): unknown[] =>
-      Array.from({ length: count }, (_, at) => columnPlaceholders(table, names, `_${at}`));
-    const insert = byCount.get(count) ?? statement((orm) => orm.insert(table).values(blanks() as never[]));
-    byCount.set(count, insert);
-    const values: Record<string, unknown> = {};
-    rows.forEach((row: Record<string, unknown>, at) =>
-      names.forEach((name) => (values[`${name}_${at}`] = row[name])),
-    );
-    await insert(db, values);
+    if (rows.length > 0) await insert(db, rows);
+  };
+}
+
+/** The given rows as a table for an update to read `from`, and its columns, which are typed like those of `table`. */
+export function asTable<Row, Target extends Table, Name extends keyof Row & ColumnName<Target>>(
+  rows: Given<Row>[],
+  table: Target,
+  names: readonly Name[],
+): { from: SQL; columns: Record<Name, SQL> } {
+  const typeOf = (name: string): SQL => sql.raw(getTableColumns<Table>(table)[name]?.getSQLType() ?? '');
+  const tuples = rows
+    .map((given) => given.columns(table, names))
+    .map((row) => sql`${names.map((name) => sql`${row[name]}::${typeOf(name)}`)}`);
+  const columns = names.map((name) => [name, sql`given.${sql.identifier(name)}`]);
+  return {
+    from: sql`(values ${sql.join(tuples, sql`, `)}) as given ${names.map((name) => sql.identifier(name))}`,
+    columns: Object.fromEntries(columns) as Record<Name, SQL>,
   };
 }

@@ -1,8 +1,9 @@
 import type { Bag, Problem } from '@luggage/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { stillWorking } from '../../checkout/attempts';
+import { batchedWrite } from '../../db/batched';
 import type { Database } from '../../db/database';
-import { statement, type Given } from '../../db/statement';
+import { asTable, rowsStatement, statement, type Given } from '../../db/statement';
 import { conflict } from '../../errors';
 import { newId } from '../../ids';
 import type { Services } from '../../services';
@@ -32,29 +33,38 @@ const ON_INSERT = [...QUOTED, 'id', 'userId', 'createdAt', 'revision', 'referenc
 type Stored = Pick<DraftRow, (typeof ON_INSERT)[number]>;
 export type QuotedDraft = Omit<Stored, 'bags'> & { bags: Bag[] };
 
-const insert = statement((orm, given: Given<Stored>) =>
+const insertRows = rowsStatement((orm, rows: Given<Stored>[]) =>
   orm
     .insert(drafts)
-    .values(given.columns(drafts, ON_INSERT))
+    .values(rows.map((given) => given.columns(drafts, ON_INSERT)))
     .onConflictDoNothing()
     .returning({ id: drafts.id }),
 );
 
-const endQuotes = statement((orm, given: Given<Pick<DraftRow, 'id' | 'userId'>>) =>
-  orm
+const endQuotesOfRows = rowsStatement((orm, rows: Given<Pick<DraftRow, 'id' | 'userId'>>[]) => {
+  const { from, columns } = asTable(rows, drafts, ['id', 'userId']);
+  return orm
     .update(drafts)
     .set({ revision: sql`${drafts.revision} + 1`, quotes: null, failure: null })
-    .where(and(eq(drafts.id, given('id')), eq(drafts.userId, given('userId')), isNull(drafts.activity)))
-    .returning({ revision: drafts.revision, reference: drafts.reference }),
-);
+    .from(from)
+    .where(and(eq(drafts.id, columns.id), eq(drafts.userId, columns.userId), isNull(drafts.activity)))
+    .returning({ id: drafts.id, revision: drafts.revision, reference: drafts.reference });
+});
 
-const update = statement((orm, given: Given<Stored>) =>
-  orm
+const updateRows = rowsStatement((orm, rows: Given<Stored>[]) => {
+  const { from, columns } = asTable(rows, drafts, [...QUOTED, 'id', 'revision']);
+  const { id, revision, ...quoted } = columns;
+  return orm
     .update(drafts)
-    .set(given.columns(drafts, QUOTED))
-    .where(and(eq(drafts.id, given('id')), eq(drafts.revision, given('revision'))))
-    .returning({ id: drafts.id }),
-);
+    .set(quoted)
+    .from(from)
+    .where(and(eq(drafts.id, id), eq(drafts.revision, revision)))
+    .returning({ id: drafts.id });
+});
+
+const insert = batchedWrite(insertRows);
+const endQuotes = batchedWrite(endQuotesOfRows);
+const update = batchedWrite(updateRows);
 
 function toStored({ bags, ...draft }: QuotedDraft): Stored {
   return { ...draft, bags: bags.map((bag) => ({ ...bag, id: newId() })) };
@@ -67,7 +77,7 @@ export interface QuoteTarget extends Pick<DraftRow, 'id' | 'revision' | 'referen
 
 /** Ends the trip's earlier quotes before the carrier is asked, so that they end even if it never answers. */
 export async function beginRequote(services: Services, userId: string, id: string): Promise<QuoteTarget> {
-  const [ended] = await endQuotes(services.db, { id, userId });
+  const ended = await endQuotes(services.db, { id, userId });
   if (ended) return { ...ended, id, isNew: false };
   if (await findDraft(services, userId, id)) throw stillWorking();
   const { status, revision, reference } = await ownedTrip(services, userId, id);
@@ -76,7 +86,7 @@ export async function beginRequote(services: Services, userId: string, id: strin
 }
 
 export async function storeQuotes(db: Database, draft: QuotedDraft & QuoteTarget): Promise<void> {
-  if ((await (draft.isNew ? insert : update)(db, toStored(draft))).length === 0)
+  if (!(await (draft.isNew ? insert : update)(db, toStored(draft))))
     throw conflict('quote_superseded', 'A newer quote for this trip has replaced this one');
 }
 
