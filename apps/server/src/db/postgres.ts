@@ -16,13 +16,16 @@ const DISK_FULL_MS = 30_000;
 
 /**
  * What the code relies on, whatever the server, the role or the URL's `options` say. It is set once connected, since
- * PgBouncer refuses start-up parameters. Compiling a query (JIT) takes longer than any of ours runs.
+ * PgBouncer refuses start-up parameters. Compiling a query (JIT) takes longer than any of ours runs. LZ4, where the
+ * server has it, packs quotes and labels in a fraction of the default's time.
  */
 const sessionSettings = (statementLimitMs: number): string => `
   set datestyle = 'ISO, MDY';
   set timezone = 'UTC';
   set default_transaction_isolation = 'read committed';
   set jit = off;
+  select set_config(name, 'lz4', false) from pg_settings
+    where name = 'default_toast_compression' and 'lz4' = any(enumvals);
   set statement_timeout = ${statementLimitMs};
   set idle_in_transaction_session_timeout = ${SILENCE_LIMIT_MS}`;
 

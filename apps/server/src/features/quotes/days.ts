@@ -1,9 +1,20 @@
-import { addDays, addMonths, LIMITS, type Estimate } from '@luggage/core';
+import { addDays, addMonths, daysBetween, LIMITS, type Estimate } from '@luggage/core';
 import type { Rates } from '../../ports/carrier';
 import { estimateService, type PricingTerms } from './pricing';
 
 /** Holds ten ship days, whatever weekends and holidays fall among them. */
 const DATES_ASKED = 24;
+
+let calendar = { today: '', dates: [] as string[] };
+
+/** From yesterday to the day after the last that can be planned. Writing dates is slow, so the list lasts a day. */
+function datesAround(today: string): string[] {
+  if (calendar.today !== today) {
+    const length = daysBetween(today, addMonths(today, LIMITS.planMonths)) + 3;
+    calendar = { today, dates: Array.from({ length }, (_, at) => addDays(today, at - 1)) };
+  }
+  return calendar.dates;
+}
 
 /**
  * The dates to ask the carrier about when the ship day is open: those up to the deadline, or else the next ones.
@@ -11,10 +22,8 @@ const DATES_ASKED = 24;
  */
 export function datesWorthRating(now: Date, deadline: string | null): string[] {
   const today = now.toISOString().slice(0, 10);
-  const horizon = addDays(addMonths(today, LIMITS.planMonths), 1);
-  const wanted = deadline ?? addDays(today, DATES_ASKED - 2);
-  const last = wanted < horizon ? wanted : horizon;
-  return Array.from({ length: DATES_ASKED }, (_, at) => addDays(last, at + 1 - DATES_ASKED));
+  const count = deadline ? Math.max(1, daysBetween(today, deadline) + 2) : DATES_ASKED;
+  return datesAround(today).slice(0, count).slice(-DATES_ASKED);
 }
 
 /** The rated days on which bags can still leave, each with its totals. */

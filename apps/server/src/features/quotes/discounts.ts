@@ -18,7 +18,8 @@ export async function discountsFor(
   if (!code) return [null, null];
   const held = heldDiscount(outbound, code);
   const heldByReturn = heldDiscount(back, code);
-  if (held && heldByReturn) return [held, heldByReturn];
+  // Legs that took a use each are split afresh, since together they keep only one.
+  if (held && heldByReturn && back?.scheduled?.promoSharedWith) return [held, heldByReturn];
   const { percentOff, amountOffCents } =
     held ?? (await usablePromo(services, outbound.draft.userId, code, 'trip'));
   const discount = { percentOff, amountOffCents };
