@@ -12,6 +12,7 @@ export const TRIP_SCOPES = ['active', 'past'] as const;
 export type TripScope = (typeof TRIP_SCOPES)[number];
 
 export function scopeOf({ status }: Trip): TripScope | undefined {
+  if (status === 'scheduled') return 'active';
   if (!isBookedTrip(status)) return undefined;
   return isActiveTrip(status) ? 'active' : 'past';
 }

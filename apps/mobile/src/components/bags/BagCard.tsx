@@ -23,6 +23,8 @@ interface Props {
   /** Set for one of our bags. */
   model: Product | undefined;
   position: number;
+  /** Names a bag that has no nickname. */
+  number: number;
   /** Set while this is the open bag. */
   focusOn: FocusRequest | undefined;
   checked: boolean;
@@ -48,7 +50,7 @@ export const BagCard = memo(function BagCard(props: Props): ReactElement {
   // A typed letter shows first, and the words made from it follow.
   const described = useDeferredValue(bag);
   const picture = model ? picturesOf(model.sku)[0] : presetOf(described)?.picture;
-  const name = bagDraftName(described, position);
+  const name = bagDraftName(described, props.number);
   const summary = summaryOf(described, !!focusOn);
   const Chevron = focusOn ? ChevronUp : ChevronDown;
   const actions = (

@@ -35,6 +35,8 @@ interface Props {
   onChange: (update: (bags: BagDraft[]) => BagDraft[]) => void;
   /** Starts with every bag closed, rather than the last one open. */
   closed?: boolean;
+  /** For a booked bag, which keeps its number when others are removed. */
+  numberOf?: (key: string) => number;
   ref?: Ref<BagListHandle>;
 }
 
@@ -51,7 +53,7 @@ function spareUnits(owned: OwnedBag[], bags: BagDraft[]): Product[] {
 }
 
 /** Adds, edits, duplicates and removes the bags of a trip. A bag keeps its key through edits and Undo. */
-export function BagListEditor({ bags, onChange, closed, ref }: Props): ReactElement {
+export function BagListEditor({ bags, onChange, closed, numberOf, ref }: Props): ReactElement {
   const owned = useOwnedBags();
   const [open, setOpen] = useState<FocusRequest & { key: string | undefined }>({
     key: closed ? undefined : bags.at(-1)?.key,
@@ -139,6 +141,7 @@ export function BagListEditor({ bags, onChange, closed, ref }: Props): ReactElem
               bag={bag}
               model={owned.data?.find(({ bagModelId }) => bagModelId === bag.bagModelId)?.model}
               position={at + 1}
+              number={numberOf?.(bag.key) ?? at + 1}
               focusOn={open.key === bag.key ? open : undefined}
               checked={checked}
               canDuplicate={!full && (!bag.bagModelId || spareBags.some(({ id }) => id === bag.bagModelId))}

@@ -15,7 +15,7 @@ import type { DayPrice } from '../../../components/collection/DayTile';
 import { deadlineOfLeg } from '../../../data/legs';
 import { TextLink } from '../../../kit/TextLink';
 import { useDayEstimate } from './day-estimate';
-import { LaterDaySheet } from './LaterDaySheet';
+import { LaterDaySheet } from '../../../components/collection/LaterDaySheet';
 import type { CollectionPlan } from './plan';
 
 /** Working days from a later day, to the first and the last in its strip. */

@@ -14,7 +14,7 @@ import { Text } from '../../../kit/Text';
 import { TextLink } from '../../../kit/TextLink';
 import { color } from '../../../kit/tokens';
 import { AddressChoice } from '../../../components/AddressChoice';
-import { AddressSheet } from './AddressSheet';
+import { AddressSheet } from '../../../components/AddressSheet';
 
 const SUGGESTIONS = 3;
 const TITLES = { from: 'From', to: 'To' };

@@ -12,10 +12,11 @@ import { useFieldFocus } from '../../../components/field-focus';
 import { useNextStep } from '../steps';
 import { WizardFrame } from '../WizardFrame';
 import { AddressChooser } from './AddressChooser';
+import { ComingBack } from './ComingBack';
 import { useEnds } from './ends';
 import { FROM_TO_FIELDS, type FromToField, fromToProblems } from './problems';
 import { StartOver } from './StartOver';
-import { TimingFields } from './TimingFields';
+import { TimingFields } from '../../../components/TimingFields';
 
 export function FromToStep(): ReactElement {
   const dispatch = useAppDispatch();
@@ -27,6 +28,8 @@ export function FromToStep(): ReactElement {
   const needBy = useAppSelector((state) => state.draft.needBy);
   const headsHomeOn = useAppSelector((state) => state.draft.headsHomeOn);
   const roundTrip = useAppSelector((state) => state.draft.returnLeg !== null);
+  // A return has none of its own, and a scheduled trip gets one by "Book the return".
+  const mayReturn = useAppSelector(({ draft }) => !draft.returnOf && !draft.scheduledTripId);
   const { from, to } = useEnds(addresses.data);
   const clock = useCollectionOptions(from ? { query: { addressId: from.id } } : null);
   const { refOf, focus } = useFieldFocus<FromToField>();
@@ -88,12 +91,17 @@ export function FromToStep(): ReactElement {
             />
             {from && (
               <TimingFields
+                value={{ holdFor, needBy }}
+                onChange={(timing) => dispatch(draftChanged(timing))}
                 clock={clock}
                 contactName={to?.name ?? from.name}
                 lodging={to && looksLikeLodging(to) ? (to.company ?? to.label) : undefined}
                 problems={shown}
                 refOf={refOf}
               />
+            )}
+            {from && mayReturn && (
+              <ComingBack ref={refOf('headsHomeOn')} clock={clock} error={shown.headsHomeOn} />
             )}
           </>
         )}

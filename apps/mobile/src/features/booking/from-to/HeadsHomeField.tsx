@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { headsHomeChanged } from '../../../data/draft';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
-import { DateField } from './DateField';
+import { DateField } from '../../../components/DateField';
 
 type Props = Pick<ComponentProps<typeof DateField>, 'clock' | 'error' | 'ref' | 'from' | 'opensAtOnce'> & {
   optional?: boolean;

@@ -1,8 +1,9 @@
-import { type Address, formatDay, holdForSchema, isSamePlace } from '@luggage/core';
+import { type Address, formatDay, isSamePlace } from '@luggage/core';
+import { TIMING_FIELDS, timingProblems } from '../../../components/TimingFields';
 import type { Draft } from '../../../data/draft';
 
 /** In the order of the screen. */
-export const FROM_TO_FIELDS = ['from', 'to', 'guestName', 'arrivalDate', 'needBy', 'headsHomeOn'] as const;
+export const FROM_TO_FIELDS = ['from', 'to', ...TIMING_FIELDS, 'headsHomeOn'] as const;
 export type FromToField = (typeof FROM_TO_FIELDS)[number];
 export type FromToProblems = Partial<Record<FromToField, string>>;
 
@@ -23,16 +24,11 @@ function headsHomeProblem(answers: Answers, today: string): string | undefined {
 }
 
 export function fromToProblems(answers: Answers, today = ''): FromToProblems {
-  const { from, to, holdFor, needBy } = answers;
-  const problems: FromToProblems = {};
+  const { from, to } = answers;
+  const problems: FromToProblems = timingProblems(answers, today);
   if (!from) problems.from = 'Choose or add the address to ship from';
   if (!to) problems.to = 'Choose or add the address to ship to';
   if (from && to && isSamePlace(from, to)) problems.to = 'From and To must be different addresses';
-  if (needBy && needBy < today) problems.needBy = 'This day has passed. Choose another, or clear it';
   if (answers.roundTrip) problems.headsHomeOn = headsHomeProblem(answers, today);
-  if (!holdFor.wanted) return problems;
-  problems.guestName = holdForSchema.shape.guestName.safeParse(holdFor.guestName).error?.issues[0]?.message;
-  if (!holdFor.arrivalDate) problems.arrivalDate = 'Choose the day the guest arrives';
-  else if (holdFor.arrivalDate < today) problems.arrivalDate = 'This day has passed. Choose another';
   return problems;
 }

@@ -1,8 +1,8 @@
 import { type CollectionOptions, formatDay } from '@luggage/core';
 import type { ReactElement } from 'react';
-import { Calendar } from '../../../kit/Calendar';
-import { Sheet } from '../../../kit/Sheet';
-import { Text } from '../../../kit/Text';
+import { Calendar } from '../../kit/Calendar';
+import { Sheet } from '../../kit/Sheet';
+import { Text } from '../../kit/Text';
 
 interface Props {
   title: string;

@@ -1,11 +1,11 @@
 import type { Address } from '@luggage/core';
 import { type ReactElement, useState } from 'react';
-import { Field } from '../../../kit/Field';
-import { Sheet } from '../../../kit/Sheet';
-import { Stack } from '../../../kit/Stack';
-import { Text } from '../../../kit/Text';
-import { ADDRESS_SEARCH_INPUT, SEARCH_FROM, searchAddresses } from '../../../components/address-book';
-import { AddressChoice } from '../../../components/AddressChoice';
+import { Field } from '../kit/Field';
+import { Sheet } from '../kit/Sheet';
+import { Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
+import { ADDRESS_SEARCH_INPUT, SEARCH_FROM, searchAddresses } from './address-book';
+import { AddressChoice } from './AddressChoice';
 
 const SHOWN = 20;
 

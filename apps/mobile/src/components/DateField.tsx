@@ -1,12 +1,12 @@
 import { formatFullDay } from '@luggage/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
-import type { Loadable } from '../../../data/loadable';
-import { DatePicker } from '../../../pickers/DatePicker';
-import type { FrameProps } from '../../../kit/FieldFrame';
-import { PickerField } from '../../../kit/PickerField';
-import { Sheet } from '../../../kit/Sheet';
-import { Loaded } from '../../../components/Loaded';
+import type { Loadable } from '../data/loadable';
+import { DatePicker } from '../pickers/DatePicker';
+import type { FrameProps } from '../kit/FieldFrame';
+import { PickerField } from '../kit/PickerField';
+import { Sheet } from '../kit/Sheet';
+import { Loaded } from './Loaded';
 
 interface Props extends FrameProps {
   label: string;

@@ -1,45 +1,61 @@
-import { addDays, formatDay } from '@luggage/core';
+import { addDays, formatDay, holdForSchema } from '@luggage/core';
 import type { ReactElement, RefCallback } from 'react';
-import { type Draft, draftChanged } from '../../../data/draft';
-import type { Loadable } from '../../../data/loadable';
-import { useAppDispatch, useAppSelector } from '../../../data/store';
-import { Card } from '../../../kit/Card';
-import { Field } from '../../../kit/Field';
-import type { Focusable } from '../../../kit/reveal';
-import { SwitchRow } from '../../../kit/SwitchRow';
-import { NAME_INPUT } from '../../../components/input-kinds';
+import type { Draft } from '../data/draft';
+import { deadlineOfLeg } from '../data/legs';
+import type { Loadable } from '../data/loadable';
+import { Card } from '../kit/Card';
+import { Field } from '../kit/Field';
+import type { Focusable } from '../kit/reveal';
+import { SwitchRow } from '../kit/SwitchRow';
+import { NAME_INPUT } from './input-kinds';
 import { DateField } from './DateField';
-import type { FromToField, FromToProblems } from './problems';
-import { deadlineOfLeg } from '../../../data/legs';
 
 const NEED_BY_HINT =
   'We’ll find the best day to ship. For a cruise or hotel, choose the day before you arrive.';
 
+export type Timing = Pick<Draft, 'holdFor' | 'needBy'>;
+
+/** In the order of the screen. */
+export const TIMING_FIELDS = ['guestName', 'arrivalDate', 'needBy'] as const;
+export type TimingField = (typeof TIMING_FIELDS)[number];
+type Problems = Partial<Record<TimingField, string>>;
+
+export function timingProblems({ holdFor, needBy }: Timing, today = ''): Problems {
+  const problems: Problems = {};
+  if (needBy && needBy < today) problems.needBy = 'This day has passed. Choose another, or clear it';
+  if (!holdFor.wanted) return problems;
+  problems.guestName = holdForSchema.shape.guestName.safeParse(holdFor.guestName).error?.issues[0]?.message;
+  if (!holdFor.arrivalDate) problems.arrivalDate = 'Choose the day the guest arrives';
+  else if (holdFor.arrivalDate < today) problems.arrivalDate = 'This day has passed. Choose another';
+  return problems;
+}
+
 interface Props {
+  value: Timing;
+  onChange: (timing: Timing) => void;
   clock: Loadable<{ today: string }>;
   /** The likely guest. */
   contactName: string;
   /** The To address's name, where it reads like a hotel's. */
   lodging: string | undefined;
-  problems: FromToProblems;
-  refOf: (field: FromToField) => RefCallback<Focusable>;
+  problems: Problems;
+  refOf: (field: TimingField) => RefCallback<Focusable>;
 }
 
-export function TimingFields({ clock, contactName, lodging, problems, refOf }: Props): ReactElement {
-  const dispatch = useAppDispatch();
-  const holdFor = useAppSelector((state) => state.draft.holdFor);
-  const needBy = useAppSelector((state) => state.draft.needBy);
-  const hold = (changes: Partial<Draft['holdFor']>): unknown =>
-    dispatch(draftChanged({ holdFor: { ...holdFor, ...changes } }));
+export function TimingFields(props: Props): ReactElement {
+  const { value, onChange, clock, contactName, lodging, problems, refOf } = props;
+  const { holdFor, needBy } = value;
+  const hold = (changes: Partial<Timing['holdFor']>): void =>
+    onChange({ needBy, holdFor: { ...holdFor, ...changes } });
 
   const suggestionFor = (arrivalDate: string | null): string | null =>
     arrivalDate && arrivalDate !== clock.data?.today ? addDays(arrivalDate, -1) : arrivalDate;
   const suggested = needBy === suggestionFor(holdFor.arrivalDate);
 
   function arriveOn(arrivalDate: string | null): void {
-    hold({ arrivalDate });
     // A day that the traveller chose is left alone.
-    if (!needBy || suggested) dispatch(draftChanged({ needBy: suggestionFor(arrivalDate) }));
+    const day = !needBy || suggested ? suggestionFor(arrivalDate) : needBy;
+    onChange({ needBy: day, holdFor: { ...holdFor, arrivalDate } });
   }
 
   function needByHint(): string {
@@ -94,7 +110,7 @@ export function TimingFields({ clock, contactName, lodging, problems, refOf }: P
         hint={needByHint()}
         clock={clock}
         value={needBy}
-        onChange={(date) => dispatch(draftChanged({ needBy: date }))}
+        onChange={(date) => onChange({ holdFor, needBy: date })}
         error={problems.needBy}
         testID="need-by"
       />
