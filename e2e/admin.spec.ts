@@ -69,26 +69,26 @@ test('staff retry one stuck refund, and take over another', async ({ page, serve
   await expect(page.getByTestId('admin-trip')).toHaveText([/Cancelled.*Refund under way/]);
   await checkView(page, 'admin-records');
 
-  const flagOf = ({ trip }) => page.getByTestId('admin-flag').filter({ hasText: trip.reference });
+  const taskOf = ({ trip }) => page.getByTestId('admin-task').filter({ hasText: trip.reference });
   await page.getByRole('radio', { name: /Needs attention/ }).click();
-  await expect(flagOf(refused)).toContainText(/Refunding \$[\d.]+ .* was refused/);
+  await expect(taskOf(refused)).toContainText(/Refunding \$[\d.]+ .* was refused/);
   await checkView(page, 'admin-attention');
   await server.sandbox.call('clearFaults');
-  await flagOf(refused).getByTestId('admin-flag-retry').click();
+  await taskOf(refused).getByTestId('admin-task-retry').click();
   await page.getByTestId('admin-dialog-confirm').click();
-  await expect(flagOf(refused)).toBeHidden();
+  await expect(taskOf(refused)).toBeHidden();
   expect((await refused.traveller.trip(refused.trip.id)).refund.state).toBe('refunded');
 
   const silent = await stuckRefund(server, staff, 'fail');
   await page.getByTestId('admin-screen').getByTestId('refresh').click();
-  await flagOf(silent).getByTestId('admin-flag-stop').click();
+  await taskOf(silent).getByTestId('admin-task-stop').click();
   await page.getByTestId('admin-dialog-confirm').click();
-  await expect(flagOf(silent)).toContainText('Retries stopped by Priya Raman');
-  await flagOf(silent).getByTestId('admin-flag-resolve').click();
+  await expect(taskOf(silent)).toContainText('Retries stopped by Priya Raman');
+  await taskOf(silent).getByTestId('admin-task-resolve').click();
   await expect(page.getByRole('dialog')).toContainText('Did you do this by hand?');
   await checkView(page, 'admin-resolve');
   await page.getByRole('button', { name: 'Yes, I did it by hand' }).click();
-  await expect(flagOf(silent)).toBeHidden();
+  await expect(taskOf(silent)).toBeHidden();
   expect((await server.ledger()).payments.at(-1).refundedCents).toBe(0);
 
   await page.getByRole('radio', { name: 'Activity' }).click();

@@ -22,11 +22,11 @@ const adminApi = api.injectEndpoints({
 });
 
 export const useRecords = pagesHook(adminApi.useListRecordsInfiniteQuery);
-export const useFlags = pagesHook(adminApi.useListFlagsInfiniteQuery);
+export const useTasks = pagesHook(adminApi.useListFlagsInfiniteQuery);
 export const useStaffActivity = pagesHook(adminApi.useListStaffActivityInfiniteQuery);
 
 export const useMarkShipped = mutationHook(adminApi.useMarkShippedMutation);
 export const useRequestBalance = mutationHook(adminApi.useRequestBalanceMutation);
-export const useRetryFlag = mutationHook(adminApi.useRetryFlagMutation);
-export const useStopFlag = mutationHook(adminApi.useStopFlagMutation);
-export const useResolveFlag = mutationHook(adminApi.useResolveFlagMutation);
+export const useRetryTask = mutationHook(adminApi.useRetryFlagMutation);
+export const useStopTask = mutationHook(adminApi.useStopFlagMutation);
+export const useResolveTask = mutationHook(adminApi.useResolveFlagMutation);

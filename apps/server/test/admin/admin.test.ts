@@ -16,7 +16,7 @@ const find = async (query) => (await staff.call('listRecords', { query })).items
 const idsOf = (items) => items.map(({ id }) => id);
 const act = (name, { id }) => staff.try(name, { params: { id } });
 const deeds = ({ history }) => history.map(({ action, by }) => `${action} by ${by.email}`);
-const openFlag = async ({ id }) => (await staff.call('listFlags')).items.find((flag) => flag.id === id);
+const openTask = async ({ id }) => (await staff.call('listFlags')).items.find((task) => task.id === id);
 const lastPayment = async () => (await server.ledger()).payments.at(-1);
 
 describe('orders and trips', () => {
@@ -120,22 +120,22 @@ test('a bag must be shippable, and has a deposit exactly when it is a pre-order'
 
 describe('needs attention', () => {
   test('a refused refund waits for staff, and their retry pays it once', async () => {
-    const { traveller, trip, flag } = await stuckRefund(server, staff, 'refuse');
-    expect(flag).toMatchObject({
+    const { traveller, trip, task } = await stuckRefund(server, staff, 'refuse');
+    expect(task).toMatchObject({
       isReversal: true,
       reason: expect.stringMatching(/^Refunding .* was refused/),
     });
-    await expect.poll(() => openFlag(flag)).toMatchObject({ retrying: false, actions: ['retry', 'resolve'] });
+    await expect.poll(() => openTask(task)).toMatchObject({ retrying: false, actions: ['retry', 'resolve'] });
 
-    await act('retryFlag', flag);
+    await act('retryFlag', task);
     await expect
-      .poll(() => openFlag(flag))
+      .poll(() => openTask(task))
       .toMatchObject({ retrying: false, history: [{ action: 'retry' }] });
     await server.sandbox.call('clearFaults');
-    await act('retryFlag', flag);
-    await expect.poll(() => openFlag(flag)).toBeUndefined();
+    await act('retryFlag', task);
+    await expect.poll(() => openTask(task)).toBeUndefined();
 
-    expect((await act('resolveFlag', flag)).body.code).toBe('already_resolved');
+    expect((await act('resolveFlag', task)).body.code).toBe('already_resolved');
     expect(await lastPayment()).toMatchObject({ refundedCents: trip.totalCents });
     expect((await traveller.trip(trip.id)).refund).toEqual({
       amountCents: trip.totalCents,
@@ -144,16 +144,16 @@ describe('needs attention', () => {
   });
 
   test('a refund made by hand is never made again by a retry', async () => {
-    const { traveller, trip, flag } = await stuckRefund(server, staff, 'fail');
-    expect(flag).toMatchObject({ retrying: true, actions: ['retry', 'stop'] });
-    expect((await act('resolveFlag', flag)).body.code).toBe('cannot_resolve');
+    const { traveller, trip, task } = await stuckRefund(server, staff, 'fail');
+    expect(task).toMatchObject({ retrying: true, actions: ['retry', 'stop'] });
+    expect((await act('resolveFlag', task)).body.code).toBe('cannot_resolve');
 
-    await expect.poll(async () => (await act('stopFlag', flag)).status).toBe(200);
+    await expect.poll(async () => (await act('stopFlag', task)).status).toBe(200);
     await server.sandbox.call('clearFaults');
     await runJobs(server);
-    const answers = await Promise.all([act('resolveFlag', flag), act('resolveFlag', flag)]);
+    const answers = await Promise.all([act('resolveFlag', task), act('resolveFlag', task)]);
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
-    expect((await act('retryFlag', flag)).status).toBe(409);
+    expect((await act('retryFlag', task)).status).toBe(409);
     await runJobs(server);
 
     expect(await lastPayment()).toMatchObject({ refundedCents: 0 });
@@ -164,15 +164,15 @@ describe('needs attention', () => {
   });
 
   test('staff cannot take over while a try is at the provider', async () => {
-    const { trip, flag } = await stuckRefund(server, staff, 'refuse');
+    const { trip, task } = await stuckRefund(server, staff, 'refuse');
     await server.sandbox.call('clearFaults');
     await server.fault({ call: 'refund', mode: 'delay', ms: 1_500 });
-    await expect.poll(async () => (await act('retryFlag', flag)).status).toBe(200);
+    await expect.poll(async () => (await act('retryFlag', task)).status).toBe(200);
     const active = sql`select 1 from pgboss.job where name = 'reverse' and state = 'active'`;
     await expect.poll(async () => (await server.services.db.orm.execute(active)).rows).toHaveLength(1);
 
-    expect((await act('stopFlag', flag)).body.code).toBe('retry_running');
-    await expect.poll(() => openFlag(flag)).toBeUndefined();
+    expect((await act('stopFlag', task)).body.code).toBe('retry_running');
+    await expect.poll(() => openTask(task)).toBeUndefined();
     expect(await lastPayment()).toMatchObject({ refundedCents: trip.totalCents });
   });
 
@@ -181,15 +181,15 @@ describe('needs attention', () => {
     await runJobs(server);
     await server.fault({ call: 'sendMail', mode: 'refuse', times: 1_000 });
     const trip = await traveller.book({ parcels: boxes(1) });
-    const flagOfTrip = async () =>
+    const taskOfTrip = async () =>
       (await staff.call('listFlags')).items.find(({ reference }) => reference === trip.reference);
-    await expect.poll(flagOfTrip).toMatchObject({ isReversal: false, actions: ['retry', 'resolve'] });
+    await expect.poll(taskOfTrip).toMatchObject({ isReversal: false, actions: ['retry', 'resolve'] });
 
     await server.sandbox.call('clearFaults');
-    const flag = await flagOfTrip();
-    await expect.poll(async () => (await act('retryFlag', flag)).status).toBe(200);
+    const task = await taskOfTrip();
+    await expect.poll(async () => (await act('retryFlag', task)).status).toBe(200);
     await expect.poll(() => server.mailsTo(traveller.email)).toHaveLength(1);
-    expect(await flagOfTrip()).toBeUndefined();
+    expect(await taskOfTrip()).toBeUndefined();
   });
 
   test('a half-cancelled trip can only be marked resolved', async () => {
@@ -197,15 +197,15 @@ describe('needs attention', () => {
     const trip = await traveller.book({ parcels: boxes(2) });
     await server.fault({ call: 'voidLabel', mode: 'refuse', parcel: 2 });
     await traveller.try('cancelTrip', { params: { id: trip.id } });
-    const [flag] = (await staff.call('listFlags')).items;
-    expect(flag).toMatchObject({ reference: trip.reference, actions: ['resolve'] });
+    const [task] = (await staff.call('listFlags')).items;
+    expect(task).toMatchObject({ reference: trip.reference, actions: ['resolve'] });
 
-    expect((await act('retryFlag', flag)).body.code).toBe('cannot_retry');
-    await act('resolveFlag', flag);
-    expect(await openFlag(flag)).toBeUndefined();
+    expect((await act('retryFlag', task)).body.code).toBe('cannot_retry');
+    await act('resolveFlag', task);
+    expect(await openTask(task)).toBeUndefined();
     expect((await staff.call('listStaffActivity')).items[0]).toMatchObject({
       action: 'resolve',
-      reason: flag.reason,
+      reason: task.reason,
     });
   });
 });

@@ -18,7 +18,7 @@ export async function buy(traveller, series) {
 /** Setting the clock runs every waiting job once, whatever its back-off. */
 export const runJobs = (server) => server.setClock(TODAY);
 
-/** A cancelled trip whose refund meets a lasting fault, and the flag that this raises. */
+/** A cancelled trip whose refund meets a lasting fault, and the task that this raises. */
 export async function stuckRefund(server, staff, mode) {
   const traveller = await server.traveller();
   const trip = await traveller.book({ parcels: boxes(1) });
@@ -26,8 +26,8 @@ export async function stuckRefund(server, staff, mode) {
   await traveller.call('cancelTrip', { params: { id: trip.id } });
   for (let round = 0; round < 20; round++) {
     await runJobs(server);
-    const flag = (await staff.call('listFlags')).items.find(({ reference }) => reference === trip.reference);
-    if (flag) return { traveller, trip, flag };
+    const task = (await staff.call('listFlags')).items.find(({ reference }) => reference === trip.reference);
+    if (task) return { traveller, trip, task };
   }
-  throw new Error('The refund was never flagged');
+  throw new Error('The refund was never queued for staff');
 }

@@ -26,7 +26,7 @@ export async function wellEquipped(server) {
   await server.services.db.orm.insert(passkeys).values(passkey);
 
   const about = ({ id }) => ({ params: { id } });
-  const [trip, parcel, address, flag] = [
+  const [trip, parcel, address, task] = [
     booked,
     booked.parcels[0],
     { id: fromAddressId },
@@ -150,13 +150,16 @@ export async function wellEquipped(server) {
     },
     cancelOrder: about(order),
 
-    listRecords: { query: { cursor: '', kind: 'trip', search: email } },
-    markShipped: about(order),
+    listRecords: { query: { cursor: '', kind: 'order', stage: 'ready_to_ship', search: email } },
+    getTripScans: trip,
+    resendLabelsAsStaff: trip,
+    cancelTripAsStaff: trip,
+    markShipped: { ...about(order), body: { trackingNumber: '1Z999' } },
     requestBalance: about(order),
     listFlags: page,
-    retryFlag: flag,
-    stopFlag: flag,
-    resolveFlag: flag,
+    retryFlag: task,
+    stopFlag: task,
+    resolveFlag: task,
     listStaffActivity: page,
 
     setClock: { body: { now: TODAY } },

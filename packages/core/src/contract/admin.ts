@@ -1,9 +1,21 @@
 import { z } from 'zod';
-import { cents, id, idParams, instant, nothing, optionalText, pageOf, pageQuery, plainDate } from './fields';
+import { plainCharacters } from '../values/text';
+import {
+  cents,
+  id,
+  idParams,
+  instant,
+  nothing,
+  optional,
+  optionalText,
+  pageOf,
+  pageQuery,
+  plainDate,
+} from './fields';
 import { paymentNotice } from './payment-methods';
 import type { RouteGroup } from './route';
 import { orderSchema } from './shop';
-import { parcelStatus, tripStatus } from './trips';
+import { parcelStatus, trackingEventSchema, tripSchema, tripStatus } from './trips';
 
 const person = z
   .object({ name: z.string(), email: z.string() })
@@ -11,8 +23,8 @@ const person = z
   .describe('null once the account is deleted');
 export type Person = z.infer<typeof person>;
 
-const flagAction = z.enum(['retry', 'stop', 'resolve']);
-export type FlagAction = z.infer<typeof flagAction>;
+const taskAction = z.enum(['retry', 'stop', 'resolve']);
+export type TaskAction = z.infer<typeof taskAction>;
 
 const subject = {
   subjectKind: z.enum(['trip', 'order', 'account']),
@@ -21,10 +33,10 @@ const subject = {
 
 const staffActionSchema = z.object({
   id,
-  action: z.enum(['ship', 'request_balance', ...flagAction.options]),
+  action: z.enum(['ship', 'request_balance', 'resend', 'cancel', 'close', ...taskAction.options]),
   by: person,
   at: instant,
-  reason: z.string().nullable().describe('Of the flag that was acted on'),
+  reason: z.string().nullable().describe('Of the task that was acted on'),
 });
 export type StaffAction = z.infer<typeof staffActionSchema>;
 
@@ -35,6 +47,8 @@ const handled = { id, traveller: person, history: z.array(staffActionSchema).des
 
 const orderRecordSchema = z.object({ kind: z.literal('order'), ...handled, order: orderSchema });
 export type OrderRecord = z.infer<typeof orderRecordSchema>;
+
+const staffTripSchema = tripSchema.describe('Its driver note, copies and tracking link are left blank');
 
 const tripRecordSchema = z.object({
   kind: z.literal('trip'),
@@ -51,25 +65,49 @@ const tripRecordSchema = z.object({
   refundedCents: cents,
   paymentNotice,
   parcels: z.array(z.object({ trackingNumber: z.string(), status: parcelStatus })),
+  trip: staffTripSchema,
 });
 export type TripRecord = z.infer<typeof tripRecordSchema>;
 
 const recordQuery = pageQuery.extend({
   kind: z.enum(['order', 'trip'], 'Ask for order or trip').optional().describe('Both, if left out'),
-  search: optionalText(254).describe('A whole e-mail address, reference or tracking number'),
+  stage: z
+    .enum(['ready_to_ship', 'deposit_paid'], 'Ask for ready_to_ship or deposit_paid')
+    .optional()
+    .describe('Only the orders that are at this stage'),
+  search: optionalText(254).describe(
+    'A name, a phone number, any part of an e-mail address, or a reference, tracking or pickup number',
+  ),
 });
 export type RecordQuery = z.output<typeof recordQuery>;
 
-const flagSchema = z.object({
+export const shipmentBody = z.object({
+  trackingNumber: optional(
+    z
+      .string('Enter the tracking number as text')
+      .overwrite((text) => plainCharacters(text).replace(/[ -]/g, '').toUpperCase())
+      .regex(/^[A-Z\d]{0,40}$/, 'Enter the number alone: up to 40 letters and digits'),
+  ),
+});
+
+const supportMessageSchema = z.object({
+  subject: z.string().nullable(),
+  text: z.string(),
+  bag: z.string().nullable().describe('The bag that it is about, with its coverage'),
+});
+
+const taskSchema = z.object({
   ...handled,
   ...subject,
+  kind: z.string().describe('What raised it, such as exception, late, support, mail or reversal'),
   reason: z.string(),
+  message: supportMessageSchema.nullable().describe('What the traveller wrote to support'),
   createdAt: instant,
   isReversal: z.boolean().describe('Resolving it records the refund, release or void as done'),
   retrying: z.boolean().describe('The server is still trying by itself'),
-  actions: z.array(flagAction).describe('What staff can do now'),
+  actions: z.array(taskAction).describe('What staff can do now'),
 });
-export type StaffFlag = z.infer<typeof flagSchema>;
+export type StaffTask = z.infer<typeof taskSchema>;
 
 const list = { method: 'GET', access: 'staff', query: pageQuery } as const;
 const act = { method: 'POST', access: 'staff', params: idParams, body: nothing } as const;
@@ -86,6 +124,7 @@ export const adminRoutes = {
     ...act,
     path: '/admin/orders/:id/ship',
     summary: 'Mark a fully paid order as shipped',
+    body: shipmentBody,
     response: orderSchema,
   },
   requestBalance: {
@@ -94,11 +133,31 @@ export const adminRoutes = {
     summary: 'Ask the buyer of a pre-order for its balance',
     response: orderSchema,
   },
+  getTripScans: {
+    method: 'GET',
+    path: '/admin/trips/:id/scans',
+    summary: 'The stored scans of each bag of a trip, oldest first',
+    access: 'staff',
+    params: idParams,
+    response: z.object({ parcels: z.array(z.object({ id, events: z.array(trackingEventSchema) })) }),
+  },
+  resendLabelsAsStaff: {
+    ...act,
+    path: '/admin/trips/:id/resend-label',
+    summary: 'E-mail a trip’s labels to its traveller again',
+    response: staffTripSchema,
+  },
+  cancelTripAsStaff: {
+    ...act,
+    path: '/admin/trips/:id/cancel',
+    summary: 'Cancel and refund a trip that is scheduled, or of which no bag has been scanned',
+    response: staffTripSchema,
+  },
   listFlags: {
     ...list,
     path: '/admin/flags',
     summary: 'List what needs attention, newest first',
-    response: pageOf(flagSchema),
+    response: pageOf(taskSchema),
   },
   retryFlag: {
     ...act,
@@ -115,7 +174,7 @@ export const adminRoutes = {
   resolveFlag: {
     ...act,
     path: '/admin/flags/:id/resolve',
-    summary: 'Close a flag. For a reversal, this states that staff did it by hand at the provider',
+    summary: 'Close a task. For a reversal, this states that staff did it by hand at the provider',
     response: nothing,
   },
   listStaffActivity: {

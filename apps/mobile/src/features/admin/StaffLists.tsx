@@ -1,22 +1,22 @@
 import { type ReactElement, useState } from 'react';
-import { useFlags } from '../../data/admin';
+import { useTasks } from '../../data/admin';
 import { FilterChips } from '../../kit/FilterChips';
 import { ActivityList } from './ActivityList';
-import { FlagList } from './FlagList';
+import { TaskList } from './TaskList';
 import { RecordList } from './RecordList';
 
-type Shown = 'all' | 'order' | 'trip' | 'flags' | 'activity';
+type Shown = 'all' | 'order' | 'trip' | 'tasks' | 'activity';
 
 export function StaffLists(): ReactElement {
   const [shown, setShown] = useState<Shown>('all');
   const [initialSearch, setInitialSearch] = useState('');
-  const flags = useFlags({ query: {} });
-  const count = flags.data?.length ? ` (${flags.data.length}${flags.hasMore ? '+' : ''})` : '';
+  const tasks = useTasks({ query: {} });
+  const count = tasks.data?.length ? ` (${tasks.data.length}${tasks.hasMore ? '+' : ''})` : '';
 
   function show(next: Shown, search = ''): void {
     setInitialSearch(search);
     setShown(next);
-    if (next === 'flags') void flags.refetch();
+    if (next === 'tasks') void tasks.refetch();
   }
 
   const filter = (
@@ -26,7 +26,7 @@ export function StaffLists(): ReactElement {
         { value: 'all', label: 'All' },
         { value: 'order', label: 'Orders' },
         { value: 'trip', label: 'Trips' },
-        { value: 'flags', label: `Needs attention${count}` },
+        { value: 'tasks', label: `Needs attention${count}` },
         { value: 'activity', label: 'Activity' },
       ]}
       value={shown}
@@ -34,8 +34,8 @@ export function StaffLists(): ReactElement {
       testID="admin-filter"
     />
   );
-  if (shown === 'flags')
-    return <FlagList flags={flags} filter={filter} onShow={(reference) => show('all', reference)} />;
+  if (shown === 'tasks')
+    return <TaskList tasks={tasks} filter={filter} onShow={(reference) => show('all', reference)} />;
   if (shown === 'activity') return <ActivityList filter={filter} />;
   return (
     <RecordList kind={shown === 'all' ? undefined : shown} initialSearch={initialSearch} filter={filter} />

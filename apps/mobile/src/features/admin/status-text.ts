@@ -1,4 +1,4 @@
-import { formatMoment, type OrderStatus, type Person, type StaffAction, type StaffFlag } from '@luggage/core';
+import { formatMoment, type OrderStatus, type Person, type StaffAction, type StaffTask } from '@luggage/core';
 import type { Chip } from '../../kit/StateChip';
 
 /** Worded for staff: amber is their move, blue the buyer's. */
@@ -26,7 +26,7 @@ const SUBJECTS = { trip: 'Trip', order: 'Order', account: 'Account' };
 export function subjectTitle({
   subjectKind,
   reference,
-}: Pick<StaffFlag, 'subjectKind' | 'reference'>): string {
+}: Pick<StaffTask, 'subjectKind' | 'reference'>): string {
   return `${SUBJECTS[subjectKind]} ${reference ?? ''}`.trim();
 }
 

@@ -10,7 +10,7 @@ import { staffActions, type StaffActionRow } from './tables';
 /** Call inside the transaction of the action itself. */
 export async function recordAction(
   { db, clock }: Services,
-  action: Omit<StaffActionRow, 'id' | 'at'>,
+  action: Omit<typeof staffActions.$inferInsert, 'id' | 'at'>,
 ): Promise<void> {
   await db.orm.insert(staffActions).values({ ...action, id: newId(), at: clock.now() });
 }
@@ -23,7 +23,7 @@ async function newestActions(
   const query = services.db.orm
     .select({ row: staffActions, reason: staffTasks.reason })
     .from(staffActions)
-    .leftJoin(staffTasks, eq(staffTasks.id, staffActions.flagId))
+    .leftJoin(staffTasks, eq(staffTasks.id, staffActions.taskId))
     .where(where)
     .orderBy(desc(staffActions.id));
   const found = await (limit ? query.limit(limit) : query);
@@ -37,14 +37,14 @@ async function newestActions(
   }));
 }
 
-/** Returns a look-up of what was done about one of these subjects, or about one of their flags. */
+/** Returns a look-up of what was done about one of these subjects, or about one of their tasks. */
 export async function historiesOf(
   services: Services,
   subjectIds: string[],
 ): Promise<(id: string) => StaffAction[]> {
   const actions = (await newestActions(services, inArray(staffActions.subjectId, subjectIds))).reverse();
   return (id) =>
-    actions.filter(({ row }) => row.subjectId === id || row.flagId === id).map(({ shown }) => shown);
+    actions.filter(({ row }) => row.subjectId === id || row.taskId === id).map(({ shown }) => shown);
 }
 
 export async function listStaffActivity(services: Services, cursor?: string): Promise<Page<StaffActivity>> {

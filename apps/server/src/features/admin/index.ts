@@ -1,21 +1,28 @@
 import { adminRoutes } from '@luggage/core';
 import { acknowledged, implement } from '../../http/endpoint';
 import type { Feature } from '../feature';
-import { actOnFlag, listFlags } from './attention';
+import { markShipped, requestBalance } from '../shop/staff';
 import { listStaffActivity } from './history';
-import { actOnOrder, listRecords } from './records';
+import { actOnOrder } from './order-actions';
+import { listRecords } from './records';
+import { actOnTask, listStaffTasks } from './tasks';
+import { cancelTripAsStaff, getTripScans, resendLabelsAsStaff } from './trip-actions';
 
 export const adminFeature: Feature = {
   endpoints: implement(adminRoutes, {
     listRecords: (services, { query }) => listRecords(services, query),
-    markShipped: (services, { user, params }) => actOnOrder(services, user.id, params.id, 'ship'),
+    markShipped: (services, { user, params, body }) =>
+      actOnOrder(services, user.id, 'ship', () => markShipped(services, params.id, body.trackingNumber)),
     requestBalance: (services, { user, params }) =>
-      actOnOrder(services, user.id, params.id, 'request_balance'),
-    listFlags: (services, { query }) => listFlags(services, query.cursor),
-    retryFlag: (services, { user, params }) => acknowledged(actOnFlag(services, user.id, params.id, 'retry')),
-    stopFlag: (services, { user, params }) => acknowledged(actOnFlag(services, user.id, params.id, 'stop')),
+      actOnOrder(services, user.id, 'request_balance', () => requestBalance(services, params.id)),
+    getTripScans: (services, { params }) => getTripScans(services, params.id),
+    resendLabelsAsStaff: (services, { user, params }) => resendLabelsAsStaff(services, user.id, params.id),
+    cancelTripAsStaff: (services, { user, params }) => cancelTripAsStaff(services, user.id, params.id),
+    listFlags: (services, { query }) => listStaffTasks(services, query.cursor),
+    retryFlag: (services, { user, params }) => acknowledged(actOnTask(services, user.id, params.id, 'retry')),
+    stopFlag: (services, { user, params }) => acknowledged(actOnTask(services, user.id, params.id, 'stop')),
     resolveFlag: (services, { user, params }) =>
-      acknowledged(actOnFlag(services, user.id, params.id, 'resolve')),
+      acknowledged(actOnTask(services, user.id, params.id, 'resolve')),
     listStaffActivity: (services, { query }) => listStaffActivity(services, query.cursor),
   }),
 };

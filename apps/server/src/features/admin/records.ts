@@ -8,24 +8,28 @@ import {
   type RecordQuery,
   type TripRecord,
 } from '@luggage/core';
-import { and, desc, lt } from 'drizzle-orm';
+import { and, desc, inArray, lt } from 'drizzle-orm';
 import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
 import type { Services } from '../../services';
-import { markShipped, requestBalance } from '../shop/staff';
-import { orders } from '../shop/tables';
+import { isPlaced, orders } from '../shop/tables';
 import { toOrders } from '../shop/view';
 import { drafts, trips } from '../trips/tables';
 import { draftToTrip, findTrips } from '../trips/view';
-import { historiesOf, recordAction } from './history';
+import { historiesOf } from './history';
 import { peopleOf } from './names';
-import { matchesOf, type Matches } from './search';
+import { matchesOf, newestMatches, type Matches } from './search';
 
-/** Leaves out streets, phone numbers and gate codes, which staff have no use for. */
+/** Without the gate code, other people's e-mail addresses and the tracking link, which staff have no use for. */
+export function forStaff(trip: Trip): Trip {
+  return { ...trip, driverNote: null, copyTo: [], shareUrl: null };
+}
+
 function tripSummary(trip: Trip): Omit<TripRecord, 'id' | 'traveller' | 'history'> {
   const { reference, status, shipDate, serviceName, pickupConfirmation, totalCents } = trip;
   const refunded = trip.payments.filter(({ kind, pending }) => kind === 'refund' && !pending);
   return {
     kind: 'trip',
+    trip: forStaff(trip),
     reference,
     status,
     fromTown: formatTown(trip.from),
@@ -43,41 +47,44 @@ function tripSummary(trip: Trip): Omit<TripRecord, 'id' | 'traveller' | 'history
   };
 }
 
-async function matchingTrips(services: Services, matches: Matches, below: string): Promise<Trip[]> {
-  const booked = await findTrips(services, and(matches.trip, lt(trips.id, below)));
-  if (booked.length > 0 || !matches.draft) return booked;
-  const unpaid = await services.db.orm
-    .select()
-    .from(drafts)
-    .where(and(matches.draft, lt(drafts.id, below)));
+async function matchingTrips(services: Services, matches: Matches | null, below: string): Promise<Trip[]> {
+  const scope = lt(trips.id, below);
+  if (!matches) return findTrips(services, scope);
+  const ids = await newestMatches(services, trips, matches.trip, scope);
+  if (ids.length > 0) return findTrips(services, inArray(trips.id, ids));
+  const unpaidIds = await newestMatches(services, drafts, matches.draft, lt(drafts.id, below));
+  const unpaid = await services.db.orm.select().from(drafts).where(inArray(drafts.id, unpaidIds));
   return unpaid.map((draft) => draftToTrip(services, draft));
+}
+
+const STAGES = { ready_to_ship: ['paid', 'balance_paid'], deposit_paid: ['deposit_paid'] } as const;
+
+async function matchingOrders(
+  services: Services,
+  matches: Matches | null,
+  below: string,
+  stage: RecordQuery['stage'],
+): Promise<Order[]> {
+  const scope = and(lt(orders.id, below), stage && inArray(orders.status, STAGES[stage]));
+  const wanted = matches
+    ? inArray(orders.id, await newestMatches(services, orders, matches.order, scope))
+    : and(scope, isPlaced);
+  const query = services.db.orm.select().from(orders).where(wanted);
+  return toOrders(services, await query.orderBy(desc(orders.id)).limit(PAGE_PROBE));
 }
 
 /** Ids sort by age across both tables, so one cursor pages the two together. */
 export async function listRecords(
   services: Services,
-  { kind, search, cursor }: RecordQuery,
+  { kind, stage, search, cursor }: RecordQuery,
 ): Promise<Page<OrderRecord | TripRecord>> {
-  const { orm } = services.db;
-  const matches = await matchesOf(services, search);
-  if (!matches) return toPage([]);
+  const matches = search ? await matchesOf(services, search) : null;
   const below = idsBelow(cursor);
-  const [orderRows, tripRows] = await Promise.all([
-    kind === 'trip'
-      ? []
-      : orm
-          .select()
-          .from(orders)
-          .where(and(matches.order, lt(orders.id, below)))
-          .orderBy(desc(orders.id))
-          .limit(PAGE_PROBE),
-    kind === 'order' ? [] : matchingTrips(services, matches, below),
+  const found = await Promise.all([
+    kind === 'trip' ? [] : matchingOrders(services, matches, below, stage),
+    kind === 'order' || stage ? [] : matchingTrips(services, matches, below),
   ]);
-  const { items, nextCursor } = toPage(
-    [...(await toOrders(services, orderRows)), ...tripRows].sort((one, other) =>
-      one.id < other.id ? 1 : -1,
-    ),
-  );
+  const { items, nextCursor } = toPage(found.flat().sort((one, other) => (one.id < other.id ? 1 : -1)));
   const ids = items.map(({ id }) => id);
   const [person, history] = await Promise.all([
     peopleOf(
@@ -95,19 +102,4 @@ export async function listRecords(
       ...('lines' in row ? { kind: 'order', order: row } : tripSummary(row)),
     })),
   };
-}
-
-const ORDER_ACTIONS = { ship: markShipped, request_balance: requestBalance };
-
-export function actOnOrder(
-  services: Services,
-  staffId: string,
-  orderId: string,
-  action: keyof typeof ORDER_ACTIONS,
-): Promise<Order> {
-  return services.db.transaction(async () => {
-    const order = await ORDER_ACTIONS[action](services, orderId);
-    await recordAction(services, { staffId, action, subjectKind: 'order', subjectId: orderId, flagId: null });
-    return order;
-  });
 }

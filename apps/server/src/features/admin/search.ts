@@ -1,50 +1,89 @@
-import { emailAddress } from '@luggage/core';
-import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { emailAddress, plainCharacters } from '@luggage/core';
+import { readPhone } from '@luggage/core/typed-address';
+import { and, arrayContains, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { PAGE_PROBE } from '../../db/paging';
+import { EMAIL_TRIGRAMS, ORDER_WORDS, TRIP_WORDS, USER_WORDS, wordsOf } from '../../db/search-terms';
 import type { Services } from '../../services';
+import { users } from '../../users/tables';
 import { findUserByEmail } from '../../users/users';
 import { isPlaced, orders } from '../shop/tables';
-import { drafts, labels, parcels, trips } from '../trips/tables';
+import { drafts, labels, parcels, pickups, trips } from '../trips/tables';
 
-export type Matches = Record<'order' | 'trip', SQL | undefined> & { draft?: SQL };
+/** The ways in which a row can match. Each has an index, and is asked by itself so that the index is used. */
+export type Matches = Record<'order' | 'trip' | 'draft', (SQL | undefined)[]>;
 
-const SPACES = /[\s\p{Cf}]/gu;
+/** From this many matches on, it is quicker to read the newest rows until a page is full. */
+const MANY_MATCHES = 500;
 
-/** Every search is an exact match on an index, so its cost does not grow with the tables. `null` matches nothing. */
-export async function matchesOf(services: Services, search: string | null): Promise<Matches | null> {
-  if (!search) return { order: isPlaced, trip: undefined };
+function emailHolds(part: string): SQL | undefined {
+  if (part.length < 3) return undefined;
+  const trigrams = Array.from({ length: part.length - 2 }, (_, at) => sql`${part.slice(at, at + 3)}`);
+  return sql`(${EMAIL_TRIGRAMS} @> array[${sql.join(trigrams, sql`, `)}]::text[] and strpos(${users.email}, ${part}) > 0)`;
+}
 
-  if (search.includes('@')) {
-    const user = await findUserByEmail(
-      services,
-      emailAddress.safeParse(search.replace(SPACES, '')).data ?? '',
-    );
-    if (!user) return null;
+export async function matchesOf(services: Services, search: string): Promise<Matches> {
+  const { orm } = services.db;
+  const text = plainCharacters(search);
+  if (!/[\p{L}\p{N}]/u.test(text)) return { order: [], trip: [], draft: [] };
+
+  const unspaced = text.replaceAll(' ', '');
+  const email = emailAddress.safeParse(unspaced).data;
+  const owner = email && (await findUserByEmail(services, email));
+  if (owner)
     return {
-      order: and(eq(orders.userId, user.id), isPlaced),
-      trip: eq(trips.userId, user.id),
+      order: [and(eq(orders.userId, owner.id), isPlaced)],
+      trip: [eq(trips.userId, owner.id)],
+      draft: [],
     };
-  }
 
-  const code = search
-    .replace(SPACES, '')
-    .replace(/[\p{Pd}#]/gu, '')
-    .toUpperCase();
-  const reference = `${code.slice(0, 2)}-${code.slice(2)}`;
-  const tracked = await services.db.orm
-    .select({ tripId: parcels.tripId })
+  const words = wordsOf(sql`${readPhone(text)?.phone ?? text}::text`);
+  const accounts = orm
+    .select({ id: users.id })
+    .from(users)
+    .where(or(arrayContains(USER_WORDS, words), emailHolds(unspaced.toLowerCase())));
+  const code = unspaced.replace(/[-#]/g, '').toUpperCase();
+  const references = [`${code.slice(0, 2)}-${code.slice(2)}`, `LS-${code}`, `OR-${code}`];
+  const tracked = orm
+    .select({ id: parcels.tripId })
     .from(parcels)
     .innerJoin(labels, eq(labels.parcelId, parcels.id))
     .where(eq(labels.trackingNumber, code));
+  const pickedUp = orm
+    .select({ id: pickups.tripId })
+    .from(pickups)
+    .where(inArray(pickups.confirmation, [code, unspaced.toUpperCase()]));
   // A reference also finds a failed payment, since a stuck hold points at one.
   return {
-    order: eq(orders.reference, reference),
-    draft: eq(drafts.reference, reference),
-    trip: or(
-      eq(trips.reference, reference),
-      inArray(
-        trips.id,
-        tracked.map(({ tripId }) => tripId),
-      ),
-    ),
+    order: [
+      or(inArray(orders.reference, references), eq(orders.trackingNumber, code)),
+      and(arrayContains(ORDER_WORDS, words), isPlaced),
+      and(inArray(orders.userId, accounts), isPlaced),
+    ],
+    trip: [
+      inArray(trips.reference, references),
+      inArray(trips.id, tracked.unionAll(pickedUp)),
+      arrayContains(TRIP_WORDS, words),
+      inArray(trips.userId, accounts),
+    ],
+    draft: [inArray(drafts.reference, references)],
   };
+}
+
+/** A page's worth of the newest rows within `scope` that match in any way. */
+export async function newestMatches(
+  { db }: Services,
+  table: typeof orders | typeof trips | typeof drafts,
+  ways: (SQL | undefined)[],
+  scope: SQL | undefined,
+): Promise<string[]> {
+  const found = await Promise.all(
+    ways.map(async (way) => {
+      const query = db.orm.select({ id: table.id }).from(table).where(and(way, scope)).$dynamic();
+      // Unsorted first: asked for the newest, PostgreSQL may read the whole table in order for a rare word.
+      const some = await query.limit(MANY_MATCHES);
+      return some.length < MANY_MATCHES ? some : query.orderBy(desc(table.id)).limit(PAGE_PROBE);
+    }),
+  );
+  const ids = new Set(found.flat().map(({ id }) => id));
+  return [...ids].sort().slice(-PAGE_PROBE);
 }

@@ -12,7 +12,7 @@ export const staffActions = pgTable(
     action: text().$type<StaffAction['action']>().notNull(),
     subjectKind: text().$type<SubjectKind>().notNull(),
     subjectId: uuid().notNull(),
-    flagId: uuid(),
+    taskId: uuid('flag_id'),
     at: moment().notNull(),
   },
   (table) => [index('staff_actions_subject').on(table.subjectId)],

@@ -1,7 +1,10 @@
-import type { SupportRequest } from '@luggage/core';
+import type { StaffTask, SupportRequest } from '@luggage/core';
+import { and, eq, inArray } from 'drizzle-orm';
 import { newId } from '../../ids';
 import { queueMail, type MailKind } from '../../mail/outbox';
+import { mails } from '../../mail/tables';
 import type { Services } from '../../services';
+import type { StaffTaskRow } from '../../staff-queue/tables';
 import { addStaffTask } from '../../staff-queue/tasks';
 import { lockUser } from '../../users/users';
 import { spend, type RateLimit } from '../auth/rate-limits';
@@ -12,6 +15,8 @@ const MESSAGES: RateLimit = { what: 'messages to support', most: 10, minutes: 60
 interface SupportMessage extends Pick<SupportRequest, 'subject' | 'message'>, TopicFacts {
   name: string;
   email: string;
+  /** Its task's source. Not the mail's id, under which a failure to send it raises a task of its own. */
+  messageId?: string;
 }
 
 export const supportMail: MailKind<SupportMessage> = {
@@ -52,19 +57,36 @@ export async function contactSupport(
   await services.db.transaction(async () => {
     // Locked, or a message could be queued after its account's mails were erased.
     const { name, email } = await lockUser(services, userId);
+    const messageId = newId();
     await queueMail(services, supportMail, {
       userId,
       subjectId: userId,
       recipient: supportEmail,
-      data: { subject: request.subject, message: request.message, name, email, ...facts },
+      data: { subject: request.subject, message: request.message, name, email, messageId, ...facts },
     });
     await addStaffTask(services, {
       kind: 'support',
-      // Not the mail's id, under which a failure to send it raises a task of its own.
-      sourceId: newId(),
+      sourceId: messageId,
       userId,
       ...about,
       reason: `The traveller wrote to support. Answer from ${supportEmail}, then mark this resolved`,
     });
   });
+}
+
+/** Returns a look-up of what was written. A task holds no personal data, so the words are read from the e-mail. */
+export async function messagesOf(
+  { db }: Services,
+  tasks: StaffTaskRow[],
+): Promise<(task: StaffTaskRow) => StaffTask['message']> {
+  const userIds = tasks.map(({ userId }) => userId);
+  const rows = await db.orm
+    .select({ id: mails.id, data: mails.data })
+    .from(mails)
+    .where(and(inArray(mails.userId, userIds), eq(mails.kind, supportMail.name)));
+  const written = rows.map(({ id, data }) => ({ mailId: id, ...(data as SupportMessage) }));
+  return ({ sourceId }) => {
+    const found = written.find(({ mailId, messageId }) => sourceId === messageId || sourceId === mailId);
+    return found ? { subject: found.subject, text: found.message, bag: found.bag ?? null } : null;
+  };
 }

@@ -1,61 +1,61 @@
-import { type FlagAction, formatMoment, type StaffFlag } from '@luggage/core';
+import { type TaskAction, formatMoment, type StaffTask } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../data/connection';
 import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
-import { FLAG_BUTTONS } from './flag-questions';
+import { TASK_BUTTONS } from './task-questions';
 import { StaffCard } from './StaffCard';
 import { subjectTitle } from './status-text';
 
 interface Props {
-  flag: StaffFlag;
-  onAct: (action: FlagAction) => void;
+  task: StaffTask;
+  onAct: (action: TaskAction) => void;
   onShow: (reference: string) => void;
 }
 
-export function FlagCard({ flag, onAct, onShow }: Props): ReactElement {
+export function TaskCard({ task, onAct, onShow }: Props): ReactElement {
   const online = useOnline();
-  const { reference } = flag;
-  const title = subjectTitle(flag);
+  const { reference } = task;
+  const title = subjectTitle(task);
   return (
     <StaffCard
       title={title}
       chip={
-        flag.retrying ? { label: 'Still retrying', tone: 'waiting' } : { label: 'Needs you', tone: 'trouble' }
+        task.retrying ? { label: 'Still retrying', tone: 'waiting' } : { label: 'Needs you', tone: 'trouble' }
       }
-      about={flag}
-      testID="admin-flag"
+      about={task}
+      testID="admin-task"
     >
       <Stack gap="none">
-        <Text selectable testID="admin-flag-reason">
-          {flag.reason}
+        <Text selectable testID="admin-task-reason">
+          {task.reason}
         </Text>
         <Stack row spread wrap gap="xs">
-          <Text variant="note">{`Since ${formatMoment(flag.createdAt)}`}</Text>
+          <Text variant="note">{`Since ${formatMoment(task.createdAt)}`}</Text>
           {reference && (
             <TextLink
-              label={`Show ${flag.subjectKind}`}
+              label={`Show ${task.subjectKind}`}
               spokenLabel={`Show ${title}`}
               onPress={() => onShow(reference)}
-              testID="admin-flag-show"
+              testID="admin-task-show"
             />
           )}
         </Stack>
       </Stack>
-      {flag.actions.length > 0 && (
+      {task.actions.length > 0 && (
         <Stack row wrap gap="sm">
-          {flag.actions.map((action) => (
+          {task.actions.map((action) => (
             <Button
               key={action}
               kind="outlined"
-              label={FLAG_BUTTONS[action]}
-              spokenLabel={`${FLAG_BUTTONS[action]}: ${title}`}
+              label={TASK_BUTTONS[action]}
+              spokenLabel={`${TASK_BUTTONS[action]}: ${title}`}
               disabled={!online}
               onPress={() => onAct(action)}
               style={{ flexGrow: 1, flexShrink: 1 }}
-              testID={`admin-flag-${action}`}
+              testID={`admin-task-${action}`}
             />
           ))}
         </Stack>

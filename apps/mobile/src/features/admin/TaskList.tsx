@@ -1,30 +1,30 @@
-import type { FlagAction, StaffFlag } from '@luggage/core';
+import type { TaskAction, StaffTask } from '@luggage/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { useResolveFlag, useRetryFlag, useStopFlag } from '../../data/admin';
+import { useResolveTask, useRetryTask, useStopTask } from '../../data/admin';
 import type { PagedLoadable } from '../../data/loadable';
 import { NothingHere } from '../../kit/NothingHere';
 import { Text } from '../../kit/Text';
 import { ActionDialog } from '../../components/ActionDialog';
 import { LoadedList } from '../../components/LoadedList';
-import { flagQuestion } from './flag-questions';
-import { FlagCard } from './FlagCard';
+import { taskQuestion } from './task-questions';
+import { TaskCard } from './TaskCard';
 
 const WATCH_MS = 2_000;
 
 interface Props {
-  flags: PagedLoadable<StaffFlag>;
+  tasks: PagedLoadable<StaffTask>;
   filter: ReactNode;
   onShow: (reference: string) => void;
 }
 
-export function FlagList({ flags, filter, onShow }: Props): ReactElement {
-  const mutations = { retry: useRetryFlag(), stop: useStopFlag(), resolve: useResolveFlag() };
-  const [asking, setAsking] = useState<{ flag: StaffFlag; action: FlagAction }>();
+export function TaskList({ tasks, filter, onShow }: Props): ReactElement {
+  const mutations = { retry: useRetryTask(), stop: useStopTask(), resolve: useResolveTask() };
+  const [asking, setAsking] = useState<{ task: StaffTask; action: TaskAction }>();
 
   // A retry ends after its request has been answered, so its result has to be fetched.
-  const watching = flags.data?.some((flag) => flag.retrying);
-  const refetch = useEffectEvent(flags.refetch);
+  const watching = tasks.data?.some((task) => task.retrying);
+  const refetch = useEffectEvent(tasks.refetch);
   useEffect(() => {
     if (!watching) return;
     const timer = setInterval(() => void refetch(), WATCH_MS);
@@ -34,7 +34,7 @@ export function FlagList({ flags, filter, onShow }: Props): ReactElement {
   return (
     <>
       <LoadedList
-        query={flags}
+        query={tasks}
         what="what needs attention"
         header={filter}
         empty={
@@ -45,18 +45,18 @@ export function FlagList({ flags, filter, onShow }: Props): ReactElement {
             testID="admin-all-clear"
           />
         }
-        renderItem={(flag) => (
-          <FlagCard flag={flag} onAct={(action) => setAsking({ flag, action })} onShow={onShow} />
+        renderItem={(task) => (
+          <TaskCard task={task} onAct={(action) => setAsking({ task, action })} onShow={onShow} />
         )}
       />
       {asking && (
         <ActionDialog
-          {...flagQuestion(asking.flag, asking.action)}
-          action={() => mutations[asking.action].run({ params: { id: asking.flag.id }, body: {} })}
+          {...taskQuestion(asking.task, asking.action)}
+          action={() => mutations[asking.action].run({ params: { id: asking.task.id }, body: {} })}
           onClose={() => setAsking(undefined)}
           testID="admin-dialog"
         >
-          <Text variant="note">{asking.flag.reason}</Text>
+          <Text variant="note">{asking.task.reason}</Text>
         </ActionDialog>
       )}
     </>

@@ -1,4 +1,4 @@
-import type { FlagAction, Page, StaffFlag } from '@luggage/core';
+import type { TaskAction, Page, StaffTask } from '@luggage/core';
 import { and, desc, eq, inArray, isNull, lt } from 'drizzle-orm';
 import { completeReversal } from '../../checkout/reversals';
 import { attempts } from '../../checkout/tables';
@@ -9,16 +9,17 @@ import type { Services } from '../../services';
 import { closeStaffTask } from '../../staff-queue/tasks';
 import { staffTasks, type StaffTaskRow } from '../../staff-queue/tables';
 import { mails } from '../../mail/tables';
+import { messagesOf } from '../support/support';
 import { historiesOf, recordAction } from './history';
 import { peopleOf, referencesOf } from './names';
 
-type Standing = Pick<StaffFlag, 'retrying' | 'actions'>;
+type Standing = Pick<StaffTask, 'retrying' | 'actions'>;
 
 async function standingsOf(
   { db, jobs }: Services,
-  flags: StaffTaskRow[],
-): Promise<(flag: StaffTaskRow) => Standing> {
-  const ids = flags.map(({ sourceId }) => sourceId);
+  tasks: StaffTaskRow[],
+): Promise<(task: StaffTaskRow) => Standing> {
+  const ids = tasks.map(({ sourceId }) => sourceId);
   const queued = await jobs.queuedAmong('reverse', ids);
   const running = await db.orm
     .select({ id: attempts.id })
@@ -34,7 +35,7 @@ async function standingsOf(
     const retrying = retried.has(sourceId);
     // Retries are stopped before a reversal is done by hand, so that the two can never both refund.
     if (kind === 'reversal') return { retrying, actions: ['retry', retrying ? 'stop' : 'resolve'] };
-    // A running attempt is repeated every few seconds, and would raise its flag again.
+    // A running attempt is repeated every few seconds, and would raise its task again.
     if (retrying) return { retrying, actions: [] };
     return {
       retrying,
@@ -43,34 +44,37 @@ async function standingsOf(
   };
 }
 
-export async function listFlags(services: Services, cursor?: string): Promise<Page<StaffFlag>> {
-  const flags = await services.db.orm
+export async function listStaffTasks(services: Services, cursor?: string): Promise<Page<StaffTask>> {
+  const tasks = await services.db.orm
     .select()
     .from(staffTasks)
     .where(and(isNull(staffTasks.resolvedAt), lt(staffTasks.id, idsBelow(cursor))))
     .orderBy(desc(staffTasks.id))
     .limit(PAGE_PROBE);
-  const subjectIds = flags.map(({ subjectId }) => subjectId);
-  const [person, reference, history, standing] = await Promise.all([
+  const subjectIds = tasks.map(({ subjectId }) => subjectId);
+  const [person, reference, history, standing, message] = await Promise.all([
     peopleOf(
       services,
-      flags.map(({ userId }) => userId),
+      tasks.map(({ userId }) => userId),
     ),
     referencesOf(services, subjectIds),
     historiesOf(services, subjectIds),
-    standingsOf(services, flags),
+    standingsOf(services, tasks),
+    messagesOf(services, tasks),
   ]);
   return toPage(
-    flags.map((flag) => ({
-      id: flag.id,
-      traveller: person(flag.userId),
-      history: history(flag.id),
-      subjectKind: flag.subjectKind,
-      reference: reference(flag.subjectId),
-      reason: flag.reason,
-      createdAt: flag.createdAt.toISOString(),
-      isReversal: flag.kind === 'reversal',
-      ...standing(flag),
+    tasks.map((task) => ({
+      id: task.id,
+      traveller: person(task.userId),
+      history: history(task.id),
+      subjectKind: task.subjectKind,
+      reference: reference(task.subjectId),
+      kind: task.kind,
+      reason: task.reason,
+      message: message(task),
+      createdAt: task.createdAt.toISOString(),
+      isReversal: task.kind === 'reversal',
+      ...standing(task),
     })),
   );
 }
@@ -82,8 +86,8 @@ async function dropIdleJob({ jobs }: Services, queue: QueueName, id: string): Pr
 }
 
 const REMEDIES: Record<
-  FlagAction,
-  (services: Services, flag: StaffTaskRow, staffId: string) => Promise<void>
+  TaskAction,
+  (services: Services, task: StaffTaskRow, staffId: string) => Promise<void>
 > = {
   async retry(services, { kind, sourceId }, staffId) {
     const queue = kind === 'mail' ? 'send-mail' : 'reverse';
@@ -91,7 +95,7 @@ const REMEDIES: Record<
     await services.jobs.enqueue(queue, sourceId);
     if (kind !== 'mail') return;
     await services.db.orm.update(mails).set({ status: 'sending' }).where(eq(mails.id, sourceId));
-    // Sending clears no flag, and another failure raises a new one.
+    // Sending clears no task, and another failure raises a new one.
     await closeStaffTask(services, sourceId, staffId);
   },
   stop: (services, { sourceId }) => dropIdleJob(services, 'reverse', sourceId),
@@ -101,33 +105,33 @@ const REMEDIES: Record<
   },
 };
 
-const NOT_NOW: Record<FlagAction, string> = {
+const NOT_NOW: Record<TaskAction, string> = {
   retry: 'There is nothing here for you to retry',
   stop: 'There are no retries here that can be stopped',
   resolve: 'This is still being retried automatically, so it can’t be marked resolved',
 };
 
-export function actOnFlag(
+export function actOnTask(
   services: Services,
   staffId: string,
-  flagId: string,
-  action: FlagAction,
+  taskId: string,
+  action: TaskAction,
 ): Promise<void> {
   const { db } = services;
   return db.transaction(async () => {
-    const [flag] = await db.orm.select().from(staffTasks).where(eq(staffTasks.id, flagId)).for('update');
-    if (!flag) throw notFound('item');
-    if (flag.resolvedAt)
+    const [task] = await db.orm.select().from(staffTasks).where(eq(staffTasks.id, taskId)).for('update');
+    if (!task) throw notFound('item');
+    if (task.resolvedAt)
       throw conflict('already_resolved', 'This has already been put right, so there is nothing more to do');
-    const standing = await standingsOf(services, [flag]);
-    if (!standing(flag).actions.includes(action)) throw conflict(`cannot_${action}`, NOT_NOW[action]);
-    await REMEDIES[action](services, flag, staffId);
+    const standing = await standingsOf(services, [task]);
+    if (!standing(task).actions.includes(action)) throw conflict(`cannot_${action}`, NOT_NOW[action]);
+    await REMEDIES[action](services, task, staffId);
     await recordAction(services, {
       staffId,
       action,
-      subjectKind: flag.subjectKind,
-      subjectId: flag.subjectId,
-      flagId,
+      subjectKind: task.subjectKind,
+      subjectId: task.subjectId,
+      taskId,
     });
   });
 }

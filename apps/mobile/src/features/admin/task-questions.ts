@@ -1,17 +1,17 @@
-import type { FlagAction, StaffFlag } from '@luggage/core';
+import type { TaskAction, StaffTask } from '@luggage/core';
 
-export const FLAG_BUTTONS: Record<FlagAction, string> = {
+export const TASK_BUTTONS: Record<TaskAction, string> = {
   retry: 'Retry',
   stop: 'Stop retrying',
   resolve: 'Mark resolved',
 };
 
 /** What staff confirm, and the toast afterwards. */
-export function flagQuestion(
-  { isReversal }: StaffFlag,
-  action: FlagAction,
+export function taskQuestion(
+  { isReversal }: StaffTask,
+  action: TaskAction,
 ): { title: string; message: string; confirmLabel: string; done: string } {
-  const confirmLabel = FLAG_BUTTONS[action];
+  const confirmLabel = TASK_BUTTONS[action];
   switch (action) {
     case 'retry':
       return {
