@@ -1,31 +1,29 @@
 import type { Address } from '@luggage/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
-import { usePickedAddress } from '../../data/addresses';
-import { cartAddressChosen } from '../../data/cart';
-import { useAppNavigation } from '../../data/navigation';
-import { useAppDispatch } from '../../data/store';
-import { Stack } from '../../kit/Stack';
-import { Text } from '../../kit/Text';
-import { TextLink } from '../../kit/TextLink';
-import { color } from '../../kit/tokens';
-import { AddressChoice } from '../../components/AddressChoice';
+import { usePickedAddress } from '../data/addresses';
+import { useAppNavigation } from '../data/navigation';
+import { Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
+import { TextLink } from '../kit/TextLink';
+import { color } from '../kit/tokens';
+import { AddressChoice } from './AddressChoice';
 
 interface Props {
   addresses: Address[];
   chosen: Address | undefined;
+  onChoose: (addressId: string) => void;
   disabled: boolean;
 }
 
 /** Shows the chosen address alone until asked for the others. */
-export function ShipTo({ addresses, chosen, disabled }: Props): ReactElement {
+export function OrderShipTo({ addresses, chosen, onChoose, disabled }: Props): ReactElement {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
   const shown = open || !chosen ? addresses : [chosen];
 
   function choose(addressId: string): void {
-    dispatch(cartAddressChosen(addressId));
+    onChoose(addressId);
     setOpen(false);
   }
   usePickedAddress('checkout', choose);

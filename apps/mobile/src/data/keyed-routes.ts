@@ -8,7 +8,13 @@ import { tripSeen } from './known-trips';
 import { store } from './store';
 
 export type KeyedName =
-  'payForTrip' | 'scheduleTrip' | 'changeTrip' | 'reschedule' | 'placeOrder' | 'payBalance';
+  | 'payForTrip'
+  | 'scheduleTrip'
+  | 'changeTrip'
+  | 'reschedule'
+  | 'placeOrder'
+  | 'payBalance'
+  | 'changeOrderAddress';
 export type RequestOf<Name extends KeyedName> = Omit<InputOf<Name>, 'idempotencyKey'>;
 
 /** What a keyed call means to the app. It holds wherever the traveller is when the call ends. */
@@ -72,6 +78,11 @@ export const KEYED_ROUTES: { [Name in KeyedName]: KeyedRoute<Name> } = {
     what: 'balance payment',
     tags: ['Orders'],
     confirmation: () => 'Balance paid. Your receipt is on its way',
+  },
+  changeOrderAddress: {
+    what: 'address change',
+    tags: ['Orders'],
+    confirmation: () => 'Your order has its new address',
   },
 };
 

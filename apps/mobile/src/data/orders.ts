@@ -8,6 +8,7 @@ const ordersApi = api.injectEndpoints({
     getOrder: build.query({ queryFn: request('getOrder'), providesTags: ['Orders'] }),
     cancelOrder: build.mutation({ queryFn: request('cancelOrder'), invalidatesTags: ['Orders'] }),
     previewOrder: build.query({ queryFn: request('previewOrder') }),
+    previewOrderAddress: build.query({ queryFn: request('previewOrderAddress'), keepUnusedDataFor: 0 }),
     tryCartPromo: build.mutation({ queryFn: request('previewOrder') }),
   }),
 });
@@ -15,6 +16,7 @@ const ordersApi = api.injectEndpoints({
 export const useOrders = pagesHook(ordersApi.useListOrdersInfiniteQuery);
 export const useOrder = queryHook(ordersApi.useGetOrderQuery);
 export const useCancelOrder = mutationHook(ordersApi.useCancelOrderMutation);
+export const useOrderAddressPrice = queryHook(ordersApi.usePreviewOrderAddressQuery);
 
 export const useCartPrice = queryHook(ordersApi.usePreviewOrderQuery);
 /** Prices the cart with a code before the code is kept, so that a refused one leaves the total alone. */

@@ -1,8 +1,7 @@
 import {
-  formatAddress,
+  awaitsShipping,
   formatCents,
   formatMoment,
-  formatPhone,
   formatShipDate,
   lineTitle,
   type Order,
@@ -16,6 +15,7 @@ import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { PaymentNote } from '../../components/PaymentNote';
+import { ContactLines } from './ContactLines';
 import { StaffCard } from './StaffCard';
 import { STAFF_ORDER_CHIPS, subjectTitle } from './status-text';
 
@@ -40,15 +40,10 @@ export function OrderRecordCard({ record, onShip, onRequestBalance }: Props): Re
         {order.lines.map((line) => (
           <Text key={line.bagModelId} variant="strong">{`${lineTitle(line)} (${line.sku})`}</Text>
         ))}
-        {shipTo && (
-          <Text selectable>
-            {[`${shipTo.name}, ${formatPhone(shipTo)}`, shipTo.company, formatAddress(shipTo)]
-              .filter(Boolean)
-              .join('\n')}
-          </Text>
-        )}
+        {shipTo && <ContactLines address={shipTo} />}
+        {order.trackingNumber && <Text selectable>{`Tracking number ${order.trackingNumber}`}</Text>}
         <Text variant="note">{`Ordered ${formatMoment(order.createdAt)}`}</Text>
-        {order.estShipDate && (
+        {order.estShipDate && awaitsShipping(order.status) && (
           <Text variant="note">{`Estimated ship date ${formatShipDate(order.estShipDate)}`}</Text>
         )}
         <AmountLine

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { useTasks } from '../../data/admin';
+import { useStaffTasks } from '../../data/admin';
 import { FilterChips } from '../../kit/FilterChips';
 import { ActivityList } from './ActivityList';
+import { RecordList, type RecordView } from './RecordList';
 import { TaskList } from './TaskList';
-import { RecordList } from './RecordList';
 
-type Shown = 'all' | 'order' | 'trip' | 'tasks' | 'activity';
+type Shown = RecordView | 'tasks' | 'activity';
 
 export function StaffLists(): ReactElement {
   const [shown, setShown] = useState<Shown>('all');
   const [initialSearch, setInitialSearch] = useState('');
-  const tasks = useTasks({ query: {} });
+  const tasks = useStaffTasks({ query: {} });
   const count = tasks.data?.length ? ` (${tasks.data.length}${tasks.hasMore ? '+' : ''})` : '';
 
   function show(next: Shown, search = ''): void {
@@ -24,9 +24,11 @@ export function StaffLists(): ReactElement {
       label="Show"
       options={[
         { value: 'all', label: 'All' },
-        { value: 'order', label: 'Orders' },
         { value: 'trip', label: 'Trips' },
         { value: 'tasks', label: `Needs attention${count}` },
+        { value: 'order', label: 'Orders' },
+        { value: 'ready', label: 'Ready to ship' },
+        { value: 'deposit', label: 'Deposit paid' },
         { value: 'activity', label: 'Activity' },
       ]}
       value={shown}
@@ -37,7 +39,5 @@ export function StaffLists(): ReactElement {
   if (shown === 'tasks')
     return <TaskList tasks={tasks} filter={filter} onShow={(reference) => show('all', reference)} />;
   if (shown === 'activity') return <ActivityList filter={filter} />;
-  return (
-    <RecordList kind={shown === 'all' ? undefined : shown} initialSearch={initialSearch} filter={filter} />
-  );
+  return <RecordList view={shown} initialSearch={initialSearch} filter={filter} />;
 }

@@ -1,10 +1,12 @@
 import { type TaskAction, formatMoment, type StaffTask } from '@luggage/core';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useOnline } from '../../data/connection';
 import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
+import { color, space } from '../../kit/tokens';
 import { TASK_BUTTONS } from './task-questions';
 import { StaffCard } from './StaffCard';
 import { subjectTitle } from './status-text';
@@ -17,7 +19,7 @@ interface Props {
 
 export function TaskCard({ task, onAct, onShow }: Props): ReactElement {
   const online = useOnline();
-  const { reference } = task;
+  const { reference, message } = task;
   const title = subjectTitle(task);
   return (
     <StaffCard
@@ -28,8 +30,23 @@ export function TaskCard({ task, onAct, onShow }: Props): ReactElement {
       about={task}
       testID="admin-task"
     >
+      {message && (
+        <Stack gap="xs" style={styles.message} testID="admin-task-message">
+          {message.subject && (
+            <Text variant="strong" selectable>
+              {message.subject}
+            </Text>
+          )}
+          <Text selectable>{message.text}</Text>
+          {message.bag && (
+            <Text variant="note" selectable>
+              {message.bag}
+            </Text>
+          )}
+        </Stack>
+      )}
       <Stack gap="none">
-        <Text selectable testID="admin-task-reason">
+        <Text variant={message ? 'note' : 'body'} selectable testID="admin-task-reason">
           {task.reason}
         </Text>
         <Stack row spread wrap gap="xs">
@@ -63,3 +80,7 @@ export function TaskCard({ task, onAct, onShow }: Props): ReactElement {
     </StaffCard>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { paddingLeft: space.md, borderLeftWidth: 3, borderColor: color.outline },
+});

@@ -41,7 +41,7 @@ export function TaskList({ tasks, filter, onShow }: Props): ReactElement {
           <NothingHere
             icon={CircleCheck}
             title="Nothing needs attention"
-            message="Refunds, labels and e-mails that get stuck appear here."
+            message="Bags in trouble, messages to support, and stuck refunds and e-mails appear here."
             testID="admin-all-clear"
           />
         }

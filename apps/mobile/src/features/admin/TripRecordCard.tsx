@@ -1,46 +1,128 @@
-import { formatCents, formatDay, isBookedTrip, type TripRecord } from '@luggage/core';
-import type { ReactElement } from 'react';
+import {
+  counted,
+  formatCents,
+  formatDay,
+  isActiveTrip,
+  paymentTitle,
+  type Trip,
+  type TripRecord,
+} from '@luggage/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactElement, useState } from 'react';
+import { PaymentNote } from '../../components/PaymentNote';
+import { tripChip, tripRoute } from '../../components/trip-text';
+import { useOnline } from '../../data/connection';
 import { AmountLine } from '../../kit/AmountLine';
+import { Button } from '../../kit/Button';
+import { Notice } from '../../kit/Notice';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
-import { PaymentNote } from '../../components/PaymentNote';
-import { PARCEL_CHIPS, TRIP_CHIPS } from '../../components/trip-text';
+import { TextLink } from '../../kit/TextLink';
+import { color } from '../../kit/tokens';
 import { StaffCard } from './StaffCard';
 import { subjectTitle } from './status-text';
+import type { TripAction } from './TripActionDialog';
+import { TripDetails } from './TripDetails';
 
-export function TripRecordCard({ trip }: { trip: TripRecord }): ReactElement {
-  const { reference, refundedCents, pickupConfirmation } = trip;
-  const owedCents = trip.refundOwedCents - refundedCents;
+const ACTIONS: { action: TripAction; label: string; offered: (trip: Trip) => boolean }[] = [
+  { action: 'resend', label: 'Resend labels', offered: ({ status }) => isActiveTrip(status) },
+  {
+    action: 'cancel',
+    label: 'Cancel trip',
+    offered: ({ status }) => status === 'scheduled' || status === 'labeled',
+  },
+];
+
+function summaryLine(trip: Trip): string {
   const facts = [
+    trip.returnOf && 'Return',
+    counted(trip.parcels.length, 'bag'),
     trip.serviceName,
     `Ship date ${formatDay(trip.shipDate)}`,
-    pickupConfirmation && `Pickup ${pickupConfirmation}`,
+    isActiveTrip(trip.status) && trip.estDeliveryDate && `Due ${formatDay(trip.estDeliveryDate)}`,
   ];
+  return facts.filter(Boolean).join(' · ');
+}
+
+function Money({ trip }: { trip: Trip }): ReactElement {
+  if (trip.status === 'scheduled') {
+    const label =
+      trip.booksOn && !trip.failure ? `To be charged ${formatDay(trip.booksOn)}` : 'Agreed, not charged';
+    return <AmountLine label={label} value={formatCents(trip.totalCents)} />;
+  }
+  if (trip.payments.length === 0) return <Text muted>Nothing was charged.</Text>;
+  return (
+    <>
+      {trip.payments.map((entry) => (
+        <AmountLine
+          key={entry.id}
+          label={paymentTitle(entry)}
+          value={formatCents(entry.amountCents)}
+          saving={entry.kind === 'refund'}
+        />
+      ))}
+      <PaymentNote notice={trip.paymentNotice} />
+    </>
+  );
+}
+
+interface Props {
+  record: TripRecord;
+  /** The only one found, so it opens by itself. */
+  alone: boolean;
+  onAct: (action: TripAction) => void;
+}
+
+export function TripRecordCard({ record, alone, onAct }: Props): ReactElement {
+  const online = useOnline();
+  const [opened, setOpened] = useState<boolean>();
+  const open = opened ?? alone;
+  const { trip, reference } = record;
+  const actions = ACTIONS.filter(({ offered }) => !trip.activity && offered(trip));
+  const toggleLabel = open ? 'Hide details' : 'Addresses, bags and scans';
   return (
     <StaffCard
       title={subjectTitle({ subjectKind: 'trip', reference })}
-      chip={TRIP_CHIPS[trip.status]}
-      about={trip}
+      chip={tripChip(trip)}
+      about={record}
       testID="admin-trip"
     >
       <Stack gap="xs">
-        <Text variant="strong">{`${trip.fromTown} → ${trip.toTown}`}</Text>
-        <Text variant="note" selectable>
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
-        {trip.parcels.map(({ trackingNumber, status }) => (
-          <Stack key={trackingNumber} row spread wrap gap="xs">
-            <Text selectable style={{ flexShrink: 1 }}>
-              {trackingNumber}
-            </Text>
-            <Text muted>{PARCEL_CHIPS[status].label}</Text>
-          </Stack>
-        ))}
-        {isBookedTrip(trip.status) && <AmountLine label="Paid" value={formatCents(trip.totalCents)} />}
-        {refundedCents > 0 && <AmountLine label="Refunded" value={formatCents(refundedCents)} />}
-        {owedCents > 0 && <AmountLine label="Refund under way" value={formatCents(owedCents)} />}
-        {isBookedTrip(trip.status) && <PaymentNote notice={trip.paymentNotice} />}
+        <Text variant="strong">{tripRoute(trip)}</Text>
+        <Text variant="note">{summaryLine(trip)}</Text>
+        <Money trip={trip} />
       </Stack>
+      {trip.failure && (
+        <Notice kind="warning" title="The traveller was told" message={trip.failure.message} />
+      )}
+      {actions.length > 0 && (
+        <Stack row wrap gap="sm">
+          {actions.map(({ action, label }) => (
+            <Button
+              key={action}
+              kind="outlined"
+              label={label}
+              spokenLabel={`${label}: ${reference}`}
+              disabled={!online}
+              onPress={() => onAct(action)}
+              style={{ flexGrow: 1, flexShrink: 1 }}
+              testID={`admin-trip-${action}`}
+            />
+          ))}
+        </Stack>
+      )}
+      <Stack row>
+        <TextLink
+          icon={open ? ChevronUp : ChevronDown}
+          label={toggleLabel}
+          spokenLabel={`${toggleLabel} of ${reference}`}
+          color={color.text}
+          onPress={() => setOpened(!open)}
+          testID="admin-trip-details"
+        />
+      </Stack>
+      {open && <TripDetails trip={trip} />}
     </StaffCard>
   );
 }

@@ -16,6 +16,9 @@ export const STAFF_ORDER_CHIPS: Record<OrderStatus, Chip> = {
 const DEEDS: Record<StaffAction['action'], string> = {
   ship: 'Marked shipped',
   request_balance: 'Balance requested',
+  resend: 'Labels resent',
+  cancel: 'Cancelled',
+  close: 'Closed',
   retry: 'Retried',
   stop: 'Retries stopped',
   resolve: 'Marked resolved',

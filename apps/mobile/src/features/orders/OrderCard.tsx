@@ -1,4 +1,4 @@
-import { type Order, orderAllows } from '@luggage/core';
+import { formatAddress, isCancelledOrder, type Order, orderAllows } from '@luggage/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
@@ -18,11 +18,18 @@ import { Unfold } from '../../device/Motion';
 import { ORDER_CHIPS, describeOrderStatus } from './order-status';
 import { OrderFacts } from './OrderFacts';
 
-export function OrderCard({ order, onCancel }: { order: Order; onCancel: () => void }): ReactElement {
+interface Props {
+  order: Order;
+  onChangeAddress: () => void;
+  onCancel: () => void;
+}
+
+export function OrderCard({ order, onChangeAddress, onCancel }: Props): ReactElement {
   const navigation = useAppNavigation();
   const online = useOnline();
   const [open, setOpen] = useState(false);
-  const { id, reference } = order;
+  const { id, reference, shipTo, trackingNumber } = order;
+  const changeable = orderAllows(order, 'cancel');
   const detailsLabel = open ? 'Hide details' : 'Details';
   return (
     <Card testID={`order-${id}`} style={{ paddingBottom: space.xs }}>
@@ -34,6 +41,30 @@ export function OrderCard({ order, onCancel }: { order: Order; onCancel: () => v
       </Stack>
       <OrderLines lines={order.lines} />
       <Text>{describeOrderStatus(order)}</Text>
+      {trackingNumber && (
+        <Stack gap="none">
+          <Text variant="note">Tracking number</Text>
+          <Text variant="strong" selectable testID="order-tracking">
+            {trackingNumber}
+          </Text>
+        </Stack>
+      )}
+      {shipTo && !isCancelledOrder(order.status) && (
+        <Stack row spread gap="sm">
+          <Text variant="note" style={{ flex: 1 }} testID="order-address">
+            {`To ${shipTo.name}, ${formatAddress(shipTo)}`}
+          </Text>
+          {changeable && (
+            <TextLink
+              label="Change"
+              spokenLabel={`Change the address of ${reference}`}
+              disabled={!online}
+              onPress={onChangeAddress}
+              testID="change-order-address"
+            />
+          )}
+        </Stack>
+      )}
       <PaymentNote notice={order.paymentNotice} />
       {order.status === 'balance_due' && (
         <Button
@@ -47,6 +78,14 @@ export function OrderCard({ order, onCancel }: { order: Order; onCancel: () => v
       {open && (
         <Unfold style={{ gap: space.md }}>
           <OrderFacts order={order} />
+          <Stack row spread wrap gap="sm">
+            <TextLink
+              label="Get help"
+              spokenLabel={`Get help with ${reference}`}
+              onPress={() => navigation.navigate('Support', { orderId: id })}
+              testID="order-help"
+            />
+          </Stack>
         </Unfold>
       )}
       <Stack gap="xs">
@@ -60,7 +99,7 @@ export function OrderCard({ order, onCancel }: { order: Order; onCancel: () => v
             onPress={() => setOpen(!open)}
             testID="order-details"
           />
-          {orderAllows(order, 'cancel') && (
+          {changeable && (
             <TextLink
               label="Cancel order"
               spokenLabel={`Cancel order ${reference}`}

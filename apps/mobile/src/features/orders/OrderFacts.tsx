@@ -1,4 +1,4 @@
-import { formatAddress, formatCents, formatMoment, type Order } from '@luggage/core';
+import { formatCents, formatMoment, type LedgerEntry, type Order } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { AmountLine } from '../../kit/AmountLine';
 import { Stack } from '../../kit/Stack';
@@ -24,13 +24,16 @@ function Remainder({ order }: { order: Order }): ReactElement | null {
   return <AmountLine label="Due before it ships" value={formatCents(balanceCents)} testID="order-balance" />;
 }
 
+function describeTaxChange({ kind, pending, amountCents }: LedgerEntry): string {
+  const settled = kind === 'charge' ? 'was charged' : pending ? 'is being refunded' : 'was refunded';
+  return `These amounts allow for ${formatCents(amountCents)} of tax that ${settled} for a new address.`;
+}
+
 export function OrderFacts({ order }: { order: Order }): ReactElement {
-  const { shipTo } = order;
+  const taxChanges = order.payments.filter(({ reason }) => reason === 'change');
   return (
     <Stack gap="sm">
-      <Text variant="note">
-        Ordered {formatMoment(order.createdAt)}.{shipTo && ` For ${shipTo.name}, ${formatAddress(shipTo)}.`}
-      </Text>
+      <Text variant="note">Ordered {formatMoment(order.createdAt)}.</Text>
       <OrderSums sums={order} promoCode={order.promoCode} />
       <AmountLine label="Order total" value={formatCents(order.totalCents)} testID="order-total" />
       <AmountLine
@@ -39,6 +42,11 @@ export function OrderFacts({ order }: { order: Order }): ReactElement {
         testID="order-paid"
       />
       <Remainder order={order} />
+      {taxChanges.map((entry) => (
+        <Text key={entry.id} variant="note" testID="order-tax-change">
+          {describeTaxChange(entry)}
+        </Text>
+      ))}
     </Stack>
   );
 }

@@ -8,6 +8,7 @@ import { LoadedList } from '../../components/LoadedList';
 import { RefreshButton } from '../../components/RefreshButton';
 import { Screen } from '../../components/Screen';
 import { CancelOrderDialog } from './CancelOrderDialog';
+import { ChangeAddressSheet } from './ChangeAddressSheet';
 import { OrderCard } from './OrderCard';
 
 export function OrdersScreen(): ReactElement {
@@ -15,6 +16,8 @@ export function OrdersScreen(): ReactElement {
   const orders = useOrders({ query: {} });
   const [cancellingId, setCancellingId] = useState<string>();
   const cancelling = orders.data?.find(({ id }) => id === cancellingId);
+  const [movingId, setMovingId] = useState<string>();
+  const moving = orders.data?.find(({ id }) => id === movingId);
   return (
     <Screen
       title="Orders"
@@ -42,10 +45,16 @@ export function OrdersScreen(): ReactElement {
         }
         // The list reuses its rows, so the key keeps one order's open details from passing to another.
         renderItem={(order) => (
-          <OrderCard key={order.id} order={order} onCancel={() => setCancellingId(order.id)} />
+          <OrderCard
+            key={order.id}
+            order={order}
+            onChangeAddress={() => setMovingId(order.id)}
+            onCancel={() => setCancellingId(order.id)}
+          />
         )}
       />
       {cancelling && <CancelOrderDialog order={cancelling} onClose={() => setCancellingId(undefined)} />}
+      {moving && <ChangeAddressSheet order={moving} onClose={() => setMovingId(undefined)} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useOnline } from '../../data/connection';
 import { CheckingNotice } from '../../components/CheckingNotice';
 import { Loaded } from '../../components/Loaded';
+import { OrderShipTo } from '../../components/OrderShipTo';
 import { PayButton } from '../../components/PayButton';
 import { PaymentMethodChooser } from '../../components/PaymentMethodChooser';
 import { Screen } from '../../components/Screen';
@@ -9,7 +10,6 @@ import { CartPromo } from './CartPromo';
 import { useCheckout } from './checkout';
 import { CheckoutSummary } from './CheckoutSummary';
 import { EmptyCart } from './EmptyCart';
-import { ShipTo } from './ShipTo';
 
 export function CheckoutScreen(): ReactElement {
   const checkout = useCheckout();
@@ -48,7 +48,12 @@ export function CheckoutScreen(): ReactElement {
         {(addresses) =>
           hasLines ? (
             <>
-              <ShipTo addresses={addresses} chosen={checkout.address} disabled={locked} />
+              <OrderShipTo
+                addresses={addresses}
+                chosen={checkout.address}
+                onChoose={checkout.chooseAddress}
+                disabled={locked}
+              />
               <CartPromo
                 cart={cart}
                 lapsed={paying ? undefined : codeRefusal}

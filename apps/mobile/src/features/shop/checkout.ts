@@ -2,7 +2,7 @@ import type { Address, CartPrice } from '@luggage/core';
 import { useState } from 'react';
 import { useAddresses } from '../../data/addresses';
 import { useProducts } from '../../data/bags';
-import { cartQuantitySet } from '../../data/cart';
+import { cartAddressChosen, cartQuantitySet } from '../../data/cart';
 import type { InputOf } from '../../data/client';
 import type { Failure } from '../../data/failure';
 import { type CallPhase, useKeyedCall } from '../../data/keyed-call';
@@ -17,6 +17,7 @@ interface Checkout {
   /** The saved addresses, once the catalogue is there too. */
   addresses: Loadable<Address[]>;
   address: Address | undefined;
+  chooseAddress: (addressId: string) => void;
   price: Loadable<CartPrice>;
   typedCode: string;
   setTypedCode: (text: string) => void;
@@ -67,6 +68,7 @@ export function useCheckout(): Checkout {
     cart,
     addresses: products.data ? addresses : { ...products, data: undefined },
     address,
+    chooseAddress: (id) => void store.dispatch(cartAddressChosen(id)),
     price,
     typedCode,
     setTypedCode,
