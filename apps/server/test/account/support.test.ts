@@ -36,6 +36,10 @@ test('a message names its trip, bag or order, and waits in the staff queue until
   expect(items).toMatchObject(
     [null, order.reference, trip.reference].map((reference) => ({ reference, actions: ['resolve'] })),
   );
+  expect(items[2]).toMatchObject({
+    kind: 'support',
+    message: { subject: 'Broken', text: 'Ring 555-0199', bag: expect.stringContaining('Bag 2 (Skis)') },
+  });
   const { rows } = await server.services.db.runSql('select f::text from staff_flags f');
   expect(JSON.stringify(rows)).not.toMatch(/Whitlock|traveller-|555-0199|Broken|Skis/);
   for (const { id } of items) await staff.call('resolveFlag', { params: { id } });

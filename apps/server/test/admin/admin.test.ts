@@ -5,7 +5,7 @@ import { changeProduct } from '../../src/features/admin/products';
 import { orders } from '../../src/features/shop/tables';
 import { newId, newReference } from '../../src/ids';
 import { useServer } from '../support/server';
-import { boxes } from '../support/travellers';
+import { BOSTON, boxes, MIAMI } from '../support/travellers';
 import { buy, newStaff, runJobs, stuckRefund } from './set-up';
 
 const server = useServer();
@@ -51,6 +51,84 @@ describe('orders and trips', () => {
       },
     ]);
     expect((await traveller.try('listRecords')).status).toBe(403);
+  });
+
+  test('are found by surname, phone, pickup number, part of an e-mail address or a bare reference', async () => {
+    const traveller = await server.traveller({
+      name: 'Zoë O’Neil-Park',
+      from: { ...BOSTON, name: 'José Muñoz', phone: '617 555 0111' },
+      to: { ...MIAMI, name: 'Front Desk', phone: '305 555 0122' },
+    });
+    const holdFor = { guestName: 'Ann van der Berg', arrivalDate: '2027-03-20' };
+    const trip = await traveller.book({ parcels: boxes(1), holdFor });
+    const order = await buy(traveller, 'I');
+    await traveller.quote({ holdFor });
+
+    for (const [searches, found] of [
+      [
+        ["o'neil", 'ONEIL', 'park', 'Park, Zoe', 'MUÑOZ', 'munoz', 'jose munoz'],
+        [order, trip],
+      ],
+      [
+        ['6175550111', '+1 (617) 555–0111', '617.555.0111 x4', '1-617-555-0111'],
+        [order, trip],
+      ],
+      [
+        [traveller.email.slice(12, 25).toUpperCase(), traveller.email.slice(-22)],
+        [order, trip],
+      ],
+      [['(305) 555-0122', 'van der berg', trip.pickupConfirmation.toLowerCase()], [trip]],
+      [[trip.reference.slice(3).toLowerCase()], [trip]],
+      [[order.reference.slice(3)], [order]],
+      [['zoe whitlock', '617 555 0112', '___', '{"}', '\\', "'"], []],
+    ])
+      for (const search of searches) expect(idsOf(await find({ search })), search).toEqual(idsOf(found));
+  });
+
+  test('orders can be narrowed to those ready to ship, or with their deposit paid', async () => {
+    const traveller = await server.traveller();
+    await traveller.book({ parcels: boxes(1) });
+    const [ready, waiting, shipped] = [
+      await buy(traveller, 'I'),
+      await buy(traveller, 'II'),
+      await buy(traveller, 'I'),
+    ];
+    await act('markShipped', shipped);
+    for (const [stage, { id }] of Object.entries({ ready_to_ship: ready, deposit_paid: waiting })) {
+      expect(idsOf(await find({ stage, search: traveller.email }))).toEqual([id]);
+      expect((await find({ stage }))[0].id).toBe(id);
+    }
+  });
+
+  test('a tracking number reaches the buyer, and finds the order', async () => {
+    const traveller = await server.traveller();
+    const params = { id: (await buy(traveller, 'I')).id };
+    const ship = (trackingNumber) => staff.try('markShipped', { params, body: { trackingNumber } });
+    expect((await ship('https://example.com/1Z')).body.fields.trackingNumber).toMatch(/the number alone/);
+    await ship(' 1z 999 aa1-0123 ');
+    expect((await traveller.call('getOrder', { params })).trackingNumber).toBe('1Z999AA10123');
+    expect(idsOf(await find({ search: '1z999 aa10123' }))).toEqual([params.id]);
+    await expect
+      .poll(async () => (await server.mailsTo(traveller.email)).map(({ text }) => text).join())
+      .toContain('Tracking number: 1Z999AA10123');
+  });
+
+  test('a name that very many share still gives the newest first', async () => {
+    const traveller = await server.traveller({ from: { ...BOSTON, name: 'Al Smith' } });
+    const { orm } = server.services.db;
+    const [row] = await orm
+      .select()
+      .from(orders)
+      .where(eq(orders.id, (await buy(traveller, 'I')).id));
+    const copies = Array.from({ length: 600 }, () => ({
+      ...row,
+      id: newId(),
+      reference: newReference('OR'),
+    }));
+    await orm.insert(orders).values(copies);
+    expect(idsOf(await find({ search: 'smith' }))).toEqual(
+      idsOf(copies).sort().reverse().slice(0, LIMITS.pageSize),
+    );
   });
 
   test('share one cursor, which skips and repeats nothing', async () => {

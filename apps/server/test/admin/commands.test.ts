@@ -55,10 +55,11 @@ test('what the commands set is what the server then does', async () => {
   await succeeds('staff grant', ` ${email.toUpperCase()}`);
   await succeeds('tax set ma --shipping 8.875% --goods 1');
   expect(await succeeds('tax set Massachusetts --goods 6,25')).toMatch(/MA +8\.875% +6\.25%/);
-  await succeeds('promos set spring --percent 15 --until 2027-04-30 --max-uses 1,000');
+  await succeeds('promos set spring --percent 15 --until 2027-04-30 --max-uses 1,000 --per-user 2');
   expect(await succeeds('promos set Spring --amount $12.50')).toMatch(
-    /SPRING +\$12\.50 +both +2027-04-30 +0 of 1000/,
+    /SPRING +\$12\.50 +both +2027-04-30 +0 of 1000 +2 /,
   );
+  expect(await succeeds('promos set spring --per-user Any')).toMatch(/0 of 1000 +any /);
   await succeeds('promos end welcome10');
   await refuses(
     `products add s2-trunk ${TRUNK} --size 60x30x30 --price 400 --deposit 100`,
@@ -103,6 +104,7 @@ test('bad input is named plainly', async () => {
     refuses('tax set HI --goods 4', /48 contiguous states/),
     refuses('tax set NY --shipping 8875', /--shipping: Give a percentage/),
     refuses('promos set X --percent 10 --amount 5', /not both/),
+    refuses('promos set X --per-user 0', /--per-user: Give a whole number from 1/),
     refuses(
       'products add X --size 20x10 --price 1.250',
       /--name is needed[^]*--size: Give three sides[^]*--price: .*two things/,

@@ -1,0 +1,68 @@
+import { beforeAll, expect, test } from 'vitest';
+import { NOTHING_LIVE, watchBooks } from '../support/books';
+import { schedule } from '../support/plans';
+import { useServer } from '../support/server';
+import { boxes } from '../support/travellers';
+import { newStaff } from './set-up';
+
+const server = useServer();
+let staff;
+beforeAll(async () => void (staff = await newStaff(server)));
+
+const cardOf = async ({ reference }) =>
+  (await staff.call('listRecords', { query: { search: reference } })).items[0];
+const deedsOn = async (trip) =>
+  (await cardOf(trip)).history.map(({ action, by }) => `${action} by ${by.name}`);
+const act = (name, { id }, rest = {}) => staff.try(name, { params: { id }, ...rest });
+
+async function scannedTrip(kind) {
+  const traveller = await server.traveller();
+  const trip = await traveller.book({ parcels: boxes(1), driverNote: 'Gate code 4821' });
+  await server.sandbox.call('addScan', { body: { trackingNumber: trip.parcels[0].trackingNumber, kind } });
+  await traveller.call('trackTrip', { params: { id: trip.id } });
+  return { traveller, trip };
+}
+
+test('staff see a trip’s addresses, phones, money and scans, but not its gate code', async () => {
+  const { trip } = await scannedTrip('in_transit');
+  const card = await cardOf(trip);
+  expect(card.trip).toMatchObject({
+    from: { line1: '24 Beacon Street', phone: '6175550142' },
+    to: { company: 'Seagrape Hotel', phone: '3055550177' },
+    payments: [{ kind: 'charge', amountCents: trip.totalCents }],
+  });
+  expect(JSON.stringify(card)).not.toContain('Gate code');
+  const { parcels } = (await act('getTripScans', trip)).body;
+  expect(parcels[0].events.map(({ kind }) => kind)).toEqual(['label_created', 'in_transit']);
+
+  expect((await act('cancelTripAsStaff', trip)).body.code).toBe('already_scanned');
+  expect(await deedsOn(trip)).toEqual([]);
+});
+
+test('a resend and a cancellation reach the traveller, and each is recorded once', async () => {
+  const books = await watchBooks(server);
+  const traveller = await server.traveller();
+  const trip = await traveller.book({ parcels: boxes(1) });
+  await expect.poll(() => server.mailsTo(traveller.email)).toHaveLength(1);
+  expect((await act('resendLabelsAsStaff', trip)).status).toBe(200);
+  expect((await act('resendLabelsAsStaff', trip)).body.code).toBe('resend_too_soon');
+  await expect.poll(() => server.mailsTo(traveller.email)).toHaveLength(2);
+
+  expect((await act('cancelTripAsStaff', trip)).body.status).toBe('cancelled');
+  expect((await act('cancelTripAsStaff', trip)).status).toBe(200);
+  expect(await books()).toMatchObject(NOTHING_LIVE);
+  expect(await deedsOn(trip)).toEqual(['resend by Priya Raman', 'cancel by Priya Raman']);
+  await expect.poll(() => server.mailsTo(traveller.email)).toHaveLength(3);
+});
+
+test('a scheduled trip shows as unpaid, has no labels to resend, and can be cancelled', async () => {
+  const trip = await schedule(await server.traveller());
+  expect((await cardOf(trip)).trip).toMatchObject({
+    status: 'scheduled',
+    booksOn: '2027-04-27',
+    payments: [],
+  });
+  expect((await act('resendLabelsAsStaff', trip)).body.code).toBe('not_booked');
+  expect((await act('cancelTripAsStaff', trip)).body).toMatchObject({ status: 'cancelled', refund: null });
+  expect(await deedsOn(trip)).toEqual(['cancel by Priya Raman']);
+});
