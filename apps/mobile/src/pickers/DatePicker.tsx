@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../kit/Button';
 import { Sheet } from '../kit/Sheet';
+import { Text } from '../kit/Text';
 import { color } from '../kit/tokens';
 import type { DatePickerProps } from './date-picker';
 
@@ -19,9 +20,10 @@ function rangeOf({ first, last }: DatePickerProps): { minimumDate: Date; maximum
   };
 }
 
-function openingDay({ first, last, value }: DatePickerProps): string {
-  if (!value || value < first) return first;
-  return last && value > last ? last : value;
+function openingDay({ first, last, value, opensOn }: DatePickerProps): string {
+  const day = opensOn ?? value;
+  if (!day || day < first) return first;
+  return last && day > last ? last : day;
 }
 
 function AndroidDialog(props: DatePickerProps): null {
@@ -52,8 +54,9 @@ function AndroidDialog(props: DatePickerProps): null {
 
 /** Turning the month also changes the picker's value, so a day counts only once it is confirmed. */
 function IosSheet(props: DatePickerProps): ReactElement {
-  const { title, value, onChoose, onClear, onClose, testID } = props;
+  const { title, message, value, isOffered, onChoose, onClear, onClose, testID } = props;
   const [day, setDay] = useState(openingDay(props));
+  const offered = isOffered?.(day) ?? true;
   const closeThen = (answer: () => void) => (): void => {
     onClose();
     answer();
@@ -61,7 +64,8 @@ function IosSheet(props: DatePickerProps): ReactElement {
   const footer = (
     <>
       <Button
-        label={`Choose ${formatFullDay(day)}`}
+        label={offered ? `Choose ${formatFullDay(day)}` : `${formatFullDay(day)} isn’t available`}
+        disabled={!offered}
         onPress={closeThen(() => onChoose(day))}
         testID={`${testID}-done`}
       />
@@ -77,6 +81,7 @@ function IosSheet(props: DatePickerProps): ReactElement {
   );
   return (
     <Sheet visible title={title} onClose={onClose} footer={footer} testID={`${testID}-sheet`}>
+      {message && <Text muted>{message}</Text>}
       <DateTimePicker
         mode="date"
         display="inline"

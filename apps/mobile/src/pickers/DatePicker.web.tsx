@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { Button } from '../kit/Button';
 import { Calendar } from '../kit/Calendar';
 import { Sheet } from '../kit/Sheet';
+import { Text } from '../kit/Text';
 import type { DatePickerProps } from './date-picker';
 
 /** The native picker draws nothing in a browser, so this is our own calendar. */
 export function DatePicker(props: DatePickerProps): ReactElement {
-  const { title, onChoose, onClear, onClose, testID, ...days } = props;
+  const { title, message, onChoose, onClear, onClose, testID, ...days } = props;
   const clear = (): void => {
     onClose();
     onClear?.();
@@ -28,6 +29,7 @@ export function DatePicker(props: DatePickerProps): ReactElement {
       }
       testID={`${testID}-sheet`}
     >
+      {message && <Text muted>{message}</Text>}
       <Calendar {...days} onChange={choose} />
     </Sheet>
   );
