@@ -18,7 +18,7 @@ export function Stack({ gap = 'md', row, spread, wrap, grow, style, ...rest }: P
   return (
     <View
       {...rest}
-      {...liveRegion(rest['aria-live'])}
+      {...liveRegion(rest)}
       style={[
         gap !== 'none' && gaps[gap],
         row && styles.row,

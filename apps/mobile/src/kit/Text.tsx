@@ -34,7 +34,7 @@ export function Text({
     <PlainText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      {...liveRegion(rest['aria-live'])}
+      {...liveRegion(rest)}
       style={[
         styles.text,
         variants[variant],

@@ -14,7 +14,8 @@ mockDefault('react-native/Libraries/Network/RCTNetworking', () =>
 );
 
 mockDefault('@react-native-community/netinfo', () => ({
-  configure() {},
+  // As in the library.
+  configure: () => device.network.watchers.clear(),
   addEventListener(watcher) {
     const { watchers, connected } = device.network;
     watchers.add(watcher);

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { readSettings } from '../../src/settings';
+import { startMailServer } from '../labels/mail-server';
 import { clientOf } from '../support/client';
 import { createStorage, POSTGRES_URL } from '../support/databases';
 import { PROGRAM, spawnServer } from '../support/process';
@@ -92,8 +93,8 @@ describe('with default settings', () => {
 test.runIf(POSTGRES_URL)(
   'production sends security headers, seeds no promo code, and logs JSON without personal details',
   async () => {
-    const storage = await createStorage();
-    const server = await spawnServer({ ...PRODUCTION, ...storage.env, PORT: '0' });
+    const [storage, smtp] = [await createStorage(), await startMailServer()];
+    const server = await spawnServer({ ...PRODUCTION, ...storage.env, SMTP_URL: smtp.url, PORT: '0' });
     try {
       const traveller = await newTraveller(server.url);
       const { days } = await traveller.call('getCollectionOptions', {
@@ -123,7 +124,7 @@ test.runIf(POSTGRES_URL)(
       for (const secret of [traveller.email, PASSWORD, traveller.token, 'Beacon', 'Whitlock'])
         expect(server.output()).not.toContain(secret);
     } finally {
-      await server.stop().then(storage.remove);
+      await server.stop().then(storage.remove).then(smtp.stop);
     }
   },
 );

@@ -3,7 +3,7 @@ import { isBoxNumber, isGeneralDelivery, isPoBox } from '../values/address';
 import { LIMITS } from '../values/limits';
 import { shortenedLine } from '../values/postal-abbreviations';
 import { STATE_NAMES, stateCode } from '../values/states';
-import { tidyLine } from '../values/text';
+import { plainCharacters, tidyLine } from '../values/text';
 import { pickupSpot } from './collection';
 import {
   id,
@@ -56,6 +56,7 @@ export const addressBody = z.object({
   phone: requiredText(60, ASK_FOR_PHONE).describe('As typed, with any extension'),
   phoneExtension: z
     .string(EXTENSION)
+    .overwrite(plainCharacters)
     .regex(/^\d{1,20}$/, EXTENSION)
     .nullish()
     .describe('Used when phone holds none'),
