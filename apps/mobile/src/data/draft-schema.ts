@@ -44,15 +44,17 @@ export const draftSchema = legChoicesSchema.extend({
   holdFor: z.object({ wanted: z.boolean(), guestName: z.string(), arrivalDate: z.string().nullable() }),
   needBy: z.string().nullable(),
   returnLeg: returnLegSchema.nullable(),
-  /** The booked trip that this one brings back, and the day on which that one is due. */
-  returnOf: z.object({ tripId: z.string(), arrivesOn: z.string().nullable() }).nullable(),
+  /** The booked or scheduled trip that this one brings back. */
+  returnOf: z.string().nullable(),
   /** The day the traveller heads home, for either kind of return. */
   headsHomeOn: z.string().nullable(),
   /** The scheduled trip that this draft changes. */
   scheduledTripId: z.string().nullable(),
   promoText: z.string(),
-  /** The applied code, and what it makes of one quote. */
-  promo: quoteRoutes.tryPromo.response.extend({ quoteId: z.string() }).nullable(),
+  /** The applied code, and what it makes of each leg's quote. */
+  promo: quoteRoutes.tryPromo.response
+    .extend({ quoteId: z.string(), returnQuoteId: z.string().optional() })
+    .nullable(),
   acceptedTerms: z.boolean(),
   paymentMethodRef: z.string(),
   /** Where the traveller left off. */

@@ -53,7 +53,8 @@ export function draftOfReturn(trip: Trip): Draft {
     ...draftToShipAgain(trip),
     fromAddressId: trip.toAddressId,
     toAddressId: trip.fromAddressId,
-    returnOf: { tripId: trip.id, arrivesOn: trip.estDeliveryDate },
+    // A return has no return of its own, so its way back is a new trip.
+    returnOf: trip.returnOf ? null : trip.id,
   };
 }
 
@@ -66,11 +67,21 @@ export function draftCopyOf(trip: Trip): Draft {
     needBy: trip.needBy,
     collection: collectionOfTrip(trip),
     serviceCode: trip.serviceCode,
+    returnOf: trip.returnOf,
+    copyTo: trip.copyTo.filter(({ stopped }) => !stopped).map(({ email, labels }) => ({ email, labels })),
     step: 'FromTo',
   };
 }
 
 /** Changes a scheduled trip, or decides one whose booking failed. The schedule stands until Review's button is tapped. */
 export function draftOfScheduled(trip: Trip): Draft {
-  return { ...draftCopyOf(trip), scheduledTripId: trip.id, step: trip.failure ? 'Rates' : 'FromTo' };
+  const { promoCode: code, discountCents, taxCents, totalCents } = trip;
+  return {
+    ...draftCopyOf(trip),
+    scheduledTripId: trip.id,
+    // Priced for no quote yet, so Review applies it afresh.
+    promo: code ? { code, discountCents, taxCents, totalCents, quoteId: '' } : null,
+    paymentMethodRef: trip.paymentMethodRef ?? '',
+    step: trip.failure ? 'Rates' : 'FromTo',
+  };
 }

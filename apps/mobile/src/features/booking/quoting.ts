@@ -3,7 +3,7 @@ import { draftChanged } from '../../data/draft';
 import type { Failure } from '../../data/failure';
 import { requestRates } from '../../data/rates';
 import { store } from '../../data/store';
-import { sentBackBy } from './sent-back';
+import { sendBack } from './sent-back';
 
 const ADDRESS_GONE = 'An address of this trip is no longer saved. Choose another.';
 
@@ -29,7 +29,7 @@ export function useQuoting(): Quoting {
     if (ticket !== runs.current) return false;
     setState({ busy: false, failure });
     if (failure?.code === 'not_found') reportAddressGone();
-    else if (failure) store.dispatch(draftChanged({ sentBack: sentBackBy(failure) }));
+    else if (failure) sendBack(failure);
     return !failure;
   }, []);
   return { ...state, run };

@@ -15,7 +15,8 @@ const IS_DONE: Record<WizardStep, (state: AppState) => boolean> = {
     (!holdFor.wanted || holdForSchema.safeParse(holdFor).success),
   Bags: ({ draft }) => legsOf(draft).every((leg) => hasValidBags(legOf(draft, leg))),
   Collection: ({ draft }) => legsOf(draft).every((leg) => legOf(draft, leg).collection.date !== null),
-  Rates: (state) => !!selectRates(state) && !!selectChosenQuote(state),
+  Rates: (state) =>
+    legsOf(state.draft).every((leg) => selectRates(state, leg) && selectChosenQuote(state, leg)),
   Review: () => false,
 };
 

@@ -1,24 +1,24 @@
-import { formatDay } from '@luggage/core';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { METHOD_NAMES } from '../../../components/collection/MethodSelector';
 import { Loaded } from '../../../components/Loaded';
 import { useAddresses } from '../../../data/addresses';
 import { draftChanged, legChanged } from '../../../data/draft';
 import { selectShownLeg } from '../../../data/legs';
 import { useAppNavigation } from '../../../data/navigation';
+import { selectReturnDay } from '../../../data/rates';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
 import { Notice } from '../../../kit/Notice';
 import { HeadsHomeField } from '../from-to/HeadsHomeField';
 import { LegTabs } from '../LegTabs';
 import { useNextStep } from '../steps';
 import { WizardFrame } from '../WizardFrame';
+import { collectionSummary } from './handover-text';
 import { LegCollection } from './LegCollection';
 import { type CollectionPlan, useCollectionPlans } from './plan';
 
 const FRAME = { step: 'Collection', question: 'How will the carrier get your bags?' } as const;
 
 function summaryOf({ collection: { method, date }, loading }: CollectionPlan): string {
-  return date && !loading ? `${METHOD_NAMES[method]} ${formatDay(date)}` : METHOD_NAMES[method];
+  return collectionSummary({ method, date: loading ? null : date });
 }
 
 export function CollectionStep(): ReactElement {
@@ -27,6 +27,7 @@ export function CollectionStep(): ReactElement {
   const goOn = useNextStep('Collection');
   const addresses = useAddresses();
   const { outbound, return: back } = useCollectionPlans();
+  const returnDay = useAppSelector(selectReturnDay);
   const plans = back ? [outbound, back] : [outbound];
   const shown = (useAppSelector(selectShownLeg) === 'return' && back) || outbound;
 
@@ -71,7 +72,7 @@ export function CollectionStep(): ReactElement {
         key={shown.leg}
         plan={shown}
         from={shown.from}
-        arriveBy={shown === outbound ? (back?.collection.date ?? null) : null}
+        arriveBy={shown === outbound ? (back?.collection.date ?? returnDay) : null}
       />
     </WizardFrame>
   );

@@ -1,5 +1,11 @@
 import { formatDay, type PostalAddress } from '@luggage/core';
+import { METHOD_NAMES } from '../../../components/collection/MethodSelector';
 import type { CollectionDraft } from '../../../data/collection-draft';
+
+/** "Pickup Wed, Mar 10" */
+export function collectionSummary({ method, date }: Pick<CollectionDraft, 'method' | 'date'>): string {
+  return date ? `${METHOD_NAMES[method]} ${formatDay(date)}` : METHOD_NAMES[method];
+}
 
 /** Says who must hand over bags that go home, or null while the traveller is there to do it. */
 export function handoverWarning(

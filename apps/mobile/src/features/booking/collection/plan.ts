@@ -1,4 +1,4 @@
-import { addWorkingDays, type CollectionOptions, isWorkingDay, optionsOfDays } from '@luggage/core';
+import { addWorkingDays, type CollectionOptions, hasEnded, isWorkingDay, optionsOfDays } from '@luggage/core';
 import { type CollectionCheck, useCollectionCheck } from '../../../components/collection/collection-check';
 import { useAddresses } from '../../../data/addresses';
 import { measuredBags } from '../../../data/bag-draft';
@@ -8,6 +8,7 @@ import type { Leg } from '../../../data/draft-schema';
 import { deadlineOfLeg, legOf } from '../../../data/legs';
 import type { Loadable } from '../../../data/loadable';
 import { useAppSelector } from '../../../data/store';
+import { useTrip } from '../../../data/trips';
 import { type Shipment, useDayEstimate } from './day-estimate';
 
 /** A leg's collection as it is shown: its stored answers, and the app's suggestions for the rest. */
@@ -66,11 +67,9 @@ export function useCollectionPlans(): { outbound: CollectionPlan; return: Collec
   const roundTrip = useAppSelector(({ draft }) => draft.returnLeg !== null);
   const returnOf = useAppSelector(({ draft }) => draft.returnOf);
   const headsHomeOn = useAppSelector(({ draft }) => draft.headsHomeOn);
-  const outbound = usePlan(
-    'outbound',
-    true,
-    returnOf ? { notBefore: returnOf.arrivesOn, headsHomeOn } : undefined,
-  );
+  const wayThere = useTrip(returnOf).data;
+  const arrivesOn = wayThere && !hasEnded(wayThere.status) ? wayThere.estDeliveryDate : null;
+  const outbound = usePlan('outbound', true, returnOf ? { notBefore: arrivesOn, headsHomeOn } : undefined);
 
   // The speed is chosen in the next step, so here only the fastest one binds the return.
   const { date } = outbound.collection;

@@ -1,27 +1,30 @@
-import { isLate, type OtherDay, type Quote, recommend, secondsLeft } from '@luggage/core';
+import { formatCents, isLate, type OtherDay, type Quote } from '@luggage/core';
 import { useIsFocused } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { FailureNotice } from '../../../components/FailureNotice';
 import { DayAdvice } from '../../../components/rates/DayAdvice';
 import { RateList } from '../../../components/rates/RateList';
 import { bagDraftName } from '../../../data/bag-draft';
 import { withShipDate } from '../../../data/collection-draft';
 import { useOnline } from '../../../data/connection';
-import { draftChanged } from '../../../data/draft';
+import { draftChanged, legChanged } from '../../../data/draft';
+import { legOf, legsOf, selectShownLeg } from '../../../data/legs';
 import { useAppNavigation } from '../../../data/navigation';
-import { selectChosenQuote, selectPaying, selectQuoteRequest, selectRates } from '../../../data/rates';
+import { selectPaying, selectQuoteRequest } from '../../../data/rates';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
 import { Skeleton } from '../../../kit/Skeleton';
 import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
 import { TextLink } from '../../../kit/TextLink';
 import { space } from '../../../kit/tokens';
+import { LegTabs } from '../LegTabs';
+import { PricingFailure } from '../PricingFailure';
 import { WizardFrame } from '../WizardFrame';
 import { useQuoting } from '../quoting';
 import { useNextStep } from '../steps';
 import { ChosenRate } from './ChosenRate';
 import { Countdown } from './Countdown';
+import { isFresh, type LegRates, useLegRates } from './leg-rates';
 
 /** Also explains why the bags' own prices add up to less than the total. */
 function finalPriceText({ parcels, pickupCents, coverageCents, taxCents }: Quote): string {
@@ -33,6 +36,11 @@ function finalPriceText({ parcels, pickupCents, coverageCents, taxCents }: Quote
   return `${explained}Totals are final: nothing is billed later.`;
 }
 
+function summaryOf({ chosen, rates }: LegRates): string {
+  if (chosen) return `${chosen.serviceName} · ${formatCents(chosen.totalCents)}`;
+  return rates ? 'Choose a service' : 'No price yet';
+}
+
 export function RatesStep(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -40,41 +48,45 @@ export function RatesStep(): ReactElement {
   const online = useOnline();
   const focused = useIsFocused();
   const quoting = useQuoting();
-  const signature = useAppSelector((state) => selectQuoteRequest(state)?.signature);
+  const signature = useAppSelector((state) => selectQuoteRequest(state, 'outbound')?.signature);
   const paying = useAppSelector(selectPaying);
-  const stored = useAppSelector(selectRates);
-  const picked = useAppSelector(selectChosenQuote);
-  const bags = useAppSelector((state) => state.draft.bags);
-  const collection = useAppSelector((state) => state.draft.collection);
+  const legs = useAppSelector(({ draft }) => legsOf(draft));
+  const leg = useAppSelector(selectShownLeg);
+  const bags = useAppSelector(({ draft }) => legOf(draft, leg).bags);
+  const collection = useAppSelector(({ draft }) => legOf(draft, leg).collection);
   const [checked, setChecked] = useState(false);
 
+  // Asking again ends the earlier quotes, whether or not an answer comes.
+  const ended = quoting.busy || !!quoting.failure;
+  const outbound = useLegRates('outbound', ended);
+  const back = useLegRates('return', ended || legs.length === 1);
+  const byLeg = { outbound, return: back };
+  const { rates, offer, chosen } = byLeg[leg];
+
   const quoteIfStale = useEffectEvent(() => {
-    const fresh = stored && secondsLeft(stored.answer, Date.now() - stored.receivedAt) > 0;
-    if (!fresh || quoting.failure) void quoting.run();
+    if (!legs.every((each) => isFresh(byLeg[each].rates))) void quoting.run();
   });
   useEffect(() => {
     if (focused && online && signature && !paying) quoteIfStale();
   }, [focused, online, signature, paying]);
 
-  // Asking again ends the earlier quotes, whether or not an answer comes.
-  const rates = quoting.busy || quoting.failure ? null : stored;
-  const chosen = rates ? (picked ?? recommend(rates.answer.quotes)) : undefined;
-
   function choose(quote: Quote): void {
     const acceptedLateDate = isLate(quote) ? quote.estDeliveryDate : null;
-    dispatch(draftChanged({ serviceCode: quote.serviceCode, acceptedLateDate }));
+    dispatch(legChanged({ leg, serviceCode: quote.serviceCode, acceptedLateDate }));
   }
 
   /** The service on offer is the one that will be recommended on that day. */
   function moveTo({ shipDate }: OtherDay): void {
-    dispatch(draftChanged({ collection: withShipDate(collection, shipDate), serviceCode: null }));
+    dispatch(legChanged({ leg, collection: withShipDate(collection, shipDate), serviceCode: null }));
   }
 
   function onContinue(): void {
-    setChecked(!chosen);
-    if (!chosen) return;
+    const undecided = legs.find((each) => !byLeg[each].chosen);
+    setChecked(!!undecided);
+    if (undecided) return void dispatch(draftChanged({ shownLeg: undecided }));
     // A pick that no longer holds gives way to the recommendation on show.
-    if (!picked) dispatch(draftChanged({ serviceCode: null }));
+    for (const each of legs)
+      if (!byLeg[each].pickHolds) dispatch(legChanged({ leg: each, serviceCode: null }));
     next();
   }
 
@@ -82,19 +94,26 @@ export function RatesStep(): ReactElement {
   return (
     <WizardFrame
       step="Rates"
-      question="How fast should they get there?"
-      summary={chosen && <ChosenRate quote={chosen} />}
+      question={`How fast should they get ${leg === 'return' ? 'back' : 'there'}?`}
+      summary={
+        outbound.chosen &&
+        legs.every((each) => byLeg[each].chosen) && <ChosenRate quote={outbound.chosen} back={back.chosen} />
+      }
       problem={checked && !chosen ? missing : undefined}
       disabled={!online}
       onContinue={onContinue}
     >
-      {online && <FailureNotice failure={quoting.failure} onRetry={quoting.run} />}
+      {legs.length > 1 && (
+        <LegTabs summaries={{ outbound: summaryOf(outbound), return: summaryOf(back) }} testID="rates-leg" />
+      )}
+      {online && <PricingFailure failure={quoting.failure} onRetry={quoting.run} />}
       {!rates && online && !quoting.failure && <Skeleton cards={4} label="Getting prices" />}
-      {rates && (
+      {offer && (
         <>
-          <DayAdvice answer={rates.answer} chosen={chosen} onMove={moveTo} />
+          <DayAdvice answer={offer} chosen={chosen} onMove={moveTo} />
           <RateList
-            {...rates.answer}
+            key={leg}
+            {...offer}
             chosenCode={chosen?.serviceCode}
             onChoose={choose}
             bagNames={bags.map((bag, at) => bagDraftName(bag, at + 1))}

@@ -16,10 +16,11 @@ const STEP_WORDS: Record<PaymentStep, string> = {
   capture: 'Completing your payment',
 };
 
-export function PaymentProgress({ payment }: { payment: Checkout['payment'] }): ReactElement {
-  const step = payment.progress?.paymentStep;
-  const silent =
-    payment.phase === 'sending' ? 'Paying and making your labels' : 'Finding out if it went through';
+export function PaymentProgress({ checkout }: { checkout: Checkout }): ReactElement {
+  const { payment, scheduling } = checkout;
+  const step = scheduling ? null : payment.progress?.paymentStep;
+  const sending = scheduling ? 'Saving your plan' : 'Paying and making your labels';
+  const silent = payment.phase === 'sending' ? sending : 'Finding out if it went through';
   const words = step ? STEP_WORDS[step] : silent;
   useAnnouncement(words);
   return (
@@ -38,7 +39,7 @@ export function PaymentProgress({ payment }: { payment: Checkout['payment'] }): 
         />
       )}
       <Text muted>
-        You can’t be charged twice. You can close this and open your other trips: Home will say how it ended.
+        {`${scheduling ? 'Nothing is charged today' : 'You can’t be charged twice'}. You can close this and open your other trips: Home will say how it ended.`}
       </Text>
     </Card>
   );

@@ -1,16 +1,19 @@
-import { counted, formatCents, INCLUDED_LIABILITY_CENTS, type Quote } from '@luggage/core';
+import { counted, formatCents, INCLUDED_LIABILITY_CENTS } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { bagDraftName } from '../../../data/bag-draft';
+import { LEG_NAMES, legOf } from '../../../data/legs';
 import { useAppSelector } from '../../../data/store';
 import { AmountLine } from '../../../kit/AmountLine';
 import { Card } from '../../../kit/Card';
 import { Text } from '../../../kit/Text';
 import { DiscountLine } from '../../../components/DiscountLine';
 import { Countdown } from '../rates/Countdown';
-import type { Checkout } from './checkout';
+import { type LegCharge, whenCharged } from './charges';
 
-export function PriceCard({ quote, amounts }: { quote: Quote; amounts: Checkout['amounts'] }): ReactElement {
-  const { bags, promo, rates } = useAppSelector((state) => state.draft);
+export function PriceCard({ charge, oneOfTwo }: { charge: LegCharge; oneOfTwo: boolean }): ReactElement {
+  const { leg, quote } = charge;
+  const { bags, rates } = useAppSelector(({ draft }) => legOf(draft, leg));
+  const code = useAppSelector(({ draft }) => draft.promo?.code);
   const uncovered = bags.filter((bag) => !bag.coverage).length;
   return (
     <Card testID="price-card">
@@ -30,9 +33,17 @@ export function PriceCard({ quote, amounts }: { quote: Quote; amounts: Checkout[
         value={formatCents(quote.coverageCents)}
         testID="line-coverage"
       />
-      <DiscountLine code={promo?.code} cents={amounts.discountCents} testID="line-discount" />
-      <AmountLine label="Tax" value={formatCents(amounts.taxCents)} testID="line-tax" />
-      <AmountLine total label="Total" value={formatCents(amounts.totalCents)} testID="review-total" />
+      <DiscountLine code={code} cents={charge.discountCents} testID="line-discount" />
+      <AmountLine label="Tax" value={formatCents(charge.taxCents)} testID="line-tax" />
+      <AmountLine
+        total
+        label={oneOfTwo ? `${LEG_NAMES[leg]} total` : 'Total'}
+        value={formatCents(charge.totalCents)}
+        testID={oneOfTwo ? 'leg-total' : 'review-total'}
+      />
+      {oneOfTwo && charge.booksOn && (
+        <Text variant="note">{`We make these labels ${whenCharged(charge)} and charge you then, never more than this total.`}</Text>
+      )}
       {uncovered > 0 && (
         <Text variant="note">
           {`${counted(uncovered, 'bag has', 'bags have')} no coverage, so liability is limited to ${formatCents(INCLUDED_LIABILITY_CENTS)} a bag.`}

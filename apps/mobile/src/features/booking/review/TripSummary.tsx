@@ -6,7 +6,6 @@ import {
   formatTown,
   formatWindow,
   PICKUP_SPOT_NAMES,
-  type Quote,
 } from '@luggage/core';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Luggage from 'lucide-react-native/icons/luggage';
@@ -16,20 +15,43 @@ import type { ReactElement } from 'react';
 import { TimingNote } from '../../../components/rates/TimingNote';
 import { selectAddresses } from '../../../data/addresses';
 import { measuredBags } from '../../../data/bag-draft';
+import type { CollectionDraft } from '../../../data/collection-draft';
+import { legOf } from '../../../data/legs';
 import { useAppSelector } from '../../../data/store';
 import { Card } from '../../../kit/Card';
+import { Text } from '../../../kit/Text';
+import { tones } from '../../../kit/tokens';
+import { collectionSummary, handoverWarning } from '../collection/handover-text';
+import type { LegCharge } from './charges';
 import { EditableFact } from './EditableFact';
 
-export function TripSummary({ quote }: { quote: Quote }): ReactElement {
-  const { fromAddressId, toAddressId, holdFor, rates, bags, collection } = useAppSelector(
-    (state) => state.draft,
+function collectionNotes(collection: CollectionDraft): (string | null | false)[] {
+  const { method, readyTime, closeTime, spot, note, location, noPrinter } = collection;
+  if (method === 'pickup')
+    return [
+      [formatWindow(readyTime, closeTime), spot && PICKUP_SPOT_NAMES[spot]].filter(Boolean).join(' · '),
+      note.trim() && `For the driver: ${note.trim()}`,
+    ];
+  return [
+    location?.name ?? 'At any location that takes your bags',
+    location && `${location.addressLine}, ${formatTown(location)}`,
+    noPrinter && 'The counter prints your labels',
+  ];
+}
+
+export function TripSummary({ charge: { leg, quote } }: { charge: LegCharge }): ReactElement {
+  const { fromAddressId, toAddressId, holdFor, rates, bags, collection } = useAppSelector(({ draft }) =>
+    legOf(draft, leg),
+  );
+  const headsHomeOn = useAppSelector(({ draft }) =>
+    leg === 'return' || draft.returnOf ? draft.headsHomeOn : null,
   );
   const addresses = useAppSelector(selectAddresses);
   const [from, to] = [fromAddressId, toAddressId].map((id) =>
     addresses?.find((address) => address.id === id),
   );
   const deadline = rates?.answer.deadline;
-  const pickup = collection.method === 'pickup';
+  const handover = from && handoverWarning(collection, headsHomeOn, from);
   const pounds = measuredBags(bags).reduce((total, bag) => total + bag.weightLb, 0);
   return (
     <Card testID="trip-summary">
@@ -53,21 +75,18 @@ export function TripSummary({ quote }: { quote: Quote }): ReactElement {
         title={counted(bags.length, 'bag')}
         notes={[`${Number(pounds.toFixed(2))} lb in all`]}
       />
-      {collection.date && (
-        <EditableFact
-          step="Collection"
-          icon={Truck}
-          title={`${pickup ? 'Pickup' : 'Drop-off'} ${formatDay(collection.date)}`}
-          notes={
-            pickup
-              ? [
-                  formatWindow(collection.readyTime, collection.closeTime),
-                  collection.spot && PICKUP_SPOT_NAMES[collection.spot],
-                ]
-              : [collection.location?.name ?? 'At any location that takes your bags']
-          }
-        />
-      )}
+      <EditableFact
+        step="Collection"
+        icon={Truck}
+        title={collectionSummary(collection)}
+        notes={collectionNotes(collection)}
+      >
+        {handover && (
+          <Text variant="note" color={tones.waiting.text}>
+            {handover}
+          </Text>
+        )}
+      </EditableFact>
       <EditableFact
         step="Rates"
         icon={CalendarCheck}

@@ -1,36 +1,53 @@
-import type { Quote } from '@luggage/core';
+import { sum } from '@luggage/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useOnline } from '../../../data/connection';
-import { draftChanged } from '../../../data/draft';
 import type { Failure } from '../../../data/failure';
 import { type KeyedCall, useKeyedCall } from '../../../data/keyed-call';
+import type { RequestOf } from '../../../data/keyed-routes';
 import { useAppNavigation } from '../../../data/navigation';
-import { selectChosenQuote } from '../../../data/rates';
+import type { AgreeingCall } from '../../../data/rates';
 import { store, useAppSelector } from '../../../data/store';
 import { useQuoting } from '../quoting';
-import { sentBackBy } from '../sent-back';
+import { sendBack, sentBackBy } from '../sent-back';
+import { type LegCharge, selectCharges, selectPricedPromo } from './charges';
 import { type PromoCheck, usePromoCheck } from './promo';
 
 /** Refusals that a fresh quote answers. */
-const STALE = ['quote_expired', 'total_changed', 'not_found', 'trip_cancelled'];
+const STALE = [
+  'quote_expired',
+  'total_changed',
+  'payment_needed',
+  'not_found',
+  'trip_cancelled',
+  'already_booked',
+];
+
+/** What was on show before the price was worked out again, and the code of the refusal that ended it. */
+export interface Superseded {
+  cause: string;
+  totalCents: number;
+  scheduling: boolean;
+}
 
 export interface Checkout {
-  quote: Quote | undefined;
-  /** The quote's own, or the promo code's once it is priced for this quote. */
-  amounts: { discountCents: number; taxCents: number; totalCents: number };
+  /** One for each leg, the outbound first. None until every leg has a service. */
+  charges: LegCharge[];
+  totalCents: number;
+  /** The ship day is not on sale yet, so the button schedules the trip and charges nothing. */
+  scheduling: boolean;
   promo: PromoCheck;
-  payment: KeyedCall<'payForTrip'>;
+  payment: KeyedCall<AgreeingCall>;
   /** The price is being worked out again. */
   repricing: boolean;
-  /** The total that expired, until the new one is paid. */
-  oldTotalCents: number | undefined;
+  /** Until the new price is agreed to. */
+  superseded: Superseded | undefined;
   /** Why the quote or the code could not be priced. */
   pricingFailure: Failure | undefined;
   /** The traveller's code is not in the total, since checking it failed. */
   codeUnchecked: boolean;
   applyCode: (code: string) => Promise<void>;
   retryPricing: () => Promise<void>;
-  pay: () => void;
+  agree: () => void;
 }
 
 /** The code in force, or else the one typed. */
@@ -39,69 +56,79 @@ function wantedCode(): string {
   return promo?.code ?? promoText.trim();
 }
 
+function termsOf({
+  quote,
+  totalCents,
+  copyTo,
+}: LegCharge): Pick<LegCharge, 'copyTo'> & { quoteId: string; expectedTotalCents: number } {
+  return { quoteId: quote.id, expectedTotalCents: totalCents, copyTo };
+}
+
 export function useCheckout(): Checkout {
   const navigation = useAppNavigation();
   const online = useOnline();
-  const quote = useAppSelector(selectChosenQuote);
+  const charges = useAppSelector(selectCharges);
   const applied = useAppSelector((state) => state.draft.promo);
+  const priced = useAppSelector(selectPricedPromo);
   const quoting = useQuoting();
   const promo = usePromoCheck();
-  const [oldTotalCents, setOldTotalCents] = useState<number>();
-  const priced = applied?.quoteId === quote?.id ? applied : null;
-  const amounts = priced ?? {
-    discountCents: 0,
-    taxCents: quote?.taxCents ?? 0,
-    totalCents: quote?.totalCents ?? 0,
-  };
+  const [superseded, setSuperseded] = useState<Superseded>();
+  const [outbound, back] = charges;
+  const totalCents = sum(charges.map((charge) => charge.totalCents));
+  const scheduling = !!outbound?.booksOn;
 
-  async function requote(code: string | null | undefined): Promise<void> {
-    setOldTotalCents(amounts.totalCents);
+  async function requote(code: string | null | undefined, cause?: string): Promise<void> {
+    if (cause) setSuperseded({ cause, totalCents, scheduling });
     if ((await quoting.run()) && code) await promo.apply(code);
   }
 
   function applyCode(code: string): Promise<void> {
     return promo
       .apply(code)
-      .then((result) => (result === 'expired' ? requote(code) : setOldTotalCents(undefined)));
+      .then((result) => (result === 'expired' ? requote(code, 'quote_expired') : setSuperseded(undefined)));
   }
 
-  const payment = useKeyedCall('payForTrip', {
-    quiet: true,
-    onDone: ({ params }) => navigation.replace('TripDetail', { tripId: params.id, justBooked: true }),
-    onRefused(failure, { body }) {
-      // The draft may have moved on while the traveller was away.
-      if (body.quoteId !== quote?.id) return 'handled';
-      if (STALE.includes(failure.code)) {
-        void requote(body.promoCode);
-        return 'handled';
-      }
-      if (failure.fields?.promoCode) promo.drop(failure.message);
-      store.dispatch(draftChanged({ sentBack: sentBackBy(failure) }));
-      return undefined;
-    },
-  });
-  const paying = payment.phase !== 'idle';
+  function onDone({ params }: RequestOf<AgreeingCall>): void {
+    navigation.replace('TripDetail', { tripId: params.id, justBooked: true });
+  }
 
-  // A code applied on an earlier visit was priced for another quote.
+  function onRefused(failure: Failure, { body }: RequestOf<AgreeingCall>): 'handled' | undefined {
+    // The draft may have moved on while the traveller was away.
+    if (body.quoteId !== outbound?.quote.id) return 'handled';
+    if (STALE.includes(failure.code)) {
+      void requote(body.promoCode, failure.code);
+      return 'handled';
+    }
+    if (failure.fields?.promoCode) promo.drop(failure.message);
+    // The refusal does not say which leg is at fault, and quoting each does.
+    else if (back && failure.fields && sentBackBy(failure)) void requote(body.promoCode);
+    else sendBack({ ...failure, leg: back ? 'return' : 'outbound' });
+    return undefined;
+  }
+
+  const pay = useKeyedCall<AgreeingCall>('payForTrip', { quiet: true, onDone, onRefused });
+  const schedule = useKeyedCall<AgreeingCall>('scheduleTrip', { quiet: true, onDone, onRefused });
+  const payment = scheduling ? schedule : pay;
+
+  // A code applied on an earlier visit was priced for other quotes.
   const carryCodeOver = useEffectEvent(() => {
-    if (applied && !priced && !paying) void applyCode(applied.code);
+    if (applied && !priced && payment.phase === 'idle') void applyCode(applied.code);
   });
   useEffect(() => {
     if (online) carryCodeOver();
   }, [online]);
 
-  function pay(): void {
-    const { rates, paymentMethodRef } = store.getState().draft;
-    if (!quote || !rates) return;
+  function agree(): void {
+    if (!outbound) return;
     // Whoever typed a code expects it to count, so it is applied and shown before any charge.
     if (!priced && wantedCode() && !promo.error) return void applyCode(wantedCode());
-    setOldTotalCents(undefined);
+    setSuperseded(undefined);
     payment.start({
-      params: { id: rates.answer.tripId },
+      params: { id: outbound.quote.tripId },
       body: {
-        quoteId: quote.id,
-        paymentMethodRef,
-        expectedTotalCents: amounts.totalCents,
+        ...termsOf(outbound),
+        returnLeg: back && termsOf(back),
+        paymentMethodRef: store.getState().draft.paymentMethodRef,
         acceptedTerms: true,
         promoCode: priced?.code,
       },
@@ -109,16 +136,17 @@ export function useCheckout(): Checkout {
   }
 
   return {
-    quote,
-    amounts,
+    charges,
+    totalCents,
+    scheduling,
     promo,
     payment,
     repricing: quoting.busy || promo.busy,
-    oldTotalCents,
+    superseded,
     pricingFailure: quoting.failure ?? promo.failure,
     codeUnchecked: !priced && !!promo.failure,
     applyCode,
     retryPricing: () => (quoting.failure ? requote(applied?.code) : applyCode(wantedCode())),
-    pay,
+    agree,
   };
 }
