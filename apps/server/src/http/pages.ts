@@ -41,7 +41,7 @@ strong{font-size:1.25rem}
 section{padding:16px 0 4px;border-top:1px solid #e5e7eb}
 section>div{display:flex;flex-wrap:wrap;gap:8px;align-items:center;justify-content:space-between;margin-bottom:10px}
 .chip{padding:4px 10px;border-radius:99px;background:#e5e7eb}
-.waiting,.notice{color:#92400e;background:#fef3c7}
+.waiting{color:#92400e;background:#fef3c7}
 .moving{color:#1e40af;background:#dbeafe}
 .good{color:#166534;background:#dcfce7}
 .trouble{color:#b91c1c;background:#fee2e2}

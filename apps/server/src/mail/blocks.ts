@@ -12,7 +12,10 @@ export type Block =
   | { kind: 'amounts'; lines: readonly { label: string; cents: number }[]; totalLabel: string }
   /** Something to type or read out, shown large. */
   | { kind: 'code'; text: string }
-  | { kind: 'notice'; text: string };
+  /** A warning. */
+  | { kind: 'notice'; text: string }
+  /** Set apart like a notice, but quietly. */
+  | { kind: 'aside'; text: string };
 
 export interface Button {
   label: string;
@@ -35,5 +38,5 @@ export interface Email extends Pick<MailContent, 'attachments' | 'replyTo'> {
 
 /** A stand-in provider's notice. A real provider has none, and gets no block. */
 export function standInNotice(notice: string | null | undefined): Block[] {
-  return notice ? [{ kind: 'notice', text: notice }] : [];
+  return notice ? [{ kind: 'aside', text: notice }] : [];
 }

@@ -6,7 +6,7 @@ import type { Services } from '../services';
 import { ownOrigin } from '../settings';
 import { addStaffTask } from '../staff-queue/tasks';
 import { layOut } from './layout';
-import type { MailKind, QueuedMail } from './outbox';
+import { copyIdOf, type MailKind, type QueuedMail } from './outbox';
 import { mails, type MailRow } from './tables';
 
 const GIVE_UP_AFTER_MS = 7 * 24 * 3_600_000;
@@ -38,7 +38,7 @@ function giveUp(services: Services, mail: MailRow, why: string): Promise<void> {
       .where(eq(mails.id, id))
       .returning({ id: mails.id });
     if (failed.length === 0) return;
-    const reason = `The ${mail.kind} e-mail could not be sent. ${why}`;
+    const reason = `${copyIdOf(mail.data) ? 'Someone else’s copy of the' : 'The'} ${mail.kind} e-mail could not be sent. ${why}`;
     await addStaffTask(services, { kind: 'mail', sourceId: id, userId, subjectKind, subjectId, reason });
   });
 }

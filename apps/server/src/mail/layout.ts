@@ -77,6 +77,7 @@ const TEXT_STYLES = {
   paragraph: 'margin:0 0 16px',
   code: `${PANEL};background:#f4f4f4;font:700 28px/1.4 Menlo,Consolas,monospace;letter-spacing:3px;text-align:center`,
   notice: `${PANEL};background:#fef3c7;color:#92400e;font-size:14px;font-weight:600`,
+  aside: `${PANEL};background:#f4f4f4;${MUTED};font-size:14px;font-weight:600`,
 };
 
 function render(block: Block): Rendered {

@@ -32,6 +32,11 @@ export interface NewMail<Data> {
   recipient?: string;
 }
 
+/** Set in the data of a mail that goes to someone else on the user's behalf. */
+export function copyIdOf(data: unknown): string | undefined {
+  return (data as { copyId?: string } | null)?.copyId;
+}
+
 const insertMail = statement(
   (orm, given: Given<Omit<MailRow, 'status' | 'sentAt' | 'recipient'> & { recipient: string | null }>) => {
     const ownAddress = orm

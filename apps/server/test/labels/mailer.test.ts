@@ -154,7 +154,7 @@ describe('the layout', () => {
         title: text,
         button: { label: text, path: '/trips/1' },
         blocks: [
-          ...['heading', 'paragraph', 'code', 'notice'].map((kind) => ({ kind, text })),
+          ...['heading', 'paragraph', 'code', 'notice', 'aside'].map((kind) => ({ kind, text })),
           { kind: 'facts', rows: [[text, text]] },
           { kind: 'steps', steps: [text] },
           { kind: 'amounts', lines: [{ label: text, cents: 1 }], totalLabel: text },
@@ -163,7 +163,7 @@ describe('the layout', () => {
       'https://bags.example',
     );
     expect(laid.subject).toBe('Two lines');
-    expect(laid.html.split('&lt;img src=&quot;x&quot;&gt;&amp;lt;')).toHaveLength(13);
+    expect(laid.html.split('&lt;img src=&quot;x&quot;&gt;&amp;lt;')).toHaveLength(14);
     expect(laid.html).not.toMatch(/<img|<link|url\(/);
     expect(laid.html.match(/\S*https?:\S*/g)).toEqual(['href="https://bags.example/trips/1"']);
     expect(laid.text).toContain(`1. ${text}`);

@@ -28,7 +28,7 @@ test('a trip’s receipt has the seller, each line, and every charge and refund 
   for (const line of [
     'Example Bags LLC 1 Harbor Way Boston, MA 02110',
     'Nguyễn Дмитрий Lin',
-    'Paid Mar 9, 2027 Issued Mar 12, 2027',
+    'First paid Mar 9, 2027 Issued Mar 12, 2027',
     `Bag 1 (Cello) ${formatCents(parcels[0].rateCents)}`,
     `Total ${formatCents(totalCents)}`,
     `Charged for the booking ${first} Mar 9, 2027 · Test card`,

@@ -55,9 +55,11 @@ function cancellationEmail(
   const kept = trip.parcels.filter((parcel) => parcel.status !== 'voided');
   const partly = kept.length > 0;
   const route = `from ${formatTown(trip.from)} to ${formatTown(trip.to)}`;
+  const why =
+    copyFrom && cause === 'traveller' ? `${copyFrom} has cancelled this trip. ` : CAUSE_TEXTS[cause];
   const opening = partly
     ? `We cancelled ${voided.length} of your ${counted(trip.parcels.length, 'bag')} ${route}. The carrier would not cancel the rest, so our staff are looking into it.${copyFrom ? '' : ' You can try again in the app.'}`
-    : `${CAUSE_TEXTS[cause]}Your ${counted(voided.length, 'bag')} ${route} will not be shipped.${pickupText(trip)}`;
+    : `${why}Your ${counted(voided.length, 'bag')} ${route} will not be shipped.${pickupText(trip)}`;
   return {
     subject: `Trip ${trip.reference} is ${partly ? 'partly ' : ''}cancelled`,
     title: partly ? 'Part of your trip is cancelled' : 'Your trip is cancelled',

@@ -127,15 +127,15 @@ export interface CollectionChange {
   refundCents: number;
 }
 
-function changeTitle({ collection }: Trip, { moved, switched }: CollectionChange): string {
-  const what = collection === 'pickup' ? 'pickup' : 'drop-off';
-  if (switched) return `You’ve switched to ${what}`;
+function changeTitle({ trip, copyFrom }: Reading, { moved, switched }: CollectionChange): string {
+  const what = trip.collection === 'pickup' ? 'pickup' : 'drop-off';
+  if (switched) return `${copyFrom ? `${copyFrom} has` : 'You’ve'} switched to ${what}`;
   return moved ? `Your ${what} has moved` : `Your ${what} details have changed`;
 }
 
 function collectionChangedEmail(reading: Reading, change: CollectionChange): TripEmail {
   const { trip, copyFrom } = reading;
-  const title = changeTitle(trip, change);
+  const title = changeTitle(reading, change);
   const feeCents = copyFrom ? 0 : change.refundCents;
   return {
     subject: `${title}: ${windowOf(trip)} (trip ${trip.reference})`,

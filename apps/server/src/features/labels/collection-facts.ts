@@ -20,6 +20,7 @@ function pickupFacts(trip: Trip): Facts {
     [
       'Where',
       stacked([
+        trip.from.company,
         formatStreet(trip.from),
         townLine(trip.from),
         trip.pickupSpot && PICKUP_SPOT_NAMES[trip.pickupSpot],
@@ -38,9 +39,7 @@ function dropoffFacts({ shipDate, dropoffLocation: place, carrierName, noPrinter
       'When',
       stacked([
         formatDay(shipDate),
-        hours
-          ? `Last drop-off ${formatTime(hours.lastDropoff)}`
-          : 'Before the location’s last drop-off time, shown in the app',
+        hours ? `Last drop-off ${formatTime(hours.lastDropoff)}` : 'Before the location’s last drop-off time',
       ]),
     ],
     ['Where', place ? stacked([place.name, place.addressLine, townLine(place)]) : anywhere],

@@ -48,13 +48,14 @@ async function print(services: Services, bought: Trip | Order, sale: Sale): Prom
       details: entry.note ? [how, entry.note] : [how],
     };
   });
-  const [first] = payments;
+  const [first, second] = payments.filter(({ kind }) => kind === 'charge');
+  const paidOn = first ? `${second ? 'First paid' : 'Paid'} ${dayOf(first.createdAt)}` : null;
   const pdf = await drawReceipt({
     subject: `${sale.noun} ${reference}`,
     seller: services.settings.seller,
     facts: [
       ['Billed to', [buyer.name, buyer.email]],
-      ['Date', [first ? `Paid ${dayOf(first.createdAt)}` : null, `Issued ${dayOf(services.clock.now())}`]],
+      ['Date', [paidOn, `Issued ${dayOf(services.clock.now())}`]],
       ...sale.facts,
     ],
     tables: [

@@ -55,7 +55,7 @@ export function planEmail(trip: ScheduledTrip, { changed }: { changed: boolean }
 export function comingChargeEmail(trip: ScheduledTrip): Email {
   return {
     subject: `We’ll charge ${formatCents(trip.totalCents)} on ${formatDay(trip.booksOn)} for your ${nameOf(trip)} (trip ${trip.reference})`,
-    title: `Your labels come on ${formatDay(trip.booksOn)}`,
+    title: `We’re about to book your ${nameOf(trip)}`,
     button: tripButton(trip),
     blocks: [paragraph(promiseOf(trip)), ...planBlocks(trip)],
   };

@@ -1,9 +1,9 @@
 // A trip's e-mails as they go to the other people on it.
-import { addMinutes, LIMITS, sum, type Trip } from '@luggage/core';
+import { addMinutes, hasEnded, LIMITS, sum, type Trip } from '@luggage/core';
 import { and, count, eq, gt, isNull, sql } from 'drizzle-orm';
 import { Refusal } from '../../errors';
 import type { Email } from '../../mail/blocks';
-import { queueMail, type MailKind, type NewMail } from '../../mail/outbox';
+import { copyIdOf, queueMail, type MailKind, type NewMail } from '../../mail/outbox';
 import { mails } from '../../mail/tables';
 import type { Services } from '../../services';
 import { users } from '../../users/tables';
@@ -22,8 +22,6 @@ export interface Reading {
 
 /** The button is the reader's: the trip in the app for the traveller, and its tracking link for a copy. */
 export type TripEmail = Omit<Email, 'button'>;
-
-const copyIdOf = (data: object | null): string | undefined => (data as { copyId?: string } | null)?.copyId;
 
 /** One template for the traveller and the copies. A copy's mail is withdrawn if they are no longer to get it. */
 export function copiedMail<Data extends object | null>(
@@ -56,7 +54,10 @@ export function copiedMail<Data extends object | null>(
           ...email,
           stopPath: stopPath(copy.stop),
           button: copy.link
-            ? { label: 'Track the bags', path: trackingPath(copy.link) }
+            ? {
+                label: hasEnded(trip.status) ? 'See the trip' : 'Track the bags',
+                path: trackingPath(copy.link),
+              }
             : { label: 'Manage these e-mails', path: stopPath(copy.stop) },
         }
       );
