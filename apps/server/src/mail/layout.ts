@@ -34,7 +34,7 @@ function facts(all: Extract<Block, { kind: 'facts' }>['rows']): Rendered {
     html: table(
       rows.map(
         ({ label, value }) =>
-          element('td', `${cell} 12px 9px 0;width:32%;${MUTED}`, label) + element('td', `${cell} 0`, value),
+          element('td', `${cell} 12px 9px 0;width:6.3em;${MUTED}`, label) + element('td', `${cell} 0`, value),
       ),
     ),
     text: rows.map(({ label, value }) => `${label}: ${value.replaceAll('\n', '\n  ')}`).join('\n'),
