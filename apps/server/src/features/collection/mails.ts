@@ -80,7 +80,7 @@ export const notCollectedMail = collectionMail('not collected', ({ trip }) => ({
       kind: 'paragraph',
       text: `The pickup window (${windowOf(trip)}) closed, and ${trip.carrierName} has scanned none of your bags. We’re sorry.`,
     },
-    { kind: 'heading', text: 'Two ways on' },
+    { kind: 'paragraph', text: 'You have two choices, and your labels stay valid either way:' },
     {
       kind: 'steps',
       steps: [
@@ -88,7 +88,6 @@ export const notCollectedMail = collectionMail('not collected', ({ trip }) => ({
         'Or switch to drop-off, and we refund the pickup fee.',
       ],
     },
-    { kind: 'paragraph', text: 'Open this trip in the app to choose. Your labels stay valid either way.' },
   ],
 }));
 
@@ -104,7 +103,7 @@ export const leftBehindMail = collectionMail('left behind', ({ trip }) => {
         kind: 'paragraph',
         text: `The rest of your luggage is on its way, but ${trip.carrierName} has not scanned ${left.map(bagTitle).join(', ')}.`,
       },
-      { kind: 'heading', text: 'Three ways on' },
+      { kind: 'paragraph', text: 'You have three choices:' },
       {
         kind: 'steps',
         steps: [
@@ -113,7 +112,6 @@ export const leftBehindMail = collectionMail('left behind', ({ trip }) => {
           `Or remove ${them} from the trip, for a refund.`,
         ],
       },
-      { kind: 'paragraph', text: 'Open this trip in the app to choose.' },
     ],
   };
 });
