@@ -2,7 +2,7 @@ import { formatCents } from '@luggage/core';
 import { BOSTON, MIAMI } from '../apps/server/test/support/travellers';
 import { expect, resume, test } from './support/fixtures';
 import { checkSizes, checkView } from './support/views';
-import { centsIn, wizardOn } from './support/wizard';
+import { centsIn, countTaps, wizardOn } from './support/wizard';
 
 const savingIn = (text: string) => centsIn(/saves? (\$[\d,.]+\d)/.exec(text)[1]);
 
@@ -30,19 +30,19 @@ test('a golfer ships to a resort, and back in at most 8 taps', async ({ page, tr
   const out = await traveller.trip((await wizard.booked()).tripId);
   expect(out.holdFor).toEqual({ guestName: MIAMI.name, arrivalDate: '2027-03-20' });
 
-  await page.evaluate(() => {
-    window.taps = 0;
-    addEventListener('pointerdown', () => window.taps++, true);
-  });
+  const taps = await countTaps(page);
   await tap('book-return');
+  await expect(get(`pickup-day-${out.estDeliveryDate}`)).toBeChecked();
+  await expect(get(`pickup-day-${out.shipDate}`)).toHaveCount(0);
   await tap('pickup-day-2027-03-23');
   await wizard.leave('Collection');
   await wizard.leave('Rates');
   await wizard.pay();
   const back = await traveller.trip((await wizard.booked()).tripId);
-  expect(await page.evaluate(() => window.taps)).toBe(6);
+  expect(await taps()).toBe(6);
   expect(back).toMatchObject({
     status: 'labeled',
+    returnOf: out.id,
     from: out.to,
     to: out.from,
     holdFor: null,

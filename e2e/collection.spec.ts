@@ -180,6 +180,7 @@ test('a counter must be near From, print if it has to, and still be open when pa
   await wizard.leave('Collection');
   await wizard.leave('Rates');
 
+  await expect(get('trip-summary')).toContainText(`${closesAtFour.addressLine}, ${closesAtFour.city}, MA`);
   const payments = (await server.ledger()).payments.length;
   await server.setClock('2027-03-09T21:06:00Z');
   await wizard.pay();

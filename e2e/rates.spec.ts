@@ -4,7 +4,7 @@ import { clientOf } from '../apps/server/test/support/client';
 import { BOSTON, PASSWORD, TODAY } from '../apps/server/test/support/travellers';
 import { expect, resume, test } from './support/fixtures';
 import { checkSizes, checkView } from './support/views';
-import { centsIn, wizardOn } from './support/wizard';
+import { centsIn, countTaps, wizardOn } from './support/wizard';
 
 const CHICAGO = { ...BOSTON, line1: '200 South Halsted Street', city: 'Chicago', state: 'IL', zip: '60607' };
 const SCOTTSDALE = { ...BOSTON, label: 'Casita', city: 'Scottsdale', state: 'AZ', zip: '85251' };
@@ -15,14 +15,6 @@ const rows = (page: Page) => page.getByTestId(/^rate-/).filter({ visible: true }
 async function expectAllInSight(page: Page) {
   await expect(rows(page)).toHaveCount(7);
   for (const row of await rows(page).all()) await expect(row).toBeInViewport({ ratio: 1 });
-}
-
-async function countTaps(page: Page) {
-  await page.evaluate(() => {
-    window.taps = 0;
-    addEventListener('pointerdown', () => window.taps++, true);
-  });
-  return () => page.evaluate(() => window.taps);
 }
 
 test('a visitor sees golf prices in three taps, and books them through sign-up', async ({ page, server }) => {

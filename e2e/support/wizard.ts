@@ -7,6 +7,15 @@ const STEPS = ['FromTo', 'Bags', 'Collection', 'Rates', 'Review'];
 
 export const centsIn = (text: string) => Number(text.replace(/[^\d]/g, '')) * (text.startsWith('−') ? -1 : 1);
 
+/** Gives the function that reads how many taps there have been since. */
+export async function countTaps(page: Page) {
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => window.taps++, true);
+  });
+  return () => page.evaluate(() => window.taps);
+}
+
 /** Drives the booking wizard as a traveller would. */
 export function wizardOn(page: Page) {
   const get = (testId: string) => page.getByTestId(testId);
@@ -25,9 +34,16 @@ export function wizardOn(page: Page) {
     if (step === 'Collection') await expect(get('rate-ground')).toBeVisible();
   }
 
+  /** In the open calendar, turning to a later month if need be. */
+  async function pickDay(date: string) {
+    await expect(get('calendar-next')).toBeVisible();
+    while (!(await get(`calendar-${date}`).isVisible())) await tap('calendar-next');
+    await tap(`calendar-${date}`);
+  }
+
   async function pickDate(field: string, date: string) {
     await tap(field);
-    await tap(`calendar-${date}`);
+    await pickDay(date);
   }
 
   /** Types into the open bag. */
@@ -70,7 +86,7 @@ export function wizardOn(page: Page) {
 
   /** Review's total in cents, having checked that the lines above it add up to it. */
   async function total() {
-    await expect(get('continue-Review')).toContainText('Pay $');
+    await expect(get('continue-Review')).toContainText(/(Pay|Schedule ·) \$/);
     const lines = await page.getByTestId(/^line-/).allInnerTexts();
     const cents = centsIn(await get('review-total').innerText());
     expect(lines.map(centsIn).reduce((sum, line) => sum + line)).toBe(cents);
@@ -97,6 +113,7 @@ export function wizardOn(page: Page) {
     at,
     open,
     leave,
+    pickDay,
     pickDate,
     fillBag,
     addBag,

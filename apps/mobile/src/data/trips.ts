@@ -45,11 +45,20 @@ async function loadPage(scope: TripScope, cursor: string): Promise<Answer<Page<s
   return { data: { items: ids, nextCursor } };
 }
 
+/** Home sorts these by their next event, and the nearest may be on the server's last page. */
+async function loadAllActive(cursor: string): Promise<Answer<Page<string>>> {
+  const page = await loadPage('active', cursor);
+  if (page.error || !page.data.nextCursor) return page;
+  const rest = await loadAllActive(page.data.nextCursor);
+  return rest.error ? rest : { data: { items: [...page.data.items, ...rest.data.items], nextCursor: null } };
+}
+
 /** These hold how loading went, and a list's ids. The trips themselves are in `known-trips.ts`. */
 export const tripsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listTrips: build.infiniteQuery<Page<string>, TripScope, string>({
-      queryFn: ({ queryArg, pageParam }) => loadPage(queryArg, pageParam),
+      queryFn: ({ queryArg, pageParam }) =>
+        queryArg === 'active' ? loadAllActive(pageParam) : loadPage(queryArg, pageParam),
       infiniteQueryOptions: BY_CURSOR,
       providesTags: ['Trips'],
     }),

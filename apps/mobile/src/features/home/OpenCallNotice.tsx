@@ -4,6 +4,7 @@ import { KEYED_ROUTES, nameInSlot, slotOf } from '../../data/keyed-routes';
 import { isWizardStep, useAppNavigation, wizardAt } from '../../data/navigation';
 import { watchCall } from '../../data/open-calls';
 import { callClosed, type PendingCall } from '../../data/pending';
+import { AGREEING_CALLS, type AgreeingCall } from '../../data/rates';
 import { useAppDispatch, useAppSelector } from '../../data/store';
 import { Notice } from '../../kit/Notice';
 
@@ -15,10 +16,13 @@ function useTripAfterRestart(): void {
     useCallback(() => {
       if (!justStarted.current) return;
       justStarted.current = false;
-      return watchCall<'payForTrip'>(slotOf('payForTrip'), {
-        quiet: true,
-        onDone: ({ params }) => navigation.navigate('TripDetail', { tripId: params.id, justBooked: true }),
-      });
+      const stops = AGREEING_CALLS.map((name) =>
+        watchCall<AgreeingCall>(slotOf(name), {
+          quiet: true,
+          onDone: ({ params }) => navigation.navigate('TripDetail', { tripId: params.id, justBooked: true }),
+        }),
+      );
+      return () => stops.forEach((stop) => stop());
     }, [navigation]),
   );
 }

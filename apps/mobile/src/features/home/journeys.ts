@@ -1,0 +1,39 @@
+import type { Trip } from '@luggage/core';
+import { useMemo } from 'react';
+import type { PagedLoadable } from '../../data/loadable';
+import { type TripScope, useTrips } from '../../data/trips';
+import { newsOf } from './trip-news';
+
+/** One trip, or both legs of a round trip with the outbound first. */
+export interface Journey {
+  id: string;
+  legs: Trip[];
+}
+
+/** Those that need the traveller, then the rest by the day of their next event. */
+function byWhatIsNext(trips: Trip[]): Trip[] {
+  return trips
+    .map((trip) => ({ trip, ...newsOf(trip) }))
+    .sort((one, other) => Number(!one.urgent) - Number(!other.urgent) || one.day.localeCompare(other.day))
+    .map(({ trip }) => trip);
+}
+
+/** A round trip takes the place of whichever leg comes first in the list. */
+function paired(trips: Trip[]): Journey[] {
+  const journeys = new Map<string, Trip[]>();
+  for (const trip of trips) {
+    const outbound = trips.find(({ returnTripId }) => returnTripId === trip.id) ?? trip;
+    journeys.set(outbound.id, [outbound, ...trips.filter(({ id }) => id === outbound.returnTripId)]);
+  }
+  return [...journeys].map(([id, legs]) => ({ id, legs }));
+}
+
+export function useJourneys(scope: TripScope): PagedLoadable<Journey> {
+  const list = useTrips(scope);
+  const trips = list.data;
+  const data = useMemo(
+    () => trips && paired(scope === 'active' ? byWhatIsNext(trips) : trips),
+    [trips, scope],
+  );
+  return { ...list, data };
+}
