@@ -51,10 +51,18 @@ test('Check 10: a Series II bag costs only its deposit until staff request the b
 
   await office.getByTestId('admin-screen').getByTestId('refresh').click();
   await card.getByTestId('admin-mark-shipped').click();
+  await office.getByTestId('admin-tracking-number').fill('1z 999 aa1 01');
+  await checkView(office, 'admin-ship');
   await office.getByTestId('admin-dialog-confirm').click();
   await expect(card).toContainText('Marked shipped by Priya Raman');
   await checkView(office, 'admin-shipped');
+  await office.getByRole('radio', { name: 'Ready to ship' }).click();
+  await expect(office.getByTestId('admin-no-match')).toBeVisible();
   await office.close();
+
+  await page.reload();
+  await expect(page.getByTestId('order-tracking')).toHaveText('1Z999AA101');
+  await expect(page.getByTestId('change-order-address')).toBeHidden();
 
   await page.goto('/admin');
   await expect(page.getByText('For staff only')).toBeVisible();

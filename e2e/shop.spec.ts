@@ -1,4 +1,5 @@
-import { checkView } from './support/views';
+import { buy } from '../apps/server/test/admin/set-up';
+import { checkSizes, checkView } from './support/views';
 import { expect, test } from './support/fixtures';
 
 const paymentsSince = async (server, before) =>
@@ -142,4 +143,41 @@ test('a code that is used up at the last moment leaves no error behind once it i
   await page.getByRole('button', { name: 'Remove code' }).click();
   await expect(page.getByTestId('due-now')).toHaveText('$24.00');
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('an order moves only for the tax that was shown, and leads to its receipt and to support', async ({
+  page,
+  traveller,
+}) => {
+  const order = await buy(traveller, 'I');
+  // The price as it was before the operator took Florida's tax off.
+  const taxed = { taxCents: 745, totalCents: order.totalCents + 745, balanceCents: 0, differenceCents: 745 };
+  await page.route('**/address/preview', (route) => route.fulfill({ json: taxed }));
+  await page.getByRole('tab', { name: 'Orders' }).click();
+  await page.getByTestId('change-order-address').click();
+  await page.getByTestId('ship-to-new').click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('radio', { name: /Hotel/ }).click();
+  await expect(page.getByTestId('tax-change')).toContainText('To pay now$7.45');
+  await expect(page.getByTestId('order-address-confirm')).toBeEnabled();
+  await checkView(page, 'orders-address');
+  await checkSizes(page, 'orders-address');
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Change and pay $7.45' }).click();
+  await expect(page.getByText('The amounts have changed')).toBeVisible();
+  await page.getByRole('button', { name: 'Change address' }).click();
+  await expect(page.getByTestId('order-address')).toContainText('Miami');
+
+  await page.getByTestId('order-details').click();
+  await checkView(page, 'orders-moved');
+  const [receipt] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByTestId('save-receipt').click(),
+  ]);
+  expect(receipt.suggestedFilename()).toBe(`receipt-${order.reference}.pdf`);
+  await page.getByTestId('order-help').click();
+  await page.getByTestId('support-message').fill('When does it ship?');
+  await page.goto(new URL(page.url()).pathname);
+  await expect(page.getByTestId('support-message')).toHaveValue('When does it ship?');
+  await expect(page.getByTestId('support-trip')).toContainText(order.reference);
 });

@@ -5,6 +5,7 @@ import Luggage from 'lucide-react-native/icons/luggage';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BelowTheFold } from '../kit/BelowTheFold';
 import { color, corner } from '../kit/tokens';
 import { picturesOf } from './product-pictures';
 
@@ -24,7 +25,10 @@ export function ProductPicture({ product, view = 0, side }: Props): ReactElement
   return (
     <View aria-hidden style={[styles.frame, { width: side ?? '100%' }]}>
       {source ? (
-        <Image source={source} alt="" recyclingKey={product.sku} style={StyleSheet.absoluteFill} />
+        // An image is slow to mount, so its frame is painted first.
+        <BelowTheFold>
+          <Image source={source} alt="" recyclingKey={product.sku} style={StyleSheet.absoluteFill} />
+        </BelowTheFold>
       ) : (
         <Glyph size={side ? side / 2 : 72} strokeWidth={1.25} color={color.faint} />
       )}

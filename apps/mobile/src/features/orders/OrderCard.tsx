@@ -14,6 +14,7 @@ import { TextLink } from '../../kit/TextLink';
 import { color, space } from '../../kit/tokens';
 import { OrderLines } from '../../components/OrderLines';
 import { PaymentNote } from '../../components/PaymentNote';
+import { ReceiptLink } from '../../components/ReceiptLink';
 import { Unfold } from '../../device/Motion';
 import { ORDER_CHIPS, describeOrderStatus } from './order-status';
 import { OrderFacts } from './OrderFacts';
@@ -79,8 +80,10 @@ export function OrderCard({ order, onChangeAddress, onCancel }: Props): ReactEle
         <Unfold style={{ gap: space.md }}>
           <OrderFacts order={order} />
           <Stack row spread wrap gap="sm">
+            <ReceiptLink of="order" id={id} reference={reference} />
             <TextLink
               label="Get help"
+              color={color.text}
               spokenLabel={`Get help with ${reference}`}
               onPress={() => navigation.navigate('Support', { orderId: id })}
               testID="order-help"

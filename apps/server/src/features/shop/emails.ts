@@ -3,8 +3,8 @@ import {
   formatAddress,
   formatCents,
   formatShipDate,
-  lineCents,
   lineTitle,
+  orderPriceLines,
   owesBalance,
   sum,
   type Order,
@@ -17,18 +17,9 @@ function paragraph(text: string): Block {
   return { kind: 'paragraph', text };
 }
 
-function itemised(order: Order): { label: string; cents: number }[] {
-  const discount = { label: `Promo code ${order.promoCode}`, cents: -order.discountCents };
-  return [
-    ...order.lines.map((line) => ({ label: lineTitle(line), cents: lineCents(line) })),
-    ...(order.discountCents > 0 ? [discount] : []),
-    { label: 'Tax', cents: order.taxCents },
-  ];
-}
-
 function balanceSum(order: Order, totalLabel: string): Block {
   const deposit = order.depositCents > 0 ? [{ label: 'Deposit paid', cents: -order.depositCents }] : [];
-  return { kind: 'amounts', lines: [...itemised(order), ...deposit], totalLabel };
+  return { kind: 'amounts', lines: [...orderPriceLines(order), ...deposit], totalLabel };
 }
 
 function destination({ shipTo }: Order): readonly [string, string | null] {
@@ -50,7 +41,7 @@ function receiptPart(order: Order): Block[] {
   ] as const;
   return [
     { kind: 'heading', text: `${order.preorder ? 'Pre-order' : 'Order'} ${order.reference}` },
-    { kind: 'amounts', lines: itemised(order), totalLabel: 'Total' },
+    { kind: 'amounts', lines: orderPriceLines(order), totalLabel: 'Total' },
     { kind: 'facts', rows: [...(order.preorder ? terms : []), destination(order)] },
   ];
 }
@@ -130,7 +121,7 @@ export function addressChangedEmail(order: Order, { differenceCents }: { differe
     blocks: [
       { kind: 'facts', rows: [destination(order)] },
       paragraph(settlementText(order, differenceCents)),
-      { kind: 'amounts', lines: itemised(order), totalLabel: 'Total' },
+      { kind: 'amounts', lines: orderPriceLines(order), totalLabel: 'Total' },
       ...standInNotice(differenceCents === 0 ? null : order.paymentNotice),
     ],
   };
