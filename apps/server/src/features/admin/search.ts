@@ -13,7 +13,7 @@ import { drafts, labels, parcels, pickups, trips } from '../trips/tables';
 export type Matches = Record<'order' | 'trip' | 'draft', (SQL | undefined)[]>;
 
 /** From this many matches on, it is quicker to read the newest rows until a page is full. */
-const MANY_MATCHES = 500;
+const MANY_MATCHES = 2_000;
 
 function emailHolds(part: string): SQL | undefined {
   if (part.length < 3) return undefined;
