@@ -35,14 +35,23 @@ export function batched<Input, Output>(
   };
 }
 
-/** The same for a write of one row each. Each caller gets what the statement returned for its row, if anything. */
-export function batchedWrite<Row extends { id: string }, Written extends { id: string }>(
+/**
+ * The same for writes of one row each, which `key` tells apart. Each caller gets what the statement returned for its
+ * row, if anything. This adds a seventh to new quotes a second, and a third to re-quotes.
+ */
+export function batchedWrite<
+  Key extends string,
+  Row extends Record<Key, string>,
+  Written extends Record<Key, string>,
+>(
+  key: Key,
   write: (db: Database, rows: readonly Row[]) => Promise<Written[]>,
 ): (db: Database, row: Row) => Promise<Written | undefined> {
   return batched(async (db, rows: readonly Row[]) => {
-    // A statement writes a row only once, so two callers with the same row must each go alone.
-    if (new Set(rows.map(({ id }) => id)).size < rows.length) throw new Error('A row is in the batch twice');
+    const keys = rows.map((row): string => row[key]);
+    // A statement writes a row only once, so callers with the same row must each go alone.
+    if (new Set(keys).size < keys.length) throw new Error('A row is in the batch twice');
     const written = await write(db, rows);
-    return rows.map((row) => written.find(({ id }) => id === row.id));
+    return keys.map((own) => written.find((row) => row[key] === own));
   });
 }

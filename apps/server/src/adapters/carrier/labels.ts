@@ -1,21 +1,16 @@
 import type { Ledger, Scan } from '@luggage/core';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
-import { statement, type Given } from '../../db/statement';
 import type { Carrier, CarrierCalls } from '../../ports/carrier';
 import { done, refused, UNKNOWN } from '../../ports/outcome';
 import { IDENTITY } from './identity';
 import { drawLabel } from './label/index';
+import { findLabel, recordLabel, recordVoid } from './label-records';
 import { parcelRefusal, serviceRefusal } from './measure';
 import { newTrackingNumber } from './numbers';
 import { NOT_SERVED, routeBetween } from './route';
-import {
-  carrierLabels as labels,
-  carrierPickups as pickups,
-  type LabelRecord,
-  type PickupRecord,
-} from './tables';
+import { carrierLabels as labels } from './tables';
 import { findService } from './tariff';
 import { scansOf, timelineOf } from './timeline';
 
@@ -28,46 +23,9 @@ interface LabelDesk extends Pick<CarrierCalls, 'buyLabel' | 'voidLabel' | 'track
 const NO_SUCH_LABEL = refused('The carrier has no such label');
 const SCANNED = refused('The carrier has already scanned this parcel');
 
-const insert = statement(
-  (orm, given: Given<Omit<LabelRecord, 'sequence' | 'scans' | 'voidedAt' | 'dropoffDate'>>) =>
-    orm
-      .insert(labels)
-      .values(
-        given.columns(labels, [
-          'reference',
-          'trackingNumber',
-          'fromZip',
-          'toZip',
-          'serviceCode',
-          'shipDate',
-          'collection',
-          'createdAt',
-        ]),
-      )
-      // Unlike "do nothing", this waits for a simultaneous first call and returns its row.
-      .onConflictDoUpdate({ target: labels.reference, set: { reference: sql`excluded.reference` } })
-      .returning({ trackingNumber: labels.trackingNumber }),
-);
-
 /** A label's handle is its tracking number. */
 export function createLabelDesk(db: Database, clock: Clock): LabelDesk {
   const { orm } = db;
-
-  const withPickups = orm
-    .select({ label: labels, pickup: pickups })
-    .from(labels)
-    .leftJoin(
-      pickups,
-      and(sql`${pickups.labelReferences} @> array[${labels.reference}]`, isNull(pickups.refusal)),
-    )
-    .where(eq(labels.trackingNumber, sql.placeholder('trackingNumber')))
-    .orderBy(pickups.sequence)
-    .prepare('carrier_find_label');
-
-  async function find(trackingNumber: string): Promise<[LabelRecord, PickupRecord[]] | undefined> {
-    const rows = await withPickups.execute({ trackingNumber });
-    return rows[0] && [rows[0].label, rows.flatMap((row) => row.pickup ?? [])];
-  }
 
   return {
     async buyLabel(request) {
@@ -79,7 +37,7 @@ export function createLabelDesk(db: Database, clock: Clock): LabelDesk {
       const refusal = parcelRefusal(parcel) ?? serviceRefusal(service, parcel);
       if (refusal) return refused(refusal);
 
-      const [bought] = await insert(db, {
+      const bought = await recordLabel(db, {
         reference,
         trackingNumber: newTrackingNumber(),
         fromZip: route.from.zip,
@@ -96,20 +54,15 @@ export function createLabelDesk(db: Database, clock: Clock): LabelDesk {
     },
 
     async voidLabel({ handle }) {
-      const found = await find(handle);
+      const found = await findLabel(db, handle);
       if (!found) return NO_SUCH_LABEL;
       const now = clock.now();
       if (scansOf(...found, now).length > 0) return SCANNED;
-      const voided = await orm
-        .update(labels)
-        .set({ voidedAt: sql`coalesce(${labels.voidedAt}, ${now.toISOString()})` })
-        .where(and(eq(labels.trackingNumber, handle), sql`${labels.scans} = '[]'`))
-        .returning({ reference: labels.reference });
-      return voided.length > 0 ? done(null) : SCANNED;
+      return (await recordVoid(db, { reference: found[0].reference, voidedAt: now })) ? done(null) : SCANNED;
     },
 
     async track({ trackingNumber }) {
-      const found = await find(trackingNumber);
+      const found = await findLabel(db, trackingNumber);
       return found ? done(timelineOf(...found, clock.now())) : NO_SUCH_LABEL;
     },
 

@@ -62,9 +62,9 @@ const updateRows = rowsStatement((orm, rows: Given<Stored>[]) => {
     .returning({ id: drafts.id });
 });
 
-const insert = batchedWrite(insertRows);
-const endQuotes = batchedWrite(endQuotesOfRows);
-const update = batchedWrite(updateRows);
+const insert = batchedWrite('id', insertRows);
+const endQuotes = batchedWrite('id', endQuotesOfRows);
+const update = batchedWrite('id', updateRows);
 
 function toStored({ bags, ...draft }: QuotedDraft): Stored {
   return { ...draft, bags: bags.map((bag) => ({ ...bag, id: newId() })) };
