@@ -49,6 +49,9 @@ ALTER TABLE "trips" ADD COLUMN "share_token" text;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "warned_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "ended_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "schedule_due_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "cancel_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "purge_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "parcels" ADD COLUMN "first_scan_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "parcels" ADD COLUMN "late" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "known_networks" ADD CONSTRAINT "known_networks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "copies" ADD CONSTRAINT "copies_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -60,11 +63,16 @@ CREATE INDEX "ended_sign_ins_age" ON "ended_sign_ins" USING btree ("ended_at");-
 CREATE UNIQUE INDEX "mailed_codes_asker" ON "mailed_codes" USING btree ("user_id","purpose","asked_from");--> statement-breakpoint
 CREATE INDEX "users_name_search" ON "users" USING gin (array_remove(regexp_split_to_array(lower(regexp_replace(normalize(coalesce(name, ''), NFD), '[\u0300-\u036f\u0027\u2019.]', '', 'g')), '[\s,-]+'), '')) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "users_email_search" ON "users" USING gin (string_to_array(regexp_replace(substr(email, 1), '(...)', '\1 ', 'g') || ' ' || regexp_replace(substr(email, 2), '(...)', '\1 ', 'g') || ' ' || regexp_replace(substr(email, 3), '(...)', '\1 ', 'g'), ' ')) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "staff_flags_resolved" ON "staff_flags" USING btree ("resolved_at") WHERE "staff_flags"."resolved_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_status" ON "orders" USING btree ("status","id");--> statement-breakpoint
 CREATE INDEX "orders_tracking" ON "orders" USING btree ("tracking_number") WHERE "orders"."tracking_number" is not null;--> statement-breakpoint
 CREATE INDEX "orders_search" ON "orders" USING gin (array_remove(regexp_split_to_array(lower(regexp_replace(normalize(coalesce("ship_to"->>'name', '') || ' ' || coalesce("ship_to"->>'phone', ''), NFD), '[\u0300-\u036f\u0027\u2019.]', '', 'g')), '[\s,-]+'), '')) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "trips_schedule_due" ON "trips" USING btree ("schedule_due_at") WHERE "trips"."schedule_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "trips_search" ON "trips" USING gin (array_remove(regexp_split_to_array(lower(regexp_replace(normalize(coalesce("from"->>'name', '') || ' ' || coalesce("from"->>'phone', '') || ' ' || coalesce("to"->>'name', '') || ' ' || coalesce("to"->>'phone', '') || ' ' || coalesce(hold_for->>'guestName', ''), NFD), '[\u0300-\u036f\u0027\u2019.]', '', 'g')), '[\s,-]+'), '')) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "trips_cancel" ON "trips" USING btree ("cancel_at") WHERE "trips"."cancel_at" is not null;--> statement-breakpoint
+CREATE INDEX "trips_purge" ON "trips" USING btree ("purge_at") WHERE "trips"."purge_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_share_token" ON "trips" USING btree ("share_token") WHERE "trips"."share_token" is not null;--> statement-breakpoint
+CREATE INDEX "pickups_confirmation" ON "pickups" USING btree ("confirmation");--> statement-breakpoint
 -- A payment that was in flight has taken its promo use already.
 INSERT INTO promo_uses (code, user_id, count)
 SELECT code, user_id, count(*) FROM (

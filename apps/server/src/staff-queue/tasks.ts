@@ -8,15 +8,15 @@ export type NewStaffTask = Pick<
   'kind' | 'sourceId' | 'userId' | 'subjectKind' | 'subjectId' | 'reason'
 >;
 
-/** A source has one open flag, which carries its latest reason. */
-export async function addStaffTask({ db, clock }: Services, flag: NewStaffTask): Promise<void> {
+/** A source has one open task, which carries its latest kind and reason. */
+export async function addStaffTask({ db, clock }: Services, task: NewStaffTask): Promise<void> {
   await db.orm
     .insert(staffTasks)
-    .values({ ...flag, id: newId(), createdAt: clock.now() })
+    .values({ ...task, id: newId(), createdAt: clock.now() })
     .onConflictDoUpdate({
       target: staffTasks.sourceId,
       targetWhere: isNull(staffTasks.resolvedAt),
-      set: { reason: flag.reason },
+      set: { kind: task.kind, reason: task.reason },
     });
 }
 

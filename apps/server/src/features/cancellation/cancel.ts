@@ -13,6 +13,7 @@ import { askCarrier } from '../tracking/ask-carrier';
 import { agreementOf, costOf } from '../trips/agreement';
 import { lockLegs } from '../trips/legs';
 import {
+  isPartlyCancelled,
   liveParcels,
   lockTrip,
   ownedTrip,
@@ -83,10 +84,6 @@ export const cancellation: Procedure<CancelPlan> = {
     await tryReversals(services, queued);
   },
 };
-
-function isPartlyCancelled(trip: StoredTrip): boolean {
-  return trip.parcels.some(({ status, removed }) => status === 'voided' && !removed);
-}
 
 /** A cancellation that stopped halfway can go on for as long as an unscanned label is live. */
 function refuseIfScanned(trip: StoredTrip): void {

@@ -4,6 +4,7 @@ import type { Feature } from '../feature';
 import { answerWithTrip } from '../trips/answer';
 import { cancellation, cancelTrip } from './cancel';
 import { cancellationMail } from './cancellation-email';
+import { closedMail } from './closed-email';
 import { scheduleCancelledMail } from './scheduled';
 
 export const cancellationFeature: Feature = {
@@ -11,6 +12,6 @@ export const cancellationFeature: Feature = {
     cancelTrip: (services, call) =>
       answerWithTrip(services, call, cancelTrip(services, call.user.id, call.params.id)),
   }),
-  mails: [cancellationMail, scheduleCancelledMail],
+  mails: [cancellationMail, scheduleCancelledMail, closedMail],
   procedures: [cancellation],
 };

@@ -140,6 +140,7 @@ export function agreementAtPrice(
 
 /** What the trip costs as it stands. The traveller has paid exactly this, net, once every refund is made. */
 export function costOf({ parcels, price }: Pick<Agreement, 'parcels' | 'price'>): number {
+  if (price.settledCents !== undefined) return price.settledCents;
   if (parcels.length === 0) return 0;
   return (
     sum(parcels.map(({ shareCents }) => shareCents)) + (price.pickupRefunded ? 0 : price.pickupShareCents)

@@ -1,7 +1,8 @@
-import { hasEnded } from '@luggage/core';
+import { addMinutes, hasEnded } from '@luggage/core';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { statement, type Given } from '../../db/statement';
 import { notFound, type Refusal } from '../../errors';
+import { KEPT_DAYS } from '../../kept-days';
 import type { Services } from '../../services';
 import {
   drafts,
@@ -123,12 +124,18 @@ export async function lockTrip(services: Services, id: string): Promise<StoredTr
   return trip;
 }
 
+function endingColumns(status: TripRow['status'], now: Date): Partial<TripRow> {
+  if (!hasEnded(status)) return { endedAt: null, purgeAt: null };
+  const purgeAt = addMinutes(now, KEPT_DAYS.labelFiles * 24 * 60);
+  return { endedAt: now, purgeAt, nextPollAt: null, remindAt: null, cancelAt: null };
+}
+
 export async function updateTrip(
   { db, clock }: Services,
   id: string,
   changes: Partial<TripRow>,
 ): Promise<void> {
-  const ending = changes.status && { endedAt: hasEnded(changes.status) ? clock.now() : null };
+  const ending = changes.status && endingColumns(changes.status, clock.now());
   await db.orm
     .update(trips)
     .set({ ...changes, ...ending })
@@ -147,6 +154,10 @@ export function endActivity(
 /** Those that are neither removed nor cancelled. */
 export function liveParcels(trip: Pick<StoredTrip, 'parcels'>): StoredParcel[] {
   return trip.parcels.filter(({ status, removed }) => !removed && status !== 'voided');
+}
+
+export function isPartlyCancelled(trip: StoredTrip): boolean {
+  return trip.parcels.some(({ status, removed }) => status === 'voided' && !removed);
 }
 
 /** The visit that the bags wait for or left with; none for a drop-off. */

@@ -61,6 +61,7 @@ export function parcelRowOf(
     labelId,
     status: labelId ? 'labeled' : null,
     lastEvent: null,
+    firstScanAt: null,
     leftBehind: false,
     late: false,
     removed: false,

@@ -27,6 +27,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { bytes, document, moment } from '../../db/columns';
+import { searchIndex, TRIP_WORDS } from '../../db/search-terms';
 import { users } from '../../users/tables';
 
 const listOf = (statuses: readonly string[]): string => statuses.map((status) => `'${status}'`).join(', ');
@@ -115,6 +116,8 @@ export interface TripPrice {
   pickupShareCents: number;
   /** The fee is still in the total, but has been given back. */
   pickupRefunded: boolean;
+  /** What a trip that staff closed costs in the end, whatever its bags did. */
+  settledCents?: number;
 }
 
 /** What a trip holds until it books itself. */
@@ -168,6 +171,8 @@ export const trips = pgTable(
     remindAt: moment(),
     handoverCheckAt: moment(),
     scheduleDueAt: moment(),
+    cancelAt: moment(),
+    purgeAt: moment(),
   },
   (table) => [
     index('trips_user').on(table.userId, table.id),
@@ -177,6 +182,9 @@ export const trips = pgTable(
     index('trips_remind').on(table.remindAt).where(isNotNull(table.remindAt)),
     index('trips_handover_check').on(table.handoverCheckAt).where(isNotNull(table.handoverCheckAt)),
     index('trips_schedule_due').on(table.scheduleDueAt).where(isNotNull(table.scheduleDueAt)),
+    searchIndex('trips_search', TRIP_WORDS),
+    index('trips_cancel').on(table.cancelAt).where(isNotNull(table.cancelAt)),
+    index('trips_purge').on(table.purgeAt).where(isNotNull(table.purgeAt)),
     uniqueIndex('trips_share_token').on(table.shareToken).where(isNotNull(table.shareToken)),
   ],
 );
@@ -216,6 +224,7 @@ export const parcels = pgTable(
     status: text().$type<ParcelStatus>(),
     labelId: uuid(),
     lastEvent: document<TrackingEvent>(),
+    firstScanAt: moment(),
     /** The others were handed over without it. */
     leftBehind: boolean().notNull().default(false),
     /** Under way, and a business day past its estimate. */
@@ -271,7 +280,7 @@ export const pickups = pgTable(
     handle: text(),
     confirmation: text(),
   },
-  (table) => [index('pickups_trip').on(table.tripId)],
+  (table) => [index('pickups_trip').on(table.tripId), index('pickups_confirmation').on(table.confirmation)],
 );
 export type PickupRow = typeof pickups.$inferSelect;
 
