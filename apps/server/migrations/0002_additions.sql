@@ -84,4 +84,9 @@ SELECT code, user_id, count(*) FROM (
 ) AS uses(code, user_id, subject_id) WHERE code IS NOT NULL GROUP BY code, user_id;
 --> statement-breakpoint
 -- A trip ends, by delivery or cancelling, when the carrier is asked for the last time.
-UPDATE trips SET ended_at = coalesce(checked_at, created_at) WHERE status IN ('delivered', 'cancelled');
+UPDATE trips SET ended_at = coalesce(checked_at, created_at) WHERE status IN ('delivered', 'cancelled');--> statement-breakpoint
+UPDATE trips SET purge_at = ended_at + interval '30 days' WHERE ended_at IS NOT NULL;
+--> statement-breakpoint
+UPDATE parcels SET first_scan_at = (
+  SELECT min(occurred_at) FROM tracking_events WHERE parcel_id = parcels.id AND kind NOT IN ('label_created', 'other')
+) WHERE status NOT IN ('labeled', 'voided');

@@ -63,7 +63,7 @@ export const parcelSchema = bagSchema.extend({
   rateCents: cents.nullable(),
   shareCents: cents.nullable().describe('Its part of the total, after discount, coverage and tax'),
   trackingNumber: z.string().nullable(),
-  labelUrl: z.string().nullable().describe('null again once voided'),
+  labelUrl: z.string().nullable().describe('null again once voided or purged'),
   lastEventAt: instant.nullable(),
   lastEvent: trackingEventSchema.nullable(),
   leftBehind: z.boolean().describe('The other bags were handed over without it'),
@@ -110,7 +110,10 @@ export const tripSchema = z.object({
   driverNote: z.string().nullable(),
   pickupConfirmation: z.string().nullable(),
   pickupMissed: z.boolean().describe('The window closed with nothing scanned'),
-  pickupOutcome: z.enum(['made', 'missed']).nullable().describe('Known once its window has closed'),
+  pickupOutcome: z
+    .enum(['made', 'missed'])
+    .nullable()
+    .describe('Known once its window has closed: made if the driver took a bag'),
   pickupCancelPending: z.boolean().describe('The carrier has yet to confirm that an earlier pickup is off'),
   dropoffLocation: dropoffLocationSchema.nullable(),
   noPrinter: z.boolean(),

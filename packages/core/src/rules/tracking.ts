@@ -19,12 +19,15 @@ export function oldestFirst(events: readonly TrackingEvent[]): TrackingEvent[] {
   );
 }
 
-/** "Label created" is not a scan, later movement clears an exception, and nothing undoes "delivered". */
+/** "Label created" is not a scan. */
+export function isScan(event: TrackingEvent): event is TrackingEvent & { kind: ParcelStatus } {
+  return event.kind !== 'label_created' && event.kind !== 'other';
+}
+
+/** Later movement clears an exception, and nothing undoes "delivered". */
 export function parcelStatusOf(events: readonly TrackingEvent[]): ParcelStatus {
-  let status: ParcelStatus = 'labeled';
-  for (const { kind } of oldestFirst(events)) {
-    if (kind === 'delivered') return kind;
-    if (kind !== 'label_created' && kind !== 'other') status = kind;
-  }
-  return status;
+  const kinds = oldestFirst(events)
+    .filter(isScan)
+    .map(({ kind }) => kind);
+  return kinds.includes('delivered') ? 'delivered' : (kinds.at(-1) ?? 'labeled');
 }

@@ -12,6 +12,7 @@ import { endOfShipDay } from '../schedules/timing';
 import { askCarrier } from '../tracking/ask-carrier';
 import { agreementOf, costOf } from '../trips/agreement';
 import { lockLegs } from '../trips/legs';
+import { cancellingMoment } from '../trips/progress';
 import {
   isPartlyCancelled,
   liveParcels,
@@ -26,7 +27,7 @@ import type { CancelCause } from './cancellation-email';
 import { recordCancellation, type Cancelling, type CancelPlan } from './record';
 import { cancelSchedule } from './scheduled';
 
-const CANNOT_BE_CANCELLED = ['already_scanned', 'cancel_refused', 'partly_cancelled'];
+const CANNOT_BE_CANCELLED = ['already_scanned', 'trip_ended', 'cancel_refused', 'partly_cancelled'];
 
 /** Returns the carrier's reason if it will never void this label. */
 async function voidLabel(
@@ -127,6 +128,7 @@ async function prepareCancellation(
   const notBooked = conflict('not_booked', 'This trip isn’t booked, so there is nothing to cancel');
   const stored = await ownedTrip(services, userId, tripId, notBooked);
   if (stored.status === 'cancelled') return null;
+  if (stored.status === 'closed') throw conflict('trip_ended', 'Our staff have already closed this trip');
   if (stored.status === 'scheduled') {
     await cancelReturnFirst(services, stored, cause);
     return cancelUnbooked(services, stored, cause);
@@ -140,6 +142,8 @@ async function prepareCancellation(
   if (trip.activity || trip.status === 'cancelled') throw new Raced();
   refuseIfScanned(trip);
   if (!answered.has(tripId)) throw carrierUnavailable();
+  // Its day was moved in its last moment.
+  if (cause === 'never_scanned' && !cancellingMoment(trip)) return null;
   await cancelReturnFirst(services, trip, cause);
   return {
     subjectId: tripId,

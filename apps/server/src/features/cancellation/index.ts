@@ -6,6 +6,7 @@ import { cancellation, cancelTrip } from './cancel';
 import { cancellationMail } from './cancellation-email';
 import { closedMail } from './closed-email';
 import { scheduleCancelledMail } from './scheduled';
+import { cancelUnusedTrips } from './unused';
 
 export const cancellationFeature: Feature = {
   endpoints: implement(cancellationRoutes, {
@@ -14,4 +15,5 @@ export const cancellationFeature: Feature = {
   }),
   mails: [cancellationMail, scheduleCancelledMail, closedMail],
   procedures: [cancellation],
+  sweeps: [cancelUnusedTrips],
 };

@@ -50,7 +50,7 @@ export async function recordCancellation(
     activity: null,
     failure: stoppedBy?.problem ?? null,
     status: tripStatusOf(live.map(({ status }) => status)),
-    ...(whole && { nextPollAt: null, remindAt: null, handoverCheckAt: null }),
+    ...(whole && { handoverCheckAt: null }),
   });
   const voided = trip.parcels.filter(({ id, status }) => status === 'voided' && plan.parcelIds.includes(id));
   if (voided.length === 0) return [];

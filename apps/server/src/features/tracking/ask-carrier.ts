@@ -1,40 +1,41 @@
 import {
   addMinutes,
-  dateIn,
-  endOfDay,
   isActiveTrip,
+  isScan,
   LIMITS,
   parcelStatusOf,
   tripStatusOf,
   type TrackingEvent,
 } from '@luggage/core';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { statement, type Given } from '../../db/statement';
 import { queueMail } from '../../mail/outbox';
 import type { Services } from '../../services';
-import { parcelsOf, updateTrip } from '../trips/queries';
+import { liveParcels, parcelsOf, updateTrip, withParcelsAndPickups, type StoredTrip } from '../trips/queries';
 import { isActive, parcels, trips, type ParcelRow, type TripRow } from '../trips/tables';
 import { eventsOf, storeEvents } from './events';
+import { followUp, isOffCourse } from './follow-up';
 import { deliveredMail, exceptionMail } from './mails';
 
-type LockedTrip = Pick<TripRow, 'id' | 'userId' | 'status' | 'activity' | 'timeZone' | 'handoverCheckAt'>;
 type Listed = { tripIds: readonly string[] };
+const SCANNED = ['status', 'lastEvent', 'firstScanAt'] as const;
+
+const hasOpenTask = sql<boolean>`exists (select from staff_flags where source_id = trips.id and resolved_at is null)`;
 
 /** In order of id, so that two overlapping batches cannot deadlock. */
-const lockTrips = statement((orm, given: Given<Listed>) => {
-  const { id, userId, status, activity, timeZone, handoverCheckAt } = trips;
-  return orm
-    .select({ id, userId, status, activity, timeZone, handoverCheckAt })
+const lockTrips = statement((orm, given: Given<Listed>) =>
+  orm
+    .select({ ...getTableColumns(trips), hasOpenTask })
     .from(trips)
-    .where(sql`${id} = any(${given('tripIds')}::uuid[])`)
-    .orderBy(id)
-    .for('no key update');
-});
+    .where(sql`${trips.id} = any(${given('tripIds')}::uuid[])`)
+    .orderBy(trips.id)
+    .for('no key update'),
+);
 
-const updateParcel = statement((orm, given: Given<Pick<ParcelRow, 'id' | 'status' | 'lastEvent'>>) =>
+const updateParcel = statement((orm, given: Given<Pick<ParcelRow, 'id' | (typeof SCANNED)[number]>>) =>
   orm
     .update(parcels)
-    .set(given.columns(parcels, ['status', 'lastEvent']))
+    .set(given.columns(parcels, SCANNED))
     .where(eq(parcels.id, given('id'))),
 );
 
@@ -46,36 +47,27 @@ const markChecked = statement((orm, given: Given<Listed & Pick<TripRow, 'checked
     .where(sql`${trips.id} = any(${given('tripIds')}::uuid[])`);
 });
 
-async function applyEvents(
-  services: Services,
-  trip: LockedTrip,
-  own: ParcelRow[],
-  withNewEvents: Set<string>,
-): Promise<void> {
-  const { db, clock } = services;
+/** Brings both the rows and `trip` up to date. */
+async function applyEvents(services: Services, trip: StoredTrip, withNewEvents: Set<string>): Promise<void> {
   const troubled: number[] = [];
-  for (const parcel of own.filter(({ id, status }) => withNewEvents.has(id) && status !== 'voided')) {
+  for (const parcel of liveParcels(trip).filter(({ id }) => withNewEvents.has(id))) {
     const events = await eventsOf(services, parcel.id);
-    const status = parcelStatusOf(events);
+    const [status, firstScan] = [parcelStatusOf(events), events.find(isScan)];
     if (status === 'exception' && parcel.status !== 'exception') troubled.push(parcel.position);
-    parcel.status = status;
-    await updateParcel(db, { id: parcel.id, status, lastEvent: events.at(-1) ?? null });
+    const firstScanAt = firstScan ? new Date(firstScan.occurredAt) : null;
+    const scanned = { id: parcel.id, status, lastEvent: events.at(-1) ?? null, firstScanAt };
+    Object.assign(parcel, scanned);
+    await updateParcel(services.db, scanned);
   }
   // Halfway through a cancellation the parcels say nothing of the trip; the cancellation sets its status.
   if (trip.activity === 'cancelling' || !isActiveTrip(trip.status)) return;
 
-  const status = tripStatusOf(own.map((parcel) => parcel.status));
-  // Bags that are handed over late may not all go either. Any that is left by the end of the day gets a notice.
-  const awaitsRest =
-    trip.status === 'labeled' && !trip.handoverCheckAt && own.some((parcel) => parcel.status === 'labeled');
-  const handoverCheckAt = awaitsRest
-    ? endOfDay(dateIn(clock.now(), trip.timeZone), trip.timeZone)
-    : undefined;
-  if (status !== trip.status) await updateTrip(services, trip.id, { status, handoverCheckAt });
+  const status = tripStatusOf(trip.parcels.map((parcel) => parcel.status));
+  if (status !== trip.status) await updateTrip(services, trip.id, { status });
+  trip.status = status;
   const about = { userId: trip.userId, subjectId: trip.id };
   if (status === 'delivered') await queueMail(services, deliveredMail, { ...about, data: null });
-  else if (troubled.length > 0 && trip.status !== 'exception')
-    await queueMail(services, exceptionMail, { ...about, data: troubled });
+  else if (troubled.length > 0) await queueMail(services, exceptionMail, { ...about, data: troubled });
 }
 
 /** Tracks these trips' live parcels and records what is new. Returns the trips whose every parcel got an answer. */
@@ -97,29 +89,29 @@ export async function askCarrier(services: Services, tripIds: readonly string[])
     }),
   );
 
-  await db.transaction(async () => {
-    const locked = await lockTrips(db, { tripIds });
-    const current = await parcelsOf(services, tripIds);
+  const tracked = await db.transaction(async () => {
+    const locked = await withParcelsAndPickups(services, await lockTrips(db, { tripIds }));
     // A label may have been replaced, or an account erased, while the carrier was being asked.
-    const stillThere = new Set(current.map(({ labelId }) => labelId));
+    const stillThere = new Set(locked.flatMap((trip) => trip.parcels.map(({ labelId }) => labelId)));
     const withNewEvents = await storeEvents(
       services,
       reported.filter(({ labelId }) => stillThere.has(labelId)),
     );
-    for (const trip of locked) {
-      await applyEvents(
-        services,
-        trip,
-        current.filter(({ tripId }) => tripId === trip.id),
-        withNewEvents,
-      );
-    }
+    for (const trip of locked) await applyEvents(services, trip, withNewEvents);
     const checkedAt = clock.now();
     await markChecked(db, {
       tripIds: [...answered],
       checkedAt,
       nextPollAt: addMinutes(checkedAt, LIMITS.trackingPollHours * 60),
     });
+    return locked;
   });
+  const unsettled = tracked.filter(
+    (trip) => trip.hasOpenTask || !answered.has(trip.id) || isOffCourse(trip, clock.now()),
+  );
+  for (const trip of unsettled)
+    await services.background.run(`Following up trip ${trip.id}`, () =>
+      followUp(services, trip, answered.has(trip.id)),
+    );
   return answered;
 }

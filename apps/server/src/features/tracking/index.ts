@@ -2,7 +2,8 @@ import { trackingRoutes } from '@luggage/core';
 import { implement } from '../../http/endpoint';
 import type { Feature } from '../feature';
 import { getTrip } from '../trips/view';
-import { deliveredMail, exceptionMail } from './mails';
+import { deliveredMail, exceptionMail, lateMail } from './mails';
+import { pickupRefundMail, unusedTripMail } from './notices';
 import { pollActiveTrips, refreshTracking, trackParcel } from './tracking';
 
 export const trackingFeature: Feature = {
@@ -25,6 +26,6 @@ export const trackingFeature: Feature = {
       return { checkFailed };
     },
   }),
-  mails: [deliveredMail, exceptionMail],
+  mails: [deliveredMail, exceptionMail, lateMail, pickupRefundMail, unusedTripMail],
   sweeps: [pollActiveTrips],
 };

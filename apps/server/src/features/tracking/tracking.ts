@@ -10,7 +10,12 @@ import { eventsOf } from './events';
 
 const findParcel = statement((orm, given: Given<{ id: string; userId: string }>) =>
   orm
-    .select({ tripId: parcels.tripId, status: parcels.status, checkedAt: trips.checkedAt })
+    .select({
+      tripId: parcels.tripId,
+      status: parcels.status,
+      lastEvent: parcels.lastEvent,
+      checkedAt: trips.checkedAt,
+    })
     .from(parcels)
     .innerJoin(trips, eq(trips.id, parcels.tripId))
     .where(and(eq(parcels.id, given('id')), eq(trips.userId, given('userId')))),
@@ -56,9 +61,11 @@ export async function trackParcel(
   const refresh = parcel && (await refreshTracking(services, userId, parcel.tripId));
   if (refresh?.asked) [parcel] = await findParcel(services.db, { id, userId });
   if (!parcel?.status) throw notFound('parcel');
+  const events = await eventsOf(services, id);
   return {
     status: parcel.status,
-    events: await eventsOf(services, id),
+    // Its last scan outlives the purge of the others.
+    events: events.length === 0 && parcel.lastEvent ? [parcel.lastEvent] : events,
     checkedAt: parcel.checkedAt?.toISOString() ?? null,
     checkFailed: refresh?.checkFailed ?? false,
   };

@@ -4,7 +4,7 @@ import type { Services } from '../../services';
 import { trips } from './tables';
 
 /** The columns that say when a sweep is next due. */
-type Alarm = 'nextPollAt' | 'remindAt' | 'handoverCheckAt' | 'scheduleDueAt';
+type Alarm = 'nextPollAt' | 'remindAt' | 'handoverCheckAt' | 'scheduleDueAt' | 'cancelAt' | 'purgeAt';
 
 const BATCH = 25;
 /** A claimed trip falls due again after this, should the carrier not answer or the process die. */

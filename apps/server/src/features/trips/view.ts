@@ -1,6 +1,8 @@
 // A trip as the API shows it.
 import {
   addMinutes,
+  dateIn,
+  isActiveTrip,
   LIMITS,
   netPaidCents,
   shipDateOf,
@@ -21,6 +23,7 @@ import { mails, type MailRow } from '../../mail/tables';
 import type { Services } from '../../services';
 import { agreementOf, bagOf, collectionOf, costOf } from './agreement';
 import { COPY_LIST } from './copies';
+import { cancellingMoment, estimateOf, isPickupMissed, isUnderWay } from './progress';
 import {
   currentPickup,
   findDraft,
@@ -48,7 +51,7 @@ const findOne = statement((orm, given: Given<Pick<TripRow, 'id' | 'userId'>>) =>
     .where(and(eq(trips.id, given('id')), eq(trips.userId, given('userId')))),
 );
 
-function toParcel(parcel: StoredParcel): Parcel {
+function toParcel(parcel: StoredParcel, trip: TripRow): Parcel {
   const { id, tripId, position, status, rateCents, shareCents, label, lastEvent } = parcel;
   return {
     ...bagOf(parcel),
@@ -63,7 +66,7 @@ function toParcel(parcel: StoredParcel): Parcel {
     lastEventAt: lastEvent?.occurredAt ?? null,
     lastEvent,
     leftBehind: parcel.leftBehind && status === 'labeled',
-    late: parcel.late,
+    late: parcel.late && isUnderWay(parcel) && isActiveTrip(trip.status),
   };
 }
 
@@ -170,7 +173,7 @@ function toTrip(services: Services, trip: StoredTrip & WithMail, entries: Ledger
   const subtotalCents = sum(shown.map(({ rateCents }) => rateCents)) + price.pickupCents;
   const coverageCents = sum(shown.map((parcel) => parcel.coverageCents));
   const pickup = currentPickup(trip);
-  const pickupMissed = pickup?.outcome === 'missed' && status === 'labeled';
+  const cancelsAt = cancellingMoment(trip);
   const [paidCents, costCents] = [netPaidCents(entries), costOf(agreementOf(trip))];
   return {
     ...toUnpaidTrip(services, trip, collectionOf(trip)),
@@ -179,12 +182,12 @@ function toTrip(services: Services, trip: StoredTrip & WithMail, entries: Ledger
     booksOn: trip.booksOn,
     paymentMethodRef: trip.schedule?.paymentMethodRef ?? null,
     pickupConfirmation: pickup?.confirmation ?? null,
-    pickupMissed,
+    pickupMissed: isPickupMissed(trip),
     pickupOutcome: pickup?.outcome ?? null,
     pickupCancelPending: trip.pickups.some(({ state }) => state === 'cancelling'),
     serviceCode: trip.serviceCode,
     serviceName: trip.serviceName,
-    estDeliveryDate: pickupMissed ? null : trip.estDeliveryDate,
+    estDeliveryDate: estimateOf(trip, services.clock.now()),
     dueBy: trip.dueBy,
     subtotalCents,
     pickupCents: price.pickupCents,
@@ -201,8 +204,9 @@ function toTrip(services: Services, trip: StoredTrip & WithMail, entries: Ledger
     labelMail: toLabelMail(trip, services.clock.now()),
     copyTo: trip.copyTo,
     shareUrl: shareUrlOf(services, trip),
+    cancelsOn: cancelsAt && dateIn(cancelsAt, trip.timeZone),
     checkedAt: trip.checkedAt?.toISOString() ?? null,
-    parcels: shown.map(toParcel),
+    parcels: shown.map((parcel) => toParcel(parcel, trip)),
   };
 }
 
