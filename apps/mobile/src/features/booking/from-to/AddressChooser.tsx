@@ -12,7 +12,7 @@ import type { Focusable } from '../../../kit/reveal';
 import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
 import { TextLink } from '../../../kit/TextLink';
-import { color } from '../../../kit/tokens';
+import { color, space } from '../../../kit/tokens';
 import { AddressChoice } from '../../../components/AddressChoice';
 import { AddressSheet } from '../../../components/AddressSheet';
 
@@ -52,12 +52,26 @@ export function AddressChooser(props: Props): ReactElement {
     onPress: () => navigation.navigate('AddressForm', { pickFor: end, zip: chosen ? undefined : zip }),
     testID: `${end}-add`,
   };
+  const addLabel = `Add an address to ship ${end}`;
+  const browse = (chosen ? addresses : others).length > shown.length && (
+    <TextLink
+      label={chosen ? 'Change' : zip ? 'Use a saved address' : `See all ${addresses.length}`}
+      spokenLabel={chosen && `Change the ${title} address`}
+      color={color.text}
+      onPress={() => setBrowsing(true)}
+      testID={`${end}-change`}
+    />
+  );
   return (
     <Stack gap="none" testID={`${end}-chooser`}>
       <FieldFrame ref={ref} error={error} testID={end}>
-        <Stack row spread>
+        <Stack row spread wrap gap="none">
           <Text variant="overline">{title}</Text>
-          {action}
+          <Stack row wrap gap="none" style={{ columnGap: space.lg, flexShrink: 1 }}>
+            {action}
+            {chosen && <TextLink {...adding} label="Add" spokenLabel={addLabel} color={color.text} />}
+            {chosen && browse}
+          </Stack>
         </Stack>
         {shown.length === 0 ? (
           <MenuGroup>
@@ -77,18 +91,12 @@ export function AddressChooser(props: Props): ReactElement {
           </Stack>
         )}
       </FieldFrame>
-      <Stack row spread wrap gap="none">
-        {shown.length > 0 && <TextLink {...adding} spokenLabel={`Add an address to ship ${end}`} />}
-        {(chosen ? addresses : others).length > shown.length && (
-          <TextLink
-            label={chosen ? 'Change' : zip ? 'Use a saved address' : `See all ${addresses.length}`}
-            spokenLabel={chosen && `Change the ${title} address`}
-            color={color.text}
-            onPress={() => setBrowsing(true)}
-            testID={`${end}-change`}
-          />
-        )}
-      </Stack>
+      {!chosen && (
+        <Stack row spread wrap gap="none">
+          {shown.length > 0 && <TextLink {...adding} spokenLabel={addLabel} />}
+          {browse}
+        </Stack>
+      )}
       {browsing && (
         <AddressSheet
           title={`Ship ${end}`}

@@ -5,6 +5,7 @@ import type { Loadable } from '../../../data/loadable';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
 import type { Focusable } from '../../../kit/reveal';
 import { SwitchRow } from '../../../kit/SwitchRow';
+import { ScrollIntoView } from '../ScrollIntoView';
 import { HeadsHomeField } from './HeadsHomeField';
 
 interface Props {
@@ -31,7 +32,11 @@ export function ComingBack(field: Props): ReactElement {
         }}
         testID="coming-back"
       />
-      {roundTrip && <HeadsHomeField {...field} from={deadline} opensAtOnce={justAsked} />}
+      {roundTrip && (
+        <ScrollIntoView when={justAsked}>
+          <HeadsHomeField {...field} from={deadline} opensAtOnce={justAsked} />
+        </ScrollIntoView>
+      )}
     </>
   );
 }

@@ -12,16 +12,23 @@ import { space } from '../../../kit/tokens';
 export function StartOver(): ReactElement | null {
   const dispatch = useAppDispatch();
   const begun = useAppSelector(({ draft }) => draft.bags.length > 0);
+  const scheduled = useAppSelector(({ draft }) => draft.scheduledTripId !== null);
   const [asking, setAsking] = useState(false);
   if (!begun) return null;
   return (
     <Stack row spread wrap gap="none" style={{ marginVertical: -space.sm }}>
-      <Text variant="note">Your unfinished trip is saved.</Text>
+      <Text variant="note">
+        {scheduled ? 'You are changing a scheduled trip.' : 'Your unfinished trip is saved.'}
+      </Text>
       <TextLink icon={RotateCcw} label="Start over" onPress={() => setAsking(true)} testID="start-over" />
       <Dialog
         visible={asking}
         title="Start over?"
-        message="This clears the bags, dates and choices of this trip. Your saved addresses stay."
+        message={
+          scheduled
+            ? 'This begins a new trip. Your scheduled trip stays as it was.'
+            : 'This clears the bags, dates and choices of this trip. Your saved addresses stay.'
+        }
         confirmLabel="Start over"
         cancelLabel="Keep this trip"
         destructive

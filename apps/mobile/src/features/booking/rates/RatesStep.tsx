@@ -33,7 +33,7 @@ function finalPriceText({ parcels, pickupCents, coverageCents, taxCents }: Quote
   );
   const listed = extras.join(', ').replace(/, (\w+)$/, ' and $1');
   const explained = parcels.length > 1 && listed ? `Each total adds ${listed} to the bags’ prices. ` : '';
-  return `${explained}Totals are final: nothing is billed later.`;
+  return `${explained}Totals are final: nothing is added later.`;
 }
 
 function summaryOf({ chosen, rates }: LegRates): string {

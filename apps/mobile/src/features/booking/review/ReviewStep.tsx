@@ -32,7 +32,7 @@ const SCHEDULING = { idle: IDLE, sending: 'Scheduling your trip', checking: 'Che
 const ROOMY_HEIGHT = 700;
 
 /** The button names an amount only when a tap would agree to it. */
-function buttonLabel(checkout: Checkout): string | undefined {
+function buttonLabel(checkout: Checkout, roomy: boolean): string | undefined {
   const { payment, repricing, codeUnchecked, scheduling, charges, totalCents } = checkout;
   const [outbound, back] = charges;
   if (payment.phase !== 'idle') return scheduling ? 'Scheduling' : 'Paying';
@@ -40,7 +40,8 @@ function buttonLabel(checkout: Checkout): string | undefined {
   if (codeUnchecked) return 'Check your code again';
   if (scheduling && back) return `Schedule both ways · ${formatCents(totalCents)}`;
   if (scheduling) return `Schedule · ${formatCents(totalCents)} ${whenCharged(outbound)}`;
-  return back?.booksOn ? `Pay ${formatCents(outbound.totalCents)} and schedule the return` : undefined;
+  if (!back?.booksOn) return undefined;
+  return `Pay ${formatCents(outbound.totalCents)} ${roomy ? 'and schedule the return' : 'today'}`;
 }
 
 export function ReviewStep(): ReactElement {
@@ -79,7 +80,7 @@ export function ReviewStep(): ReactElement {
     <>
       <PayButton
         cents={checkout.totalCents}
-        label={buttonLabel(checkout)}
+        label={buttonLabel(checkout, roomy)}
         busy={paying || repricing}
         refusal={payment.refusal}
         onPress={onAgree}

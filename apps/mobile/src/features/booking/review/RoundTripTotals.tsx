@@ -5,8 +5,10 @@ import { AmountLine } from '../../../kit/AmountLine';
 import { Card } from '../../../kit/Card';
 import { Stack } from '../../../kit/Stack';
 import { Text } from '../../../kit/Text';
-import { color } from '../../../kit/tokens';
+import { color, space } from '../../../kit/tokens';
 import { type LegCharge, whenCharged } from './charges';
+
+const APART = { columnGap: space.md };
 
 /** Each leg's total and the day it is charged, and their sum. */
 export function RoundTripTotals({ charges }: { charges: LegCharge[] }): ReactElement {
@@ -15,13 +17,13 @@ export function RoundTripTotals({ charges }: { charges: LegCharge[] }): ReactEle
     <Card style={{ backgroundColor: color.fill, borderColor: color.fill }}>
       {charges.map((charge) => (
         <Stack key={charge.leg} gap="none" testID={`charge-${charge.leg}`}>
-          <Stack row spread wrap gap="none">
+          <Stack row spread wrap gap="none" style={APART}>
             <Text variant="action">{LEG_NAMES[charge.leg]}</Text>
             <Text variant="action" testID={`total-${charge.leg}`}>
               {formatCents(charge.totalCents)}
             </Text>
           </Stack>
-          <Stack row spread wrap gap="none">
+          <Stack row spread wrap gap="none" style={APART}>
             <Text variant="note">{`Arrives ${formatDay(charge.quote.estDeliveryDate)}`}</Text>
             <Text variant="note">{`Charged ${whenCharged(charge)}`}</Text>
           </Stack>

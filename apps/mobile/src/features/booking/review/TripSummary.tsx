@@ -1,7 +1,7 @@
 import {
   counted,
   formatDay,
-  formatDelivery,
+  formatDue,
   formatStreet,
   formatTown,
   formatWindow,
@@ -90,7 +90,7 @@ export function TripSummary({ charge: { leg, quote } }: { charge: LegCharge }): 
       <EditableFact
         step="Rates"
         icon={CalendarCheck}
-        title={`Arrives ${formatDelivery(quote.estDeliveryDate, quote.dueBy)}`}
+        title={`Arrives ${formatDue(quote.estDeliveryDate, quote.dueBy)}`}
         notes={[quote.serviceName]}
       >
         {deadline && <TimingNote service={quote} deadline={deadline} />}
