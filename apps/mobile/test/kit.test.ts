@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { fireEventAsync, renderAsync } from '@testing-library/react-native/pure';
 import { createElement } from 'react';
 import { isDisabled, isIos } from './support/app';
-import { setConnected } from './support/device';
+import { readFile, setConnected } from './support/device';
 
 globalThis.IS_REACT_ACT_ENVIRONMENT = true;
 
@@ -13,6 +13,14 @@ test('a second watcher of the network, such as a map, leaves the first one liste
   watchNetwork(() => {})();
   setConnected(false);
   expect(first).toHaveBeenLastCalledWith(false);
+});
+
+test('a saved label moves to a new folder', async () => {
+  const { labelShelf } = jest.requireActual('../src/device/label-shelf');
+  for (const name of ['1.pdf', '2.pdf']) await labelShelf.put(`old/${name}`, Buffer.from(name));
+  for (const name of ['1.pdf', '2.pdf']) await labelShelf.move(`old/${name}`, `new/${name}`);
+  expect((await labelShelf.keys()).sort()).toEqual(['new/1.pdf', 'new/2.pdf']);
+  expect(String(readFile(await labelShelf.find('new/1.pdf')))).toBe('1.pdf');
 });
 
 if (isIos)

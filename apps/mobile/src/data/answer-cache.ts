@@ -12,11 +12,12 @@ import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 import { addressListApi, selectAddresses } from './addresses';
 import { bagsApi } from './bags';
-import { selectTripsById, tripsKnown } from './known-trips';
+import { selectKnownTrips, selectTripsById, tripsKnown } from './known-trips';
+import { labelFilesOf } from './label-files';
 import { type AppState, store } from './store';
 import { selectTimeline, trackingApi } from './tracking';
 import { firstPageKnown, selectFirstPage } from './trips';
-import { STORAGE_VERSION, upgradeAnswers } from './upgrade';
+import { STORAGE_VERSION, upgradeAnswers, upgradeLabels } from './upgrade';
 
 // A record of its own: it is large, and the account's record is rewritten on every keystroke.
 const KEY = 'saved-answers';
@@ -103,7 +104,11 @@ const ALLOW_LIST = {
   ),
 };
 
-const recordSchema = z.object({ userId: z.string(), answers: z.record(z.string(), z.unknown()) });
+const recordSchema = z.object({
+  version: z.int(),
+  userId: z.string(),
+  answers: z.record(z.string(), z.unknown()),
+});
 
 function selectAnswers(state: AppState): Record<string, unknown> {
   return Object.fromEntries(Object.entries(ALLOW_LIST).map(([name, { select }]) => [name, select(state)]));
@@ -129,8 +134,13 @@ function writeRecord(userId: string | undefined, answers: Record<string, unknown
 /** Puts the user's stored answers into the cache, and from then on stores each change to them. */
 export async function restoreAnswers(): Promise<void> {
   const record = await readRecord();
-  if (record && record.userId === store.getState().user?.id)
+  if (record && record.userId === store.getState().user?.id) {
     for (const [name, { restore }] of Object.entries(ALLOW_LIST)) restore(record.answers[name]);
+    // A label that cannot be moved is downloaded again.
+    await upgradeLabels(() => selectKnownTrips(store.getState()).flatMap(labelFilesOf), record.version).catch(
+      () => undefined,
+    );
+  }
 
   let written = { userId: record?.userId, answers: selectAnswers(store.getState()) };
   store.subscribe(() => {

@@ -1,5 +1,6 @@
 import type { Address, Parcel, Product, Trip, User } from '@luggage/core';
 import type deviceV1 from '../../test/fixtures/device-v1.generated.json';
+import { labelShelf } from '../device/label-shelf';
 import type { Draft } from './draft-schema';
 
 // The only file that knows what an earlier release stored on the device. Each step only moves and adds
@@ -118,7 +119,20 @@ export function upgradeAccount(account: Stored, version: number): Stored {
 /** The record of saved answers, in today's shape. Version 1 did not name its version. */
 export function upgradeAnswers(stored: unknown): Stored {
   const { version, userId, saved } = record(stored);
-  return version === undefined ? { userId, answers: answersFromV1(record(saved)) } : record(stored);
+  return version === undefined
+    ? { version: 1, userId, answers: answersFromV1(record(saved)) }
+    : record(stored);
+}
+
+/** Moves saved label files to their places of today. Version 1 kept all of a trip's in one folder. */
+export async function upgradeLabels(
+  files: () => { tripId: string; name: string; key: string }[],
+  version: number,
+): Promise<void> {
+  if (version !== 1) return;
+  const saved = await labelShelf.keys();
+  for (const { tripId, name, key } of files())
+    if (saved.includes(`${tripId}/${name}`)) await labelShelf.move(`${tripId}/${name}`, key);
 }
 
 /** The unsent support message, in today's shape. In version 1 it had no topic. */

@@ -5,6 +5,7 @@ export interface LabelShelf {
   keys: () => Promise<string[]>;
   find: (key: string) => Promise<string | undefined>;
   put: (key: string, bytes: Uint8Array) => Promise<void>;
+  move: (from: string, to: string) => Promise<void>;
   remove: (key: string) => Promise<void>;
 }
 
@@ -14,6 +15,10 @@ const fileAt = (key: string): File => new File(root(), ...key.split('/'));
 
 // The library's calls are synchronous, and these turn what they throw into rejections.
 const promised = <Result>(work: () => Result): Promise<Result> => new Promise((resolve) => resolve(work()));
+
+function removeIfEmpty(folder: Directory): void {
+  if (folder.list().length === 0) folder.delete();
+}
 
 export const labelShelf: LabelShelf = {
   keys: () =>
@@ -31,11 +36,17 @@ export const labelShelf: LabelShelf = {
       partial.write(bytes);
       partial.moveSync(fileAt(key), { overwrite: true });
     }),
+  move: (from, to) =>
+    promised(() => {
+      fileAt(to).parentDirectory.create({ intermediates: true, idempotent: true });
+      fileAt(from).moveSync(fileAt(to), { overwrite: true });
+      removeIfEmpty(fileAt(from).parentDirectory);
+    }),
   remove: (key) =>
     promised(() => {
       const file = fileAt(key);
       if (!file.exists) return;
       file.delete();
-      if (file.parentDirectory.list().length === 0) file.parentDirectory.delete();
+      removeIfEmpty(file.parentDirectory);
     }),
 };

@@ -36,6 +36,10 @@ async function withFiles<Result>(
   }
 }
 
+function read(key: string): Promise<Uint8Array | undefined> {
+  return withFiles((files) => files.get(key) as IDBRequest<Uint8Array | undefined>);
+}
+
 function urlFor(key: string, bytes: Uint8Array): string {
   const type = key.endsWith('.pdf') ? 'application/pdf' : 'image/png';
   const url = urls.get(key) ?? URL.createObjectURL(new Blob([bytes.slice()], { type }));
@@ -50,12 +54,17 @@ export const labelShelf: LabelShelf = {
     return [...new Set([...(stored ?? []), ...urls.keys()])];
   },
   async find(key) {
-    const bytes = await withFiles((files) => files.get(key) as IDBRequest<Uint8Array | undefined>);
+    const bytes = await read(key);
     return bytes ? urlFor(key, bytes) : urls.get(key);
   },
   async put(key, bytes) {
     const stored = await withFiles((files) => files.put(bytes, key));
     if (!stored) urlFor(key, bytes);
+  },
+  async move(from, to) {
+    const bytes = await read(from);
+    if (bytes) await labelShelf.put(to, bytes);
+    await labelShelf.remove(from);
   },
   async remove(key) {
     await withFiles((files) => files.delete(key));
