@@ -118,5 +118,7 @@ export const problemSchema = z.object({
   code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  tripId: id.optional().describe('The trip that stands in the way'),
+  needsSupport: z.boolean().optional().describe('Only support can settle that trip'),
 });
 export type Problem = z.infer<typeof problemSchema>;
