@@ -1,6 +1,6 @@
 import { buy, newStaff, stuckRefund } from '../apps/server/test/admin/set-up';
 import { expect, resume, test } from './support/fixtures';
-import { checkView } from './support/views';
+import { checkSizes, checkView } from './support/views';
 
 async function openAdmin(page, staff) {
   await resume(page, staff);
@@ -104,4 +104,41 @@ test('staff retry one stuck refund, and take over another', async ({ page, serve
     `${silent.trip.reference}Marked resolved by Priya Raman`,
   );
   await checkView(page, 'admin-activity');
+});
+
+test('staff read a message about a lost bag, open its trip, and close it with a refund', async ({
+  page,
+  server,
+}) => {
+  const caller = await server.traveller();
+  const trip = await caller.book();
+  const [{ id: parcelId, trackingNumber }] = trip.parcels;
+  await server.sandbox.call('addScan', { body: { trackingNumber, kind: 'exception' } });
+  await caller.call('trackTrip', { params: { id: trip.id } });
+  const message = 'My skis have not moved for a week.';
+  await caller.call('contactSupport', { body: { subject: 'Lost?', message, tripId: trip.id, parcelId } });
+
+  await openAdmin(page, await newStaff(server));
+  await page.getByRole('radio', { name: /Needs attention/ }).click();
+  const task = page.getByTestId('admin-task').filter({ hasText: message });
+  await expect(task).toContainText(trackingNumber);
+  await checkView(page, 'admin-message');
+  await task.getByTestId('admin-task-show').click();
+  const card = page.getByTestId('admin-trip');
+  await expect(card).toContainText(/\(617\) 555-0142\s+24 Beacon Street/);
+  await expect(card.getByTestId('admin-bag').first()).toContainText(/Needs attention[^]*Label created/i);
+  await checkSizes(page, 'admin-trip');
+
+  await card.getByTestId('admin-trip-close').click();
+  await page.getByTestId('admin-close-reason').fill('The carrier lost bag 1');
+  await page.getByTestId('admin-close-refund').fill('9,000');
+  await page.getByRole('button', { name: 'Close and refund $9,000.00' }).click();
+  await expect(page.getByText(/^Only .* remains paid/)).toBeVisible();
+  await checkView(page, 'admin-close');
+  await page.getByTestId('admin-close-refund').fill('$40');
+  await page.getByRole('button', { name: 'Close and refund $40.00' }).click();
+  await expect(card).toContainText(/Closed by Priya Raman.*The carrier lost bag 1/);
+  expect((await server.ledger()).payments.at(-1).refundedCents).toBe(4_000);
+  await card.getByTestId('admin-trip-history').scrollIntoViewIfNeeded();
+  await checkView(page, 'admin-closed');
 });

@@ -24,6 +24,7 @@ const adminApi = api.injectEndpoints({
       queryFn: request('cancelTripAsStaff'),
       invalidatesTags: ['Admin', 'Trips'],
     }),
+    closeTrip: build.mutation({ queryFn: request('closeTrip'), invalidatesTags: ['Admin', 'Trips'] }),
     retryFlag: build.mutation({ queryFn: request('retryFlag'), invalidatesTags: ['Admin'] }),
     stopFlag: build.mutation({ queryFn: request('stopFlag'), invalidatesTags: ['Admin'] }),
     resolveFlag: build.mutation({ queryFn: request('resolveFlag'), invalidatesTags: ['Admin'] }),
@@ -39,6 +40,7 @@ export const useMarkShipped = mutationHook(adminApi.useMarkShippedMutation);
 export const useRequestBalance = mutationHook(adminApi.useRequestBalanceMutation);
 export const useResendAsStaff = mutationHook(adminApi.useResendLabelsAsStaffMutation);
 export const useCancelAsStaff = mutationHook(adminApi.useCancelTripAsStaffMutation);
+export const useCloseTrip = mutationHook(adminApi.useCloseTripMutation);
 export const useRetryTask = mutationHook(adminApi.useRetryFlagMutation);
 export const useStopTask = mutationHook(adminApi.useStopFlagMutation);
 export const useResolveTask = mutationHook(adminApi.useResolveFlagMutation);

@@ -3,7 +3,7 @@ import { NOTHING_LIVE, watchBooks } from '../support/books';
 import { schedule } from '../support/plans';
 import { useServer } from '../support/server';
 import { boxes } from '../support/travellers';
-import { newStaff } from './set-up';
+import { newStaff, runJobs } from './set-up';
 
 const server = useServer();
 let staff;
@@ -65,4 +65,36 @@ test('a scheduled trip shows as unpaid, has no labels to resend, and can be canc
   expect((await act('resendLabelsAsStaff', trip)).body.code).toBe('not_booked');
   expect((await act('cancelTripAsStaff', trip)).body).toMatchObject({ status: 'cancelled', refund: null });
   expect(await deedsOn(trip)).toEqual(['cancel by Priya Raman']);
+});
+
+test('closing refunds once, never more than remains paid, and lets the account be deleted', async () => {
+  const books = await watchBooks(server);
+  const { traveller, trip } = await scannedTrip('exception');
+  const close = (refundCents, key) =>
+    act('closeTrip', trip, { body: { reason: 'Dana’s bag is lost', refundCents }, key });
+  expect((await close(trip.totalCents + 1, 'first')).body.fields.refundCents).toMatch(
+    /^Only .* remains paid/,
+  );
+
+  const answers = await Promise.all([close(2_500, 'first'), close(2_500, 'first')]);
+  expect(answers.map(({ body }) => body.status)).toEqual(['closed', 'closed']);
+  expect((await close(2_500, 'second')).body.code).toBe('trip_ended');
+  expect((await books()).keptCents).toBe(trip.totalCents - 2_500);
+  expect((await cardOf(trip)).history).toMatchObject([{ action: 'close', reason: 'Dana’s bag is lost' }]);
+  expect((await staff.call('listFlags')).items.map(({ reference }) => reference)).not.toContain(
+    trip.reference,
+  );
+  await expect
+    .poll(async () => (await server.mailsTo(traveller.email)).map(({ text }) => text).join())
+    .toMatch(/Reason: Dana’s bag is lost\s+Refund: \$25\.00/);
+
+  const { runSql } = server.services.db;
+  expect((await runSql('select next_poll_at from trips where id = $1', [trip.id])).rows).toEqual([
+    { next_poll_at: null },
+  ]);
+  await traveller.call('deleteAccount', { body: { confirm: 'DELETE' } });
+  await runJobs(server);
+  await expect
+    .poll(async () => JSON.stringify(await staff.call('listStaffActivity')))
+    .not.toContain('Dana’s bag');
 });

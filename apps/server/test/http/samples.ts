@@ -154,6 +154,7 @@ export async function wellEquipped(server) {
     getTripScans: trip,
     resendLabelsAsStaff: trip,
     cancelTripAsStaff: trip,
+    closeTrip: { ...trip, body: { reason: 'The bag is lost', refundCents: 100 } },
     markShipped: { ...about(order), body: { trackingNumber: '1Z999' } },
     requestBalance: about(order),
     listFlags: page,

@@ -11,6 +11,7 @@ import {
   pageOf,
   pageQuery,
   plainDate,
+  requiredText,
 } from './fields';
 import { paymentNotice } from './payment-methods';
 import type { RouteGroup } from './route';
@@ -36,7 +37,7 @@ const staffActionSchema = z.object({
   action: z.enum(['ship', 'request_balance', 'resend', 'cancel', 'close', ...taskAction.options]),
   by: person,
   at: instant,
-  reason: z.string().nullable().describe('Of the task that was acted on'),
+  reason: z.string().nullable().describe('Of the task that was acted on, or why a trip was closed'),
 });
 export type StaffAction = z.infer<typeof staffActionSchema>;
 
@@ -89,6 +90,12 @@ export const shipmentBody = z.object({
       .regex(/^[A-Z\d]{0,40}$/, 'Enter the number alone: up to 40 letters and digits'),
   ),
 });
+
+export const closureBody = z.object({
+  reason: requiredText(500, 'Say why the trip is being closed').describe('The traveller is told it'),
+  refundCents: cents.describe('From 0 up to what remains paid'),
+});
+export type ClosureInput = z.output<typeof closureBody>;
 
 const supportMessageSchema = z.object({
   subject: z.string().nullable(),
@@ -152,6 +159,14 @@ export const adminRoutes = {
     ...act,
     path: '/admin/trips/:id/cancel',
     summary: 'Cancel and refund a trip that is scheduled, or of which no bag has been scanned',
+    response: staffTripSchema,
+  },
+  closeTrip: {
+    ...act,
+    path: '/admin/trips/:id/close',
+    summary: 'End a stuck trip, with a reason and a refund. Its tracking stops',
+    keyed: true,
+    body: closureBody,
     response: staffTripSchema,
   },
   listFlags: {

@@ -5,7 +5,7 @@ import { Rule } from '../../kit/Rule';
 import { Stack } from '../../kit/Stack';
 import { type Chip, StateChip } from '../../kit/StateChip';
 import { Text } from '../../kit/Text';
-import { actionLine, personLine } from './status-text';
+import { historyLine, personLine } from './status-text';
 
 interface Props {
   title: string;
@@ -35,7 +35,7 @@ export function StaffCard({ title, chip, about, testID, children }: Props): Reac
         <>
           <Rule />
           <Text variant="small" testID={`${testID}-history`}>
-            {about.history.map(actionLine).join('\n')}
+            {about.history.map(historyLine).join('\n')}
           </Text>
         </>
       )}

@@ -2,8 +2,9 @@ import { formatCents, type Trip } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { ActionDialog } from '../../components/ActionDialog';
 import { useCancelAsStaff, useResendAsStaff } from '../../data/admin';
+import { CloseTripSheet } from './CloseTripSheet';
 
-export type TripAction = 'resend' | 'cancel';
+export type TripAction = 'resend' | 'cancel' | 'close';
 
 interface Props {
   trip: Trip;
@@ -27,6 +28,7 @@ export function TripActionDialog({ trip, action, onClose }: Props): ReactElement
   const resend = useResendAsStaff();
   const cancel = useCancelAsStaff();
   const request = { params: { id: trip.id }, body: {} };
+  if (action === 'close') return <CloseTripSheet trip={trip} onClose={onClose} />;
   return action === 'resend' ? (
     <ActionDialog
       title={`Resend the labels of ${trip.reference}?`}

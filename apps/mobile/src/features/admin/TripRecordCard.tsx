@@ -32,6 +32,12 @@ const ACTIONS: { action: TripAction; label: string; offered: (trip: Trip) => boo
     label: 'Cancel trip',
     offered: ({ status }) => status === 'scheduled' || status === 'labeled',
   },
+  {
+    action: 'close',
+    label: 'Close trip',
+    // While nothing is scanned, cancelling is better, since it voids the labels.
+    offered: ({ status, failure }) => isActiveTrip(status) && (status !== 'labeled' || failure !== null),
+  },
 ];
 
 function summaryLine(trip: Trip): string {

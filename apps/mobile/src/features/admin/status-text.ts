@@ -40,3 +40,9 @@ export function personLine(person: Person): string {
 export function actionLine({ action, by, at }: StaffAction): string {
   return `${DEEDS[action]} by ${by?.name ?? 'a deleted account'}, ${formatMoment(at)}`;
 }
+
+export function historyLine(entry: StaffAction): string {
+  return entry.action === 'close' && entry.reason
+    ? `${actionLine(entry)}: ${entry.reason}`
+    : actionLine(entry);
+}

@@ -1,11 +1,11 @@
 import type { Page, StaffAction, StaffActivity } from '@luggage/core';
-import { desc, eq, inArray, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
 import { newId } from '../../ids';
 import type { Services } from '../../services';
 import { staffTasks } from '../../staff-queue/tables';
 import { peopleOf, referencesOf } from './names';
-import { staffActions, type StaffActionRow } from './tables';
+import { closures, staffActions, type StaffActionRow } from './tables';
 
 /** Call inside the transaction of the action itself. */
 export async function recordAction(
@@ -21,9 +21,13 @@ async function newestActions(
   limit?: number,
 ): Promise<{ row: StaffActionRow; shown: StaffAction }[]> {
   const query = services.db.orm
-    .select({ row: staffActions, reason: staffTasks.reason })
+    .select({
+      row: staffActions,
+      reason: sql<string | null>`coalesce(${staffTasks.reason}, ${closures.reason})`,
+    })
     .from(staffActions)
     .leftJoin(staffTasks, eq(staffTasks.id, staffActions.taskId))
+    .leftJoin(closures, and(eq(closures.tripId, staffActions.subjectId), eq(staffActions.action, 'close')))
     .where(where)
     .orderBy(desc(staffActions.id));
   const found = await (limit ? query.limit(limit) : query);

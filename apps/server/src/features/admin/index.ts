@@ -6,7 +6,7 @@ import { listStaffActivity } from './history';
 import { actOnOrder } from './order-actions';
 import { listRecords } from './records';
 import { actOnTask, listStaffTasks } from './tasks';
-import { cancelTripAsStaff, getTripScans, resendLabelsAsStaff } from './trip-actions';
+import { cancelTripAsStaff, closeTripAsStaff, getTripScans, resendLabelsAsStaff } from './trip-actions';
 
 export const adminFeature: Feature = {
   endpoints: implement(adminRoutes, {
@@ -18,6 +18,8 @@ export const adminFeature: Feature = {
     getTripScans: (services, { params }) => getTripScans(services, params.id),
     resendLabelsAsStaff: (services, { user, params }) => resendLabelsAsStaff(services, user.id, params.id),
     cancelTripAsStaff: (services, { user, params }) => cancelTripAsStaff(services, user.id, params.id),
+    closeTrip: (services, { user, params, idempotencyKey, body }) =>
+      closeTripAsStaff(services, user.id, params.id, idempotencyKey, body),
     listFlags: (services, { query }) => listStaffTasks(services, query.cursor),
     retryFlag: (services, { user, params }) => acknowledged(actOnTask(services, user.id, params.id, 'retry')),
     stopFlag: (services, { user, params }) => acknowledged(actOnTask(services, user.id, params.id, 'stop')),

@@ -1,14 +1,18 @@
-import type { RouteOutput, Routes, Trip } from '@luggage/core';
+import type { ClosureInput, RouteOutput, Routes, Trip } from '@luggage/core';
 import { eq } from 'drizzle-orm';
+import { tryReversals } from '../../checkout/reversals';
 import { notFound, Refusal } from '../../errors';
+import { answerOnce } from '../../http/repeats';
 import type { Services } from '../../services';
 import { cancelTrip } from '../cancellation/cancel';
+import { closeTrip } from '../cancellation/close';
 import { resendLabels } from '../labels/resend';
 import { eventsOf } from '../tracking/events';
 import { trips } from '../trips/tables';
 import { findTrips } from '../trips/view';
 import { recordAction } from './history';
 import { forStaff } from './records';
+import { closures } from './tables';
 
 async function anyonesTrip(services: Services, id: string): Promise<Trip> {
   const [trip] = await findTrips(services, eq(trips.id, id));
@@ -51,5 +55,24 @@ export async function cancelTripAsStaff(services: Services, staffId: string, tri
     throw error;
   }
   await record();
+  return anyonesTrip(services, tripId);
+}
+
+/** One transaction decides it, so it needs no attempt. A repeat of its key does nothing, and another key is refused. */
+export async function closeTripAsStaff(
+  services: Services,
+  staffId: string,
+  tripId: string,
+  key: string,
+  input: ClosureInput,
+): Promise<Trip> {
+  let queued: string[] = [];
+  await answerOnce(services, { userId: staffId, key, asked: ['close-trip', tripId, input] }, async () => {
+    queued = await closeTrip(services, tripId, input);
+    await services.db.orm.insert(closures).values({ tripId, reason: input.reason });
+    await recordAction(services, { staffId, action: 'close', subjectKind: 'trip', subjectId: tripId });
+    return null;
+  });
+  await tryReversals(services, queued);
   return anyonesTrip(services, tripId);
 }
