@@ -1,3 +1,8 @@
+CREATE TABLE "closures" (
+	"trip_id" uuid PRIMARY KEY NOT NULL,
+	"reason" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "known_networks" (
 	"user_id" uuid NOT NULL,
 	"network_hash" text NOT NULL,
@@ -53,6 +58,7 @@ ALTER TABLE "trips" ADD COLUMN "cancel_at" timestamp with time zone;--> statemen
 ALTER TABLE "trips" ADD COLUMN "purge_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "parcels" ADD COLUMN "first_scan_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "parcels" ADD COLUMN "late" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "closures" ADD CONSTRAINT "closures_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "known_networks" ADD CONSTRAINT "known_networks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "copies" ADD CONSTRAINT "copies_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "known_networks_age" ON "known_networks" USING btree ("seen_at");--> statement-breakpoint
