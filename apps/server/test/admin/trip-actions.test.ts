@@ -70,11 +70,12 @@ test('a scheduled trip shows as unpaid, has no labels to resend, and can be canc
 test('closing refunds once, never more than remains paid, and lets the account be deleted', async () => {
   const books = await watchBooks(server);
   const { traveller, trip } = await scannedTrip('exception');
+  const task = (await staff.call('listFlags')).items.find(({ reference }) => reference === trip.reference);
+  expect(task).toMatchObject({ kind: 'exception', actions: [] });
+  expect((await act('resolveFlag', task)).body.code).toBe('cannot_resolve');
   const close = (refundCents, key) =>
     act('closeTrip', trip, { body: { reason: 'Dana’s bag is lost', refundCents }, key });
-  expect((await close(trip.totalCents + 1, 'first')).body.fields.refundCents).toMatch(
-    /^Only .* remains paid/,
-  );
+  expect((await close(trip.totalCents + 1, 'first')).body.fields.refundCents).toMatch(/what remains paid/);
 
   const answers = await Promise.all([close(2_500, 'first'), close(2_500, 'first')]);
   expect(answers.map(({ body }) => body.status)).toEqual(['closed', 'closed']);

@@ -9,7 +9,7 @@ import { TextLink } from '../../kit/TextLink';
 import { color, space } from '../../kit/tokens';
 import { TASK_BUTTONS } from './task-questions';
 import { StaffCard } from './StaffCard';
-import { subjectTitle } from './status-text';
+import { subjectTitle, taskChip } from './status-text';
 
 interface Props {
   task: StaffTask;
@@ -22,14 +22,7 @@ export function TaskCard({ task, onAct, onShow }: Props): ReactElement {
   const { reference, message } = task;
   const title = subjectTitle(task);
   return (
-    <StaffCard
-      title={title}
-      chip={
-        task.retrying ? { label: 'Still retrying', tone: 'waiting' } : { label: 'Needs you', tone: 'trouble' }
-      }
-      about={task}
-      testID="admin-task"
-    >
+    <StaffCard title={title} chip={taskChip(task)} about={task} testID="admin-task">
       {message && (
         <Stack gap="xs" style={styles.message} testID="admin-task-message">
           {message.subject && (

@@ -32,12 +32,7 @@ const ACTIONS: { action: TripAction; label: string; offered: (trip: Trip) => boo
     label: 'Cancel trip',
     offered: ({ status }) => status === 'scheduled' || status === 'labeled',
   },
-  {
-    action: 'close',
-    label: 'Close trip',
-    // While nothing is scanned, cancelling is better, since it voids the labels.
-    offered: ({ status, failure }) => isActiveTrip(status) && (status !== 'labeled' || failure !== null),
-  },
+  { action: 'close', label: 'Close trip', offered: ({ status }) => isActiveTrip(status) },
 ];
 
 function summaryLine(trip: Trip): string {

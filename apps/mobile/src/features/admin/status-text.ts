@@ -13,6 +13,20 @@ export const STAFF_ORDER_CHIPS: Record<OrderStatus, Chip> = {
   refunded: { label: 'Refunded', tone: 'finished' },
 };
 
+const TASK_LABELS: Partial<Record<string, string>> = {
+  exception: 'Exception',
+  late: 'Late',
+  left_behind: 'Left behind',
+  never_scanned: 'Never scanned',
+  no_tracking: 'No tracking',
+};
+
+export function taskChip({ kind, retrying }: StaffTask): Chip {
+  if (retrying) return { label: 'Still retrying', tone: 'waiting' };
+  if (kind === 'support') return { label: 'Message', tone: 'moving' };
+  return { label: TASK_LABELS[kind] ?? 'Needs you', tone: 'trouble' };
+}
+
 const DEEDS: Record<StaffAction['action'], string> = {
   ship: 'Marked shipped',
   request_balance: 'Balance requested',

@@ -88,7 +88,9 @@ export function ChangeAddressSheet({ order, onClose }: { order: Order; onClose: 
       }
     >
       {!price.data && <FailureNotice failure={refusal} />}
-      {order.shipTo && <Text muted>{`${order.reference} now goes to ${formatAddress(order.shipTo)}.`}</Text>}
+      {order.shipTo && (
+        <Text muted>{`${order.reference} is addressed to ${formatAddress(order.shipTo)}.`}</Text>
+      )}
       <Loaded query={addresses} what="your addresses">
         {() => <OrderShipTo addresses={others} chosen={chosen} onChoose={choose} disabled={busy} />}
       </Loaded>

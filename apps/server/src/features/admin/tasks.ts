@@ -7,7 +7,7 @@ import { conflict, notFound } from '../../errors';
 import type { QueueName } from '../../jobs/jobs';
 import type { Services } from '../../services';
 import { closeStaffTask } from '../../staff-queue/tasks';
-import { staffTasks, type StaffTaskRow } from '../../staff-queue/tables';
+import { staffTasks, TROUBLE_KINDS, type StaffTaskRow } from '../../staff-queue/tables';
 import { mails } from '../../mail/tables';
 import { messagesOf } from '../support/support';
 import { historiesOf, recordAction } from './history';
@@ -33,6 +33,8 @@ async function standingsOf(
 
   return ({ kind, sourceId }) => {
     const retrying = retried.has(sourceId);
+    // A stuck trip stays in the queue until its bags move on or it ends.
+    if (TROUBLE_KINDS.some((trouble) => trouble === kind)) return { retrying, actions: [] };
     // Retries are stopped before a reversal is done by hand, so that the two can never both refund.
     if (kind === 'reversal') return { retrying, actions: ['retry', retrying ? 'stop' : 'resolve'] };
     // A running attempt is repeated every few seconds, and would raise its task again.
@@ -108,7 +110,7 @@ const REMEDIES: Record<
 const NOT_NOW: Record<TaskAction, string> = {
   retry: 'There is nothing here for you to retry',
   stop: 'There are no retries here that can be stopped',
-  resolve: 'This is still being retried automatically, so it can’t be marked resolved',
+  resolve: 'This is still being retried, or its trip is still stuck, so it can’t be marked resolved',
 };
 
 export function actOnTask(
