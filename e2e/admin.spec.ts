@@ -138,7 +138,7 @@ test('staff read a message about a lost bag, open its trip, and close it with a 
   await page.getByTestId('admin-close-refund').fill('$40');
   await page.getByRole('button', { name: 'Close and refund $40.00' }).click();
   await expect(card).toContainText(/Closed by Priya Raman.*The carrier lost bag 1/);
-  expect((await server.ledger()).payments.at(-1).refundedCents).toBe(4_000);
+  expect((await server.ledger()).payments.at(-1).refundedCents).toBe(4_000 + trip.pickupCents);
   await card.getByTestId('admin-trip-history').scrollIntoViewIfNeeded();
   await checkView(page, 'admin-closed');
 });

@@ -80,7 +80,8 @@ test('closing refunds once, never more than remains paid, and lets the account b
   const answers = await Promise.all([close(2_500, 'first'), close(2_500, 'first')]);
   expect(answers.map(({ body }) => body.status)).toEqual(['closed', 'closed']);
   expect((await close(2_500, 'second')).body.code).toBe('trip_ended');
-  expect((await books()).keptCents).toBe(trip.totalCents - 2_500);
+  // The bag was scanned before its pickup day, so that fee comes back too.
+  expect((await books()).keptCents).toBe(trip.totalCents - 2_500 - trip.pickupCents);
   expect((await cardOf(trip)).history).toMatchObject([{ action: 'close', reason: 'Dana’s bag is lost' }]);
   expect((await staff.call('listFlags')).items.map(({ reference }) => reference)).not.toContain(
     trip.reference,

@@ -77,6 +77,11 @@ export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
         onSubmitEditing={undefined}
         testID="admin-close-refund"
       />
+      {trip.pickupCents > 0 && trip.pickupOutcome !== 'made' && (
+        <Text variant="note">
+          If the pickup never happened, any fee still paid for it is refunded as well.
+        </Text>
+      )}
     </Sheet>
   );
 }

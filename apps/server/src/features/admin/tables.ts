@@ -16,7 +16,7 @@ export const staffActions = pgTable(
     taskId: uuid('flag_id'),
     at: moment().notNull(),
   },
-  (table) => [index('staff_actions_subject').on(table.subjectId)],
+  (table) => [index('staff_actions_subject').on(table.subjectId), index('staff_actions_age').on(table.at)],
 );
 export type StaffActionRow = typeof staffActions.$inferSelect;
 

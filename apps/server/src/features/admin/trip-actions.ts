@@ -1,4 +1,4 @@
-import type { ClosureInput, RouteOutput, Routes, Trip } from '@luggage/core';
+import { isActiveTrip, type ClosureInput, type RouteOutput, type Routes, type Trip } from '@luggage/core';
 import { eq } from 'drizzle-orm';
 import { tryReversals } from '../../checkout/reversals';
 import { notFound, Refusal } from '../../errors';
@@ -7,6 +7,7 @@ import type { Services } from '../../services';
 import { cancelTrip } from '../cancellation/cancel';
 import { closeTrip } from '../cancellation/close';
 import { resendLabels } from '../labels/resend';
+import { askCarrier } from '../tracking/ask-carrier';
 import { eventsOf } from '../tracking/events';
 import { trips } from '../trips/tables';
 import { findTrips } from '../trips/view';
@@ -66,6 +67,8 @@ export async function closeTripAsStaff(
   key: string,
   input: ClosureInput,
 ): Promise<Trip> {
+  // Stored tracking can be two hours old, and the label of a bag that has left since must not be voided.
+  if (isActiveTrip((await anyonesTrip(services, tripId)).status)) await askCarrier(services, [tripId]);
   let queued: string[] = [];
   await answerOnce(services, { userId: staffId, key, asked: ['close-trip', tripId, input] }, async () => {
     queued = await closeTrip(services, tripId, input);
