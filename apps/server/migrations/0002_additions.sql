@@ -67,6 +67,7 @@ CREATE UNIQUE INDEX "copies_stop_token" ON "copies" USING btree ("stop_token");-
 CREATE INDEX "kept_answers_age" ON "kept_answers" USING btree ("kept_at");--> statement-breakpoint
 CREATE INDEX "ended_sign_ins_age" ON "ended_sign_ins" USING btree ("ended_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "mailed_codes_asker" ON "mailed_codes" USING btree ("user_id","purpose","asked_from");--> statement-breakpoint
+CREATE INDEX "staff_actions_age" ON "staff_actions" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "users_name_search" ON "users" USING gin (array_remove(regexp_split_to_array(lower(regexp_replace(normalize(coalesce(name, ''), NFD), '[\u0300-\u036f\u0027\u2019.]', '', 'g')), '[\s,-]+'), '')) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "users_email_search" ON "users" USING gin (string_to_array(regexp_replace(substr(email, 1), '(...)', '\1 ', 'g') || ' ' || regexp_replace(substr(email, 2), '(...)', '\1 ', 'g') || ' ' || regexp_replace(substr(email, 3), '(...)', '\1 ', 'g'), ' ')) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "staff_flags_resolved" ON "staff_flags" USING btree ("resolved_at") WHERE "staff_flags"."resolved_at" is not null;--> statement-breakpoint
