@@ -1,5 +1,5 @@
 // Installs the package outside the checkout, from its tarball and from a git URL, and books a trip with each.
-// With the tarball it also goes live on adapters of its own, which needs PostgreSQL.
+// With the tarball it also goes live on adapters of its own, which needs PostgreSQL. `--tarball` stops there.
 import assert from 'node:assert/strict';
 import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -89,4 +89,4 @@ const fromTarball = install(join(packed, `${manifest.name}-${manifest.version}.t
 rmSync(packed, { recursive: true });
 await checkServing(fromTarball);
 checkOwnAdapters(fromTarball);
-await checkServing(install(`git+${pathToFileURL(checkout).href}`));
+if (!process.argv.includes('--tarball')) await checkServing(install(`git+${pathToFileURL(checkout).href}`));

@@ -18,6 +18,10 @@ function ensureChromium() {
   process.exit(1);
 }
 
+/** These open no database, so the `api` suite's run of them is enough. */
+const WITHOUT_DATABASE =
+  '**/{http/web,labels/{mailer,printing,typeface},providers/{calendar,installed,locations,tariff}}.test.ts';
+
 let postgresUrl = process.env.TEST_DATABASE_URL;
 
 const SUITES = {
@@ -25,7 +29,10 @@ const SUITES = {
 
   async postgres() {
     if (!postgresUrl && findPostgres()) postgresUrl = (await startPostgres({ fsync: false })).url;
-    if (postgresUrl) return run('npx vitest run apps/server', { env: { TEST_DATABASE_URL: postgresUrl } });
+    if (postgresUrl)
+      return run(`npx vitest run apps/server --exclude "${WITHOUT_DATABASE}"`, {
+        env: { TEST_DATABASE_URL: postgresUrl },
+      });
     console.log('Skipped: PostgreSQL was not found. Install it, or set PG_BIN or TEST_DATABASE_URL.');
     if (process.env.CI) process.exit(1);
   },
