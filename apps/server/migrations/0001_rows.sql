@@ -269,7 +269,7 @@ SELECT coalesce(reversals.id, trip.id), trip.id,
   CASE WHEN pickup_missed THEN 'missed' WHEN miss_check_at IS NULL AND status <> 'cancelled' THEN 'made' END,
   (collection ->> 'pickupDate')::date, collection ->> 'readyTime', collection ->> 'closeTime', collection ->> 'pickupSpot',
   collection ->> 'driverNote', pickup_handle, pickup_confirmation,
-  ARRAY(SELECT id FROM parcels WHERE trip_id = trip.id ORDER BY position)
+  ARRAY(SELECT id FROM parcels WHERE trip_id = trip.id AND parcels.status <> 'voided' ORDER BY position)
 FROM v1.trips trip LEFT JOIN reversals ON subject_id = trip.id AND undo ->> 'handle' = pickup_handle
 WHERE status <> 'quoted' AND collection ->> 'collection' = 'pickup';
 --> statement-breakpoint
@@ -280,6 +280,21 @@ FROM (SELECT trip_id, bool_and(status = 'labeled') AS unscanned FROM parcels WHE
 WHERE trip_id = trips.id AND trips.status = 'exception';
 --> statement-breakpoint
 UPDATE pickups SET outcome = 'missed' FROM trips WHERE trips.id = trip_id AND outcome = 'made' AND trips.status = 'labeled';
+--> statement-breakpoint
+-- A cancellation that stopped halfway never took its voided bags off the pickup. A new database has no job table yet.
+DO $$ BEGIN IF to_regclass('pgboss.job') IS NOT NULL THEN
+  WITH queued AS (
+    INSERT INTO reversals (id, user_id, subject_kind, subject_id, undo)
+    SELECT gen_random_uuid(), user_id, 'trip', trips.id, json_build_object('kind', 'pickup_bags', 'handle', pickups.handle,
+      'contents', json_build_object('spot', spot, 'note', note, 'labelReferences', ARRAY(
+        SELECT labels.reference FROM labels WHERE parcel_id = ANY (parcel_ids) ORDER BY parcel_id)))
+    FROM pickups JOIN trips ON trips.id = trip_id
+    WHERE state = 'booked' AND outcome IS NULL AND activity IS NULL
+      AND EXISTS (SELECT FROM parcels WHERE trip_id = trips.id AND parcels.status = 'voided')
+    RETURNING id)
+  INSERT INTO pgboss.job (id, name, data, retry_limit, retry_delay, expire_in, policy)
+  SELECT id, 'reverse', '{}', 1000000000, 1, '6 seconds', 'standard' FROM queued;
+END IF; END $$;
 --> statement-breakpoint
 -- Drop-offs, and bags that were left behind earlier, are now looked at too.
 UPDATE trips SET handover_check_at = (ship_date + time '22:00') AT TIME ZONE time_zone

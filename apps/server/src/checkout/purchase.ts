@@ -6,9 +6,9 @@ import type { Label, Pickup } from '../ports/carrier';
 import type { Services } from '../services';
 import type { SubjectKind } from '../staff-queue/tables';
 import { recordCharge } from './ledger';
-import { failureOf, referenceFor, settle, type Attempt, type Procedure } from './procedure';
+import { failureOf, isOverdue, referenceFor, settle, type Attempt, type Procedure } from './procedure';
 import { isReversing, queueReversals, tryReversals } from './reversals';
-import { advance, callerFor, StepFailed, undosOf, type PurchasePlan } from './steps';
+import { advance, callerFor, hasReached, StepFailed, undosOf, type PurchasePlan } from './steps';
 import { attempts } from './tables';
 
 export type { PurchasePlan };
@@ -40,19 +40,25 @@ export interface Purchase<Detail> {
   afterSuccess?(services: Services, detail: Detail): Promise<void>;
   /** Says where a failure leaves the traveller. By default, they can pay again. */
   afterFailure?(detail: Detail): string;
+  /** When its ship day ends. A run that is resumed after that is undone, unless the capture may have been sent. */
+  lapsesAt?(detail: Detail): Date | null;
 }
 
 const NOT_PAID = 'The payment didn’t go through';
 
 /** Each call gives its first answer when repeated, so a resumed run needs no results stored. */
-async function buy(
+async function buy<Detail>(
   services: Services,
-  attempt: Attempt<PurchasePlan<unknown>>,
-  subjectKind: SubjectKind,
+  attempt: Attempt<PurchasePlan<Detail>>,
+  purchase: Purchase<Detail>,
 ): Promise<Bought & { processorId: string | null }> {
   const { carrier, payments: processor } = services;
   const { plan } = attempt;
-  const callEach = callerFor(services, attempt, subjectKind);
+  const callEach = callerFor(services, attempt, purchase.subjectKind);
+
+  const lapsesAt = isOverdue(services, attempt) && purchase.lapsesAt?.(plan.detail);
+  if (lapsesAt && lapsesAt <= services.clock.now() && !hasReached(attempt, 'capture'))
+    throw new StepFailed('collection_unavailable', 'The ship day passed before we could finish.', null);
 
   const [hold] = await callEach(
     plan.charge ? [{ ...plan.charge.request, customerId: attempt.userId }] : [],
@@ -149,7 +155,7 @@ export function purchaseProcedure<Detail>(purchase: Purchase<Detail>): Procedure
     name,
     subjectKind,
     run: (services, attempt) =>
-      buy(services, attempt, subjectKind).then(
+      buy(services, attempt, purchase).then(
         (bought) => succeed(services, attempt, bought),
         (error: unknown) => {
           if (error instanceof StepFailed) return abandon(services, attempt, error);

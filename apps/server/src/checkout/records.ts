@@ -92,3 +92,16 @@ export async function runningStep({ db }: Services, subject: string): Promise<Pa
     .where(and(eq(subjectId, subject), eq(status, 'running')));
   return running?.step ?? null;
 }
+
+export async function hasSucceeded(
+  { db }: Services,
+  wanted: Pick<AttemptRow, 'userId' | 'subjectId' | 'procedure'>,
+): Promise<boolean> {
+  const matching = and(
+    eq(attempts.userId, wanted.userId),
+    eq(subjectId, wanted.subjectId),
+    eq(procedure, wanted.procedure),
+    eq(status, 'succeeded'),
+  );
+  return (await db.orm.$count(attempts, matching)) > 0;
+}

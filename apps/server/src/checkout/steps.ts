@@ -45,7 +45,7 @@ const moveStep = statement((orm, given: Given<{ id: string; from: PaymentStep; t
     .returning({ id: attempts.id }),
 );
 
-function hasReached(attempt: AnyAttempt, step: PaymentStep): boolean {
+export function hasReached(attempt: AnyAttempt, step: PaymentStep): boolean {
   return paymentStep.options.indexOf(attempt.step) >= paymentStep.options.indexOf(step);
 }
 

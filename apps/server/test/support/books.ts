@@ -1,13 +1,19 @@
-import { sum } from '@luggage/core';
+import { netPaidCents, sum } from '@luggage/core';
 
-/** Reads what the providers' ledgers have gained since now, summed up. Our own trip rows play no part. */
-export async function watchBooks(server) {
+/** Reads what the providers' ledgers have gained since now. */
+export async function watchLedger(server) {
   const before = await server.ledger();
-  return async () => {
-    const ledger = await server.ledger();
-    const [payments, labels, pickups] = ['payments', 'labels', 'pickups'].map((book) =>
-      ledger[book].slice(before[book].length),
+  return async () =>
+    Object.fromEntries(
+      Object.entries(await server.ledger()).map(([book, lines]) => [book, lines.slice(before[book].length)]),
     );
+}
+
+/** The same, summed up. Our own trip rows play no part. */
+export async function watchBooks(server) {
+  const gained = await watchLedger(server);
+  return async () => {
+    const { payments, labels, pickups } = await gained();
     const captured = payments.filter(({ state }) => state === 'captured');
     return {
       captures: captured.length,
@@ -35,3 +41,70 @@ export const skipMinutes = (server, minutes: number) =>
 
 export const subjectsOf = async (server, traveller) =>
   (await server.mailsTo(traveller.email)).map((mail) => mail.subject);
+
+export const liveBags = (trip) => trip.parcels.filter(({ status }) => status !== 'voided');
+
+/** What a traveller should have paid, net, for a trip as the API shows it. */
+export function priceOf(trip): number {
+  if (['quoted', 'scheduled', 'cancelled'].includes(trip.status)) return 0;
+  const sharesOf = (parcels) => sum(parcels.map(({ shareCents }) => shareCents));
+  const pickupShare = trip.totalCents - sharesOf(trip.parcels);
+  return sharesOf(liveBags(trip)) + (trip.collection === 'pickup' ? pickupShare : 0);
+}
+
+/** Every way in which the providers' ledger disagrees with these trips and orders, which must be all that it holds. */
+export function discrepancies({ payments, labels, pickups }, trips, orders = []): string[] {
+  const found = [];
+  function compare(what, actual, wanted) {
+    if (String(actual) !== String(wanted)) found.push(`${what}: [${actual}], and should be [${wanted}]`);
+  }
+  const numbersOf = (items) => items.flatMap(({ trackingNumber }) => trackingNumber ?? []).sort();
+  const inState = (wanted) => payments.filter(({ state }) => state === wanted);
+  const prices = new Map([
+    ...trips.map((trip) => [trip, priceOf(trip)]),
+    ...orders.map((order) => [order, ['cancelled', 'refunded'].includes(order.status) ? 0 : order.paidCents]),
+  ]);
+
+  const keptCents = sum(
+    inState('captured').map(({ amountCents, refundedCents }) => amountCents - refundedCents),
+  );
+  compare('The processor keeps', keptCents, sum([...prices.values()]));
+  compare('Open holds', inState('authorized').length, 0);
+  compare(
+    'Live labels',
+    numbersOf(labels.filter(({ voided }) => !voided)),
+    numbersOf(trips.flatMap(liveBags)),
+  );
+  for (const [{ reference, activity, payments, refund }, cents] of prices) {
+    compare(`${reference} shows as paid`, netPaidCents(payments), cents);
+    if (activity || refund?.state === 'pending')
+      found.push(`${reference} is still ${activity ?? 'being refunded'}`);
+  }
+
+  const spare = new Set(pickups.filter(({ cancelled }) => !cancelled));
+  for (const trip of trips.filter(({ status }) => !['quoted', 'scheduled', 'cancelled'].includes(status))) {
+    const bags = liveBags(trip);
+    compare(`Labels of ${trip.reference}`, numbersOf(bags).length, bags.length);
+    const onVisit = (visit) =>
+      numbersOf(labels.filter(({ reference }) => visit.labelReferences.includes(reference)));
+    const gone = numbersOf(bags.filter(({ status }) => status !== 'labeled'));
+    const visit = [...spare].find(({ confirmation }) => confirmation === trip.pickupConfirmation);
+    spare.delete(visit);
+    // A visit that took some of the bags stays on the carrier's books.
+    for (const made of spare) if (onVisit(made).some((number) => gone.includes(number))) spare.delete(made);
+    if (trip.collection !== 'pickup' || trip.pickupOutcome) continue;
+    const waiting = (numbers) => numbers.filter((number) => !gone.includes(number));
+    compare(`The pickup of ${trip.reference} is on`, visit?.date, trip.pickupDate);
+    compare(
+      `The pickup of ${trip.reference} holds`,
+      visit && waiting(onVisit(visit)),
+      waiting(numbersOf(bags)),
+    );
+  }
+  compare(
+    'Stray pickups',
+    [...spare].map(({ date }) => date),
+    [],
+  );
+  return found;
+}

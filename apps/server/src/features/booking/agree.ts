@@ -4,6 +4,7 @@ import { Raced, runAttempt, type AttemptAnswer, type Opening } from '../../check
 import { checkExpectedTotal } from '../../checkout/charge';
 import type { Procedure } from '../../checkout/procedure';
 import { purchaseProcedure } from '../../checkout/purchase';
+import { hasSucceeded } from '../../checkout/records';
 import { conflict, invalid } from '../../errors';
 import { newReference } from '../../ids';
 import type { Services } from '../../services';
@@ -16,8 +17,9 @@ import { agreementAtPrice, costOf } from '../trips/agreement';
 import { freeDraft } from '../trips/draft-store';
 import { refuseEarlyReturn } from '../trips/legs';
 import { findDraft, ownedTrip, updateTrip } from '../trips/queries';
+import { automaticBooking } from './automatic';
 import { claimOffers } from './claim';
-import { bookingPlanOf, type AgreedTrip, type BookingPlan, type BookingTerms } from './plan';
+import { bookingLapsesAt, bookingPlanOf, type AgreedTrip, type BookingPlan, type BookingTerms } from './plan';
 import { recordBooking } from './record';
 import { advanceSchedule } from './watch';
 
@@ -26,6 +28,7 @@ function agreeing(name: string): Procedure<BookingPlan> {
     name,
     subjectKind: 'trip',
     succeed: recordBooking,
+    lapsesAt: bookingLapsesAt,
 
     async afterSuccess(services, { returnLeg }) {
       if (returnLeg?.atOnce) await advanceSchedule(services, returnLeg.id);
@@ -94,6 +97,12 @@ async function refuseUnlessDone(
   if (status !== 'scheduled' && procedure === scheduling)
     throw conflict('already_booked', 'This trip is already booked');
   if (status === 'scheduled' && (procedure === booking || failure)) throw quoteExpired();
+  // What the traveller quoted just now is not what was booked, so a yes would mislead them.
+  if (await hasSucceeded(services, { userId: user.id, subjectId: tripId, procedure: automaticBooking.name }))
+    throw conflict(
+      'already_booked',
+      'This trip has been booked as it was scheduled. You can still change it',
+    );
   return null;
 }
 

@@ -16,7 +16,7 @@ import { checkLegOrder } from '../trips/legs';
 import { lockTrip, updateTrip, type StoredTrip } from '../trips/queries';
 import type { Schedule } from '../trips/tables';
 import { claimScheduled } from './claim';
-import { bookingPlanOf, type BookingTerms } from './plan';
+import { bookingLapsesAt, bookingPlanOf, type BookingTerms } from './plan';
 import { recordBooking } from './record';
 
 /** Acts under the trip's lock, unless anything has happened to it since it was read. */
@@ -44,6 +44,7 @@ export const automaticBooking = purchaseProcedure<BookingTerms>({
   name: 'book-scheduled-trip',
   subjectKind: 'trip',
   succeed: recordBooking,
+  lapsesAt: bookingLapsesAt,
   afterFailure: () => 'The trip is not booked.',
 
   async fail(services, { subjectId }, reason, unanswered) {

@@ -1,8 +1,9 @@
-import type { CopyInput } from '@luggage/core';
+import { shipDateOf, type CopyInput } from '@luggage/core';
 import { chargeOf } from '../../checkout/charge';
 import { NO_SHIPPING, type PurchasePlan } from '../../checkout/steps';
 import { pickupRequestsOf } from '../collection/pickups';
 import { labelRequestsOf } from '../labels/requests';
+import { endOfShipDay } from '../schedules/timing';
 import { costOf, type Agreement } from '../trips/agreement';
 
 export interface AgreedTrip {
@@ -45,4 +46,8 @@ export function bookingPlanOf(attemptId: string, detail: BookingTerms): BookingP
     pickupUpdates: [],
     detail,
   };
+}
+
+export function bookingLapsesAt({ trip: { agreement } }: BookingTerms): Date {
+  return endOfShipDay({ shipDate: shipDateOf(agreement.collection), timeZone: agreement.timeZone });
 }

@@ -11,7 +11,7 @@ import { rememberPickupHabits } from '../addresses/addresses';
 import { collectionChangedMail } from '../collection/mails';
 import { collectionAlarms, giveUpPickup, updatePickup } from '../collection/pickups';
 import { planMail } from '../schedules/mails';
-import { scheduleColumns } from '../schedules/timing';
+import { endOfShipDay, scheduleColumns } from '../schedules/timing';
 import { trackingEvents } from '../tracking/tables';
 import { agreementOf, costOf, pricedParcelOf, type Agreement } from '../trips/agreement';
 import { refundExcess, subjectOf } from '../trips/money';
@@ -197,6 +197,8 @@ function changeProcedure(name: string): Procedure<ChangePlan> {
     succeed,
     fail: endActivity,
     afterFailure: ({ standing }) => standing,
+    lapsesAt: ({ after: { collection, timeZone }, moved, booksOn }) =>
+      moved && !booksOn ? endOfShipDay({ shipDate: shipDateOf(collection), timeZone }) : null,
   });
 }
 
