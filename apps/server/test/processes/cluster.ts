@@ -7,7 +7,7 @@ import { createStorage } from '../support/databases';
 import { spawnServer } from '../support/process';
 import { TODAY } from '../support/travellers';
 
-export const ALWAYS = 1_000_000;
+export { ALWAYS } from '../support/faults';
 
 /** Built servers, started together on one empty database. The controls speak to the first. */
 export async function startCluster({ size = 1, env = () => ({}) } = {} as never) {
@@ -41,7 +41,7 @@ export async function startCluster({ size = 1, env = () => ({}) } = {} as never)
 }
 
 /** On a busy machine any of these calls may outlast its first answer. */
-async function past202(send) {
+export async function past202(send) {
   const answer = await send();
   return answer.status === 202 ? past202(send) : answer;
 }

@@ -1,9 +1,10 @@
 import { describe, test } from 'vitest';
 import { startMailServer } from '../labels/mail-server';
 import { captured, newShopper, WEEKENDER } from '../shop/shoppers';
-import { oneBooking, watchBooks } from '../support/books';
+import { discrepancies, oneBooking, watchBooks } from '../support/books';
 import { POSTGRES_URL } from '../support/databases';
-import { PASSWORD, TODAY } from '../support/travellers';
+import { agreement, confirmed, schedule } from '../support/plans';
+import { BOX, DROPOFF, PASSWORD, TODAY } from '../support/travellers';
 import { ALWAYS, CANCELLED_MAIL, LABELS_MAIL, newTrip, startCluster, unanswered } from './cluster';
 
 // Most of each test is a wait for a lease to run out, so they run together, each with its own server.
@@ -66,6 +67,101 @@ describe.concurrent('a server that stops', { timeout: 120_000 }, () => {
       expect(await undoing.subjects()).toEqual([]);
     },
   );
+
+  test.for(['fail', 'lose_reply'])(
+    'kill -9 in every step of an automatic booking, a round trip and a change (%s): each is charged once',
+    async (mode, { expect, onTestFinished }) => {
+      const cluster = await startCluster();
+      onTestFinished(cluster.stop);
+      const traveller = await cluster.traveller();
+      const stall = (call, parcel?) => cluster.fault({ call, parcel, mode, times: ALWAYS });
+      const reaches = (id, state) => expect.poll(() => traveller.trip(id)).toMatchObject(state);
+      const parcels = [BOX, BOX];
+      const [voiding, ...changes] = await Promise.all(
+        Array.from({ length: 5 }, async () => {
+          const trip = await traveller.book({ parcels });
+          const body = { parcels: [{ id: trip.parcels[0].id }, { id: trip.parcels[1].id, weightLb: 48 }] };
+          return confirmed(trip.id, body, await traveller.call('previewChange', { params: trip, body }));
+        }),
+      );
+      const requests = [['changeTrip', voiding]];
+      await stall('voidLabel');
+      await traveller.call('changeTrip', voiding);
+
+      // All three book on one morning. Their own bags and collections decide which stalled call each stops at.
+      const due = { pickupDate: '2027-03-24', shipDate: '2027-03-24' };
+      const scheduled = {
+        capture: await schedule(traveller, { ...DROPOFF, ...due, parcels: [BOX] }),
+        pickup: await schedule(traveller, { ...due, parcels: [BOX] }),
+        labels: await schedule(traveller, { ...due, parcels }),
+      };
+      await cluster.setClock('2027-03-10T10:59:00Z');
+      const steps = {
+        capture: [['capture']],
+        pickup: [['schedulePickup'], ['updatePickup']],
+        labels: [['buyLabel', 2]],
+        authorize: [['authorize']],
+      };
+      for (const [at, [paymentStep, calls]] of Object.entries(steps).entries()) {
+        for (const call of calls) await stall(...call);
+        const legs = { out: { parcels }, back: { parcels, pickupDate: '2027-03-19' } };
+        const roundTrip = { ...(await agreement(traveller, legs)), key: paymentStep };
+        requests.push(['payForTrip', roundTrip], ['changeTrip', changes[at]]);
+        unanswered(traveller.try('changeTrip', changes[at]));
+        await reaches(changes[at].params.id, { activity: 'changing' });
+        unanswered(traveller.try('payForTrip', roundTrip));
+        await reaches(roundTrip.params.id, { paymentStep });
+        if (paymentStep !== 'labels') continue;
+        unanswered(cluster.setClock('2027-03-10T11:00:00Z'));
+        for (const [paymentStep, { id }] of Object.entries(scheduled)) await reaches(id, { paymentStep });
+      }
+
+      // Setting the clock back keeps a slow restart inside the two minutes after which a payment is given up.
+      unanswered(cluster.setClock(TODAY));
+      await reaches(voiding.params.id, { asOf: expect.stringMatching(/^2027-03-09/) });
+      await cluster.servers[0].stop('SIGKILL');
+      await cluster.startAgain();
+      await cluster.sandbox.call('clearFaults');
+
+      const trips = async () => (await cluster.as(traveller).call('listTrips')).items;
+      const charges = async () =>
+        (await trips()).flatMap(({ payments }) => payments.map(({ reason }) => reason)).sort();
+      await expect.poll(charges).toEqual([...Array(5 + 3 + 8).fill('booking'), ...Array(5).fill('change')]);
+      for (const request of requests) await cluster.as(traveller).call(...request);
+      await expect
+        .poll(
+          async () => (
+            await cluster.setClock('2027-03-10T12:00:00Z'),
+            discrepancies(await cluster.ledger(), await trips())
+          ),
+        )
+        .toEqual([]);
+      expect((await cluster.ledger()).payments).toHaveLength(21);
+    },
+  );
+
+  test('a booking that is cut off by kill -9 until its ship day has gone is undone, and the trip cancelled', async ({
+    expect,
+    onTestFinished,
+  }) => {
+    const cluster = await startCluster();
+    onTestFinished(cluster.stop);
+    const [traveller, books] = [await cluster.traveller(), await watchBooks(cluster)];
+    const { id } = await schedule(traveller, { ...DROPOFF, shipDate: '2027-03-24' });
+    const read = () => cluster.as(traveller).call('getTrip', { params: { id } });
+    await cluster.fault({ call: 'buyLabel', mode: 'delay', parcel: 2, ms: 600_000, times: 1 });
+    unanswered(cluster.setClock('2027-03-10T14:00:00Z'));
+    await expect.poll(books).toMatchObject({ holds: 1, liveLabels: 2 });
+    unanswered(cluster.setClock('2027-03-25T14:00:00Z'));
+    await expect.poll(read).toMatchObject({ asOf: expect.stringMatching(/^2027-03-25/) });
+
+    await cluster.servers[0].stop('SIGKILL');
+    await cluster.startAgain();
+    await expect.poll(read).toMatchObject({ activity: null });
+    await cluster.setClock('2027-03-25T15:00:00Z');
+    expect((await read()).status).toBe('cancelled');
+    await expect.poll(books).toMatchObject({ captures: 0, holds: 0 });
+  });
 
   test('kill -9 after paying, with the mail server down, loses nothing', async ({
     expect,

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { sum } from '@luggage/core';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { NOTHING_LIVE, oneBooking, watchBooks } from '../support/books';
+import { NOTHING_LIVE, oneBooking, watchBooks, watchTrips } from '../support/books';
 import { POSTGRES_URL } from '../support/databases';
-import { BOSTON, boxes } from '../support/travellers';
-import { ALWAYS, CANCELLED_MAIL, LABELS_MAIL, newTrip, quotedTrip, startCluster } from './cluster';
+import { agreement, BOOKING_MORNING, confirmed, schedule } from '../support/plans';
+import { BOSTON, BOX, boxes, PICKUP, TODAY } from '../support/travellers';
+import { ALWAYS, CANCELLED_MAIL, LABELS_MAIL, newTrip, past202, quotedTrip, startCluster } from './cluster';
 
 // The embedded database takes one process, so there the same races run inside that one.
 let cluster;
@@ -165,7 +166,7 @@ test.each([1, 2, 3])(
 
     expect((await answer).body.code).toBe(bag === 1 ? 'cancel_refused' : 'partly_cancelled');
     const voided = bag === 1 ? [] : trip.parcels.filter(({ position }) => position !== bag);
- const refunded = sum(voided.map(({ shareCents }) => shareCents));
+    const refunded = sum(voided.map(({ shareCents }) => shareCents));
     await expect.poll(trip.books).toEqual(oneBooking(trip.total - refunded, 3 - voided.length));
     expect((await trip.read()).activity).toBeNull();
   },
@@ -179,4 +180,88 @@ test('ten labels are bought side by side: the rest exist while the first has no 
   await cluster.sandbox.call('clearFaults');
   await answer;
   await expect.poll(trip.books).toEqual(oneBooking(trip.total, 10));
+});
+
+const send = (traveller, turn, name, input) => past202(() => cluster.as(traveller, turn).try(name, input));
+
+async function previewed(traveller, trip, body) {
+  return confirmed(trip.id, body, await traveller.call('previewChange', { params: trip, body }));
+}
+const oneMoreBag = (traveller, trip) =>
+  previewed(traveller, trip, { parcels: [...trip.parcels.map(({ id }) => ({ id })), BOX] });
+
+test('changes racing each other and a cancel leave the trip paid for as it stands', async () => {
+  const traveller = await cluster.traveller();
+  const astray = await watchTrips(cluster, traveller);
+  for (const headStart of HEAD_STARTS) {
+    const trip = await traveller.book({ parcels: boxes(2) });
+    const more = await oneMoreBag(traveller, trip);
+    const fewer = await previewed(traveller, trip, { parcels: [{ id: trip.parcels[0].id }] });
+    const [[first, repeat, other], cancel] = await race(
+      headStart,
+      () => together(3, (turn) => send(traveller, turn, 'changeTrip', [more, more, fewer][turn])),
+      () => send(traveller, 1, 'cancelTrip', { params: trip }),
+    );
+    expect(repeat.status).toBe(first.status);
+    // Each was priced against the trip without the other.
+    expect([first.status, other.status]).not.toEqual([200, 200]);
+    const { status, parcels } = await traveller.trip(trip.id);
+    expect(status).toBe(cancel.status === 200 ? 'cancelled' : 'labeled');
+    expect(parcels).toHaveLength(2 + Number(first.status === 200) - Number(other.status === 200));
+  }
+  await expect.poll(astray).toEqual([]);
+});
+
+test('two legs moved towards each other at once never cross', async () => {
+  const traveller = await cluster.traveller();
+  const astray = await watchTrips(cluster, traveller);
+  for (const headStart of HEAD_STARTS) {
+    const legs = { out: { parcels: [BOX] }, back: { parcels: [BOX], pickupDate: '2027-03-22' } };
+    const { id, returnTripId, estDeliveryDate } = await traveller.call(
+      'payForTrip',
+      await agreement(traveller, legs),
+    );
+    const move = (turn, id, pickupDate) => () =>
+      send(traveller, turn, 'reschedule', { params: { id }, body: { ...PICKUP, pickupDate } });
+    const answers = await race(headStart, move(0, id, '2027-03-15'), move(1, returnTripId, estDeliveryDate));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
+  }
+  await expect.poll(astray).toEqual([]);
+});
+
+test('cancels and changes racing every server’s automatic booking charge what was last agreed, once', async ({
+  onTestFinished,
+}) => {
+  onTestFinished(() => cluster.setClock(TODAY));
+  const traveller = await cluster.traveller();
+  const astray = await watchTrips(cluster, traveller);
+  const trips = await together(24, () => schedule(traveller, { parcels: [BOX] }));
+  const changes = await Promise.all(trips.map((trip) => oneMoreBag(traveller, trip)));
+  for (const call of ['quote', 'capture']) await cluster.fault({ call, mode: 'delay', ms: 60 });
+
+  const morning = together(3, (turn) =>
+    cluster.as(cluster.sandbox, turn).call('setClock', { body: { now: BOOKING_MORNING } }),
+  );
+  const answers = await together(trips.length, async (turn) => {
+    await setTimeout((trips.length - turn) * 30);
+    return turn % 2 === 0
+      ? send(traveller, turn, 'cancelTrip', { params: trips[turn] })
+      : send(traveller, turn, 'changeTrip', changes[turn]);
+  });
+  await morning;
+  // A trip that was being changed when its turn came is looked at again.
+  await cluster.setClock('2027-04-27T13:15:00Z');
+
+  for (const [at, { id, totalCents }] of trips.entries()) {
+    const { status, body } = answers[at];
+    if (status !== 200) expect(body.code).toBe('work_in_progress');
+    const [cancelled, changed] = [0, 1].map((kind) => status === 200 && at % 2 === kind);
+    await expect
+      .poll(() => traveller.trip(id))
+      .toMatchObject({
+        status: cancelled ? 'cancelled' : 'labeled',
+        totalCents: totalCents + (changed ? changes[at].body.expectedDifferenceCents : 0),
+      });
+  }
+  await expect.poll(astray).toEqual([]);
 });

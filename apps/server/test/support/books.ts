@@ -108,3 +108,9 @@ export function discrepancies({ payments, labels, pickups }, trips, orders = [])
   );
   return found;
 }
+
+/** Gives a check of all the trips of the one traveller who is about to book. */
+export async function watchTrips(server, traveller) {
+  const gained = await watchLedger(server);
+  return async () => discrepancies(await gained(), (await traveller.call('listTrips')).items);
+}

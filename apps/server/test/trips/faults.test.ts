@@ -3,13 +3,10 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { staffTasks } from '../../src/staff-queue/tables';
 import { NOTHING_LIVE, oneBooking, skipMinutes, subjectsOf, watchBooks } from '../support/books';
+import { ALWAYS, matrix, MODES, secondParcel, SILENCES } from '../support/faults';
 import { useServer } from '../support/server';
 
 const server = useServer();
-const MODES = ['refuse', 'fail', 'lose_reply'];
-const ALWAYS = 1_000_000;
-const matrix = (calls, modes = MODES) => calls.flatMap((call) => modes.map((mode) => ({ call, mode })));
-const secondParcel = (call) => (/Label|track/.test(call) ? { parcel: 2 } : {});
 
 const openFlags = (tripId) =>
   server.services.db.orm
@@ -48,7 +45,7 @@ describe('paying', () => {
     capture: 'payment_declined',
   };
 
-  test.each(matrix(Object.keys(CODES), ['fail', 'lose_reply']))(
+  test.each(matrix(Object.keys(CODES), SILENCES))(
     '$call with $mode twice still books once',
     async ({ call, mode }) => {
       const { traveller, payment, total, books } = await readyToPay();
@@ -80,7 +77,7 @@ describe('paying', () => {
     },
   );
 
-  test.each(matrix(['authorize', 'buyLabel', 'schedulePickup'], ['fail', 'lose_reply']))(
+  test.each(matrix(['authorize', 'buyLabel', 'schedulePickup'], SILENCES))(
     '$call with $mode for two minutes is given up and undone',
     async ({ call, mode }) => {
       const { traveller, payment, tripId, books } = await readyToPay();
@@ -97,23 +94,20 @@ describe('paying', () => {
     },
   );
 
-  test.each(['fail', 'lose_reply'])(
-    'a capture with %s is never given up, and staff hear of it meanwhile',
-    async (mode) => {
-      const { traveller, payment, tripId, total, books } = await readyToPay();
-      await server.fault({ call: 'capture', mode, times: ALWAYS });
-      const answer = traveller.try('payForTrip', payment);
-      await expect.poll(async () => (await traveller.trip(tripId)).paymentStep).toBe('capture');
-      await skipMinutes(server, 3);
-      await expect.poll(() => openFlags(tripId)).toHaveLength(1);
+  test.each(SILENCES)('a capture with %s is never given up, and staff hear of it meanwhile', async (mode) => {
+    const { traveller, payment, tripId, total, books } = await readyToPay();
+    await server.fault({ call: 'capture', mode, times: ALWAYS });
+    const answer = traveller.try('payForTrip', payment);
+    await expect.poll(async () => (await traveller.trip(tripId)).paymentStep).toBe('capture');
+    await skipMinutes(server, 3);
+    await expect.poll(() => openFlags(tripId)).toHaveLength(1);
 
-      await server.sandbox.call('clearFaults');
-      await answer;
-      expect((await traveller.call('payForTrip', payment)).status).toBe('labeled');
-      expect(await books()).toEqual(oneBooking(total));
-      expect(await openFlags(tripId)).toEqual([]);
-    },
-  );
+    await server.sandbox.call('clearFaults');
+    await answer;
+    expect((await traveller.call('payForTrip', payment)).status).toBe('labeled');
+    expect(await books()).toEqual(oneBooking(total));
+    expect(await openFlags(tripId)).toEqual([]);
+  });
 
   test.each(matrix(['release', 'voidLabel', 'cancelPickup']))(
     'undoing survives $call with $mode',
@@ -203,7 +197,7 @@ describe('paying', () => {
 });
 
 describe('cancelling', () => {
-  test.each([...matrix(['voidLabel'], ['fail', 'lose_reply']), ...matrix(['cancelPickup', 'refund'])])(
+  test.each([...matrix(['voidLabel'], SILENCES), ...matrix(['cancelPickup', 'refund'])])(
     '$call with $mode twice still refunds once',
     async ({ call, mode }) => {
       const { traveller, tripId, total, books, cancel } = await booked();

@@ -14,6 +14,7 @@ import { returnPromoUse } from '../promos/promos';
 import { discountsFor, heldDiscount } from '../quotes/discounts';
 import { offerIn, offerOf, quoteExpired, type Offer } from '../quotes/offer';
 import { agreementAtPrice, costOf } from '../trips/agreement';
+import { refuseTooManyCopies } from '../trips/copy-mails';
 import { freeDraft } from '../trips/draft-store';
 import { refuseEarlyReturn } from '../trips/legs';
 import { findDraft, ownedTrip, updateTrip } from '../trips/queries';
@@ -73,6 +74,7 @@ async function agreeTo(
   checkExpectedTotal(costOf(agreement), expectedTotalCents);
   const options = await checkCollection(services, from, collection, { planAhead });
   const booksOn = booksOnFor(shipDateOf(collection), options);
+  if (copyTo && !booksOn) await refuseTooManyCopies(services, draft.userId, copyTo);
   const reference = draft.reference ?? newReference('LS');
   return {
     leg: { id, reference, agreement, booksOn, wasScheduled: !!scheduled, copyTo },
