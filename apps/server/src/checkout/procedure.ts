@@ -53,7 +53,7 @@ export interface Stuck {
   reason: string;
 }
 
-/** Staff hear of an attempt that is still stuck after two minutes. Settling it clears the flag. */
+/** Staff hear of an attempt that is still stuck after two minutes. Settling it closes their task. */
 export async function tellStaffIfOverdue(
   services: Services,
   attempt: Attempt<unknown>,

@@ -49,7 +49,10 @@ export function priceOf(trip): number {
   if (['quoted', 'scheduled', 'cancelled'].includes(trip.status)) return 0;
   const sharesOf = (parcels) => sum(parcels.map(({ shareCents }) => shareCents));
   const pickupShare = trip.totalCents - sharesOf(trip.parcels);
-  return sharesOf(liveBags(trip)) + (trip.collection === 'pickup' ? pickupShare : 0);
+  // A fee that has been given back stays in the total until the trip is next priced.
+  const awaitsDriver = trip.collection === 'pickup' && trip.status === 'labeled';
+  const feeIsRefunded = !awaitsDriver && trip.payments.at(-1)?.reason === 'pickup_fee';
+  return sharesOf(liveBags(trip)) + (feeIsRefunded ? 0 : pickupShare);
 }
 
 /** Every way in which the providers' ledger disagrees with these trips and orders, which must be all that it holds. */
