@@ -9,6 +9,7 @@ import type { Focusable } from '../kit/reveal';
 import { SwitchRow } from '../kit/SwitchRow';
 import { NAME_INPUT } from './input-kinds';
 import { DateField } from './DateField';
+import { PrintedAs } from './PrintedAs';
 
 const NEED_BY_HINT =
   'We’ll find the best day to ship. For a cruise or hotel, choose the day before you arrive.';
@@ -91,6 +92,11 @@ export function TimingFields(props: Props): ReactElement {
               onChangeText={(guestName) => hold({ guestName })}
               error={problems.guestName}
               testID="guest-name"
+            />
+            <PrintedAs
+              text={holdFor.guestName}
+              onSpell={(guestName) => hold({ guestName })}
+              testID="guest-name-printed"
             />
             <DateField
               ref={refOf('arrivalDate')}

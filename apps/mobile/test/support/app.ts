@@ -48,6 +48,9 @@ export async function launch() {
   const { createElement } = jest.requireActual('react');
   const native = jest.requireActual('react-native');
   native.UIManager.getViewManagerConfig.mockReturnValue({});
+  // React Native's stand-in window is as wide as a tablet.
+  const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  native.Dimensions.set({ window: phone, screen: phone });
   const { act, fireEventAsync, renderAsync, waitFor } = jest.requireActual(
     '@testing-library/react-native/pure',
   );

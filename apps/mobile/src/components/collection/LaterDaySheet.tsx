@@ -1,8 +1,6 @@
 import { type CollectionOptions, formatDay } from '@luggage/core';
 import type { ReactElement } from 'react';
-import { Calendar } from '../../kit/Calendar';
-import { Sheet } from '../../kit/Sheet';
-import { Text } from '../../kit/Text';
+import { DatePicker } from '../../pickers/DatePicker';
 
 interface Props {
   title: string;
@@ -15,7 +13,6 @@ interface Props {
   onClose: () => void;
 }
 
-/** Our own calendar on phones too, since their pickers cannot show the carrier's closed days. */
 export function LaterDaySheet({ title, options, onChoose, onClose, ...days }: Props): ReactElement {
   const closuresIn = (month: string): string =>
     options.closedDays
@@ -23,21 +20,16 @@ export function LaterDaySheet({ title, options, onChoose, onClose, ...days }: Pr
       .map(({ date, name }) => `Closed ${formatDay(date)} for ${name}.`)
       .join(' ');
   return (
-    <Sheet visible title={title} onClose={onClose} testID="later-day-sheet">
-      <Text muted>
-        Plan up to 12 months ahead. For a day after the next {options.days.length} business days, you pay
-        nothing until your labels are made.
-      </Text>
-      <Calendar
-        {...days}
-        first={options.today}
-        last={options.lastPlanDate}
-        noteFor={closuresIn}
-        onChange={(date) => {
-          onClose();
-          onChoose(date);
-        }}
-      />
-    </Sheet>
+    <DatePicker
+      {...days}
+      title={title}
+      message={`Plan up to 12 months ahead. For a day after the next ${options.days.length} business days, you pay nothing until your labels are made.`}
+      first={options.today}
+      last={options.lastPlanDate}
+      noteFor={closuresIn}
+      onChoose={onChoose}
+      onClose={onClose}
+      testID="later-day"
+    />
   );
 }

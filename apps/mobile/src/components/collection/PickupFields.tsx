@@ -1,18 +1,26 @@
-import { counted, formatTown, LIMITS, PICKUP_SPOT_NAMES, pickupSpot } from '@luggage/core';
+import { counted, formatTown, LIMITS, PICKUP_SPOT_NAMES, pickupSpot, type PickupSpot } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TimeField } from '../../pickers/TimeField';
 import { Field } from '../../kit/Field';
 import { FieldFrame } from '../../kit/FieldFrame';
-import { FilterChips } from '../../kit/FilterChips';
+import { OptionPill } from '../../kit/OptionPill';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
+import { color, space } from '../../kit/tokens';
 import type { CollectionFieldsProps } from './fields-props';
 
 const SPOTS = pickupSpot.options.map((value) => ({ value, label: PICKUP_SPOT_NAMES[value] }));
 const SPOT_QUESTION = 'Where will the bags be? (optional)';
 
 export function PickupFields({ draft, onChange, options, from, check }: CollectionFieldsProps): ReactElement {
+  const spots = {
+    label: SPOT_QUESTION,
+    options: SPOTS,
+    value: draft.spot,
+    onChange: (spot: PickupSpot): void => onChange({ ...draft, spot: spot === draft.spot ? null : spot }),
+    testID: 'pickup-spot',
+  };
   return (
     <>
       <Stack gap="sm">
@@ -42,13 +50,17 @@ export function PickupFields({ draft, onChange, options, from, check }: Collecti
         </Text>
       </Stack>
       <FieldFrame label={SPOT_QUESTION} testID="pickup-spot">
-        <FilterChips
-          label={SPOT_QUESTION}
-          options={SPOTS}
-          value={draft.spot}
-          onChange={(spot) => onChange({ ...draft, spot: spot === draft.spot ? null : spot })}
-          testID="pickup-spot"
-        />
+        <Stack row wrap gap="sm" role="radiogroup" aria-label={SPOT_QUESTION} testID="pickup-spot">
+          {SPOTS.map((option) => (
+            <OptionPill
+              key={option.value}
+              group={spots}
+              option={option}
+              variant="label"
+              style={styles.spot}
+            />
+          ))}
+        </Stack>
       </FieldFrame>
       <Field
         label="Note for the driver (optional)"
@@ -67,5 +79,7 @@ export function PickupFields({ draft, onChange, options, from, check }: Collecti
 
 const styles = StyleSheet.create({
   times: { alignItems: 'flex-start' },
+  // Two by two, since four in a row would leave one alone on a phone.
+  spot: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: space.sm, backgroundColor: color.fill },
   time: { flexGrow: 1, flexBasis: 130 },
 });

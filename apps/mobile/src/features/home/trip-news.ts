@@ -1,4 +1,4 @@
-import { counted, formatCents, formatDay, formatWindow, hasEnded, type Trip } from '@luggage/core';
+import { counted, dateIn, formatCents, formatDay, formatWindow, hasEnded, type Trip } from '@luggage/core';
 
 /** What a trip's card says of it. */
 export interface TripNews {
@@ -51,13 +51,14 @@ function beforeHandover(trip: Trip): TripNews {
   };
 }
 
-function onTheWay({ parcels, status, estDeliveryDate: due, shipDate }: Trip): TripNews {
+function onTheWay({ parcels, status, estDeliveryDate: due, shipDate, asOf, timeZone }: Trip): TripNews {
   const bags = parcels.filter((bag) => bag.status !== 'voided');
   const delivered = bags.filter((bag) => bag.status === 'delivered').length;
   const left = bags.filter((bag) => bag.leftBehind).length;
   const progress = delivered > 0 && `${delivered} of ${bags.length} delivered`;
   const late = bags.some((bag) => bag.late);
-  const arrival = due && `${late ? 'Was due' : 'Arrives'} ${formatDay(due)}`;
+  const today = dateIn(new Date(asOf), timeZone);
+  const arrival = due && `${due < today ? 'Was due' : 'Arrives'} ${formatDay(due)}`;
   const day = due ?? shipDate;
   if (left > 0) {
     const details = ['Choose a second pickup, a drop-off or a refund', progress];

@@ -1,4 +1,4 @@
-import { LIMITS } from '@luggage/core';
+import { conversionNote, LIMITS } from '@luggage/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -40,7 +40,10 @@ export function SeePricesScreen(): ReactElement {
       navigation.navigate('Prices', { ...search, needBy: search.needBy || undefined });
     return outcome;
   });
-  const [bag, count, needBy] = useWatch({ control: form.control, name: ['bag', 'count', 'needBy'] });
+  const [bag, count, needBy, weight] = useWatch({
+    control: form.control,
+    name: ['bag', 'count', 'needBy', 'weight'],
+  });
 
   return (
     <Screen
@@ -97,6 +100,7 @@ export function SeePricesScreen(): ReactElement {
           {...MEASURE_INPUT}
           selectTextOnFocus
           style={styles.half}
+          hint={conversionNote(weight ?? '', 'lb')}
           testID="prices-weight"
         />
         <Stack gap="sm" style={styles.half}>
