@@ -16,7 +16,7 @@ import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
 import { TextLink } from '../../kit/TextLink';
 import { showToast } from '../../kit/toast';
-import { color } from '../../kit/tokens';
+import { color, space } from '../../kit/tokens';
 import { CorrectAddressStep } from './CorrectAddressStep';
 
 /** Stands in for every signed-in screen until a new account's address is confirmed. */
@@ -35,7 +35,7 @@ export function ConfirmAddressScreen(): ReactElement {
   if (correcting) return <CorrectAddressStep email={email} onClose={() => setCorrecting(false)} />;
   return (
     <Screen
-      title="Confirm your e-mail"
+      title="Check your inbox"
       testID="confirm-address-screen"
       onBack={undefined}
       footer={
@@ -51,8 +51,7 @@ export function ConfirmAddressScreen(): ReactElement {
         </>
       }
     >
-      <Text muted>Your labels carry your home address, so we first make sure that they will reach you.</Text>
-      <Card>
+      <Card style={{ paddingBottom: space.xs }}>
         <Stack gap="none" style={{ alignItems: 'flex-start' }}>
           <Text variant="note">Look for our code at</Text>
           <Text variant="heading" style={{ maxWidth: '100%' }} testID="confirm-address-email">
@@ -66,6 +65,7 @@ export function ConfirmAddressScreen(): ReactElement {
         </Stack>
       </Card>
       <FormField form={form} name="code" {...CODE_INPUT} testID="confirm-address-code" />
+      <Text muted>Your labels carry your home address, so we first make sure that they will reach you.</Text>
       <ResendCode send={() => resend.run({ body: {} })} busy={resend.busy} failure={resend.failure} />
       <Stack row>
         <TextLink

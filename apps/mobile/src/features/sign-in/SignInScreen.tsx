@@ -32,9 +32,9 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen testID="sign-in-screen">
       <Stack gap="lg" style={styles.page}>
-        <Stack style={styles.brand}>
-          <BrandMark />
-          <Text variant="heading" centred style={styles.name}>
+        <Stack row style={styles.brand}>
+          <BrandMark size={48} />
+          <Text variant="heading" maxFontSizeMultiplier={1.2} style={styles.name}>
             Luggage Shipping
           </Text>
         </Stack>
@@ -49,7 +49,9 @@ export function SignInScreen(): ReactElement {
         {!ended && !booking && (
           <>
             <Stack gap="xs">
-              <Text variant="display">Travel hands-free</Text>
+              <Text variant="display" maxFontSizeMultiplier={1.4}>
+                Travel hands-free
+              </Text>
               <Text muted>Skip the bag drop and the carousel: your luggage goes ahead, door to door.</Text>
             </Stack>
             <Button label="See prices" onPress={() => navigation.navigate('SeePrices')} testID="see-prices" />
@@ -113,8 +115,8 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   page: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingHorizontal: space.sm },
-  brand: { alignItems: 'center', paddingBottom: space.sm },
-  name: { textTransform: 'uppercase', fontWeight: '700', letterSpacing: 1.6 },
+  brand: { paddingBottom: space.sm },
+  name: { flex: 1, textTransform: 'uppercase', fontWeight: '700', letterSpacing: 1.6 },
   divider: { marginTop: space.xs },
   buttons: { marginTop: space.sm },
 });
