@@ -2,7 +2,7 @@ import { formatCents } from '@luggage/core';
 import { BOSTON, BOX } from '../apps/server/test/support/travellers';
 import { expect, resume, test } from './support/fixtures';
 import { checkSizes, checkView } from './support/views';
-import { wizardOn } from './support/wizard';
+import { centsIn, wizardOn } from './support/wizard';
 
 const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const loseReply = (route) => route.fetch().then(() => route.abort());
@@ -16,13 +16,9 @@ async function watchPayments(server) {
       .map(({ state, amountCents, refundedCents }) => [state, amountCents - refundedCents]);
 }
 
-/**
- * The worst double tap: the second half lands on `next` the moment that it shows, wherever that is.
- * Then it waits until `next` takes taps, by which time an unasked request would have left.
- */
-async function doubleTap(page, testId, next = testId, reads = '') {
-  await expect(shown(page, testId)).toBeEnabled();
-  const secondTap = page.waitForFunction(
+/** Taps a button in the first frame in which it shows these words. */
+function tapAtFirstSight(page, testId, reads) {
+  return page.waitForFunction(
     ([id, words]) => {
       const button = [...document.querySelectorAll(`[data-testid="${id}"]`)].findLast(
         (element) => element.checkVisibility() && element.textContent.includes(words),
@@ -30,8 +26,17 @@ async function doubleTap(page, testId, next = testId, reads = '') {
       button?.click();
       return !!button;
     },
-    [next, reads],
+    [testId, reads],
   );
+}
+
+/**
+ * The worst double tap: the second half lands on `next` the moment that it shows, wherever that is.
+ * Then it waits until `next` takes taps, by which time an unasked request would have left.
+ */
+async function doubleTap(page, testId, next = testId, reads = '') {
+  await expect(shown(page, testId)).toBeEnabled();
+  const secondTap = tapAtFirstSight(page, next, reads);
   await shown(page, testId).click();
   await secondTap;
   await expect(shown(page, next)).toBeEnabled();
@@ -104,6 +109,70 @@ test('double-tapping every main button of a trip charges only what was asked for
   expect(await payments()).toEqual([['captured', total]]);
 });
 
+test('double-tapping Schedule, Change trip and a staff refund moves only what was asked for', async ({
+  page,
+  server,
+  traveller,
+}) => {
+  const payments = await watchPayments(server);
+  const { get, tap, ...wizard } = wizardOn(page);
+  const trips = async () => (await traveller.call('listTrips')).items;
+  await wizard.toBags(traveller);
+  await wizard.addBag();
+  await wizard.leave('Bags');
+  await wizard.pickDate('later-day', '2027-05-11');
+  for (const step of ['Collection', 'Rates']) await wizard.leave(step);
+  await get('accept-terms').check();
+  await tap('edit-Rates');
+  await doubleTap(page, 'continue-Rates', 'continue-Review', 'Schedule');
+  expect(await trips()).toEqual([]);
+  await get('continue-Review').dblclick();
+  const { tripId } = await wizard.booked();
+  expect([await trips(), await payments()]).toMatchObject([[{ status: 'scheduled' }], []]);
+  // Otherwise a later test's clock could book it.
+  await traveller.call('cancelTrip', { params: { id: tripId } });
+
+  const trip = await traveller.book({ parcels: [BOX] });
+  await page.goto(`/trips/${trip.id}`);
+  await tap('change-trip');
+  await tap('edit-speed');
+  await page
+    .getByTestId(/^speed-/)
+    .last()
+    .click();
+  await doubleTap(page, 'review-change', 'confirm-change', 'Pay $');
+  expect(await payments()).toEqual([['captured', trip.totalCents]]);
+  const difference = centsIn(await get('confirm-change').innerText());
+  await get('confirm-change').dblclick();
+  await expect(get('change-screen')).toHaveCount(0);
+  const paid = [trip.totalCents, difference].map((cents) => ['captured', cents]);
+  expect(await payments()).toEqual(paid);
+
+  const [{ trackingNumber }] = (await traveller.trip(trip.id)).parcels;
+  await server.sandbox.call('addScan', { body: { trackingNumber, kind: 'exception' } });
+  await server.setClock('2027-03-09T15:20:00Z');
+  await traveller.call('trackTrip', { params: { id: trip.id } });
+  await server.sandbox.call('grantStaff', { body: { email: traveller.email } });
+  await page.goto('/account');
+  await tap('to-orders-admin');
+  await get('admin-search').fill(trip.reference);
+  await get('admin-search').press('Enter');
+  await tap('admin-trip-close');
+  await get('admin-close-reason').fill('The box was lost');
+  await get('admin-close-refund').fill('2');
+  await expect(get('admin-close-confirm')).toBeEnabled();
+  const strayTap = tapAtFirstSight(page, 'admin-close-confirm', '$20.00');
+  await get('admin-close-refund').fill('20');
+  await strayTap;
+  await expect(get('admin-close-confirm')).toBeEnabled();
+  expect(await payments()).toEqual(paid);
+  await get('admin-close-confirm').dblclick();
+  await expect(page.getByText('Trip closed')).toBeVisible();
+  await expect
+    .poll(async () => (await payments()).reduce((kept, [, cents]) => kept + cents, 0))
+    .toBe(trip.totalCents + difference - 2_000);
+});
+
 test('double-tapping every main button of the shop charges only what was asked for', async ({
   page,
   server,
@@ -126,6 +195,12 @@ test('double-tapping every main button of the shop charges only what was asked f
   await checkView(page, 'orders-balance');
   await page.getByTestId('pay-balance-now').dblclick();
   await expect(page.getByTestId('order-status')).toHaveText('Balance paid');
+
+  await page.getByTestId('change-order-address').click();
+  await doubleTap(page, `ship-to-${traveller.toAddressId}`, 'order-address-confirm');
+  expect((await traveller.call('listOrders')).items[0].shipTo).toEqual(order.shipTo);
+  await page.getByTestId('order-address-confirm').dblclick();
+  await expect(page.getByTestId('order-address')).toContainText('Miami');
 
   await doubleTap(page, 'cancel-order', 'cancel-order-dialog-confirm');
   expect(await payments()).toEqual([
