@@ -257,8 +257,9 @@ test('deleting the account waits for a booked trip, then signs out for good', as
   await button(page, 'Delete my account').click();
   await expect(page.getByTestId('refusal')).toContainText('Cancel it for a full refund');
   await checkView(page, 'account-delete-refused');
-  await button(page, 'See my trips').click();
-  await expect(home(page)).toBeVisible();
+  await button(page, 'Open the trip').click();
+  await expect(page.getByTestId('tracking-number')).toHaveText(trip.parcels[0].trackingNumber);
+  await page.goto('/');
 
   await traveller.call('cancelTrip', { params: { id: trip.id } });
   await expect.poll(async () => (await traveller.trip(trip.id)).refund?.state).toBe('refunded');
