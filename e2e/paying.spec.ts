@@ -1,5 +1,5 @@
 import { formatCents } from '@luggage/core';
-import { BOSTON, BOX } from '../apps/server/test/support/travellers';
+import { BOSTON, BOX, DROPOFF } from '../apps/server/test/support/travellers';
 import { expect, resume, test } from './support/fixtures';
 import { checkSizes, checkView } from './support/views';
 import { centsIn, wizardOn } from './support/wizard';
@@ -132,7 +132,8 @@ test('double-tapping Schedule, Change trip and a staff refund moves only what wa
   // Otherwise a later test's clock could book it.
   await traveller.call('cancelTrip', { params: { id: tripId } });
 
-  const trip = await traveller.book({ parcels: [BOX] });
+  // A drop-off, since the early scan below would refund a pickup's fee.
+  const trip = await traveller.book({ ...DROPOFF, parcels: [BOX] });
   await page.goto(`/trips/${trip.id}`);
   await tap('change-trip');
   await tap('edit-speed');
