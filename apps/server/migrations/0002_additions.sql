@@ -1,3 +1,9 @@
+CREATE TABLE "spent_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	CONSTRAINT "spent_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "closures" (
 	"trip_id" uuid PRIMARY KEY NOT NULL,
 	"reason" text NOT NULL
@@ -66,6 +72,7 @@ CREATE UNIQUE INDEX "copies_trip" ON "copies" USING btree ("trip_id","email");--
 CREATE UNIQUE INDEX "copies_stop_token" ON "copies" USING btree ("stop_token");--> statement-breakpoint
 CREATE INDEX "kept_answers_age" ON "kept_answers" USING btree ("kept_at");--> statement-breakpoint
 CREATE INDEX "ended_sign_ins_age" ON "ended_sign_ins" USING btree ("ended_at");--> statement-breakpoint
+CREATE INDEX "attempts_age" ON "attempts" USING btree ("opened_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "mailed_codes_asker" ON "mailed_codes" USING btree ("user_id","purpose","asked_from");--> statement-breakpoint
 CREATE INDEX "staff_actions_age" ON "staff_actions" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "users_name_search" ON "users" USING gin (array_remove(regexp_split_to_array(lower(regexp_replace(normalize(coalesce(name, ''), NFD), '[\u0300-\u036f\u0027\u2019.]', '', 'g')), '[\s,-]+'), '')) WITH (fastupdate=off);--> statement-breakpoint

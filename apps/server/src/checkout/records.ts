@@ -1,12 +1,12 @@
 import type { PaymentStep } from '@luggage/core';
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, exists, isNull, or, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { statement, type Given } from '../db/statement';
-import { signedOut } from '../errors';
+import { Refusal, signedOut } from '../errors';
 import type { Services } from '../services';
 import { users } from '../users/tables';
 import { newLease } from './lease';
-import { attempts, type AttemptRow } from './tables';
+import { attempts, spentKeys, type AttemptRow } from './tables';
 
 export type Progress = Pick<
   AttemptRow,
@@ -45,10 +45,23 @@ export const findProgress = statement((orm, given: Given<{ id: string }>) =>
     .where(eq(id, given('id'))),
 );
 
+export const KEY_EXPIRED = new Refusal(
+  410,
+  'key_expired',
+  'This request is too old to repeat. Your trips and orders show how it ended',
+);
+
 /** Deleting an account locks the same row, so the two cannot cross. */
-const holdAccount = statement((orm, given: Given<{ userId: string }>) =>
+const holdAccount = statement((orm, given: Given<Pick<AttemptRow, 'userId' | 'key'>>) =>
   orm
-    .select({ id: users.id })
+    .select({
+      isSpent: exists(
+        orm
+          .select({ key: spentKeys.key })
+          .from(spentKeys)
+          .where(and(eq(spentKeys.userId, given('userId')), eq(spentKeys.key, given('key')))),
+      ),
+    })
     .from(users)
     .where(and(eq(users.id, given('userId')), isNull(users.deletedAt)))
     .for('key share'),
@@ -79,7 +92,9 @@ const insert = statement((orm, given: Given<Omit<AttemptRow, 'step' | 'leaseUnti
 /** False if its key is taken, or if it would be the second to run on its subject. */
 export function insertAttempt(db: Database, row: Omit<AttemptRow, 'step' | 'leaseUntil'>): Promise<boolean> {
   return db.transaction(async () => {
-    if ((await holdAccount(db, { userId: row.userId })).length === 0) throw signedOut();
+    const [account] = await holdAccount(db, row);
+    if (!account) throw signedOut();
+    if (account.isSpent) throw KEY_EXPIRED;
     return (await insert(db, row)).length > 0;
   });
 }

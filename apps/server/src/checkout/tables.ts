@@ -1,6 +1,6 @@
 import type { LedgerEntry, PaymentStep, Problem } from '@luggage/core';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { document, moment } from '../db/columns';
 import type { LabelRequest, PickupContents, PickupRequest, PickupUpdate } from '../ports/carrier';
 import type { AuthorizeRequest } from '../ports/payments';
@@ -32,12 +32,20 @@ export const attempts = pgTable(
   },
   (table) => [
     uniqueIndex('attempts_key').on(table.userId, table.key),
+    index('attempts_age').on(table.openedAt),
     uniqueIndex('attempts_one_live')
       .on(table.subjectId)
       .where(sql`status = 'running'`),
   ],
 );
 export type AttemptRow = typeof attempts.$inferSelect;
+
+/** What stays of a purged attempt, so that its key can never be used again. It goes with the account. */
+export const spentKeys = pgTable(
+  'spent_keys',
+  { userId: uuid().notNull(), key: text().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.key] })],
+);
 
 /** Whose trip or order a row is about. */
 export type Subject = Pick<ReversalRow, 'userId' | 'subjectKind' | 'subjectId'>;

@@ -47,6 +47,8 @@ export const liveBags = (trip) => trip.parcels.filter(({ status }) => status !==
 /** What a traveller should have paid, net, for a trip as the API shows it. */
 export function priceOf(trip): number {
   if (['quoted', 'scheduled', 'cancelled'].includes(trip.status)) return 0;
+  // Staff decide what a closed trip costs.
+  if (trip.status === 'closed') return netPaidCents(trip.payments);
   const sharesOf = (parcels) => sum(parcels.map(({ shareCents }) => shareCents));
   const pickupShare = trip.totalCents - sharesOf(trip.parcels);
   // A fee that has been given back stays in the total until the trip is next priced.
@@ -95,7 +97,7 @@ export function discrepancies({ payments, labels, pickups }, trips, orders = [])
     spare.delete(visit);
     // A visit that took some of the bags stays on the carrier's books.
     for (const made of spare) if (onVisit(made).some((number) => gone.includes(number))) spare.delete(made);
-    if (trip.collection !== 'pickup' || trip.pickupOutcome) continue;
+    if (trip.collection !== 'pickup' || trip.pickupOutcome || trip.status === 'closed') continue;
     const waiting = (numbers) => numbers.filter((number) => !gone.includes(number));
     compare(`The pickup of ${trip.reference} is on`, visit?.date, trip.pickupDate);
     compare(

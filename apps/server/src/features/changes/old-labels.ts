@@ -49,6 +49,7 @@ async function putBack(services: Services, trip: StoredTrip, parcel: StoredParce
 async function followOldLabel(services: Services, tripId: string, old: LabelRow): Promise<string[] | null> {
   const { orm } = services.db;
   const before = await lockTrip(services, tripId);
+  if (before.status === 'closed') return null;
   const parcel = before.parcels.find(({ id }) => id === old.parcelId);
   // If the new label is travelling too, or the trip is being changed again, the next try or staff must decide.
   if (!parcel || before.activity || (parcel.status !== 'labeled' && parcel.status !== 'voided')) return null;

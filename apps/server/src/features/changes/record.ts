@@ -13,6 +13,7 @@ import { collectionAlarms, giveUpPickup, updatePickup } from '../collection/pick
 import { planMail } from '../schedules/mails';
 import { endOfShipDay, scheduleColumns } from '../schedules/timing';
 import { trackingEvents } from '../tracking/tables';
+import { updateTroubleTask } from '../tracking/trouble';
 import { agreementOf, costOf, pricedParcelOf, type Agreement } from '../trips/agreement';
 import { refundExcess, subjectOf } from '../trips/money';
 import {
@@ -186,6 +187,7 @@ const succeed: Purchase<ChangeDetail>['succeed'] = async (services, { subjectId,
     activity: null,
     revision,
   });
+  if (before.status !== 'labeled') await updateTroubleTask(services, await lockTrip(services, subjectId));
   const refunds = await refundExcess(services, trip, sentences ? 'change' : 'pickup_fee');
   return [...refunds, ...(await queueReversals(services, subjectOf(trip), undos))];
 };

@@ -1,5 +1,5 @@
 // What travellers, the carrier, the calendar and faulty providers can do to a journey.
-import { addMinutes, instantAt } from '@luggage/core';
+import { addDays, addMinutes, instantAt } from '@luggage/core';
 import { expect } from 'vitest';
 import { liveBags, priceOf } from '../../support/books';
 import { confirmed, setShippingTax, stopClockAt } from '../../support/plans';
@@ -130,6 +130,14 @@ async function cancel(world, { id }) {
   if (trip) expect(trip.status).toBe('cancelled');
 }
 
+async function close(world, trip) {
+  const refundCents = world.random.between(0, priceOf(trip));
+  const input = { params: { id: trip.id }, body: { reason: 'A bag is lost', refundCents } };
+  if (!(await world.ask('closeTrip', input, world.staff))) return;
+  world.agreed.get(trip.id).totalCents = priceOf(trip) - refundCents;
+  world.closed.set(trip.id, priceOf(trip) - refundCents - Math.ceil(trip.pickupCents * 1.1));
+}
+
 async function scan({ ask, random, server }, trip) {
   const { trackingNumber } = random.pick(liveBags(trip));
   const kind = random.pick(['in_transit', 'in_transit', 'delivered', 'exception']);
@@ -156,6 +164,11 @@ const wait = (world) =>
     world,
     addMinutes(world.server.services.clock.now(), 60 * world.random.pick([1, 9, 30, 24 * 8, 24 * 24])),
   );
+
+/** Past the warning, and then past the day on which an unused trip is cancelled. */
+async function waitAMonth(world, { shipDate, timeZone }) {
+  for (const days of [23, 31]) await jumpTo(world, instantAt(addDays(shipDate, days), '18:00', timeZone));
+}
 
 const waitForBooking = (world, { booksOn, timeZone }) => jumpTo(world, instantAt(booksOn, '09:00', timeZone));
 
@@ -192,7 +205,7 @@ export function actionsFor(trip) {
           wait,
           cancel,
         ];
-  if (trip.pickupMissed) return [change, move, scan, wait, wait, wait, cancel];
+  if (trip.pickupMissed) return [change, move, scan, wait, wait, wait, waitAMonth, cancel, close];
   if (trip.status === 'labeled')
     return [
       ...Array(6).fill(change),
@@ -208,6 +221,6 @@ export function actionsFor(trip) {
       cancel,
     ];
   if (trip.parcels.some(({ leftBehind }) => leftBehind))
-    return [move, move, removeBagsLeftBehind, change, scan, wait];
-  return [wait, wait, change, move, cancel];
+    return [move, move, removeBagsLeftBehind, change, scan, wait, close];
+  return [wait, wait, change, move, cancel, close];
 }

@@ -39,7 +39,7 @@ export async function newWorld(server, staff, seed: number) {
     ledger: await watchLedger(server),
     /** For each trip, the most that the traveller has agreed to pay, and how many bags they want. */
     agreed: new Map<string, { totalCents: number; bags: number }>(),
-    /** What staff have refunded on closing a trip. */
+    /** The least that a closed trip may cost: its price less staff's refund and any fee for an unmade pickup. */
     closed: new Map<string, number>(),
     story: [] as string[],
     trips: () => Promise.all([...world.agreed.keys()].map(traveller.trip)),
@@ -101,7 +101,7 @@ export async function expectAllIsWell(world) {
     .poll(
       async () => {
         await server.services.jobs.runWaiting();
-        trips = (await world.trips()).map((trip) => ({ ...trip, keptOnClosing: world.closed.get(trip.id) }));
+        trips = await world.trips();
         return discrepancies(await world.ledger(), trips);
       },
       { interval: 10, timeout: 10_000 },
@@ -112,11 +112,12 @@ export async function expectAllIsWell(world) {
   for (const trip of open) {
     const { totalCents, bags } = world.agreed.get(trip.id);
     expect(priceOf(trip)).toBeLessThanOrEqual(totalCents);
-    if (world.closed.has(trip.id)) continue;
+    expect(priceOf(trip)).toBeGreaterThanOrEqual(world.closed.get(trip.id) ?? 0);
+    if (trip.status === 'closed') continue;
     expect(liveBags(trip)).toHaveLength(bags);
     await expectListPrice(world, trip);
   }
-  if (!promo || world.closed.size > 0) return;
+  if (!promo) return;
   expect(await promo.uses()).toBe(open.some(({ promoCode }) => promoCode) ? 1 : 0);
   expect(sum(open.map(({ discountCents }) => discountCents))).toBeLessThanOrEqual(
     promo.amountOffCents ?? Infinity,
