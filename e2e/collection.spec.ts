@@ -144,6 +144,8 @@ test('a drop-off is booked at a location that takes the bags and prints their la
   await page.getByRole('button', { name: 'Show other locations' }).click();
   await expect(page.getByTestId(`location-${depots[0].id}`)).toBeChecked();
   await expect(page.getByTestId(`location-${depots[1].id}`)).toBeEnabled();
+  await page.getByTestId(`location-${depots[1].id}`).click();
+  await expect.poll(() => traveller.trip(trip.id)).toMatchObject({ dropoffLocation: depots[1] });
 });
 
 test('a counter must be near From, print if it has to, and still be open when paying', async ({
