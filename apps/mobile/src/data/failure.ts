@@ -1,6 +1,6 @@
-import { problemSchema } from '@luggage/core';
+import { problemSchema, type Problem } from '@luggage/core';
 
-export interface Failure {
+export interface Failure extends Pick<Problem, 'tripId' | 'needsSupport'> {
   /** Only `refused`, a 4xx, is a definite no. After any other kind the call may still have taken effect. */
   kind: 'refused' | 'unreachable' | 'timeout' | 'server' | 'dropped';
   code: string;

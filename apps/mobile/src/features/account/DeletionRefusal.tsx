@@ -8,11 +8,16 @@ import { FailureNotice } from '../../components/FailureNotice';
 export function DeletionRefusal({ failure }: { failure: Failure | undefined }): ReactElement {
   const navigation = useAppNavigation();
   if (failure?.status !== 409) return <FailureNotice failure={failure} />;
+  const { code, tripId, needsSupport } = failure;
+  const toSupport = { label: 'Contact support', onPress: () => navigation.navigate('Support', { tripId }) };
+  const toTrip = tripId
+    ? { label: 'Open the trip', onPress: () => navigation.navigate('TripDetail', { tripId }) }
+    : undefined;
   const action = {
-    trip_active: { label: 'See my trips', onPress: () => navigation.popTo('Tabs', { screen: 'Home' }) },
+    trip_active: needsSupport ? toSupport : toTrip,
     order_open: { label: 'See my orders', onPress: () => navigation.popTo('Tabs', { screen: 'Orders' }) },
-    refund_pending: { label: 'Contact support', onPress: () => navigation.navigate('Support') },
-  }[failure.code];
+    refund_pending: toSupport,
+  }[code];
   return (
     <Notice
       kind="trouble"

@@ -8,14 +8,25 @@ import { signIns, users } from '../../users/tables';
 import { addresses } from '../addresses/tables';
 import { ownedBags } from '../bags/tables';
 import { passkeyHandoffs, passkeys } from '../passkeys/tables';
+import { promoUses } from '../promos/tables';
 import { eraseOrders } from '../shop/erasure';
 import { eraseTrips } from '../trips/erasure';
 import { eraseMails } from './mail-erasure';
 
-const USERS_OWN = [keptAnswers, addresses, ownedBags, signIns, knownNetworks, mailedCodes, passkeys, passkeyHandoffs];
+const USERS_OWN = [
+  promoUses,
+  keptAnswers,
+  addresses,
+  ownedBags,
+  signIns,
+  knownNetworks,
+  mailedCodes,
+  passkeys,
+  passkeyHandoffs,
+];
 const ACCOUNTS_PER_SWEEP = 100;
 
-/** Parcels, labels and scans go with their trip. Payments, orders and the blanked user stay: they name nobody. */
+/** Parcels, labels, scans, copies and links go with their trip. Payments, orders and the blanked user stay: they name nobody. */
 function erase(services: Services, userId: string): Promise<void> {
   const { orm } = services.db;
   return services.db.transaction(async () => {
