@@ -17,6 +17,6 @@ export const mails = pgTable(
     createdAt: moment().notNull(),
     sentAt: moment(),
   },
-  (table) => [index('mails_user').on(table.userId)],
+  (table) => [index('mails_user').on(table.userId), index('mails_age').on(table.createdAt)],
 );
 export type MailRow = typeof mails.$inferSelect;

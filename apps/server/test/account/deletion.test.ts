@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { addMinutes } from '@luggage/core';
 import { expect, test } from 'vitest';
+import { agreement, newPromo } from '../support/plans';
 import { useServer } from '../support/server';
 import { BOSTON, boxes, MIAMI, PASSWORD, PICKUP } from '../support/travellers';
 import { addPasskey, beginHandoff } from './handoffs';
@@ -31,21 +32,24 @@ async function buyBag(traveller) {
   return { bag, params: { id: orders[0].id } };
 }
 
-test('deletion needs the word, and waits for a trip to be delivered', async () => {
+test('deletion needs the word, and waits until the carrier says that a trip is delivered', async () => {
   const traveller = await server.traveller();
   for (const typed of ['', 'delete', 'DELETE me']) expect((await remove(traveller, typed)).status).toBe(400);
-  const refusal = (advice) => ({
+  const trip = await bookOneBag(traveller);
+  const refusal = (advice, needsSupport = false) => ({
     status: 409,
-    body: { code: 'trip_active', message: expect.stringContaining(advice) },
+    body: { code: 'trip_active', message: expect.stringContaining(advice), tripId: trip.id, needsSupport },
   });
 
-  const trip = await bookOneBag(traveller);
   expect(await remove(traveller)).toMatchObject(refusal('Cancel it'));
   await scan(traveller, trip, 'in_transit');
   expect(await remove(traveller)).toMatchObject(refusal('once they are delivered'));
   await scan(traveller, trip, 'exception');
-  expect(await remove(traveller)).toMatchObject(refusal('Contact support'));
-  await scan(traveller, trip, 'delivered');
+  expect(await remove(traveller)).toMatchObject(refusal('Contact support', true));
+  const { trackingNumber } = trip.parcels[0];
+  await server.sandbox.call('addScan', { body: { trackingNumber, kind: 'delivered' } });
+  await server.fault({ call: 'track', mode: 'fail' });
+  expect((await remove(traveller)).body.code).toBe('carrier_unavailable');
   expect((await remove(traveller, ' DELETE ')).status).toBe(200);
 });
 
@@ -87,15 +91,17 @@ test('erasure leaves no name, address or phone anywhere, and keeps the amounts',
   });
   const { email, user } = traveller;
   const nextEmail = 'marisol.next@example.com';
-  const words = ['Quintanilla', email, nextEmail, 'Tamarack', 'Frangipani', '555-0199', '6175550199'];
+  const friend = 'marisols.friend@example.com';
+  const words = ['Quintanilla', email, nextEmail, 'Tamarack', 'Frangipani', '555-0199', '6175550199', friend];
   const neighbour = await server.traveller();
   const neighboursTrip = await bookOneBag(neighbour);
 
-  const trip = await bookOneBag(traveller, {
-    ...PICKUP,
-    pickupSpot: 'front_door',
-    driverNote: `Ring for ${name}`,
-  });
+  const out = { ...PICKUP, parcels: boxes(1), pickupSpot: 'front_door', driverNote: `Ring for ${name}` };
+  const { code: promoCode } = await newPromo(server, { percentOff: 10 });
+  const trip = await traveller.call('payForTrip', await agreement(traveller, { out, promoCode }));
+  const copyTo = [{ email: friend, labels: true }];
+  await traveller.call('setCopies', { params: { id: trip.id }, body: { copyTo } });
+  const { token } = await traveller.call('shareTrip', { params: { id: trip.id } });
   await scan(traveller, trip, 'delivered');
   const { tripId: draftId } = await traveller.quote();
   const { bag, params } = await buyBag(traveller);
@@ -135,7 +141,7 @@ test('erasure leaves no name, address or phone anywhere, and keeps the amounts',
   expect((await server.anonymous.try('signIn', { body: { email, password: PASSWORD } })).status).toBe(401);
 
   await passMinutes(1);
-  await expect.poll(() => placesHolding(server, [...words, trip.parcels[0].id, draftId])).toEqual([]);
+  await expect.poll(() => placesHolding(server, [...words, trip.parcels[0].id, draftId, token])).toEqual([]);
   expect(await placesHolding(server, mailIds)).toEqual(['public.stray_mails']);
   expect((await placesHolding(server, [user.id])).sort()).toEqual([
     'public.ledger',

@@ -1,9 +1,10 @@
-import { counted, formatCents, formatTown, type Refund, type Trip } from '@luggage/core';
+import { counted, formatTown, type Trip } from '@luggage/core';
 import { standInNotice, type Block } from '../../mail/blocks';
 import { handoverFiles } from '../labels/handover-files';
 import { alwaysCopied, copiedMail, type Reading, type TripEmail } from '../trips/copy-mails';
 import { trackingNumbers } from '../trips/email-blocks';
 import { ownedTrip } from '../trips/queries';
+import { refundText } from '../trips/refund-text';
 
 /** The last three are the server's own: nothing was scanned, the ship day passed unbooked, or the outbound trip went. */
 export type CancelCause = 'traveller' | 'staff' | 'never_scanned' | 'never_booked' | 'outbound_cancelled';
@@ -21,14 +22,6 @@ export interface Cancellation {
   refundCents: number;
   /** Fewer than all when the carrier would not void the rest. */
   voidedPositions: number[];
-}
-
-function refundText(cents: number, refund: Refund | null): string {
-  if (cents === 0) return 'There is nothing to pay back.';
-  const amount = formatCents(cents);
-  return refund?.state === 'refunded'
-    ? `We have refunded ${amount} to the payment method you used.`
-    : `Your refund of ${amount} is under way, to the payment method you used. The app shows when it is complete.`;
 }
 
 function pickupText({ collection, pickupCancelPending }: Trip): string {

@@ -1,8 +1,9 @@
-import { isBookedTrip, type LabelPaper, type Trip } from '@luggage/core';
+import { hasEnded, isBookedTrip, type LabelPaper, type Trip } from '@luggage/core';
 import { and, eq } from 'drizzle-orm';
 import { statement, type Given } from '../../db/statement';
 import { conflict, notFound, Refusal } from '../../errors';
 import { TryAgain } from '../../jobs/jobs';
+import { KEPT_DAYS } from '../../kept-days';
 import type { Attachment } from '../../ports/mail';
 import type { Services } from '../../services';
 import { labels, parcels, trips } from '../trips/tables';
@@ -28,7 +29,7 @@ const FILE = {
 
 const findOwned = statement((orm, given: Given<{ id: string; userId: string }>) =>
   orm
-    .select({ ...FILE, returnOf: trips.returnOf })
+    .select({ ...FILE, state: labels.state, endedAt: trips.endedAt, returnOf: trips.returnOf })
     .from(parcels)
     .innerJoin(trips, eq(trips.id, parcels.tripId))
     .innerJoin(labels, eq(labels.id, parcels.labelId))
@@ -44,6 +45,11 @@ const findOfTrip = statement((orm, given: Given<{ tripId: string }>) =>
     .orderBy(parcels.position),
 );
 
+function labelExpired(): Refusal {
+  const message = `Labels are deleted ${KEPT_DAYS.labelFiles} days after their trip ends. The trip and its receipt are still here`;
+  return new Refusal(410, 'label_expired', message);
+}
+
 export async function ownedLabel(
   { db }: Services,
   userId: string,
@@ -51,6 +57,7 @@ export async function ownedLabel(
 ): Promise<LabelFile & Pick<Trip, 'returnOf'>> {
   const [file] = await findOwned(db, { id: parcelId, userId });
   if (!file) throw notFound('label');
+  if (!file.pdf && file.state === 'live' && file.endedAt) throw labelExpired();
   if (!file.pdf) throw new Refusal(410, 'label_voided', 'This label is void. Destroy any copies of it');
   return { ...file, pdf: file.pdf };
 }
@@ -129,6 +136,8 @@ export async function printAll(
   if (!isBookedTrip(trip.status))
     throw conflict('not_booked', 'This trip isn’t booked, so it has no labels yet');
   const files = await liveLabels(services, tripId);
+  if (files.length === 0 && hasEnded(trip.status) && trip.parcels.some(({ status }) => status !== 'voided'))
+    throw labelExpired();
   if (files.length === 0)
     throw new Refusal(410, 'label_voided', 'This trip’s labels are void. Destroy any copies of them');
   return { name: labelsFileName(trip), pdf: await printLabels(trip, files, paper) };
