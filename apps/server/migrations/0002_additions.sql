@@ -78,6 +78,7 @@ CREATE INDEX "staff_actions_age" ON "staff_actions" USING btree ("at");--> state
 CREATE INDEX "users_name_search" ON "users" USING gin (array_remove(regexp_split_to_array(lower(regexp_replace(normalize(coalesce(name, ''), NFD), '[\u0300-\u036f\u0027\u2019.]', '', 'g')), '[\s,-]+'), '')) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "users_email_search" ON "users" USING gin (string_to_array(regexp_replace(substr(email, 1), '(...)', '\1 ', 'g') || ' ' || regexp_replace(substr(email, 2), '(...)', '\1 ', 'g') || ' ' || regexp_replace(substr(email, 3), '(...)', '\1 ', 'g'), ' ')) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "staff_flags_resolved" ON "staff_flags" USING btree ("resolved_at") WHERE "staff_flags"."resolved_at" is not null;--> statement-breakpoint
+CREATE INDEX "mails_age" ON "mails" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "orders_status" ON "orders" USING btree ("status","id");--> statement-breakpoint
 CREATE INDEX "orders_tracking" ON "orders" USING btree ("tracking_number") WHERE "orders"."tracking_number" is not null;--> statement-breakpoint
 CREATE INDEX "orders_search" ON "orders" USING gin (array_remove(regexp_split_to_array(lower(regexp_replace(normalize(coalesce("ship_to"->>'name', '') || ' ' || coalesce("ship_to"->>'phone', ''), NFD), '[\u0300-\u036f\u0027\u2019.]', '', 'g')), '[\s,-]+'), '')) WITH (fastupdate=off);--> statement-breakpoint
