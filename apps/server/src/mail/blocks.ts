@@ -28,7 +28,7 @@ export interface Email extends Pick<MailContent, 'attachments' | 'replyTo'> {
   /** The headline. */
   title: string;
   /** It leads to the place that the e-mail is about, and stands before the first heading, or else last. */
-  button?: Button;
+  button: Button;
   /** In place of the offer of help, for a reader who is not a traveller. */
   footer?: string;
   /** For a reader who did not ask for the e-mail: the page where a POST stops any more. */

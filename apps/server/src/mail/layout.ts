@@ -131,8 +131,7 @@ export function layOut(email: Email, origin: string): MailContent {
   const blocks = email.blocks.flatMap((block) => block || []);
   const parts = blocks.map(render);
   const firstHeading = blocks.findIndex(({ kind }) => kind === 'heading');
-  if (button)
-    parts.splice(firstHeading < 0 ? parts.length : firstHeading, 0, link(button.label, origin + button.path));
+  parts.splice(firstHeading < 0 ? parts.length : firstHeading, 0, link(button.label, origin + button.path));
   return {
     attachments,
     replyTo,
