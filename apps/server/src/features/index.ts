@@ -14,6 +14,7 @@ import { paymentMethodsFeature } from './payment-methods';
 import { promosFeature } from './promos';
 import { quotesFeature } from './quotes';
 import { receiptsFeature } from './receipts';
+import { retentionFeature } from './retention';
 import { schedulesFeature } from './schedules';
 import { sharingFeature } from './sharing';
 import { shopFeature } from './shop';
@@ -45,4 +46,5 @@ export const features: Feature[] = [
   sharingFeature,
   receiptsFeature,
   adminFeature,
+  retentionFeature,
 ];

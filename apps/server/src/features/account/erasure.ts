@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
-import { attempts } from '../../checkout/tables';
+import { attempts, spentKeys } from '../../checkout/tables';
 import { keptAnswers } from '../../http/tables';
 import type { Services } from '../../services';
 import { knownNetworks, mailedCodes } from '../auth/tables';
@@ -14,6 +14,7 @@ import { eraseTrips } from '../trips/erasure';
 import { eraseMails } from './mail-erasure';
 
 const USERS_OWN = [
+  spentKeys,
   promoUses,
   keptAnswers,
   addresses,
