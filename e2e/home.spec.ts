@@ -55,8 +55,8 @@ test('Refresh asks the carrier, and Home says what became of each trip', async (
   await server.setClock('2027-03-22T15:00:00Z');
   await page.getByTestId('refresh').click();
   await expect(page.getByTestId(CARDS)).toHaveText([
-    /Not collected.*Pickup missed on Thu, Mar 11/,
     /1 bag was not collected/,
+    /Not collected.*Pickup missed on Thu, Mar 11/,
     /Late/,
     /Pickup Tue, Mar 23/,
   ]);

@@ -62,7 +62,12 @@ function onTheWay({ parcels, status, estDeliveryDate: due, shipDate, asOf, timeZ
   const day = due ?? shipDate;
   if (left > 0) {
     const details = ['Choose a second pickup, a drop-off or a refund', progress];
-    return { headline: `${counted(left, 'bag was', 'bags were')} not collected`, details, day, urgent: true };
+    return {
+      headline: `${counted(left, 'bag was', 'bags were')} not collected`,
+      details,
+      day: shipDate,
+      urgent: true,
+    };
   }
   if (status === 'exception') {
     const problem = bags.find((bag) => bag.status === 'exception')?.lastEvent?.description ?? null;
