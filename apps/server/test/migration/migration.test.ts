@@ -84,6 +84,9 @@ test('every answer keeps its fields and values', async () => {
     const name = Object.keys(released.trips).find((name) => path === `/trips/${released.trips[name]}`);
     const timeless = JSON.parse(JSON.stringify(answer, (key, value) => (key === 'asOf' ? undefined : value)));
     const now = await send(server.url, { traveller, staff }[user].token, { path });
+    // Staff now also hear of the bag that was left behind.
+    if (path === '/admin/flags')
+      now.answer.items = now.answer.items.filter(({ kind }) => kind !== 'left_behind');
     expect.soft(now.answer, name ?? path).toMatchObject({ ...timeless, ...CORRECTED[name]?.(answer) });
   }
   const label = await traveller.call('getLabel', { params: { id: (await trip('booked')).parcels[0].id } });

@@ -284,6 +284,7 @@ describe('a bag left behind', () => {
   async function leftBehind() {
     const booking = await booked({ parcels: boxes(2) });
     await server.sandbox.call('missPickup', { body: { confirmation: booking.trip.pickupConfirmation } });
+    await server.setClock('2027-03-11T15:30:00Z');
     await booking.scan(booking.trip.parcels[0].trackingNumber);
     await server.setClock('2027-03-11T22:05:00Z');
     await skipMinutes(server, 180);
@@ -302,6 +303,11 @@ describe('a bag left behind', () => {
     expect(changed.parcels[1].leftBehind).toBe(false);
     if (body.collection === 'pickup')
       expect(await onPickup(changed)).toEqual([trip.parcels[1].trackingNumber]);
+    const again = await traveller.call('reschedule', {
+      params,
+      body: { ...PICKUP, pickupDate: '2027-03-16' },
+    });
+    expect(await onPickup(again)).toEqual([trip.parcels[1].trackingNumber]);
     expect((await books()).keptCents).toBe(trip.totalCents);
   });
 
