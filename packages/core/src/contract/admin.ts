@@ -115,7 +115,6 @@ const taskSchema = z.object({
   actions: z.array(taskAction).describe('What staff can do now'),
 });
 export type StaffTask = z.infer<typeof taskSchema>;
-export type StaffFlag = StaffTask;
 
 const list = { method: 'GET', access: 'staff', query: pageQuery } as const;
 const act = { method: 'POST', access: 'staff', params: idParams, body: nothing } as const;

@@ -1,7 +1,6 @@
 import {
   bagTitle,
   describeCoverage,
-  formatCents,
   formatDay,
   formatMoment,
   formatWindow,
@@ -39,7 +38,14 @@ function scanLine({ occurredAt, description, city, state }: TrackingEvent): stri
   return `${formatMoment(occurredAt)}: ${[description, city, state].filter(Boolean).join(', ')}`;
 }
 
-function Bag({ parcel, scans }: { parcel: Parcel; scans: TrackingEvent[] | undefined }): ReactElement {
+interface BagProps {
+  parcel: Parcel;
+  scans: TrackingEvent[] | undefined;
+  /** Its trip is no longer tracked, so its last status may have stopped being true. */
+  closed: boolean;
+}
+
+function Bag({ parcel, scans, closed }: BagProps): ReactElement {
   const newestFirst = scans ? [...scans].reverse() : [parcel.lastEvent ?? []].flat();
   return (
     <Stack gap="xs" testID="admin-bag">
@@ -47,7 +53,7 @@ function Bag({ parcel, scans }: { parcel: Parcel; scans: TrackingEvent[] | undef
         <Text variant="strong" style={{ flexShrink: 1 }}>
           {bagTitle(parcel)}
         </Text>
-        {parcel.status && <StateChip {...PARCEL_CHIPS[parcel.status]} />}
+        {parcel.status && !closed && <StateChip {...PARCEL_CHIPS[parcel.status]} />}
       </Stack>
       <Text selectable>{[parcel.trackingNumber, describeCoverage(parcel)].filter(Boolean).join('\n')}</Text>
       {newestFirst.map((scan) => (
@@ -86,6 +92,7 @@ export function TripDetails({ trip }: { trip: Trip }): ReactElement {
         <Bag
           key={parcel.id}
           parcel={parcel}
+          closed={trip.status === 'closed'}
           scans={scans.data?.parcels.find(({ id }) => id === parcel.id)?.events}
         />
       ))}
