@@ -1,4 +1,5 @@
-import { formatDay, formatTown, type ParcelStatus, type Trip, type TripStatus } from '@luggage/core';
+import { formatDay, formatTown, type Parcel, type ParcelStatus, type Trip, type TripStatus } from '@luggage/core';
+import { awaitsDecision, bagsLeftBehind, liveParcels } from '../data/trip-state';
 import type { Chip } from '../kit/StateChip';
 
 export const PARCEL_CHIPS: Record<ParcelStatus, Chip> = {
@@ -23,10 +24,34 @@ export const TRIP_CHIPS: Record<TripStatus, Chip> = {
   closed: { label: 'Closed', tone: 'finished' },
 };
 
+const LATE: Chip = { label: 'Late', tone: 'trouble' };
+
 export function tripChip(trip: Trip): Chip {
   if (trip.activity === 'cancelling') return { label: 'Cancelling', tone: 'waiting' };
   if (trip.status === 'labeled' && trip.pickupMissed) return { label: 'Not collected', tone: 'trouble' };
+  if (awaitsDecision(trip)) return { label: 'Needs your decision', tone: 'trouble' };
+  if (trip.status === 'in_transit' && bagsLeftBehind(trip).length > 0) return { label: 'Bag left behind', tone: 'trouble' };
+  if (trip.status === 'in_transit' && trip.parcels.some(({ late }) => late)) return LATE;
   return TRIP_CHIPS[trip.status];
+}
+
+/** `status` may be newer than the parcel's own. */
+export function parcelChip({ late, leftBehind }: Parcel, status: ParcelStatus): Chip {
+  if (leftBehind && status === 'labeled') return { label: 'Left behind', tone: 'trouble' };
+  return late && status === 'in_transit' ? LATE : PARCEL_CHIPS[status];
+}
+
+/** "Golf clubs", "Golf clubs and Bag 3", "Bag 1, Bag 2 and Bag 3" */
+export function listed(names: string[]): string {
+  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+}
+
+/** Why a trip can no longer be changed. */
+export function whyFixed({ status, activity }: Trip): string {
+  if (status === 'cancelled' || activity === 'cancelling') return 'This trip is cancelled.';
+  if (status === 'delivered' || status === 'closed') return 'This trip has ended.';
+  if (status === 'draft' || status === 'quoted') return 'This trip isn’t booked.';
+  return 'The carrier already has at least one of these bags.';
 }
 
 /** "Boston, MA → Miami, FL" */
@@ -38,9 +63,12 @@ export function tripRoute(trip: Trip): string {
 export function tripProgress(trip: Trip): string {
   const day = formatDay(trip.shipDate);
   if (trip.status === 'cancelled') return `Was to ship ${day}`;
+  if (trip.status === 'closed') return 'Closed by support';
   if (trip.status === 'delivered') return `Shipped ${day}`;
   const delivered = trip.parcels.filter((parcel) => parcel.status === 'delivered').length;
-  if (delivered > 0) return `${delivered} of ${trip.parcels.length} delivered`;
-  if (trip.status !== 'labeled' && trip.estDeliveryDate) return `Due ${formatDay(trip.estDeliveryDate)}`;
+  if (delivered > 0) return `${delivered} of ${liveParcels(trip).length} delivered`;
+  if (trip.status === 'in_transit' || trip.status === 'exception')
+    return trip.estDeliveryDate ? `Due ${formatDay(trip.estDeliveryDate)}` : 'With the carrier';
+  if (trip.pickupMissed) return `Pickup missed ${day}`;
   return trip.collection === 'pickup' ? `Pickup ${day}` : `Drop off ${day}`;
 }

@@ -28,6 +28,9 @@ export type RootParams = Record<(typeof SIGNED_OUT_SCREENS)[number], undefined> 
   TripDetail: { tripId: string; justBooked?: boolean };
   ParcelTracking: { tripId: string; parcelId: string };
   LabelViewer: { tripId: string; parcelId?: string };
+  ShareTrip: { tripId: string };
+  /** `address` takes that end from its saved address again, and `remove` takes a bag off. */
+  ChangeTrip: { tripId: string; address?: 'from' | 'to'; remove?: string };
   Reschedule: { tripId: string; to: 'pickup' | 'dropoff' };
   DropoffLocations: { tripId: string };
   Product: { productId: string };

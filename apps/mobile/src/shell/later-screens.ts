@@ -20,8 +20,9 @@ export { LabelViewerScreen as LabelViewer } from '../features/labels/LabelViewer
 export { OrdersScreen as Orders } from '../features/orders/OrdersScreen';
 export { PayBalanceScreen as PayBalance } from '../features/orders/PayBalanceScreen';
 export { PricesScreen as Prices } from '../features/prices/PricesScreen';
-export { RescheduleScreen as Reschedule } from '../features/reschedule/RescheduleScreen';
-export { DropoffLocationsScreen as DropoffLocations } from '../features/reschedule/DropoffLocationsScreen';
+export { ChangeTripScreen as ChangeTrip } from '../features/changes/ChangeTripScreen';
+export { RescheduleScreen as Reschedule } from '../features/changes/RescheduleScreen';
+export { DropoffLocationsScreen as DropoffLocations } from '../features/changes/DropoffLocationsScreen';
 export { ShopScreen as Shop } from '../features/shop/ShopScreen';
 export { ProductScreen as Product } from '../features/shop/ProductScreen';
 export { CartScreen as Cart } from '../features/shop/CartScreen';
@@ -29,3 +30,4 @@ export { CheckoutScreen as Checkout } from '../features/shop/CheckoutScreen';
 export { ResetPasswordScreen as ResetPassword } from '../features/sign-in/ResetPasswordScreen';
 export { TripDetailScreen as TripDetail } from '../features/trips/TripDetailScreen';
 export { ParcelTrackingScreen as ParcelTracking } from '../features/trips/ParcelTrackingScreen';
+export { ShareTripScreen as ShareTrip } from '../features/trips/ShareTripScreen';

@@ -9,7 +9,7 @@ import { homeScreens } from '../features/home/screens';
 import { labelScreens } from '../features/labels/screens';
 import { orderScreens } from '../features/orders/screens';
 import { priceScreens } from '../features/prices/screens';
-import { rescheduleScreens } from '../features/reschedule/screens';
+import { changeScreens } from '../features/changes/screens';
 import { shopScreens } from '../features/shop/screens';
 import { signInScreens } from '../features/sign-in/screens';
 import { tripScreens } from '../features/trips/screens';
@@ -24,7 +24,7 @@ const screens: AppScreen[] = [
   ...bookingScreens,
   ...tripScreens,
   ...labelScreens,
-  ...rescheduleScreens,
+  ...changeScreens,
   ...shopScreens,
   ...orderScreens,
   ...adminScreens,

@@ -69,7 +69,7 @@ export function AddressEditor(props: Props): ReactElement {
     const outcome = await (address ? edit.run({ params: { id: address.id }, body }) : add.run({ body }));
     if (!outcome.ok) return outcome;
     if (pickFor) dispatch(addressPicked({ pickFor, addressId: outcome.data.id }));
-    if (openTrips.some((trip) => isOutdated(trip, outcome.data))) return setSaved('showing trips');
+    else if (openTrips.some((trip) => isOutdated(trip, outcome.data))) return setSaved('showing trips');
     setSaved('leaving');
     if (!pickFor) showToast('Address saved');
     return leave();
@@ -95,11 +95,11 @@ export function AddressEditor(props: Props): ReactElement {
         </>
       }
     >
-      {openTrips.length > 0 && (
+      {openTrips.length > (pickFor ? 1 : 0) && (
         <Notice
           kind="info"
           title={`${counted(openTrips.length, 'open trip uses', 'open trips use')} this address`}
-          message="Saving changes no trip or label. You can change each trip next."
+          message={pickFor ? 'Only the trip that you are changing takes this correction.' : 'Saving changes no trip or label. You can change each trip next.'}
           testID="address-in-use"
         />
       )}

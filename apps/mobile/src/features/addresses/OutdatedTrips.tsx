@@ -49,7 +49,7 @@ export function OutdatedTrips({ trips, onDone }: { trips: TripEnd[]; onDone: () 
             <Button
               label="Change this trip"
               disabled={!online}
-              onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+              onPress={() => navigation.navigate('ChangeTrip', { tripId: trip.id, address: end })}
               testID="outdated-trip-change"
             />
           )}

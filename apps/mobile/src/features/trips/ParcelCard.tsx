@@ -1,10 +1,11 @@
-import { bagName, type Parcel, type Trip } from '@luggage/core';
+import { bagName, isActiveTrip, type Parcel, type Trip } from '@luggage/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { counterCode } from '../../data/label-files';
 import { useAppNavigation } from '../../data/navigation';
+import { Card } from '../../kit/Card';
 import { outlined } from '../../kit/shapes';
 import { Stack } from '../../kit/Stack';
 import { Tappable } from '../../kit/Tappable';
@@ -13,6 +14,7 @@ import { TextLink } from '../../kit/TextLink';
 import { color, space } from '../../kit/tokens';
 import { LabelImage } from '../../components/LabelImage';
 import { placeAndTime } from './event-text';
+import { ParcelFacts } from './ParcelFacts';
 import { ParcelHeading } from './ParcelHeading';
 import { ResendLink } from './ResendLink';
 
@@ -22,6 +24,13 @@ export function ParcelCard({ trip, parcel }: { trip: Trip; parcel: Parcel }): Re
   const name = bagName(parcel, position);
   const params = { tripId: trip.id, parcelId: parcel.id };
   const hasLabel = parcel.labelUrl !== null && trip.activity !== 'cancelling';
+  if (!parcel.status)
+    return (
+      <Card testID={`parcel-${position}`} style={styles.summary}>
+        <ParcelHeading parcel={parcel} status={null} />
+        <ParcelFacts parcel={parcel} />
+      </Card>
+    );
   return (
     <View testID={`parcel-${position}`} style={styles.card}>
       <Tappable
@@ -43,6 +52,7 @@ export function ParcelCard({ trip, parcel }: { trip: Trip; parcel: Parcel }): Re
           </Stack>
           <ChevronRight size={18} color={color.faint} />
         </Stack>
+        <ParcelFacts parcel={parcel} />
       </Tappable>
       {hasLabel && trip.noPrinter && parcel.status === 'labeled' && (
         <View style={styles.code}>
@@ -68,7 +78,7 @@ export function ParcelCard({ trip, parcel }: { trip: Trip; parcel: Parcel }): Re
             onPress={() => navigation.navigate('LabelViewer', params)}
             testID={`view-label-${position}`}
           />
-          <ResendLink trip={trip} testID={`resend-label-${position}`} />
+          {isActiveTrip(trip.status) && parcel.status !== 'delivered' && (<ResendLink trip={trip} testID={`resend-label-${position}`} />)}
         </View>
       )}
     </View>

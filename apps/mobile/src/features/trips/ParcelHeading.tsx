@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Stack } from '../../kit/Stack';
 import { StateChip } from '../../kit/StateChip';
 import { Text } from '../../kit/Text';
-import { PARCEL_CHIPS } from '../../components/trip-text';
+import { parcelChip } from '../../components/trip-text';
 
 export function ParcelHeading({
   parcel,
@@ -18,7 +18,7 @@ export function ParcelHeading({
         {parcel.nickname && `Bag ${parcel.position} · `}
         {bagName(parcel, parcel.position)}
       </Text>
-      {status && <StateChip {...PARCEL_CHIPS[status]} testID="parcel-status" />}
+      {status && <StateChip {...parcelChip(parcel, status)} testID="parcel-status" />}
     </Stack>
   );
 }

@@ -1,9 +1,11 @@
-import { formatDelivery, formatSides, type Parcel, type ParcelTracking } from '@luggage/core';
+import { formatDelivery, isActiveTrip, type Parcel, type ParcelTracking } from '@luggage/core';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import type { ReactElement } from 'react';
-import { useParams } from '../../data/navigation';
-import { useParcelTracking } from '../../data/tracking';
+import { useAppNavigation, useParams } from '../../data/navigation';
+import { CARRIER_SILENT, useParcelTracking } from '../../data/tracking';
+import { isHandoverOver } from '../../data/trip-state';
 import { useTrip } from '../../data/trips';
+import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
 import { NothingHere } from '../../kit/NothingHere';
 import { Stack } from '../../kit/Stack';
@@ -13,6 +15,7 @@ import { RefreshButton } from '../../components/RefreshButton';
 import { Screen } from '../../components/Screen';
 import { tripRoute } from '../../components/trip-text';
 import { CheckedAt } from './CheckedAt';
+import { ParcelFacts } from './ParcelFacts';
 import { ParcelHeading } from './ParcelHeading';
 import { Timeline } from './Timeline';
 
@@ -30,6 +33,7 @@ function withLastEvent(timeline: ParcelTracking | undefined, parcel: Parcel): Pa
 }
 
 export function ParcelTrackingScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const { tripId, parcelId } = useParams('ParcelTracking');
   const trip = useTrip(tripId).data;
   const tracking = useParcelTracking(parcelId);
@@ -38,6 +42,10 @@ export function ParcelTrackingScreen(): ReactElement {
   const timeline = parcel && settled ? withLastEvent(tracking.data, parcel) : tracking.data;
   const mayHaveGaps = tracking.failure && timeline?.events.length !== tracking.data?.events.length;
   const status = timeline?.status ?? parcel?.status ?? null;
+  const underWay = !!trip && isActiveTrip(trip.status) && status !== 'delivered' && status !== 'voided';
+  const inTrouble = underWay && (status === 'exception' || !!parcel?.late);
+  const stranded = !!trip && !!parcel?.leftBehind && isHandoverOver(trip);
+  const failure = tracking.failure ?? (tracking.data?.checkFailed ? CARRIER_SILENT : undefined);
   return (
     <Screen
       title="Tracking"
@@ -45,23 +53,22 @@ export function ParcelTrackingScreen(): ReactElement {
       right={<RefreshButton onRefresh={tracking.refetch} />}
       onRefresh={tracking.refetch}
       testID="tracking-screen"
+      footer={inTrouble && (<Button label="Report a problem" onPress={() => navigation.navigate('Support', { tripId, parcelId })} testID="report-problem" />)}
     >
       {trip && parcel && (
         <Card>
           <ParcelHeading parcel={parcel} status={status} />
           <Stack gap="none">
             <Text selectable>{parcel.trackingNumber}</Text>
-            <Text variant="note">
-              {formatSides(parcel)} · {parcel.weightLb} lb
-            </Text>
+            <ParcelFacts parcel={parcel} />
           </Stack>
-          {trip.estDeliveryDate && status !== 'delivered' && status !== 'voided' && (
+          {trip.estDeliveryDate && underWay && !inTrouble && !stranded && (
             <Text variant="strong">Expected {formatDelivery(trip.estDeliveryDate, trip.dueBy)}</Text>
           )}
           <CheckedAt instant={tracking.data?.checkedAt ?? trip.checkedAt} />
         </Card>
       )}
-      <Loaded query={{ ...tracking, data: timeline }} what="the tracking">
+      <Loaded query={{ ...tracking, data: timeline, failure }} what="the tracking">
         {({ events }) =>
           events.length === 0 ? (
             <NothingHere

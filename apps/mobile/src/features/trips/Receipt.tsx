@@ -1,45 +1,67 @@
-import { counted, formatCents, type Trip } from '@luggage/core';
+import { formatCents, formatMoment, netPaidCents, paymentTitle, signedCents, type Trip, tripPriceLines } from '@luggage/core';
 import type { ReactElement } from 'react';
+import { wasBooked } from '../../data/trip-state';
 import { AmountLine } from '../../kit/AmountLine';
 import { Card } from '../../kit/Card';
+import { Rule } from '../../kit/Rule';
 import { Stack } from '../../kit/Stack';
 import { Text } from '../../kit/Text';
-import { DiscountLine } from '../../components/DiscountLine';
 import { PaymentNote } from '../../components/PaymentNote';
+import { ReceiptLink } from '../../components/ReceiptLink';
+import { SignedLine } from '../../components/SignedLine';
 
-export function Receipt({ trip }: { trip: Trip }): ReactElement {
-  const { pickupCents, coverageCents, discountCents, refund } = trip;
+/** Each charge and refund, and what they come to. */
+function Payments({ trip: { payments, refund } }: { trip: Trip }): ReactElement {
+  const refunds = payments.filter(({ kind }) => kind === 'refund');
+  const owedCents = (refund?.amountCents ?? 0) + netPaidCents(refunds);
+  return (
+    <>
+      {payments.length > 0 && <Rule />}
+      {payments.map((entry) => (
+        <Stack key={entry.id} gap="none" testID="receipt-entry">
+          <SignedLine label={paymentTitle(entry)} cents={signedCents(entry)} testID="receipt-payment" />
+          <Text variant="small">{formatMoment(entry.createdAt)}</Text>
+          {entry.note && <Text variant="small">{entry.note}</Text>}
+        </Stack>
+      ))}
+      <AmountLine
+        total
+        label={refunds.length > 0 ? 'Paid after refunds' : 'Total paid'}
+        value={formatCents(netPaidCents(payments))}
+        testID="receipt-total"
+      />
+      {owedCents > 0 && (
+        <Text variant="note">{`${formatCents(owedCents)} of this comes back once the carrier has voided the old labels.`}</Text>
+      )}
+    </>
+  );
+}
+
+export function Receipt({ trip }: { trip: Trip }): ReactElement | null {
+  const paid = wasBooked(trip);
+  if (!paid && trip.status === 'cancelled') return null;
   return (
     <Stack>
-      <Text variant="section">Receipt</Text>
+      <Text variant="section">{paid ? 'Receipt' : 'Price'}</Text>
       <Card testID="receipt">
+        {tripPriceLines(trip).map((line) => (
+          <SignedLine key={line.label} {...line} testID="receipt-line" />
+        ))}
         <AmountLine
-          label={`Shipping, ${counted(trip.parcels.length, 'bag')}`}
-          value={formatCents(trip.subtotalCents - pickupCents)}
-          testID="receipt-line"
+          total={!paid}
+          label={paid ? 'Price of the trip' : 'Agreed total'}
+          value={formatCents(trip.totalCents)}
+          testID="receipt-price"
         />
-        {pickupCents > 0 && (
-          <AmountLine label="Pickup" value={formatCents(pickupCents)} testID="receipt-line" />
+        {paid ? (
+          <>
+            <Payments trip={trip} />
+            <PaymentNote notice={trip.paymentNotice} />
+            {trip.reference && <ReceiptLink of="trip" id={trip.id} reference={trip.reference} />}
+          </>
+        ) : (
+          <Text variant="note">Nothing has been charged yet.</Text>
         )}
-        {coverageCents > 0 && (
-          <AmountLine
-            label="Declared value coverage"
-            value={formatCents(coverageCents)}
-            testID="receipt-line"
-          />
-        )}
-        <DiscountLine code={trip.promoCode} cents={discountCents} testID="receipt-line" />
-        <AmountLine label="Tax" value={formatCents(trip.taxCents)} testID="receipt-line" />
-        <AmountLine total label="Total paid" value={formatCents(trip.totalCents)} testID="receipt-total" />
-        {refund && (
-          <AmountLine
-            label={refund.state === 'refunded' ? 'Refunded' : 'Refund on its way'}
-            value={formatCents(refund.amountCents)}
-            saving={refund.state === 'refunded'}
-            testID="receipt-refund"
-          />
-        )}
-        <PaymentNote notice={trip.paymentNotice} />
       </Card>
     </Stack>
   );

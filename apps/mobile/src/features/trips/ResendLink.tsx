@@ -26,7 +26,6 @@ export function ResendLink({ trip, testID }: { trip: Trip; testID: string }): Re
     <>
       <TextLink
         label={wait > 0 ? `Resend in ${formatWait(wait)}` : 'Resend label e-mail'}
-
         icon={Mail}
         color={color.text}
         disabled={!online || busy || wait > 0}

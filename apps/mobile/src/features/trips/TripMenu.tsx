@@ -1,6 +1,7 @@
-import { formatStreet, formatTown, type Trip } from '@luggage/core';
+import { counted, formatStreet, formatTown, type Trip } from '@luggage/core';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useStartDraft } from '../../components/start-draft';
@@ -14,11 +15,17 @@ import { useAppSelector } from '../../data/store';
 import { MenuGroup } from '../../kit/MenuGroup';
 import { MenuItem } from '../../kit/MenuItem';
 
-export function TripMenu({ trip }: { trip: Trip }): ReactElement {
+function sharingNote({ copyTo, shareUrl }: Trip): string {
+  const facts = [shareUrl && 'Tracking link is on', copyTo.length > 0 && `Also sent to ${counted(copyTo.length, 'person', 'people')}`];
+  return facts.filter(Boolean).join(' · ') || 'Send someone the labels or a tracking link';
+}
+
+export function TripMenu({ trip, other }: { trip: Trip; other: Trip | undefined }): ReactElement {
   const navigation = useAppNavigation();
   const online = useOnline();
   const addresses = useAddresses().data;
   const { start, dialog } = useStartDraft();
+  const hasOtherLeg = !!trip.returnOf || (!!trip.returnTripId && other?.status !== 'cancelled');
   const paying = useAppSelector(selectPaying);
 
   /** Names the saved address as it is now, which may differ from this trip's copy of it. */
@@ -38,7 +45,10 @@ export function TripMenu({ trip }: { trip: Trip }): ReactElement {
   return (
     <>
       <MenuGroup>
-        {trip.status !== 'cancelled' && (
+        {(trip.status !== 'cancelled' || trip.shareUrl) && (
+          <MenuItem icon={Share2} label="Share this trip" note={sharingNote(trip)} onPress={() => navigation.navigate('ShareTrip', { tripId: trip.id })} testID="share-trip" />
+        )}
+        {trip.status !== 'cancelled' && !hasOtherLeg && (
           <MenuItem
             icon={Undo2}
             label="Book the return"

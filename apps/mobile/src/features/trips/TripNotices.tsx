@@ -6,7 +6,7 @@ import { Notice } from '../../kit/Notice';
 import { RevealContext } from '../../kit/reveal';
 import { space } from '../../kit/tokens';
 import type { Cancellation } from './cancellation';
-import { cancellationNotice, exceptionNotice } from './trip-notices';
+import { cancellationNotice, stateNotices } from './trip-notices';
 
 interface Props {
   trip: Trip;
@@ -24,16 +24,15 @@ export function TripNotices({ trip, cancellation }: Props): ReactElement | null 
   }, [reply, reveal]);
 
   const cancelling = cancellationNotice(trip, cancellation);
-  const exception = exceptionNotice(trip);
-  if (!cancelling && !exception) return null;
-  const help = {
-    label: 'Contact support',
-    onPress: () => navigation.navigate('Support', { tripId: trip.id }),
-  };
+  const notices = stateNotices(trip);
+  if (!cancelling && notices.length === 0) return null;
+  const report = (parcelId: string): void => navigation.navigate('Support', { tripId: trip.id, parcelId });
   return (
     <View ref={block} collapsable={false} style={styles.block}>
       {cancelling && <Notice {...cancelling} testID="cancellation-notice" />}
-      {exception && <Notice {...exception} action={help} testID="exception-notice" />}
+      {notices.map(({ about, ...notice }) => (
+        <Notice key={notice.testID} {...notice} action={about && { label: 'Report a problem', onPress: () => report(about.id) }} />
+      ))}
     </View>
   );
 }

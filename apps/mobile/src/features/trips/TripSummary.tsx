@@ -3,6 +3,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
+import { awaitsDecision, wasBooked } from '../../data/trip-state';
 import { Card } from '../../kit/Card';
 import { Fact } from '../../kit/Fact';
 import { Rule } from '../../kit/Rule';
@@ -12,14 +13,18 @@ import { Text } from '../../kit/Text';
 import { tripChip, tripProgress } from '../../components/trip-text';
 import { CheckedAt } from './CheckedAt';
 
-function arrival({ status, parcels, estDeliveryDate, dueBy }: Trip): string {
+function arrival(trip: Trip): string {
+  const { status, parcels, estDeliveryDate, dueBy } = trip;
   if (status === 'cancelled') return 'Not shipped';
+  if (status === 'closed') return 'No longer tracked';
   const lastScan = parcels
     .flatMap((parcel) => parcel.lastEventAt ?? [])
     .sort()
     .at(-1);
   if (status === 'delivered' && lastScan) return `Delivered ${formatMoment(lastScan)}`;
-  return estDeliveryDate ? `Expected ${formatDelivery(estDeliveryDate, dueBy)}` : 'No delivery estimate yet';
+  if (awaitsDecision(trip)) return 'No delivery day until it is booked';
+  if (estDeliveryDate) return `Expected ${formatDelivery(estDeliveryDate, dueBy)}`;
+  return status === 'labeled' ? 'No delivery day until you choose a new ship day' : 'No delivery day for now';
 }
 
 export function TripSummary({ trip }: { trip: Trip }): ReactElement {
@@ -57,7 +62,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
         notes={[`${trip.serviceName} with ${trip.carrierName}`]}
         testID="trip-delivery"
       />
-      {trip.status !== 'cancelled' && <CheckedAt instant={trip.checkedAt} />}
+      {wasBooked(trip) && trip.status !== 'cancelled' && <CheckedAt instant={trip.checkedAt} />}
     </Card>
   );
 }

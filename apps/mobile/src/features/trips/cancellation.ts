@@ -1,18 +1,8 @@
 import { useState } from 'react';
-import { api } from '../../data/api';
-import { request } from '../../data/endpoints';
-import { mutationHook } from '../../data/hooks';
+import { useCancelTrip } from '../../data/cancellation';
 import type { Failure } from '../../data/failure';
-import { selectTrip, tripSeen } from '../../data/known-trips';
+import { selectTrip } from '../../data/known-trips';
 import { store } from '../../data/store';
-
-const cancellationApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    cancelTrip: build.mutation({ queryFn: request('cancelTrip', tripSeen), invalidatesTags: ['Trips'] }),
-  }),
-});
-
-const useCancelTrip = mutationHook(cancellationApi.useCancelTripMutation);
 
 interface CancelReply {
   failure: Failure | undefined;

@@ -77,6 +77,7 @@ function Locations({ trip }: { trip: Trip }): ReactElement {
         needs={{ date: shipDate, bags: parcels, noPrinter, now }}
         chosen={dropoffLocation}
         onChoose={save}
+        onChangeFrom={() => navigation.replace('ChangeTrip', { tripId })}
       />
     </Screen>
   );
