@@ -1,4 +1,11 @@
-import { formatDay, formatTown, type Parcel, type ParcelStatus, type Trip, type TripStatus } from '@luggage/core';
+import {
+  formatDay,
+  formatTown,
+  type Parcel,
+  type ParcelStatus,
+  type Trip,
+  type TripStatus,
+} from '@luggage/core';
 import { awaitsDecision, bagsLeftBehind, liveParcels } from '../data/trip-state';
 import type { Chip } from '../kit/StateChip';
 
@@ -30,7 +37,8 @@ export function tripChip(trip: Trip): Chip {
   if (trip.activity === 'cancelling') return { label: 'Cancelling', tone: 'waiting' };
   if (trip.status === 'labeled' && trip.pickupMissed) return { label: 'Not collected', tone: 'trouble' };
   if (awaitsDecision(trip)) return { label: 'Needs your decision', tone: 'trouble' };
-  if (trip.status === 'in_transit' && bagsLeftBehind(trip).length > 0) return { label: 'Bag left behind', tone: 'trouble' };
+  if (trip.status === 'in_transit' && bagsLeftBehind(trip).length > 0)
+    return { label: 'Bag left behind', tone: 'trouble' };
   if (trip.status === 'in_transit' && trip.parcels.some(({ late }) => late)) return LATE;
   return TRIP_CHIPS[trip.status];
 }

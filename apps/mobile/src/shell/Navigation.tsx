@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type ParamListBase,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useUser } from '../data/auth';
 import { pause } from '../data/pause';
@@ -11,6 +16,7 @@ import { loadLaterScreens } from './screen-components';
 import { screenLayout } from './screen-layout';
 import { signedOutScreens, stackScreens } from './screens';
 import { NativeStack, stackScreen } from './stack';
+import { useWaitingLink } from './waiting-link';
 
 const theme = {
   ...DefaultTheme,
@@ -31,8 +37,11 @@ export function Navigation(): ReactElement {
   const userId = useUser()?.id;
   const signedIn = userId !== undefined;
   const linking = useMemo(() => linkingFor(signedIn), [signedIn]);
+  const navigation = useNavigationContainerRef<ParamListBase>();
+  useWaitingLink(navigation, signedIn);
   return (
     <NavigationContainer
+      ref={navigation}
       theme={theme}
       onReady={preloadScreens}
       linking={linking}

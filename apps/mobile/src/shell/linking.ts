@@ -1,4 +1,5 @@
 import {
+  findFocusedRoute,
   getStateFromPath,
   type LinkingOptions,
   type ParamListBase,
@@ -6,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { isWizardStep, type ScreenSpec, wizardAt } from '../data/navigation';
 import { signedOutScreens, stackScreens, tabScreens, wizardScreens } from './screens';
+import { keepLink } from './waiting-link';
 
 const parse = { justBooked: (text: string) => text === 'true' };
 
@@ -25,9 +27,13 @@ export function linkingFor(signedIn: boolean): LinkingOptions<ParamListBase> {
     config: { initialRouteName: signedIn ? 'Tabs' : 'SignIn', screens },
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
-      const step = state?.routes.at(-1)?.state?.routes.at(-1)?.name;
-      if (!step || !isWizardStep(step)) return state;
-      return { routes: [{ name: 'Tabs' }, { name: 'Booking', ...wizardAt(step) }] };
+      const screen = state && findFocusedRoute(state)?.name;
+      if (!screen || signedOutScreens.some(({ name }) => name === screen)) return state;
+      const wanted = isWizardStep(screen)
+        ? { routes: [{ name: 'Tabs' }, { name: 'Booking', ...wizardAt(screen) }] }
+        : getStateFromPath<ParamListBase>(path, { initialRouteName: 'Tabs', screens });
+      if (wanted) keepLink(wanted, screen, signedIn);
+      return signedIn ? wanted : { routes: [{ name: 'SignIn' }] };
     },
   };
 }

@@ -44,7 +44,9 @@ export function CopiesEditor({
         <Stack key={email} row testID={`${testID}-${at + 1}`}>
           <Stack grow gap="none">
             <Text variant="strong">{email}</Text>
-            <Text variant="note">{stopped ? 'Asked for no more e-mails' : COPY_KINDS[labels ? 'labels' : 'tracking'].title}</Text>
+            <Text variant="note">
+              {stopped ? 'Asked for no more e-mails' : COPY_KINDS[labels ? 'labels' : 'tracking'].title}
+            </Text>
           </Stack>
           <RoundButton
             bare

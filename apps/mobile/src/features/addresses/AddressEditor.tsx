@@ -13,6 +13,7 @@ import { addressPicked } from '../../data/picked-address';
 import { useAppDispatch, useAppSelector } from '../../data/store';
 import { Button } from '../../kit/Button';
 import { Dialog } from '../../kit/Dialog';
+import { useDismissal } from '../../kit/dismissal';
 import { Notice } from '../../kit/Notice';
 import { showToast } from '../../kit/toast';
 import { addressSchemaWith, type AddressValues, BLANK_ADDRESS, valuesOf } from './address-form';
@@ -52,6 +53,7 @@ export function AddressEditor(props: Props): ReactElement {
   // While `leaving`, the button can still be reached as the screen slides away.
   const [saved, setSaved] = useState<'leaving' | 'showing trips'>();
   const [doubt, setDoubt] = useState<{ question: string; city: string }>();
+  const dismissal = useDismissal(() => setDoubt(undefined));
   const confirmed = useRef<string>(undefined);
 
   function leave(): void {
@@ -99,7 +101,11 @@ export function AddressEditor(props: Props): ReactElement {
         <Notice
           kind="info"
           title={`${counted(openTrips.length, 'open trip uses', 'open trips use')} this address`}
-          message={pickFor ? 'Only the trip that you are changing takes this correction.' : 'Saving changes no trip or label. You can change each trip next.'}
+          message={
+            pickFor
+              ? 'Only the trip that you are changing takes this correction.'
+              : 'Saving changes no trip or label. You can change each trip next.'
+          }
           testID="address-in-use"
         />
       )}
@@ -114,9 +120,9 @@ export function AddressEditor(props: Props): ReactElement {
           cancelLabel="Check the ZIP code"
           onConfirm={() => {
             confirmed.current = doubt.question;
-            setDoubt(undefined);
-            form.submit();
+            dismissal.closeThen(form.submit);
           }}
+          dismissal={dismissal}
           onClose={() => setDoubt(undefined)}
           testID="address-doubt"
         />

@@ -37,11 +37,27 @@ export function AddressPart({ end, addressId, address, saved, onChoose }: Props)
           onPress={() => navigation.push('AddressForm', { addressId, pickFor: end })}
           testID="correct-address"
         />
-        <MenuItem icon={BookUser} label="Use a saved address" onPress={() => setBrowsing(true)} testID="saved-address" />
-        <MenuItem icon={Plus} label="Add an address" onPress={() => navigation.push('AddressForm', { pickFor: end })} testID="new-address" />
+        <MenuItem
+          icon={BookUser}
+          label="Use a saved address"
+          onPress={() => setBrowsing(true)}
+          testID="saved-address"
+        />
+        <MenuItem
+          icon={Plus}
+          label="Add an address"
+          onPress={() => navigation.push('AddressForm', { pickFor: end })}
+          testID="new-address"
+        />
       </MenuGroup>
       {browsing && (
-        <AddressSheet title={`Ship ${end}`} addresses={saved} chosenId={addressId} onChoose={onChoose} onClose={() => setBrowsing(false)} />
+        <AddressSheet
+          title={`Ship ${end}`}
+          addresses={saved}
+          chosenId={addressId}
+          onChoose={onChoose}
+          onClose={() => setBrowsing(false)}
+        />
       )}
     </>
   );

@@ -57,8 +57,18 @@ export function ChangeFrame<Name extends Route>(props: Props<Name>): ReactElemen
     <Screen title={title} testID={testID}>
       <Loaded query={loaded} what="this trip">
         {(fixed) => (
-          <NothingHere icon={PackageCheck} title="This can’t be changed now" message={whyFixed(fixed)} testID="no-pickup">
-            <Button kind="outlined" label="Back to the trip" onPress={() => navigation.popTo('TripDetail', { tripId })} testID="back-to-trip" />
+          <NothingHere
+            icon={PackageCheck}
+            title="This can’t be changed now"
+            message={whyFixed(fixed)}
+            testID="no-pickup"
+          >
+            <Button
+              kind="outlined"
+              label="Back to the trip"
+              onPress={() => navigation.popTo('TripDetail', { tripId })}
+              testID="back-to-trip"
+            />
           </NothingHere>
         )}
       </Loaded>

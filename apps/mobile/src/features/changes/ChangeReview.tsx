@@ -12,6 +12,7 @@ import { Button } from '../../kit/Button';
 import { NothingHere } from '../../kit/NothingHere';
 import { Skeleton } from '../../kit/Skeleton';
 import type { Changing } from './ChangeFrame';
+import { ChangeSummary } from './ChangeSummary';
 import { asDraft, type WantedTrip } from './edits';
 import type { ChangeBody } from './preview';
 import { needsNewQuote, NewQuoteButton, PreviewFailure } from './PreviewFailure';
@@ -42,12 +43,17 @@ export function ChangeReview(props: Props): ReactElement {
   function confirm(): void {
     if (!shown) return;
     const payment = dueCents > 0 && { paymentMethodRef };
-    call.start({ params: { id: trip.id }, body: { ...body, ...payment, expectedDifferenceCents: shown.differenceCents } });
+    call.start({
+      params: { id: trip.id },
+      body: { ...body, ...payment, expectedDifferenceCents: shown.differenceCents },
+    });
   }
 
   function mainAction(): ReactElement {
-    if (needsNewQuote(trip, failure)) return <NewQuoteButton trip={trip} edits={asDraft(wanted)} openWizard={openWizard} />;
-    if (failure || isEmpty) return <Button kind="outlined" label="Go back" onPress={onBack} testID="keep-editing" />;
+    if (needsNewQuote(trip, failure))
+      return <NewQuoteButton trip={trip} edits={asDraft(wanted)} openWizard={openWizard} />;
+    if (failure || isEmpty)
+      return <Button kind="outlined" label="Go back" onPress={onBack} testID="keep-editing" />;
     return (
       <PayButton
         cents={shown?.differenceCents}
@@ -70,7 +76,14 @@ export function ChangeReview(props: Props): ReactElement {
     <Screen title="Review change" onBack={onBack} footer={footer} testID="change-screen">
       {failure && <PreviewFailure trip={trip} failure={failure} onRetry={preview.refetch} />}
       {!failure && !shown && <Skeleton label="Working out the change" />}
-      {isEmpty && <NothingHere icon={Equal} title="No change yet" message="This is your trip as it stands." testID="no-change" />}
+      {isEmpty && (
+        <NothingHere
+          icon={Equal}
+          title="No change yet"
+          message="This is your trip as it stands."
+          testID="no-change"
+        />
+      )}
       {shown && !isEmpty && (
         <ChangeSummary
           trip={trip}
@@ -80,7 +93,9 @@ export function ChangeReview(props: Props): ReactElement {
           booksOn={booksOn}
         />
       )}
-      {dueCents > 0 && <PaymentMethodChooser value={paymentMethodRef} onChange={setPaymentMethodRef} disabled={locked} />}
+      {dueCents > 0 && (
+        <PaymentMethodChooser value={paymentMethodRef} onChange={setPaymentMethodRef} disabled={locked} />
+      )}
     </Screen>
   );
 }

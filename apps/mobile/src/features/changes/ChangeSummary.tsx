@@ -24,12 +24,23 @@ interface Props {
 
 function Arrival({ trip, preview, deadline, willShip }: Props): ReactElement {
   if (!willShip)
-    return <Fact icon={CalendarCheck} title="No delivery day yet" notes={['Choose a new day for the pickup or drop-off.']} />;
+    return (
+      <Fact
+        icon={CalendarCheck}
+        title="No delivery day yet"
+        notes={['Choose a new day for the pickup or drop-off.']}
+      />
+    );
   const arrival = formatDelivery(preview.estDeliveryDate, preview.dueBy);
   const before = trip.estDeliveryDate && formatDelivery(trip.estDeliveryDate, trip.dueBy);
   const late = lateText(preview.estDeliveryDate, deadline);
   return (
-    <Fact icon={CalendarCheck} title={`Arrives ${arrival}`} notes={[before && (before === arrival ? 'The same as before' : `Was ${before}`)]} testID="change-arrival">
+    <Fact
+      icon={CalendarCheck}
+      title={`Arrives ${arrival}`}
+      notes={[before && (before === arrival ? 'The same as before' : `Was ${before}`)]}
+      testID="change-arrival"
+    >
       {deadline && (
         <Text variant="note" color={late ? tones.trouble.text : undefined}>
           {late ?? `In time for ${formatDay(deadline)}`}
@@ -39,7 +50,10 @@ function Arrival({ trip, preview, deadline, willShip }: Props): ReactElement {
   );
 }
 
-function Difference({ preview: { lines, differenceCents: cents, totalCents }, booksOn }: Props): ReactElement {
+function Difference({
+  preview: { lines, differenceCents: cents, totalCents },
+  booksOn,
+}: Props): ReactElement {
   const total = formatCents(totalCents);
   return (
     <Card testID="change-price">
@@ -50,7 +64,13 @@ function Difference({ preview: { lines, differenceCents: cents, totalCents }, bo
       {booksOn ? (
         <AmountLine total label="New total" value={total} testID="change-total" />
       ) : (
-        <AmountLine total saving={cents < 0} label={cents < 0 ? 'Refund' : 'To pay'} value={formatCents(Math.abs(cents))} testID="change-total" />
+        <AmountLine
+          total
+          saving={cents < 0}
+          label={cents < 0 ? 'Refund' : 'To pay'}
+          value={formatCents(Math.abs(cents))}
+          testID="change-total"
+        />
       )}
       <Text variant="note">
         {booksOn ? `Nothing is charged until ${formatDay(booksOn)}.` : `The trip then costs ${total} in all.`}
@@ -69,7 +89,12 @@ export function ChangeSummary(props: Props): ReactElement {
         <Fact icon={Pencil} title="What changes" notes={preview.changes} testID="change-list" />
         {canChange(trip) && <Arrival {...props} />}
         {!booksOn && (
-          <Fact icon={Printer} title="Labels" notes={labels.length > 0 ? labels : ['Keep the ones that you have.']} testID="change-labels" />
+          <Fact
+            icon={Printer}
+            title="Labels"
+            notes={labels.length > 0 ? labels : ['Keep the ones that you have.']}
+            testID="change-labels"
+          />
         )}
       </Card>
       <Difference {...props} />

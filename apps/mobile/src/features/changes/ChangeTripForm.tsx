@@ -9,7 +9,6 @@ import { useAddresses } from '../../data/addresses';
 import type { BagDraft } from '../../data/bag-draft';
 import { useOnline } from '../../data/connection';
 import { useAppNavigation } from '../../data/navigation';
-import { canChange } from '../../data/trip-state';
 import { AmountLine } from '../../kit/AmountLine';
 import { Button } from '../../kit/Button';
 import { ErrorText } from '../../kit/ErrorText';
@@ -29,7 +28,10 @@ import { type Part, TripParts } from './TripParts';
 const NO_BAGS = 'A trip needs a bag. To ship none, go back and cancel it';
 
 /** The bags are edited in place, each other part on a page of its own, and Review confirms them together. */
-export function ChangeTripForm({ opening, ...changing }: Changing<'changeTrip'> & { opening: Opening }): ReactElement {
+export function ChangeTripForm({
+  opening,
+  ...changing
+}: Changing<'changeTrip'> & { opening: Opening }): ReactElement {
   const { trip, call, locked } = changing;
   const navigation = useAppNavigation();
   const online = useOnline();
@@ -48,7 +50,8 @@ export function ChangeTripForm({ opening, ...changing }: Changing<'changeTrip'> 
   usePreventRemove(reviewsEdits, () => setPage(undefined));
 
   const editBags = useCallback(
-    (update: (bags: BagDraft[]) => BagDraft[]) => setEdits((was) => ({ ...was, bags: update(was.bags ?? bagsOf(trip)) })),
+    (update: (bags: BagDraft[]) => BagDraft[]) =>
+      setEdits((was) => ({ ...was, bags: update(was.bags ?? bagsOf(trip)) })),
     [trip],
   );
   const edit = (changes: Edits): void => setEdits((was) => ({ ...was, ...changes }));
@@ -64,12 +67,24 @@ export function ChangeTripForm({ opening, ...changing }: Changing<'changeTrip'> 
     return <ChangeReview {...changing} {...{ wanted, body, preview, onBack }} options={options.data} />;
   }
   if (page && page !== 'review')
-    return <PartEditor key={page} part={page} {...{ trip, edits, wanted, options, preview }} onEdit={edit} onOpen={setPage} />;
+    return (
+      <PartEditor
+        key={page}
+        part={page}
+        {...{ trip, edits, wanted, options, preview }}
+        onEdit={edit}
+        onOpen={setPage}
+      />
+    );
 
   const outcome = preview.failure ? (
     <PreviewFailure trip={trip} failure={preview.failure} onRetry={preview.refetch} />
   ) : (
-    <AmountLine label="Difference" value={preview.data ? differenceText(preview.data.differenceCents) : '…'} testID="change-difference" />
+    <AmountLine
+      label="Difference"
+      value={preview.data ? differenceText(preview.data.differenceCents) : '…'}
+      testID="change-difference"
+    />
   );
   const footer = (
     <>
@@ -78,14 +93,30 @@ export function ChangeTripForm({ opening, ...changing }: Changing<'changeTrip'> 
         <FailureNotice failure={touched ? undefined : call.refusal} />
         {wanted.bags.length === 0 ? <ErrorText message={NO_BAGS} testID="no-bags" /> : touched && outcome}
       </Pinned>
-      <Button label="Review change" disabled={!online || locked} onPress={() => open('review')} testID="review-change" />
+      <Button
+        label="Review change"
+        disabled={!online || locked}
+        onPress={() => open('review')}
+        testID="review-change"
+      />
     </>
   );
   return (
-    <Screen title="Change trip" subtitle="No fee, only any difference in price" footer={footer} testID="change-screen">
+    <Screen
+      title="Change trip"
+      subtitle="No fee, only any difference in price"
+      footer={footer}
+      testID="change-screen"
+    >
       <Stack gap="sm">
         <Text variant="overline">Bags</Text>
-        <BagListEditor ref={bagList} closed bags={wanted.bags} onChange={editBags} numberOf={(key) => bagNumber(trip, wanted.bags, key)} />
+        <BagListEditor
+          ref={bagList}
+          closed
+          bags={wanted.bags}
+          onChange={editBags}
+          numberOf={(key) => bagNumber(trip, wanted.bags, key)}
+        />
       </Stack>
       <TripParts trip={trip} wanted={wanted} preview={preview.data} onOpen={open} />
       <LeaveGuard when={touched && !locked} />

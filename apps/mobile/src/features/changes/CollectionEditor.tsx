@@ -30,8 +30,17 @@ function Days({ draft, onChange, options, check }: CollectionFieldsProps): React
         key={middle}
         {...check.field('date')}
         label={DAY_LABELS[method]}
-        action={<TextLink icon={CalendarDays} label={isLater ? 'Another day' : 'A later day'} onPress={() => setBrowsing(true)} testID="later-day" />}
-        dates={isLater ? NEARBY.map((count) => addWorkingDays(middle, count, options)).filter(isOffered) : onSale}
+        action={
+          <TextLink
+            icon={CalendarDays}
+            label={isLater ? 'Another day' : 'A later day'}
+            onPress={() => setBrowsing(true)}
+            testID="later-day"
+          />
+        }
+        dates={
+          isLater ? NEARBY.map((count) => addWorkingDays(middle, count, options)).filter(isOffered) : onSale
+        }
         options={options}
         value={date}
         onChange={choose}

@@ -18,7 +18,13 @@ import type { Edits, WantedTrip } from './edits';
 import { SpeedPart } from './SpeedPart';
 import type { Part } from './TripParts';
 
-const TITLES: Record<Part, string> = { from: 'Ship from', to: 'Ship to', timing: 'Guest and deadline', collection: 'Collection', speed: 'Speed' };
+const TITLES: Record<Part, string> = {
+  from: 'Ship from',
+  to: 'Ship to',
+  timing: 'Guest and deadline',
+  collection: 'Collection',
+  speed: 'Speed',
+};
 
 interface Props {
   part: Part;
@@ -33,7 +39,16 @@ interface Props {
 }
 
 /** One part of the trip, on a page of its own. Going back keeps what is sound, and drops what is at fault. */
-export function PartEditor({ part, trip, edits, wanted, options, preview, onEdit, onOpen }: Props): ReactElement {
+export function PartEditor({
+  part,
+  trip,
+  edits,
+  wanted,
+  options,
+  preview,
+  onEdit,
+  onOpen,
+}: Props): ReactElement {
   const addresses = useAddresses();
   const bags = measuredBags(wanted.bags);
   const check = useChangeCheck(trip, wanted.collection, options.data, bags);
@@ -49,7 +64,10 @@ export function PartEditor({ part, trip, edits, wanted, options, preview, onEdit
   }
 
   function goBack(): void {
-    choose({ ...(fault && { timing: atOpening.timing }), ...(!check.offered && { collection: atOpening.collection }) });
+    choose({
+      ...(fault && { timing: atOpening.timing }),
+      ...(!check.offered && { collection: atOpening.collection }),
+    });
   }
   usePreventRemove(true, goBack);
 
@@ -63,13 +81,23 @@ export function PartEditor({ part, trip, edits, wanted, options, preview, onEdit
     <Screen
       title={TITLES[part]}
       onBack={goBack}
-      footer={(part === 'timing' || part === 'collection') && <Button label="Done" onPress={finish} testID="part-done" />}
+      footer={
+        (part === 'timing' || part === 'collection') && (
+          <Button label="Done" onPress={finish} testID="part-done" />
+        )
+      }
       testID="change-screen"
     >
       {(part === 'from' || part === 'to') && (
         <Loaded query={addresses} what="your addresses">
           {(saved) => (
-            <AddressPart end={part} addressId={wanted[`${part}AddressId`]} address={wanted[part]} saved={saved} onChoose={(id) => choose({ [`${part}AddressId`]: id })} />
+            <AddressPart
+              end={part}
+              addressId={wanted[`${part}AddressId`]}
+              address={wanted[part]}
+              saved={saved}
+              onChoose={(id) => choose({ [`${part}AddressId`]: id })}
+            />
           )}
         </Loaded>
       )}
@@ -97,7 +125,13 @@ export function PartEditor({ part, trip, edits, wanted, options, preview, onEdit
         />
       )}
       {part === 'speed' && (
-        <SpeedPart trip={trip} preview={preview} deadline={deadlineOfLeg(wanted)} chosen={wanted.serviceCode} onChoose={(serviceCode) => choose({ serviceCode })} />
+        <SpeedPart
+          trip={trip}
+          preview={preview}
+          deadline={deadlineOfLeg(wanted)}
+          chosen={wanted.serviceCode}
+          onChoose={(serviceCode) => choose({ serviceCode })}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,11 @@
 import { type CollectionOptions, daysOnSale, formatDay, type Trip } from '@luggage/core';
 import { type ReactElement, useState } from 'react';
-import { type CollectionDraft, collectionOfTrip, toCollectionInput, withShipDate } from '../../data/collection-draft';
+import {
+  type CollectionDraft,
+  collectionOfTrip,
+  toCollectionInput,
+  withShipDate,
+} from '../../data/collection-draft';
 import { useAppNavigation } from '../../data/navigation';
 import { canChange, isHandoverOver, lastPaymentMethod } from '../../data/trip-state';
 import { ErrorText } from '../../kit/ErrorText';
@@ -12,6 +17,7 @@ import { Screen } from '../../components/Screen';
 import type { Changing } from './ChangeFrame';
 import { isTripsOwn, useChangeCheck, useTripOptions, withStandingDay } from './collection-plan';
 import { CollectionEditor } from './CollectionEditor';
+import { Pinned } from './Pinned';
 import { useChangePreview } from './preview';
 import { needsNewQuote, NewQuoteButton } from './PreviewFailure';
 import { ReschedulePreview } from './ReschedulePreview';
@@ -21,7 +27,8 @@ type Method = CollectionDraft['method'];
 /** The trip's own arrangement, on the first day on offer if its day has gone by. */
 function startingDraft(trip: Trip, method: Method, options: CollectionOptions | undefined): CollectionDraft {
   const draft = { ...collectionOfTrip(trip), method };
-  const day = options && daysOnSale(method, withStandingDay(options, trip)).find(({ date }) => date >= trip.shipDate);
+  const day =
+    options && daysOnSale(method, withStandingDay(options, trip)).find(({ date }) => date >= trip.shipDate);
   return day ? withShipDate(draft, day.date) : draft;
 }
 
@@ -89,7 +96,9 @@ export function RescheduleForm(props: Changing<'reschedule'> & { method: Method 
   return (
     <Screen title="Change collection" testID="reschedule-screen" footer={footer}>
       {trip.collection === 'pickup' && !isHandoverOver(trip) && (
-        <Text muted>{`Changing is free. Your pickup on ${formatDay(trip.shipDate)} stands until the change is confirmed.`}</Text>
+        <Text
+          muted
+        >{`Changing is free. Your pickup on ${formatDay(trip.shipDate)} stands until the change is confirmed.`}</Text>
       )}
       <CollectionEditor
         trip={trip}
@@ -99,9 +108,13 @@ export function RescheduleForm(props: Changing<'reschedule'> & { method: Method 
         from={trip.from}
         check={check}
         bags={bags}
-        onChangeFrom={canChange(trip) ? () => navigation.replace('ChangeTrip', { tripId: trip.id }) : undefined}
+        onChangeFrom={
+          canChange(trip) ? () => navigation.replace('ChangeTrip', { tripId: trip.id }) : undefined
+        }
       />
-      {charges && <PaymentMethodChooser value={paymentMethodRef} onChange={setPaymentMethodRef} disabled={locked} />}
+      {charges && (
+        <PaymentMethodChooser value={paymentMethodRef} onChange={setPaymentMethodRef} disabled={locked} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,11 @@
-import { type ChangePreview, deadlineOf, formatCents, formatDay, formatDelivery, type Trip } from '@luggage/core';
+import {
+  type ChangePreview,
+  deadlineOf,
+  formatCents,
+  formatDay,
+  formatDelivery,
+  type Trip,
+} from '@luggage/core';
 import type { ReactElement } from 'react';
 import type { CollectionDraft } from '../../data/collection-draft';
 import type { Loadable } from '../../data/loadable';
@@ -17,7 +24,11 @@ interface Props {
 }
 
 /** What the change would do to the day, the delivery, the labels and the price. */
-export function ReschedulePreview({ trip, draft: { date }, preview: { data, failure, refetch } }: Props): ReactElement {
+export function ReschedulePreview({
+  trip,
+  draft: { date },
+  preview: { data, failure, refetch },
+}: Props): ReactElement {
   const delivery = data && formatDelivery(data.estDeliveryDate, data.dueBy);
   useAnnouncement(delivery && `Delivery ${delivery}`);
   if (failure) return <PreviewFailure trip={trip} failure={failure} onRetry={refetch} />;
@@ -34,7 +45,9 @@ export function ReschedulePreview({ trip, draft: { date }, preview: { data, fail
       {late && <Notice kind="warning" message={late} testID="arrives-late" />}
       {!!labels && <Notice kind="info" message={labels} testID="change-labels" />}
       <AmountLine label="Delivery" value={delivery ?? 'Checking…'} testID="new-delivery" />
-      {cents < 0 && <AmountLine saving label="Pickup fee refund" value={formatCents(-cents)} testID="pickup-refund" />}
+      {cents < 0 && (
+        <AmountLine saving label="Pickup fee refund" value={formatCents(-cents)} testID="pickup-refund" />
+      )}
       {cents > 0 && <AmountLine label="Pickup fee" value={formatCents(cents)} testID="pickup-charge" />}
     </Stack>
   );

@@ -36,7 +36,11 @@ export function SpeedPart({ trip, preview, deadline, chosen, onChoose }: Props):
                 onPress={() => onChoose(serviceCode)}
                 testID={`speed-${serviceCode}`}
               >
-                {late && <Text variant="note" color={tones.trouble.text}>{late}</Text>}
+                {late && (
+                  <Text variant="note" color={tones.trouble.text}>
+                    {late}
+                  </Text>
+                )}
                 {priced && <Text variant="strong">{differenceText(differenceCents)}</Text>}
               </ChoiceCard>
             );

@@ -3,7 +3,13 @@ import { type Address, isSamePlace, type PostalAddress, type Trip } from '@lugga
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { type Timing, timingProblems } from '../../components/TimingFields';
 import { type BagDraft, bagValuesOf, readBag } from '../../data/bag-draft';
-import { type CollectionDraft, collectionOfTrip, toCollectionInput, withFromAddress, withoutAddress } from '../../data/collection-draft';
+import {
+  type CollectionDraft,
+  collectionOfTrip,
+  toCollectionInput,
+  withFromAddress,
+  withoutAddress,
+} from '../../data/collection-draft';
 import { type Draft, NO_HOLD } from '../../data/draft-schema';
 import { doorOf } from '../../data/draft-starts';
 import type { RootParams } from '../../data/navigation';
@@ -51,7 +57,9 @@ export function bagNumber(trip: Trip, bags: BagDraft[], key: string): number {
 
 /** As on the server, a gate code stays with its door and a guest's name with its building. */
 export function wantedTrip(trip: Trip, edits: Edits, addresses: Address[] = []): WantedTrip {
-  const [newFrom, newTo] = [edits.fromAddressId, edits.toAddressId].map((id) => addresses.find((address) => address.id === id));
+  const [newFrom, newTo] = [edits.fromAddressId, edits.toAddressId].map((id) =>
+    addresses.find((address) => address.id === id),
+  );
   const [from, to] = [newFrom ?? trip.from, newTo ?? trip.to];
   const collection = edits.collection ?? { value: collectionOfTrip(trip), at: trip.from };
   const holdFor = trip.holdFor ? { wanted: true, ...trip.holdFor } : NO_HOLD;
@@ -65,7 +73,10 @@ export function wantedTrip(trip: Trip, edits: Edits, addresses: Address[] = []):
     to,
     holdFor: sameBuilding ? timing.value.holdFor : NO_HOLD,
     needBy: timing.value.needBy,
-    collection: newFrom && !isSamePlace(collection.at, newFrom) ? withFromAddress(withoutAddress(collection.value), newFrom) : collection.value,
+    collection:
+      newFrom && !isSamePlace(collection.at, newFrom)
+        ? withFromAddress(withoutAddress(collection.value), newFrom)
+        : collection.value,
     serviceCode: edits.serviceCode ?? trip.serviceCode,
   };
 }
@@ -83,7 +94,10 @@ function parcelsOf(trip: Trip, bags: BagDraft[]): ChangeBody['parcels'] | null {
 export function changeBodyOf(trip: Trip, edits: Edits, wanted: WantedTrip): ChangeBody | null {
   const { fromAddressId, toAddressId, serviceCode } = edits;
   const parcels = edits.bags && parcelsOf(trip, edits.bags);
-  const collection = edits.collection && !isTripsOwn(wanted.collection, trip) ? toCollectionInput(wanted.collection) : undefined;
+  const collection =
+    edits.collection && !isTripsOwn(wanted.collection, trip)
+      ? toCollectionInput(wanted.collection)
+      : undefined;
   if (parcels === null || collection === null) return null;
   const body = { parcels, fromAddressId, toAddressId, serviceCode, collection };
   if (!edits.timing) return body;

@@ -37,7 +37,8 @@ function returnSentence(back: Trip): string | null {
 export function BookedBanner({ trip, other }: { trip: Trip; other: Trip | undefined }): ReactElement {
   const back = other?.returnOf ? other : undefined;
   const done = trip.status === 'scheduled' ? 'scheduled' : 'booked';
-  const title = back?.status === 'scheduled' && back.failure ? `Your outbound trip is ${done}` : `You’re ${done}`;
+  const title =
+    back?.status === 'scheduled' && back.failure ? `Your outbound trip is ${done}` : `You’re ${done}`;
   const aboutReturn = back && returnSentence(back);
   useAnnouncement(title);
   return (
@@ -55,7 +56,10 @@ export function BookedBanner({ trip, other }: { trip: Trip; other: Trip | undefi
         {nextStep(trip)}
       </Text>
       {aboutReturn && (
-<Text muted centred>{aboutReturn}</Text>)}
+        <Text muted centred>
+          {aboutReturn}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -33,7 +33,8 @@ function consequences(trip: Trip): string {
 
 export function CancelDialog(props: Props & { visible: boolean; onClose: () => void }): ReactElement {
   const { trip, other, cancellation, visible, onClose } = props;
-  const otherLeg = other && canChange(other) ? ` Your ${legName(other)} stays, and you can cancel it next.` : '';
+  const otherLeg =
+    other && canChange(other) ? ` Your ${legName(other)} stays, and you can cancel it next.` : '';
   return (
     <Dialog
       destructive

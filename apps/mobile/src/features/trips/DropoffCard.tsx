@@ -45,9 +45,23 @@ export function DropoffCard({ trip }: { trip: Trip }): ReactElement {
             ]}
           />
           <Stack row wrap gap="sm">
-<Button kind="outlined" label="Change drop-off" disabled={!online} onPress={() => navigation.navigate('Reschedule', { tripId: trip.id, to: 'dropoff' })} testID="change-dropoff" style={styles.action} />
-<Button kind="outlined" label={place ? 'Other locations' : 'Show locations'} spokenLabel={place ? 'Show other locations' : undefined} onPress={() => navigation.navigate('DropoffLocations', { tripId: trip.id })} testID="show-locations" style={styles.action} />
-</Stack>
+            <Button
+              kind="outlined"
+              label="Change drop-off"
+              disabled={!online}
+              onPress={() => navigation.navigate('Reschedule', { tripId: trip.id, to: 'dropoff' })}
+              testID="change-dropoff"
+              style={styles.action}
+            />
+            <Button
+              kind="outlined"
+              label={place ? 'Other locations' : 'Show locations'}
+              spokenLabel={place ? 'Show other locations' : undefined}
+              onPress={() => navigation.navigate('DropoffLocations', { tripId: trip.id })}
+              testID="show-locations"
+              style={styles.action}
+            />
+          </Stack>
         </>
       )}
     </Card>

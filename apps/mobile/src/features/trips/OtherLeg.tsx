@@ -51,7 +51,12 @@ function CancelOffer({ other }: { other: Trip }): ReactElement | null {
         action={canChange(other) && !cancellation.busy ? offer : undefined}
         testID="other-leg-notice"
       />
-      <CancelDialog trip={other} visible={asking} cancellation={cancellation} onClose={() => setAsking(false)} />
+      <CancelDialog
+        trip={other}
+        visible={asking}
+        cancellation={cancellation}
+        onClose={() => setAsking(false)}
+      />
     </>
   );
 }

@@ -78,7 +78,9 @@ export function ParcelCard({ trip, parcel }: { trip: Trip; parcel: Parcel }): Re
             onPress={() => navigation.navigate('LabelViewer', params)}
             testID={`view-label-${position}`}
           />
-          {isActiveTrip(trip.status) && parcel.status !== 'delivered' && (<ResendLink trip={trip} testID={`resend-label-${position}`} />)}
+          {isActiveTrip(trip.status) && parcel.status !== 'delivered' && (
+            <ResendLink trip={trip} testID={`resend-label-${position}`} />
+          )}
         </View>
       )}
     </View>

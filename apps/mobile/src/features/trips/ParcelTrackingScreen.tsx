@@ -53,7 +53,15 @@ export function ParcelTrackingScreen(): ReactElement {
       right={<RefreshButton onRefresh={tracking.refetch} />}
       onRefresh={tracking.refetch}
       testID="tracking-screen"
-      footer={inTrouble && (<Button label="Report a problem" onPress={() => navigation.navigate('Support', { tripId, parcelId })} testID="report-problem" />)}
+      footer={
+        inTrouble && (
+          <Button
+            label="Report a problem"
+            onPress={() => navigation.navigate('Support', { tripId, parcelId })}
+            testID="report-problem"
+          />
+        )
+      }
     >
       {trip && parcel && (
         <Card>

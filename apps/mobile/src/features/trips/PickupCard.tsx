@@ -39,13 +39,15 @@ export function PickupCard({ trip }: { trip: Trip }): ReactElement {
         notes={[`${formatStreet(from)}, ${formatTown(from)}`, missed && 'No bag was collected.']}
         testID="pickup-when"
       />
-      {!missed && !!(pickupConfirmation ?? pickupSpot ?? driverNote) && (<Stack gap="xs">
-        {pickupConfirmation && (
-          <AmountLine label="Confirmation" value={pickupConfirmation} testID="pickup-confirmation" />
-        )}
-        {pickupSpot && <AmountLine label="Bags at" value={PICKUP_SPOT_NAMES[pickupSpot]} />}
-        {driverNote && <AmountLine label="Driver note" value={driverNote} />}
-      </Stack>)}
+      {!missed && !!(pickupConfirmation ?? pickupSpot ?? driverNote) && (
+        <Stack gap="xs">
+          {pickupConfirmation && (
+            <AmountLine label="Confirmation" value={pickupConfirmation} testID="pickup-confirmation" />
+          )}
+          {pickupSpot && <AmountLine label="Bags at" value={PICKUP_SPOT_NAMES[pickupSpot]} />}
+          {driverNote && <AmountLine label="Driver note" value={driverNote} />}
+        </Stack>
+      )}
       {waiting && !missed && (
         <>
           <Rule />
@@ -61,7 +63,15 @@ export function PickupCard({ trip }: { trip: Trip }): ReactElement {
       )}
       {waiting && (
         <Stack row wrap gap="sm">
-          {!missed && (<Button {...action} kind="outlined" label="Move pickup" onPress={() => navigation.navigate('Reschedule', { tripId, to: 'pickup' })} testID="move-pickup" />)}
+          {!missed && (
+            <Button
+              {...action}
+              kind="outlined"
+              label="Move pickup"
+              onPress={() => navigation.navigate('Reschedule', { tripId, to: 'pickup' })}
+              testID="move-pickup"
+            />
+          )}
           <Button
             {...action}
             kind="outlined"

@@ -1,4 +1,12 @@
-import { formatCents, formatMoment, netPaidCents, paymentTitle, signedCents, type Trip, tripPriceLines } from '@luggage/core';
+import {
+  formatCents,
+  formatMoment,
+  netPaidCents,
+  paymentTitle,
+  signedCents,
+  type Trip,
+  tripPriceLines,
+} from '@luggage/core';
 import type { ReactElement } from 'react';
 import { wasBooked } from '../../data/trip-state';
 import { AmountLine } from '../../kit/AmountLine';

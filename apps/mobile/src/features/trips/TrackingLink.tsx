@@ -45,7 +45,13 @@ export function TrackingLink({ trip: { id, shareUrl, to } }: { trip: Trip }): Re
             {shareUrl}
           </Text>
           <Stack row>
-            <TextLink label="Withdraw link" color={color.text} disabled={!online} onPress={() => setAsking(true)} testID="withdraw-link" />
+            <TextLink
+              label="Withdraw link"
+              color={color.text}
+              disabled={!online}
+              onPress={() => setAsking(true)}
+              testID="withdraw-link"
+            />
           </Stack>
         </Card>
       )}

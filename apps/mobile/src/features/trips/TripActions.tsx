@@ -20,7 +20,13 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement {
   function nextStep(): ReactElement | null {
     if (awaitsDecision(trip))
       return (
-        <Button label="See prices" disabled={!online} onPress={() => start(draftOfScheduled(trip))} testID="decide" style={styles.half} />
+        <Button
+          label="See prices"
+          disabled={!online}
+          onPress={() => start(draftOfScheduled(trip))}
+          testID="decide"
+          style={styles.half}
+        />
       );
     if (trip.pickupMissed)
       return (

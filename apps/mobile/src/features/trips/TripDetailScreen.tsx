@@ -41,7 +41,8 @@ function TripDetail({ tripId, justBooked }: { tripId: string; justBooked: boolea
   const known = query.data;
   const other = useFollowedTrip(known?.returnOf ?? known?.returnTripId, false).data;
   const changeable = known !== undefined && canChange(known);
-  const celebrating = justBooked && changeable && !awaitsDecision(known) && !known.pickupMissed && !cancellation.reply;
+  const celebrating =
+    justBooked && changeable && !awaitsDecision(known) && !known.pickupMissed && !cancellation.reply;
   const refresh = (): Promise<unknown> =>
     known && isBookedTrip(known.status) && !query.failure
       ? tracking.run({ params: { id: tripId }, body: {} })

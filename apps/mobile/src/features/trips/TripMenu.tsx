@@ -16,7 +16,10 @@ import { MenuGroup } from '../../kit/MenuGroup';
 import { MenuItem } from '../../kit/MenuItem';
 
 function sharingNote({ copyTo, shareUrl }: Trip): string {
-  const facts = [shareUrl && 'Tracking link is on', copyTo.length > 0 && `Also sent to ${counted(copyTo.length, 'person', 'people')}`];
+  const facts = [
+    shareUrl && 'Tracking link is on',
+    copyTo.length > 0 && `Also sent to ${counted(copyTo.length, 'person', 'people')}`,
+  ];
   return facts.filter(Boolean).join(' · ') || 'Send someone the labels or a tracking link';
 }
 
@@ -46,7 +49,13 @@ export function TripMenu({ trip, other }: { trip: Trip; other: Trip | undefined 
     <>
       <MenuGroup>
         {(trip.status !== 'cancelled' || trip.shareUrl) && (
-          <MenuItem icon={Share2} label="Share this trip" note={sharingNote(trip)} onPress={() => navigation.navigate('ShareTrip', { tripId: trip.id })} testID="share-trip" />
+          <MenuItem
+            icon={Share2}
+            label="Share this trip"
+            note={sharingNote(trip)}
+            onPress={() => navigation.navigate('ShareTrip', { tripId: trip.id })}
+            testID="share-trip"
+          />
         )}
         {trip.status !== 'cancelled' && !hasOtherLeg && (
           <MenuItem

@@ -31,7 +31,11 @@ export function TripNotices({ trip, cancellation }: Props): ReactElement | null 
     <View ref={block} collapsable={false} style={styles.block}>
       {cancelling && <Notice {...cancelling} testID="cancellation-notice" />}
       {notices.map(({ about, ...notice }) => (
-        <Notice key={notice.testID} {...notice} action={about && { label: 'Report a problem', onPress: () => report(about.id) }} />
+        <Notice
+          key={notice.testID}
+          {...notice}
+          action={about && { label: 'Report a problem', onPress: () => report(about.id) }}
+        />
       ))}
     </View>
   );

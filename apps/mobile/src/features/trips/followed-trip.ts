@@ -12,7 +12,13 @@ const POLL_MS = 2_000;
 function isSettling(trip: Trip): boolean {
   const { activity, labelMail, refund, booksOn, failure, pickupCancelPending } = trip;
   const booksNow = booksOn !== null && !failure && booksOn <= todayOf(trip);
-  return activity !== null || booksNow || pickupCancelPending || labelMail?.state === 'sending' || refund?.state === 'pending';
+  return (
+    activity !== null ||
+    booksNow ||
+    pickupCancelPending ||
+    labelMail?.state === 'sending' ||
+    refund?.state === 'pending'
+  );
 }
 
 /** A trip that reloads by itself while the server is working on it, or while its state is `inDoubt`. */

@@ -1,6 +1,20 @@
-import { bagName, formatCents, formatDay, isActiveTrip, type Parcel, type Refund, type Trip } from '@luggage/core';
+import {
+  bagName,
+  formatCents,
+  formatDay,
+  isActiveTrip,
+  type Parcel,
+  type Refund,
+  type Trip,
+} from '@luggage/core';
 import { listed } from '../../components/trip-text';
-import { awaitsCollection, awaitsDecision, canCancel, isHandoverOver, wasBooked } from '../../data/trip-state';
+import {
+  awaitsCollection,
+  awaitsDecision,
+  canCancel,
+  isHandoverOver,
+  wasBooked,
+} from '../../data/trip-state';
 import type { Cancellation } from './cancellation';
 
 interface TripNotice {
@@ -31,7 +45,9 @@ export function cancellationNotice(trip: Trip, cancellation: Cancellation): Trip
     return { kind: 'info', title: 'Cancelling your trip', message };
   }
   if (status === 'cancelled') {
-    const message = wasBooked(trip) ? `${refund ? `${refundSentence(refund)} ` : ''}Destroy any labels that you printed.` : 'Nothing was charged for it.';
+    const message = wasBooked(trip)
+      ? `${refund ? `${refundSentence(refund)} ` : ''}Destroy any labels that you printed.`
+      : 'Nothing was charged for it.';
     return { kind: 'info', title: 'Trip cancelled', message };
   }
   if (failure?.code === 'partly_cancelled' && isActiveTrip(status)) {
@@ -82,19 +98,29 @@ function uncollectedNotice(trip: Trip): StateNotice | null {
     return { kind: 'warning', title: 'Still sending these bags?', message, testID: 'cancels-on' };
   }
   if (trip.pickupMissed) {
-    const message = 'The window closed and no bag was scanned. Book another pickup for free, or drop the bags off and get the pickup fee back.';
+    const message =
+      'The window closed and no bag was scanned. Book another pickup for free, or drop the bags off and get the pickup fee back.';
     return { kind: 'trouble', title: 'Not collected', message, testID: 'not-collected' };
   }
   if (trip.collection === 'pickup' || !isHandoverOver(trip)) return null;
-  const message = 'The drop-off day has passed and no bag was scanned. If you still have the bags, choose a new day.';
+  const message =
+    'The drop-off day has passed and no bag was scanned. If you still have the bags, choose a new day.';
   return { kind: 'warning', title: 'Not scanned yet', message, testID: 'not-dropped-off' };
 }
 
 function exceptionNotice({ status, parcels }: Trip): StateNotice | null {
   const held = parcels.filter((parcel) => parcel.status === 'exception');
   if (held.length === 0 || !isActiveTrip(status)) return null;
-  const message = held.map((parcel) => `${nameOf(parcel)}: ${parcel.lastEvent?.description ?? 'Delayed'}`).join('\n');
-  return { kind: 'trouble', title: 'The carrier reports a problem', message, about: held[0], testID: 'exception-notice' };
+  const message = held
+    .map((parcel) => `${nameOf(parcel)}: ${parcel.lastEvent?.description ?? 'Delayed'}`)
+    .join('\n');
+  return {
+    kind: 'trouble',
+    title: 'The carrier reports a problem',
+    message,
+    about: held[0],
+    testID: 'exception-notice',
+  };
 }
 
 function lateNotice({ status, parcels }: Trip): StateNotice | null {
@@ -117,11 +143,20 @@ function closedNotice({ status, refund }: Trip): StateNotice | null {
 
 function oldPickupNotice({ pickupCancelPending }: Trip): StateNotice | null {
   if (!pickupCancelPending) return null;
-  const message = 'The carrier hasn’t confirmed that the earlier pickup is off, so a driver may still come. We keep asking.';
+  const message =
+    'The carrier hasn’t confirmed that the earlier pickup is off, so a driver may still come. We keep asking.';
   return { kind: 'warning', title: 'Calling off the earlier pickup', message, testID: 'old-pickup-notice' };
 }
 
 /** All that is out of the ordinary about a trip, the most pressing first. */
 export function stateNotices(trip: Trip): StateNotice[] {
-  return [decisionNotice, workNotice, uncollectedNotice, exceptionNotice, lateNotice, closedNotice, oldPickupNotice].flatMap((notice) => notice(trip) ?? []);
+  return [
+    decisionNotice,
+    workNotice,
+    uncollectedNotice,
+    exceptionNotice,
+    lateNotice,
+    closedNotice,
+    oldPickupNotice,
+  ].flatMap((notice) => notice(trip) ?? []);
 }
