@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { BOX, boxes, DROPOFF } from '../apps/server/test/support/travellers';
 import { expect, test } from './support/fixtures';
+import { savedFiles } from './support/saved-files';
 import { checkSizes, checkView } from './support/views';
 import { centsIn } from './support/wizard';
 
@@ -36,19 +37,6 @@ async function expectDrawn(page: Page, testId: string) {
   expect(ink).toBeGreaterThan(0.03);
   expect(ink).toBeLessThan(0.6);
 }
-
-const savedFiles = (page: Page, tripId = '') =>
-  page.evaluate(
-    (folder) =>
-      new Promise<string[]>((resolve) => {
-        const opening = indexedDB.open('labels');
-        opening.onsuccess = () => {
-          const keys = opening.result.transaction('files').objectStore('files').getAllKeys();
-          keys.onsuccess = () => resolve((keys.result as string[]).filter((key) => key.startsWith(folder)));
-        };
-      }),
-    tripId,
-  );
 
 async function downloadedPages(page: Page) {
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
@@ -83,7 +71,7 @@ test('a booked trip shows its bags, receipt and labels, resends once, and is can
   await expect(page.getByTestId('tracking-number')).toHaveText(numbers);
   await expect(page.getByTestId('label-mail')).toContainText(`Sent to ${traveller.email}`);
   const lines = await page.getByTestId('receipt-line').allTextContents();
-  expect(lines).toHaveLength(5);
+  expect(lines).toHaveLength(7);
   expect(lines.reduce((total, line) => total + centsIn(line), 0)).toBe(expectedTotalCents);
   await expect(page.getByTestId('receipt-total')).toHaveText(formatCents(expectedTotalCents));
   await expect(page.getByTestId('receipt')).toContainText('no money moved');

@@ -111,6 +111,8 @@ export function signedInRows({ trip, moving, dropoff, product, order, toAddressI
     { name: 'TripDetail', url: `/trips/${trip.id}`, from: ['Home', `trip-${trip.id}`], ready: 'trip-status', loads: true },
     { name: 'LabelViewer', url: `/trips/${trip.id}/labels`, from: ['TripDetail', 'open-labels'], ready: 'label-picture-1', loads: true },
     { name: 'Reschedule', url: `/trips/${trip.id}/collection/pickup`, from: ['TripDetail', 'move-pickup'], ready: 'ready-time', loads: true },
+    { name: 'ChangeTrip', url: `/trips/${trip.id}/change`, from: ['TripDetail', 'change-trip'], ready: 'edit-speed', loads: true },
+    { name: 'ShareTrip', url: `/trips/${trip.id}/share`, from: ['TripDetail', 'share-trip'], ready: 'share-link', loads: true },
     { name: 'TripDetail-moving', url: `/trips/${moving.id}`, from: ['Home', `trip-${moving.id}`], ready: 'trip-status' },
     { name: 'ParcelTracking', url: `/trips/${moving.id}/parcels/${moving.parcels[0].id}`, from: ['TripDetail-moving', 'track-parcel-1'], ready: 'timeline', loads: true },
     { name: 'TripDetail-dropoff', url: `/trips/${dropoff.id}`, from: ['Home', `trip-${dropoff.id}`], ready: 'dropoff-where' },

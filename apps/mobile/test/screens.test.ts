@@ -40,6 +40,16 @@ test('opens the other screens with no warning, and no text outside a Text', asyn
   await app.openLink(`luggageshipping://trips/${trip.id}`);
   await visit('track-parcel-1', /Label created/);
   await visit('move-pickup', 'Ready from');
+  await visit('share-trip', 'Tracking link');
+  await app.tap('change-trip');
+  await visit('edit-speed', 'Same price');
+  await app.tap('bag-2-toggle');
+  await app.type('bag-weightLb', '48');
+  await app.tap('review-change');
+  await app.tap('confirm-change');
+  await app.read('Charged for a change');
+  await app.tap('save-receipt');
+  await app.until(() => expect(device.share.mock.calls[0][0]).toContain(`receipt-${trip.reference}.pdf`));
   await app.tap('back');
 
   await app.tap('tab-shop');

@@ -71,8 +71,7 @@ export function NewQuoteButton({ trip, edits, openWizard }: Props): ReactElement
 
   async function cancel(): Promise<void> {
     const outcome = await cancellation.run({ params: { id }, body: {} });
-    if (outcome.ok)
-      quote({ ...draftCopyOf(trip), returnOf: returnOf ? { tripId: returnOf, arrivesOn: null } : null });
+    if (outcome.ok) quote({ ...draftCopyOf(trip), returnOf });
   }
 
   const day = formatDay(edits.collection.date ?? trip.shipDate);
