@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { formatCents, netPaidCents } from '@luggage/core';
 import type { Page } from '@playwright/test';
-import { agreement, BOOKING_MORNING, LATER, schedule } from '../apps/server/test/support/plans';
 import { boxes, DROPOFF, PASSWORD } from '../apps/server/test/support/travellers';
 import { expect, test } from './support/fixtures';
 import { savedFiles } from './support/saved-files';
@@ -131,10 +130,18 @@ test('the legs of a round trip keep their order, link to each other, and are can
   traveller,
 }) => {
   const { get, tap } = on(page);
-  const out = await traveller.call(
-    'payForTrip',
-    await agreement(traveller, { back: { pickupDate: '2027-03-25' } }),
-  );
+  const { fromAddressId: toAddressId, toAddressId: fromAddressId } = traveller;
+  const there = await traveller.quote();
+  const home = {
+    fromAddressId,
+    toAddressId,
+    returnOf: there.tripId,
+    pickupDate: '2027-03-25',
+    planAhead: true,
+  };
+  const [back] = (await traveller.quote(home)).quotes;
+  const returnLeg = { quoteId: back.id, expectedTotalCents: back.totalCents };
+  const out = await traveller.call('payForTrip', traveller.payment(there, { returnLeg }));
   await page.goto(`/trips/${out.id}?justBooked=true`);
   await expect(get('booked')).toContainText('Your return on Thu, Mar 25 is scheduled');
   await tap('move-pickup');
@@ -192,8 +199,12 @@ test('a day across the edge of those on sale, or a failed booking, leads to a ne
     await tap(control);
   await expect(get('booked')).toContainText(/You’re booked.*Mon, Mar 15/);
 
-  const declined = await schedule(traveller, LATER, { paymentMethodRef: 'test_card_low_limit' });
-  await server.setClock(BOOKING_MORNING);
+  const later = await traveller.quote({ pickupDate: '2027-05-11', planAhead: true });
+  const declined = await traveller.call(
+    'scheduleTrip',
+    traveller.payment(later, { paymentMethodRef: 'test_card_low_limit' }),
+  );
+  await server.setClock('2027-04-27T13:00:00Z');
   await page.goto(`/trips/${declined.id}`);
   await expect(get('decision-notice')).toContainText('unbooked after Tue, May 11');
   await checkView(page, 'changes-decision');

@@ -22,6 +22,7 @@ test('finds drop-off locations with location refused and granted, on the app’s
   await app.read(/ from .*02108/);
   device.position = { latitude: 41.88, longitude: -87.63 };
   await app.tap('use-my-location');
+  await app.tap('toggle-map');
   await app.read(/Chicago/);
   expect(device.network.log.map(({ path, body }) => path + body).join()).not.toContain('41.88');
 });

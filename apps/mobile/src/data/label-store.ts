@@ -7,7 +7,6 @@ import { type LabelFile, labelFilesOf } from './label-files';
 import { pause } from './pause';
 import { store } from './store';
 import { loadTrip } from './trips';
-import { upgradeLabelFiles } from './upgrade-labels';
 
 /** Before each trip's files. A new device may have hundreds to fetch, and the screens come first. */
 const REST_MS = 1_000;
@@ -20,7 +19,6 @@ const WITHDRAWN = unavailable('label_withdrawn', 'This label is no longer availa
 const downloads = new Map<string, Promise<Outcome<unknown>>>();
 
 let holds = 0;
-let upgraded: Promise<unknown> | undefined;
 
 const knownTrips = (): Trip[] => selectKnownTrips(store.getState());
 const isSignedIn = (): boolean => !!store.getState().user;
@@ -50,7 +48,6 @@ function save(file: LabelFile): Promise<Outcome<unknown>> {
 }
 
 async function findOrDownload(file: LabelFile): Promise<Outcome<string>> {
-  await upgraded;
   let uri = await labelShelf.find(file.key);
   if (!uri) {
     const outcome = await save(file);
@@ -78,7 +75,6 @@ export function saveReceipt(name: string, bytes: Uint8Array): Promise<Outcome<st
 
 /** Removes voided and replaced labels, those of trips that this device no longer holds, and on signing out the receipts. */
 async function removeWithdrawn(): Promise<void> {
-  await upgraded;
   const keys = await labelShelf.keys();
   const allowed = allowedKeys(knownTrips());
   const stays = (key: string): boolean => (key.startsWith(RECEIPTS) ? isSignedIn() : allowed.has(key));
@@ -87,7 +83,6 @@ async function removeWithdrawn(): Promise<void> {
 
 /** One at a time, to leave the connection to the screens. A failure is tried again when a trip is next seen. */
 async function saveMissing(): Promise<void> {
-  await upgraded;
   const saved = new Set(await labelShelf.keys());
   const firstMissing = (trip: Trip | undefined): LabelFile | undefined =>
     trip && isActiveTrip(trip.status) ? labelFilesOf(trip).find(({ key }) => !saved.has(key)) : undefined;
@@ -113,7 +108,6 @@ export function holdLabelDownloads(): () => void {
 
 /** From now on, the labels on this device follow the trips in the store, which must have been restored. */
 export function keepLabelsSaved(): void {
-  upgraded = Promise.allSettled([upgradeLabelFiles(knownTrips())]);
   let followed: Trip[] | undefined;
   let signedIn: boolean | undefined;
   let saving: Promise<unknown> | undefined;
