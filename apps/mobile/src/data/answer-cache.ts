@@ -63,15 +63,18 @@ const selectSavedTrips = createSelector(
 
 const selectSavedTimelines = createSelector(
   [selectSavedTrips, (state: AppState) => state.api],
-  (trips, api) =>
-    Object.fromEntries(
+  (trips, api) => {
+    // This runs at every change of the cache, and most parcels have no timeline to look up.
+    const cached = new Set(trackingApi.util.selectCachedArgsForQuery({ api }, 'trackParcel'));
+    return Object.fromEntries(
       trips
         .flatMap(({ trip }) => trip.parcels)
         .flatMap(({ id }) => {
-          const timeline = selectTimeline({ api }, id);
+          const timeline = cached.has(id) && selectTimeline({ api }, id);
           return timeline ? [[id, timeline] as const] : [];
         }),
-    ),
+    );
+  },
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
