@@ -4,6 +4,7 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { BagValues } from '../../data/bag-draft';
+import { BelowTheFold } from '../../kit/BelowTheFold';
 import { color } from '../../kit/tokens';
 
 interface Props {
@@ -19,7 +20,10 @@ export function BagPicture({ picture, packaging, style }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {picture ? (
-        <Image source={picture} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+        // An image is slow to mount, so its frame is painted first.
+        <BelowTheFold>
+          <Image source={picture} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+        </BelowTheFold>
       ) : (
         <Glyph size={24} color={color.text} />
       )}

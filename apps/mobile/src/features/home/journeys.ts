@@ -1,4 +1,4 @@
-import type { Trip } from '@luggage/core';
+import { daysBetween, type Trip } from '@luggage/core';
 import { useMemo } from 'react';
 import type { PagedLoadable } from '../../data/loadable';
 import { type TripScope, useTrips } from '../../data/trips';
@@ -14,7 +14,7 @@ export interface Journey {
 function byWhatIsNext(trips: Trip[]): Trip[] {
   return trips
     .map((trip) => ({ trip, ...newsOf(trip) }))
-    .sort((one, other) => Number(!one.urgent) - Number(!other.urgent) || one.day.localeCompare(other.day))
+    .sort((one, other) => Number(!one.urgent) - Number(!other.urgent) || daysBetween(other.day, one.day))
     .map(({ trip }) => trip);
 }
 
