@@ -106,7 +106,12 @@ test('a drop-off becomes a pickup, keeps its visit for a new gate code, and leav
   await checkView(page, 'changes-left-behind');
   await tap('left-pickup');
   await tap('confirm-reschedule');
-  await expect(get('left-behind')).toContainText('A second pickup is set for Mon, Mar 15');
+  await expect(get('pickup-when')).toContainText(/Mon, Mar 15.*Still to go: Bag 2/);
+  await server.sandbox.call('missPickup', {
+    body: { confirmation: (await traveller.trip(id)).pickupConfirmation },
+  });
+  await server.setClock('2027-03-16T02:00:00Z');
+  await tap('refresh');
   await tap('left-remove-2');
   await expect(get('confirm-change')).toContainText('back');
   await tap('confirm-change');

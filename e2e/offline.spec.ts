@@ -10,6 +10,9 @@ const showList = (page: Page, name: string) => page.getByRole('radio', { name })
 const cutNetwork = (page: Page) => page.route('**/api/**', (route) => route.abort());
 const savedAnswers = (page: Page) => page.evaluate(() => localStorage['saved-answers'] ?? '');
 
+/** Over five minutes after a test's first Refresh, so that the carrier is asked again. */
+const NEXT_CHECK = '2027-03-09T15:10:00Z';
+
 const scan = (server, { parcels: [{ trackingNumber }] }, kind: string) =>
   server.sandbox.call('addScan', { body: { trackingNumber, kind } });
 
@@ -23,7 +26,7 @@ test('a trip that is delivered while Home is open moves to Past on Refresh', asy
   await expect(shown(page, `trip-${trip.id}`)).toContainText('Labels ready');
 
   await scan(server, trip, 'delivered');
-  await traveller.call('trackTrip', { params: { id: trip.id }, body: {} });
+  await server.setClock(NEXT_CHECK);
   await tap(page, 'Refresh');
   await expect(page.getByTestId('no-trips')).toContainText('Nothing on its way');
   await showList(page, 'Past');
@@ -76,7 +79,7 @@ test('what Trip detail learns shows everywhere offline, with the whole timeline 
   });
 
   await scan(server, trip, 'in_transit');
-  await server.setClock('2027-03-09T15:02:00Z');
+  await server.setClock(NEXT_CHECK);
   await scan(server, trip, 'delivered');
   await tap(page, 'Refresh');
   await expect(page.getByTestId('trip-status')).toHaveText('Delivered');

@@ -1,4 +1,5 @@
 import {
+  bagName,
   formatDay,
   formatTown,
   type Parcel,
@@ -79,4 +80,11 @@ export function tripProgress(trip: Trip): string {
     return trip.estDeliveryDate ? `Due ${formatDay(trip.estDeliveryDate)}` : 'With the carrier';
   if (trip.pickupMissed) return `Pickup missed ${day}`;
   return trip.collection === 'pickup' ? `Pickup ${day}` : `Drop off ${day}`;
+}
+
+/** Which bags a pickup or drop-off is still for, once the carrier has the others. */
+export function stillToCollect({ status, parcels }: Trip): string | null {
+  const waiting = parcels.filter((parcel) => parcel.status === 'labeled' && !parcel.leftBehind);
+  if (status === 'labeled' || waiting.length === 0) return null;
+  return `Still to go: ${listed(waiting.map((parcel) => bagName(parcel, parcel.position)))}`;
 }

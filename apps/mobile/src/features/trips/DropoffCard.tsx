@@ -2,6 +2,7 @@ import { formatDay, formatOpening, formatTown, type Trip } from '@luggage/core';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { stillToCollect } from '../../components/trip-text';
 import { useOnline } from '../../data/connection';
 import { useAppNavigation } from '../../data/navigation';
 import { awaitsCollection } from '../../data/trip-state';
@@ -24,11 +25,12 @@ export function DropoffCard({ trip }: { trip: Trip }): ReactElement {
       <Fact
         icon={Store}
         title={formatDay(shipDate)}
-        notes={
-          place
+        notes={[
+          ...(place
             ? [place.name, `${place.addressLine}, ${formatTown(place)}`, formatOpening(place, shipDate)]
-            : [anywhere]
-        }
+            : [anywhere]),
+          stillToCollect(trip),
+        ]}
         testID="dropoff-where"
       />
       {awaitsCollection(trip) && (

@@ -1,4 +1,4 @@
-import { bagName, formatDay, type Trip } from '@luggage/core';
+import { bagName, type Trip } from '@luggage/core';
 import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { listed } from '../../components/trip-text';
 import { useOnline } from '../../data/connection';
 import { useAppNavigation } from '../../data/navigation';
-import { bagsLeftBehind, isHandoverOver } from '../../data/trip-state';
+import { bagsLeftBehind } from '../../data/trip-state';
 import { MenuGroup } from '../../kit/MenuGroup';
 import { MenuItem } from '../../kit/MenuItem';
 import { Notice } from '../../kit/Notice';
@@ -18,26 +18,21 @@ export function LeftBehind({ trip }: { trip: Trip }): ReactElement | null {
   const online = useOnline();
   const left = bagsLeftBehind(trip);
   if (left.length === 0) return null;
-  const { id: tripId, collection, shipDate } = trip;
+  const tripId = trip.id;
   const names = listed(left.map((parcel) => bagName(parcel, parcel.position)));
   const [was, it] = left.length > 1 ? ['were', 'them'] : ['was', 'it'];
-  const planned = isHandoverOver(trip) ? null : collection;
   return (
     <Stack>
       <Notice
-        kind={planned ? 'info' : 'trouble'}
+        kind="trouble"
         title={`${names} ${was} left behind`}
-        message={
-          planned
-            ? `A ${planned === 'pickup' ? 'second pickup' : 'drop-off'} is set for ${formatDay(shipDate)}.`
-            : `The carrier has the rest, but never scanned ${it}. Choose what happens next.`
-        }
+        message={`The carrier has the rest, but never scanned ${it}. Choose what happens next.`}
         testID="left-behind"
       />
       <MenuGroup>
         <MenuItem
           icon={Truck}
-          label={planned === 'pickup' ? 'Move the second pickup' : 'Book a second pickup'}
+          label="Book a second pickup"
           note="Free"
           disabled={!online}
           onPress={() => navigation.navigate('Reschedule', { tripId, to: 'pickup' })}
@@ -45,7 +40,7 @@ export function LeftBehind({ trip }: { trip: Trip }): ReactElement | null {
         />
         <MenuItem
           icon={Store}
-          label={planned === 'dropoff' ? 'Change the drop-off' : `Drop ${it} off`}
+          label={`Drop ${it} off`}
           note="Choose a day and a location"
           disabled={!online}
           onPress={() => navigation.navigate('Reschedule', { tripId, to: 'dropoff' })}

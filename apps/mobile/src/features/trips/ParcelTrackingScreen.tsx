@@ -3,7 +3,6 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import type { ReactElement } from 'react';
 import { useAppNavigation, useParams } from '../../data/navigation';
 import { CARRIER_SILENT, useParcelTracking } from '../../data/tracking';
-import { isHandoverOver } from '../../data/trip-state';
 import { useTrip } from '../../data/trips';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
@@ -44,7 +43,6 @@ export function ParcelTrackingScreen(): ReactElement {
   const status = timeline?.status ?? parcel?.status ?? null;
   const underWay = !!trip && isActiveTrip(trip.status) && status !== 'delivered' && status !== 'voided';
   const inTrouble = underWay && (status === 'exception' || !!parcel?.late);
-  const stranded = !!trip && !!parcel?.leftBehind && isHandoverOver(trip);
   const failure = tracking.failure ?? (tracking.data?.checkFailed ? CARRIER_SILENT : undefined);
   return (
     <Screen
@@ -70,7 +68,7 @@ export function ParcelTrackingScreen(): ReactElement {
             <Text selectable>{parcel.trackingNumber}</Text>
             <ParcelFacts parcel={parcel} />
           </Stack>
-          {trip.estDeliveryDate && underWay && !inTrouble && !stranded && (
+          {trip.estDeliveryDate && underWay && !inTrouble && !parcel.leftBehind && (
             <Text variant="strong">Expected {formatDelivery(trip.estDeliveryDate, trip.dueBy)}</Text>
           )}
           <CheckedAt instant={tracking.data?.checkedAt ?? trip.checkedAt} />

@@ -10,6 +10,7 @@ import {
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { stillToCollect } from '../../components/trip-text';
 import { useOnline } from '../../data/connection';
 import { useAppNavigation } from '../../data/navigation';
 import { awaitsCollection } from '../../data/trip-state';
@@ -36,7 +37,10 @@ export function PickupCard({ trip }: { trip: Trip }): ReactElement {
       <Fact
         icon={Truck}
         title={[formatDay(trip.shipDate), hours].filter(Boolean).join(', ')}
-        notes={[`${formatStreet(from)}, ${formatTown(from)}`, missed && 'No bag was collected.']}
+        notes={[
+          `${formatStreet(from)}, ${formatTown(from)}`,
+          missed ? 'No bag was collected.' : stillToCollect(trip),
+        ]}
         testID="pickup-when"
       />
       {!missed && !!(pickupConfirmation ?? pickupSpot ?? driverNote) && (
