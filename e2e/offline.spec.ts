@@ -70,6 +70,8 @@ test('what Trip detail learns shows everywhere offline, with the whole timeline 
 
   await test.step('the wait goes on through a restart', async () => {
     await cutNetwork(page);
+    // Drops any answer still on its way, which would be stamped with the later time.
+    await page.reload();
     await page.clock.setSystemTime(Date.now() + 3 * 60_000);
     await page.reload();
     await expect(page.getByTestId('resend-label-1')).toHaveText('Resend in 2 minutes');

@@ -195,6 +195,10 @@ test('cancelling says only what the server confirms', async ({ page, server, tra
     await expect.poll(async () => (await files()).filter((key) => !/(bag|label)-2/.test(key))).toEqual([]);
     await expect(notice).toBeInViewport({ ratio: 1 });
     await checkView(page, 'trips-detail-partly-cancelled');
+    await button(page, 'Finish cancelling').click();
+    await button(page, 'Yes, cancel it').click();
+    await expect(notice).toContainText(`${formatCents(trip.totalCents)} has been refunded`);
+    expect(await voided(trip)).toEqual([true, true]);
   });
 });
 
