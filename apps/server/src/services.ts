@@ -19,8 +19,8 @@ export interface Providers {
 export interface ReversalListener {
   subjectKind: 'trip' | 'order';
   kind: 'booked_label' | 'booked_pickup' | 'refund';
-  /** Runs in the transaction that records it as done. Reversals that it queues and returns are tried next. */
-  done(services: Services, reversal: { id: string; subjectId: string }): Promise<string[] | void>;
+  /** Runs in the transaction that records them as done. Reversals that it queues and returns are tried next. */
+  done(services: Services, subjectId: string, ids: string[]): Promise<string[] | void>;
   /** Returns whether it has dealt with the refusal, so that the reversal is over. */
   refused?(services: Services, reversal: { id: string; subjectId: string }): Promise<boolean>;
 }

@@ -1,6 +1,7 @@
 // What was charged and refunded, for trips and orders alike. Every sum of money paid comes from here.
 import { netPaidCents, sum, type LedgerEntry, type Refund } from '@luggage/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { jsonRow } from '../db/json-row';
 import { rowInserter, statement, type Given } from '../db/statement';
 import { newId } from '../ids';
 import type { Services } from '../services';
@@ -20,6 +21,16 @@ const findEntries = statement((orm, given: Given<{ subjectIds: readonly string[]
 /** Oldest first, without the charges that failed. */
 export function entriesOf({ db }: Services, subjectIds: readonly string[]): Promise<LedgerRow[]> {
   return findEntries(db, { subjectIds });
+}
+
+const ENTRY = jsonRow(getTableColumns(ledger));
+
+/** The same, as a column of a query on trips or orders. */
+export function entriesColumn(subjectId: SQL): SQL<LedgerRow[]> {
+  return sql`(select coalesce(json_agg(${ENTRY.json} order by id), '[]')
+    from ledger where subject_id = ${subjectId} and state <> 'failed')`.mapWith((rows: unknown[][]) =>
+    rows.map(ENTRY.read),
+  );
 }
 
 export function centsOf(entries: readonly LedgerRow[], kind: LedgerRow['kind']): number {

@@ -1,6 +1,7 @@
 // Prepared statements. Drizzle takes longer to build most queries than the database takes to run them, so those
 // of quoting and booking are built once. Everything else uses `db.orm` directly.
-import { getTableColumns, sql, type SQL, type Table } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type Column, type SQL, type Table } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from './database';
 import type { Orm } from './driver';
 
@@ -108,5 +109,26 @@ export function asTable<Row, Target extends Table, Name extends keyof Row & Colu
   return {
     from: sql`(values ${sql.join(tuples, sql`, `)}) as given ${names.map((name) => sql.identifier(name))}`,
     columns: Object.fromEntries(columns) as Record<Name, SQL>,
+  };
+}
+
+/** Sets these columns (by default, all) of a few rows, each to its own values, in one statement. */
+export function rowUpdater<Target extends Table & { id: Column }, Name extends ColumnName<Target>>(
+  table: Target,
+  names: readonly Name[] = Object.keys(getTableColumns(table)) as Name[],
+): Statement<readonly Pick<Target['$inferSelect'], Name | 'id'>[], void> {
+  const update = rowsStatement((orm, rows: Given<Record<string, unknown>>[]) => {
+    const {
+      from,
+      columns: { id, ...values },
+    } = asTable<Record<string, unknown>, Table, string>(rows, table, [...new Set(['id', ...names])]);
+    return orm
+      .update(table as PgTable)
+      .set(values)
+      .from(from)
+      .where(eq(table.id, id));
+  });
+  return async (db, rows) => {
+    if (rows.length > 0) await update(db, rows);
   };
 }

@@ -42,8 +42,9 @@ export class Jobs {
   }
 
   /** Joins the caller's transaction. A job already queued under this id stays as it is. */
-  async enqueue(queue: QueueName, id: string, delaySeconds = 0): Promise<void> {
-    await this.boss.send(queue, {}, { ...AFTER_A_CRASH, id, startAfter: delaySeconds });
+  async enqueue(queue: QueueName, ids: string | string[], delaySeconds = 0): Promise<void> {
+    const job = { ...AFTER_A_CRASH, name: queue, data: {}, startAfter: `${delaySeconds} seconds` };
+    await this.boss.insert([ids].flat().map((id) => ({ ...job, id })));
     if (delaySeconds === 0) this.db.afterCommit(() => this.workers.get(queue)?.wake());
   }
 

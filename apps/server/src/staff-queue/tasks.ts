@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, inArray, isNull } from 'drizzle-orm';
 import { newId } from '../ids';
 import type { Services } from '../services';
 import { staffTasks, type StaffTaskRow } from './tables';
@@ -22,11 +22,11 @@ export async function addStaffTask({ db, clock }: Services, task: NewStaffTask):
 
 export async function closeStaffTask(
   { db, clock }: Services,
-  sourceId: string,
+  sourceIds: string | string[],
   staffId: string | null = null,
 ): Promise<void> {
   await db.orm
     .update(staffTasks)
     .set({ resolvedAt: clock.now(), resolvedBy: staffId })
-    .where(and(eq(staffTasks.sourceId, sourceId), isNull(staffTasks.resolvedAt)));
+    .where(and(inArray(staffTasks.sourceId, [sourceIds].flat()), isNull(staffTasks.resolvedAt)));
 }

@@ -1,6 +1,6 @@
 import type { TaskAction, Page, StaffTask } from '@luggage/core';
 import { and, desc, eq, inArray, isNull, lt } from 'drizzle-orm';
-import { completeReversal } from '../../checkout/reversals';
+import { completeReversals } from '../../checkout/reversals';
 import { attempts } from '../../checkout/tables';
 import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
 import { conflict, notFound } from '../../errors';
@@ -103,7 +103,7 @@ const REMEDIES: Record<
   stop: (services, { sourceId }) => dropIdleJob(services, 'reverse', sourceId),
   async resolve(services, { kind, sourceId }, staffId) {
     await closeStaffTask(services, sourceId, staffId);
-    if (kind === 'reversal') await completeReversal(services, sourceId);
+    if (kind === 'reversal') await completeReversals(services, [sourceId]);
   },
 };
 

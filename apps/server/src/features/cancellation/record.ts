@@ -1,7 +1,7 @@
 // Stores a cancellation once the carrier has voided what it will.
 import { tripStatusOf } from '@luggage/core';
 import type { Attempt } from '../../checkout/procedure';
-import { dropReversal, pendingReversals, queueReversals, type PlannedUndo } from '../../checkout/reversals';
+import { dropReversals, pendingReversals, queueReversals, type PlannedUndo } from '../../checkout/reversals';
 import type { Refusal } from '../../errors';
 import { queueMail } from '../../mail/outbox';
 import type { Services } from '../../services';
@@ -26,8 +26,10 @@ async function adjustPickup(services: Services, trip: StoredTrip): Promise<Plann
   const pickup = currentPickup(trip);
   if (!pickup?.handle) return [];
   // An older list of bags must not reach the carrier after this one.
-  for (const id of await pendingReversals(services, subjectOf(trip), ['pickup_bags', 'pickup_update']))
-    await dropReversal(services, id);
+  await dropReversals(
+    services,
+    await pendingReversals(services, subjectOf(trip), ['pickup_bags', 'pickup_update']),
+  );
   const parcelIds = liveParcels(trip).flatMap(({ id }) => (pickup.parcelIds.includes(id) ? id : []));
   if (parcelIds.length === 0) return giveUpPickup(services, trip);
   if (pickup.state !== 'booked' || pickup.outcome) return [];

@@ -1,7 +1,7 @@
 // Labels that a change has replaced or removed. They are voided last, and only then is anything refunded.
 import { parcelStatusOf, tripStatusOf } from '@luggage/core';
 import { eq, inArray } from 'drizzle-orm';
-import { dropReversal, queueReversals, tryReversals, type PlannedUndo } from '../../checkout/reversals';
+import { dropReversals, queueReversals, tryReversals, type PlannedUndo } from '../../checkout/reversals';
 import { queueMail } from '../../mail/outbox';
 import type { ReversalListener, Services } from '../../services';
 import { addStaffTask } from '../../staff-queue/tasks';
@@ -53,7 +53,7 @@ async function followOldLabel(services: Services, tripId: string, old: LabelRow)
   const parcel = before.parcels.find(({ id }) => id === old.parcelId);
   // If the new label is travelling too, or the trip is being changed again, the next try or staff must decide.
   if (!parcel || before.activity || (parcel.status !== 'labeled' && parcel.status !== 'voided')) return null;
-  if (!(await dropReversal(services, old.id))) return null;
+  if ((await dropReversals(services, [old.id])).length === 0) return null;
 
   const undos = await giveUpLabels(services, [parcel]);
   if (parcel.status === 'voided') await putBack(services, before, parcel);
@@ -83,9 +83,9 @@ export const oldLabelVoided: ReversalListener = {
   subjectKind: 'trip',
   kind: 'booked_label',
 
-  async done(services, { id, subjectId }) {
+  async done(services, subjectId, ids) {
     const trip = await lockTrip(services, subjectId);
-    await services.db.orm.update(labels).set({ state: 'void' }).where(eq(labels.id, id));
+    await services.db.orm.update(labels).set({ state: 'void' }).where(inArray(labels.id, ids));
     return refundExcess(services, trip, trip.status === 'cancelled' ? 'cancellation' : 'change');
   },
 

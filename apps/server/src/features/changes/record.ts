@@ -33,9 +33,10 @@ import {
   parcelRowOf,
   pickupRowsOf,
   replaceAgreement,
+  rewriteParcels,
   tripColumnsOf,
 } from '../trips/store';
-import { parcels, type LabelRow } from '../trips/tables';
+import { parcels, type LabelRow, type ParcelRow } from '../trips/tables';
 import { changeMail } from './emails';
 import { giveUpLabels } from './old-labels';
 import type { Change } from './plan';
@@ -71,17 +72,15 @@ async function storeParcels(
         ),
       );
 
-  const added = [];
+  const [added, edited]: [ParcelRow[], ParcelRow[]] = [[], []];
   for (const parcel of after.parcels) {
     const stored = trip.parcels.find(({ id }) => id === parcel.id);
     const row = parcelRowOf(trip.id, parcel, bought);
     if (!stored) added.push(row);
-    else if (row.labelId || !isDeepStrictEqual(parcel, pricedParcelOf(stored)))
-      await db.orm
-        .update(parcels)
-        .set(row.labelId ? row : parcel)
-        .where(eq(parcels.id, parcel.id));
+    else if (row.labelId) edited.push(row);
+    else if (!isDeepStrictEqual(parcel, pricedParcelOf(stored))) edited.push({ ...stored, ...parcel });
   }
+  await rewriteParcels(db, edited);
   await insertParcels(db, added);
   await insertLabels(db, bought);
   if (bought.length > 0)

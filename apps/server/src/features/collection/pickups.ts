@@ -77,5 +77,7 @@ export async function giveUpPickup(
 export const pickupCancelled: ReversalListener = {
   subjectKind: 'trip',
   kind: 'booked_pickup',
-  done: (services, { id }) => updatePickup(services, id, { state: 'cancelled' }),
+  async done(services, _tripId, ids) {
+    for (const id of ids) await updatePickup(services, id, { state: 'cancelled' });
+  },
 };

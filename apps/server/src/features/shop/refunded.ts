@@ -6,7 +6,7 @@ import { lockOrder, moveOrder } from './moves';
 export const orderRefunded: ReversalListener = {
   subjectKind: 'order',
   kind: 'refund',
-  async done(services, { subjectId }) {
+  async done(services, subjectId) {
     const order = await lockOrder(services, subjectId);
     if (
       order.status === 'cancelled' &&

@@ -7,58 +7,47 @@ import {
   tripStatusOf,
   type TrackingEvent,
 } from '@luggage/core';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { statement, type Given } from '../../db/statement';
+import { sql } from 'drizzle-orm';
+import { rowUpdater, statement, type Given } from '../../db/statement';
 import { queueMail } from '../../mail/outbox';
 import type { Services } from '../../services';
-import { liveParcels, parcelsOf, updateTrip, withParcelsAndPickups, type StoredTrip } from '../trips/queries';
-import { isActive, parcels, trips, type ParcelRow, type TripRow } from '../trips/tables';
+import { liveParcels, lockTrips, storedTrips, updateTrip, type StoredTrip } from '../trips/queries';
+import { isActive, parcels, trips, type TripRow } from '../trips/tables';
 import { eventsOf, storeEvents } from './events';
 import { followUp, isOffCourse } from './follow-up';
 import { deliveredMail, exceptionMail } from './mails';
 
 type Listed = { tripIds: readonly string[] };
-const SCANNED = ['status', 'lastEvent', 'firstScanAt'] as const;
 
 const hasOpenTask = sql<boolean>`exists (select from staff_flags where source_id = trips.id and resolved_at is null)`;
 
-/** In order of id, so that two overlapping batches cannot deadlock. */
-const lockTrips = statement((orm, given: Given<Listed>) =>
-  orm
-    .select({ ...getTableColumns(trips), hasOpenTask })
-    .from(trips)
-    .where(sql`${trips.id} = any(${given('tripIds')}::uuid[])`)
-    .orderBy(trips.id)
-    .for('no key update'),
-);
-
-const updateParcel = statement((orm, given: Given<Pick<ParcelRow, 'id' | (typeof SCANNED)[number]>>) =>
-  orm
-    .update(parcels)
-    .set(given.columns(parcels, SCANNED))
-    .where(eq(parcels.id, given('id'))),
-);
+const updateParcels = rowUpdater(parcels, ['status', 'lastEvent', 'firstScanAt']);
 
 const markChecked = statement((orm, given: Given<Listed & Pick<TripRow, 'checkedAt' | 'nextPollAt'>>) => {
   const { checkedAt, nextPollAt } = given.columns(trips, ['checkedAt', 'nextPollAt']);
   return orm
     .update(trips)
     .set({ checkedAt, nextPollAt: sql`case when ${isActive} then ${nextPollAt}::timestamptz end` })
-    .where(sql`${trips.id} = any(${given('tripIds')}::uuid[])`);
+    .where(sql`${trips.id} = any(${given('tripIds')}::uuid[])`)
+    .returning({ id: trips.id, hasOpenTask });
 });
 
 /** Brings both the rows and `trip` up to date. */
-async function applyEvents(services: Services, trip: StoredTrip, withNewEvents: Set<string>): Promise<void> {
+async function applyEvents(
+  services: Services,
+  trip: StoredTrip,
+  timelines: Map<string, TrackingEvent[]>,
+): Promise<void> {
   const troubled: number[] = [];
-  for (const parcel of liveParcels(trip).filter(({ id }) => withNewEvents.has(id))) {
-    const events = await eventsOf(services, parcel.id);
+  const changed = liveParcels(trip).filter(({ id }) => timelines.has(id));
+  for (const parcel of changed) {
+    const events = timelines.get(parcel.id) ?? [];
     const [status, firstScan] = [parcelStatusOf(events), events.find(isScan)];
     if (status === 'exception' && parcel.status !== 'exception') troubled.push(parcel.position);
     const firstScanAt = firstScan ? new Date(firstScan.occurredAt) : null;
-    const scanned = { id: parcel.id, status, lastEvent: events.at(-1) ?? null, firstScanAt };
-    Object.assign(parcel, scanned);
-    await updateParcel(services.db, scanned);
+    Object.assign(parcel, { status, lastEvent: events.at(-1) ?? null, firstScanAt });
   }
+  await updateParcels(services.db, changed);
   // Halfway through a cancellation the parcels say nothing of the trip; the cancellation sets its status.
   if (trip.activity === 'cancelling' || !isActiveTrip(trip.status)) return;
 
@@ -75,9 +64,9 @@ export async function askCarrier(services: Services, tripIds: readonly string[])
   const { carrier, clock, db } = services;
   const answered = new Set(tripIds);
   const reported: (TrackingEvent & { parcelId: string; labelId: string })[] = [];
-  const live = (await parcelsOf(services, tripIds)).filter(
-    ({ status }) => status !== 'voided' && status !== 'delivered',
-  );
+  const live = (await storedTrips(services, tripIds))
+    .flatMap((trip) => trip.parcels)
+    .filter(({ status }) => status !== 'voided' && status !== 'delivered');
   await Promise.all(
     live.map(async ({ id: parcelId, tripId, label, position }) => {
       if (!label) return;
@@ -89,26 +78,24 @@ export async function askCarrier(services: Services, tripIds: readonly string[])
     }),
   );
 
-  const tracked = await db.transaction(async () => {
-    const locked = await withParcelsAndPickups(services, await lockTrips(db, { tripIds }));
+  const unsettled = await db.transaction(async () => {
+    const locked = await lockTrips(services, tripIds);
     // A label may have been replaced, or an account erased, while the carrier was being asked.
     const stillThere = new Set(locked.flatMap((trip) => trip.parcels.map(({ labelId }) => labelId)));
-    const withNewEvents = await storeEvents(
+    const timelines = await storeEvents(
       services,
       reported.filter(({ labelId }) => stillThere.has(labelId)),
     );
-    for (const trip of locked) await applyEvents(services, trip, withNewEvents);
+    for (const trip of locked) await applyEvents(services, trip, timelines);
     const checkedAt = clock.now();
-    await markChecked(db, {
+    const checked = await markChecked(db, {
       tripIds: [...answered],
       checkedAt,
       nextPollAt: addMinutes(checkedAt, LIMITS.trackingPollHours * 60),
     });
-    return locked;
+    const quiet = new Set(checked.flatMap((trip) => (trip.hasOpenTask ? [] : trip.id)));
+    return locked.filter((trip) => !quiet.has(trip.id) || isOffCourse(trip, checkedAt));
   });
-  const unsettled = tracked.filter(
-    (trip) => trip.hasOpenTask || !answered.has(trip.id) || isOffCourse(trip, clock.now()),
-  );
   for (const trip of unsettled)
     await services.background.run(`Following up trip ${trip.id}`, () =>
       followUp(services, trip, answered.has(trip.id)),

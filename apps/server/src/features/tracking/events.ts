@@ -1,14 +1,14 @@
 import { oldestFirst, type TrackingEvent } from '@luggage/core';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { statement, type Given } from '../../db/statement';
 import type { Services } from '../../services';
 import { trackingEvents } from './tables';
 
-const findEvents = statement((orm, given: Given<{ parcelId: string }>) =>
+const findEvents = statement((orm, given: Given<{ parcelIds: readonly string[] }>) =>
   orm
     .select()
     .from(trackingEvents)
-    .where(eq(trackingEvents.parcelId, given('parcelId'))),
+    .where(sql`${trackingEvents.parcelId} = any(${given('parcelIds')}::uuid[])`),
 );
 
 const insertEvents = statement((orm, given: Given<{ events: string }>) =>
@@ -22,18 +22,29 @@ const insertEvents = statement((orm, given: Given<{ events: string }>) =>
     .returning({ parcelId: trackingEvents.parcelId }),
 );
 
-export async function eventsOf({ db }: Services, parcelId: string): Promise<TrackingEvent[]> {
-  const rows = await findEvents(db, { parcelId });
-  return oldestFirst(
-    rows.map(({ parcelId, occurredAt, ...event }) => ({ ...event, occurredAt: occurredAt.toISOString() })),
-  );
+/** Each of these parcels' events, oldest first. */
+async function timelinesOf(
+  { db }: Services,
+  parcelIds: readonly string[],
+): Promise<Map<string, TrackingEvent[]>> {
+  const found = new Map(parcelIds.map((id): [string, TrackingEvent[]] => [id, []]));
+  for (const { parcelId, occurredAt, ...event } of found.size > 0 ? await findEvents(db, { parcelIds }) : [])
+    found.get(parcelId)?.push({ ...event, occurredAt: occurredAt.toISOString() });
+  return new Map([...found].map(([id, events]) => [id, oldestFirst(events)]));
 }
 
-/** Returns the parcels that have something new. */
+export async function eventsOf(services: Services, parcelId: string): Promise<TrackingEvent[]> {
+  return (await timelinesOf(services, [parcelId])).get(parcelId) ?? [];
+}
+
+/** Returns the whole timeline of each parcel that has something new. */
 export async function storeEvents(
-  { db }: Services,
+  services: Services,
   events: (TrackingEvent & { parcelId: string })[],
-): Promise<Set<string>> {
-  const added = await insertEvents(db, { events: JSON.stringify(events) });
-  return new Set(added.map(({ parcelId }) => parcelId));
+): Promise<Map<string, TrackingEvent[]>> {
+  const added = await insertEvents(services.db, { events: JSON.stringify(events) });
+  return timelinesOf(
+    services,
+    added.map(({ parcelId }) => parcelId),
+  );
 }

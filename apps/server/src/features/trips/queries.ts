@@ -1,5 +1,6 @@
 import { addMinutes, hasEnded } from '@luggage/core';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { jsonRow } from '../../db/json-row';
 import { statement, type Given } from '../../db/statement';
 import { notFound, type Refusal } from '../../errors';
 import { KEPT_DAYS } from '../../kept-days';
@@ -29,14 +30,39 @@ export interface StoredTrip extends TripRow {
   pickups: PickupRow[];
 }
 
-type Owned = Pick<TripRow, 'id' | 'userId'>;
 type Listed = { tripIds: readonly string[] };
 
-const findTripRow = statement((orm, given: Given<Owned>) =>
+const { pdf, ...labelColumns } = getTableColumns(labels);
+const [PARCEL, LABEL, PICKUP] = [
+  jsonRow(getTableColumns(parcels)),
+  jsonRow(labelColumns),
+  jsonRow(getTableColumns(pickups)),
+];
+
+function readParcel([own, label, hasFile]: [unknown[], unknown[], boolean]): StoredParcel {
+  const parcel = PARCEL.read(own);
+  return { ...parcel, label: parcel.labelId ? { ...LABEL.read(label), hasFile } : null };
+}
+
+/** Selects a `StoredTrip` in one statement, and so as it stood at one moment. */
+export const STORED_TRIP = {
+  ...getTableColumns(trips),
+  parcels: sql`(
+    select coalesce(json_agg(json_build_array(${PARCEL.json}, ${LABEL.json}, pdf is not null) order by position), '[]')
+    from parcels left join labels on labels.id = label_id where trip_id = trips.id)`.mapWith(
+    (rows: Parameters<typeof readParcel>[0][]) => rows.map(readParcel),
+  ),
+  pickups:
+    sql`(select coalesce(json_agg(${PICKUP.json} order by id), '[]') from pickups where trip_id = trips.id)`.mapWith(
+      (rows: unknown[][]) => rows.map(PICKUP.read),
+    ),
+};
+
+const findStored = statement((orm, given: Given<Listed>) =>
   orm
-    .select()
+    .select(STORED_TRIP)
     .from(trips)
-    .where(and(eq(trips.id, given('id')), eq(trips.userId, given('userId')))),
+    .where(sql`${trips.id} = any(${given('tripIds')}::uuid[])`),
 );
 
 const findDraftRow = statement((orm, given: Given<{ id: string }>) =>
@@ -46,51 +72,18 @@ const findDraftRow = statement((orm, given: Given<{ id: string }>) =>
     .where(eq(drafts.id, given('id'))),
 );
 
-const lockRow = statement((orm, given: Given<{ id: string }>) =>
+/** In order of id, so that two overlapping batches cannot deadlock. */
+const lockRows = statement((orm, given: Given<Listed>) =>
   orm
-    .select()
+    .select({ id: trips.id })
     .from(trips)
-    .where(eq(trips.id, given('id')))
+    .where(sql`${trips.id} = any(${given('tripIds')}::uuid[])`)
+    .orderBy(trips.id)
     .for('no key update'),
 );
 
-const findParcels = statement((orm, given: Given<Listed>) => {
-  const { pdf, ...label } = getTableColumns(labels);
-  return orm
-    .select({ ...getTableColumns(parcels), label, hasFile: sql<boolean>`${pdf} is not null` })
-    .from(parcels)
-    .leftJoin(labels, eq(labels.id, parcels.labelId))
-    .where(sql`${parcels.tripId} = any(${given('tripIds')}::uuid[])`)
-    .orderBy(parcels.position);
-});
-
-const findPickups = statement((orm, given: Given<Listed>) =>
-  orm
-    .select()
-    .from(pickups)
-    .where(sql`${pickups.tripId} = any(${given('tripIds')}::uuid[])`)
-    .orderBy(pickups.id),
-);
-
-/** By number, the removed ones included. */
-export async function parcelsOf({ db }: Services, tripIds: readonly string[]): Promise<StoredParcel[]> {
-  const rows = await findParcels(db, { tripIds });
-  return rows.map(({ label, hasFile, ...parcel }) => ({ ...parcel, label: label && { ...label, hasFile } }));
-}
-
-export async function withParcelsAndPickups<Row extends TripRow>(
-  services: Services,
-  rows: Row[],
-): Promise<(Row & StoredTrip)[]> {
-  if (rows.length === 0) return [];
-  const tripIds = rows.map(({ id }) => id);
-  const allParcels = await parcelsOf(services, tripIds);
-  const allPickups = await findPickups(services.db, { tripIds });
-  return rows.map((row) => ({
-    ...row,
-    parcels: allParcels.filter(({ tripId }) => tripId === row.id),
-    pickups: allPickups.filter(({ tripId }) => tripId === row.id),
-  }));
+export function storedTrips({ db }: Services, tripIds: readonly string[]): Promise<StoredTrip[]> {
+  return findStored(db, { tripIds });
 }
 
 export async function findTrip(
@@ -98,7 +91,7 @@ export async function findTrip(
   userId: string,
   id: string,
 ): Promise<StoredTrip | undefined> {
-  return (await withParcelsAndPickups(services, await findTripRow(services.db, { id, userId })))[0];
+  return (await storedTrips(services, [id])).find((trip) => trip.userId === userId);
 }
 
 export async function findDraft({ db }: Services, userId: string, id: string): Promise<DraftRow | undefined> {
@@ -117,9 +110,15 @@ export async function ownedTrip(
   throw notBooked && (await findDraft(services, userId, id)) ? notBooked : notFound('trip');
 }
 
+/** They are read afterwards, since a statement that waits for a lock sees other tables as they were before. */
+export async function lockTrips(services: Services, tripIds: readonly string[]): Promise<StoredTrip[]> {
+  await lockRows(services.db, { tripIds });
+  return storedTrips(services, tripIds);
+}
+
 /** Inside a transaction. Everything that changes a trip or its rows takes this lock first. */
 export async function lockTrip(services: Services, id: string): Promise<StoredTrip> {
-  const [trip] = await withParcelsAndPickups(services, await lockRow(services.db, { id }));
+  const [trip] = await lockTrips(services, [id]);
   if (!trip) throw notFound('trip');
   return trip;
 }

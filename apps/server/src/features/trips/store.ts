@@ -3,7 +3,7 @@ import { shipDateOf } from '@luggage/core';
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { Bought } from '../../checkout/purchase';
 import type { PurchasePlan } from '../../checkout/steps';
-import { rowInserter } from '../../db/statement';
+import { rowInserter, rowUpdater } from '../../db/statement';
 import { newId } from '../../ids';
 import type { Pickup } from '../../ports/carrier';
 import type { Services } from '../../services';
@@ -23,6 +23,7 @@ import {
 
 const insertTrips = rowInserter(trips);
 export const insertParcels = rowInserter(parcels);
+export const rewriteParcels = rowUpdater(parcels);
 export const insertLabels = rowInserter(labels);
 export const insertPickups = rowInserter(pickups);
 

@@ -12,8 +12,8 @@ import {
   type PaymentStep,
   type Trip,
 } from '@luggage/core';
-import { and, desc, eq, getTableColumns, lt, not, type SQL } from 'drizzle-orm';
-import { entriesOf, refundOf, toLedgerEntry } from '../../checkout/ledger';
+import { and, desc, eq, lt, not, sql, type SQL } from 'drizzle-orm';
+import { entriesColumn, refundOf, toLedgerEntry } from '../../checkout/ledger';
 import { runningStep } from '../../checkout/records';
 import type { LedgerRow } from '../../checkout/tables';
 import { idsBelow, PAGE_PROBE, toPage } from '../../db/paging';
@@ -24,20 +24,19 @@ import type { Services } from '../../services';
 import { agreementOf, bagOf, collectionOf, costOf } from './agreement';
 import { COPY_LIST } from './copies';
 import { cancellingMoment, estimateOf, isPickupMissed, isUnderWay } from './progress';
-import {
-  currentPickup,
-  findDraft,
-  withParcelsAndPickups,
-  type StoredParcel,
-  type StoredTrip,
-} from './queries';
+import { currentPickup, findDraft, STORED_TRIP, type StoredParcel, type StoredTrip } from './queries';
 import { shareUrlOf } from './share-link';
 import { isOpen, trips, type DraftRow, type TripCollection, type TripRow } from './tables';
 
-type WithMail = { mail: Pick<MailRow, 'status' | 'recipient' | 'sentAt'> | null; copyTo: Trip['copyTo'] };
+interface ShownTrip extends StoredTrip {
+  entries: LedgerRow[];
+  mail: Pick<MailRow, 'status' | 'recipient' | 'sentAt'> | null;
+  copyTo: Trip['copyTo'];
+}
 
-const WITH_MAIL = {
-  ...getTableColumns(trips),
+const SHOWN_TRIP = {
+  ...STORED_TRIP,
+  entries: entriesColumn(sql`trips.id`),
   mail: { status: mails.status, recipient: mails.recipient, sentAt: mails.sentAt },
   copyTo: COPY_LIST,
 };
@@ -45,7 +44,7 @@ const itsLabelMail = eq(mails.id, trips.labelMailId);
 
 const findOne = statement((orm, given: Given<Pick<TripRow, 'id' | 'userId'>>) =>
   orm
-    .select(WITH_MAIL)
+    .select(SHOWN_TRIP)
     .from(trips)
     .leftJoin(mails, itsLabelMail)
     .where(and(eq(trips.id, given('id')), eq(trips.userId, given('userId')))),
@@ -70,7 +69,7 @@ function toParcel(parcel: StoredParcel, trip: TripRow): Parcel {
   };
 }
 
-function toLabelMail({ mail, resentAt }: TripRow & WithMail, now: Date): Trip['labelMail'] {
+function toLabelMail({ mail, resentAt }: ShownTrip, now: Date): Trip['labelMail'] {
   if (!mail) return null;
   // A resend that seems to lie ahead means that the clock was set back.
   const waits = resentAt !== null && resentAt <= addMinutes(now, 1) && mail.status !== 'failed';
@@ -167,8 +166,8 @@ export function draftToTrip(services: Services, draft: DraftRow): Trip {
   };
 }
 
-function toTrip(services: Services, trip: StoredTrip & WithMail, entries: LedgerRow[]): Trip {
-  const { price, status } = trip;
+function toTrip(services: Services, trip: ShownTrip): Trip {
+  const { price, status, entries } = trip;
   const shown = trip.parcels.filter(({ removed }) => !removed);
   const subtotalCents = sum(shown.map(({ rateCents }) => rateCents)) + price.pickupCents;
   const coverageCents = sum(shown.map((parcel) => parcel.coverageCents));
@@ -210,21 +209,6 @@ function toTrip(services: Services, trip: StoredTrip & WithMail, entries: Ledger
   };
 }
 
-async function toTrips(services: Services, rows: (TripRow & WithMail)[]): Promise<Trip[]> {
-  const stored = await withParcelsAndPickups(services, rows);
-  const entries = await entriesOf(
-    services,
-    rows.map(({ id }) => id),
-  );
-  return stored.map((trip) =>
-    toTrip(
-      services,
-      trip,
-      entries.filter(({ subjectId }) => subjectId === trip.id),
-    ),
-  );
-}
-
 async function withPaymentStep(services: Services, trip: Trip): Promise<Trip> {
   const paymentStep: PaymentStep | null =
     trip.activity === 'paying' ? await runningStep(services, trip.id) : null;
@@ -239,15 +223,15 @@ export async function getTrip(services: Services, userId: string, id: string): P
     // Its payment may have ended between the two reads.
     rows = await findOne(services.db, { userId, id });
   }
-  const [trip] = await toTrips(services, rows);
-  if (!trip) throw notFound('trip');
-  return withPaymentStep(services, trip);
+  if (!rows[0]) throw notFound('trip');
+  return withPaymentStep(services, toTrip(services, rows[0]));
 }
 
 /** Newest first, and one more than a page. */
 export async function findTrips(services: Services, where: SQL | undefined): Promise<Trip[]> {
-  const query = services.db.orm.select(WITH_MAIL).from(trips).leftJoin(mails, itsLabelMail);
-  return toTrips(services, await query.where(where).orderBy(desc(trips.id)).limit(PAGE_PROBE));
+  const query = services.db.orm.select(SHOWN_TRIP).from(trips).leftJoin(mails, itsLabelMail);
+  const rows = await query.where(where).orderBy(desc(trips.id)).limit(PAGE_PROBE);
+  return rows.map((row) => toTrip(services, row));
 }
 
 export async function listTrips(
