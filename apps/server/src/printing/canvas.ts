@@ -66,7 +66,7 @@ export class Canvas {
     const left = x + (width - natural * fit) * SHARE_OF_SLACK[align ?? 'left'];
     const matrix = numbers((size * fit) / height, 0, 0, 1, left, this.size.height - y);
     const font = named(this.fonts, line.font.ref);
-    const shown = `BT ${font} ${numbers(height)} Tf ${matrix} Tm ${line.font.encodeText(line.text).toString()} Tj ET`;
+    const shown = `BT ${font} ${numbers(height)} Tf ${matrix} Tm <${line.codes}> Tj ET`;
     this.operators.push(white ? `1 g ${shown} 0 g` : shown);
   }
 

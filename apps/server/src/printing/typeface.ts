@@ -8,6 +8,8 @@ export interface Line {
   font: PDFFont;
   /** At size 1. */
   width: number;
+  /** The font's codes for it, in hexadecimal. */
+  codes: string;
 }
 
 export type Typeface = (text: string, weight: Weight) => Line;
@@ -17,7 +19,11 @@ const BEYOND_HELVETICA = /[^\x20-\x7e\xa0-\xff€‚ƒ„…†‡ˆ‰Š‹ŒŽ
 const PRINTED_AS_TYPED = /[\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}\p{sc=Inherited}]/u;
 
 /** By character code. Lines are measured letter by letter, because the library counts kerning that it does not draw. */
-const HELVETICA_WIDTHS: Record<Weight, number[]> = { regular: [], bold: [] };
+const HELVETICA_LETTERS: Record<Weight, Pick<Line, 'width' | 'codes'>[]> = { regular: [], bold: [] };
+
+function setIn(font: PDFFont, text: string): Pick<Line, 'width' | 'codes'> {
+  return { width: font.widthOfTextAtSize(text, 1), codes: font.encodeText(text).asString() };
+}
 
 function helvetica(document: PDFDocument): Typeface {
   const fonts = {
@@ -26,10 +32,13 @@ function helvetica(document: PDFDocument): Typeface {
   };
   return (text, weight) => {
     const font = fonts[weight];
-    const widths = HELVETICA_WIDTHS[weight];
-    let width = 0;
-    for (const letter of text) width += widths[letter.charCodeAt(0)] ??= font.widthOfTextAtSize(letter, 1);
-    return { text, font, width };
+    const line = { text, font, width: 0, codes: '' };
+    for (const letter of text) {
+      const { width, codes } = (HELVETICA_LETTERS[weight][letter.charCodeAt(0)] ??= setIn(font, letter));
+      line.width += width;
+      line.codes += codes;
+    }
+    return line;
   };
 }
 
@@ -42,7 +51,7 @@ async function notoSans(document: PDFDocument): Promise<Typeface> {
       : anyAscii(letter);
   return (typed, weight) => {
     const text = typed.replace(/[^\x20-\x7e]/gu, printable);
-    return { text, font: fonts[weight], width: fonts[weight].widthOfTextAtSize(text, 1) };
+    return { text, font: fonts[weight], ...setIn(fonts[weight], text) };
   };
 }
 

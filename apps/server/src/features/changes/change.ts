@@ -11,7 +11,7 @@ import type { Services } from '../../services';
 import { lockAddress } from '../addresses/addresses';
 import { contentsOf, pickupRequestsOf } from '../collection/pickups';
 import { labelRequestsOf } from '../labels/requests';
-import { askCarrier } from '../tracking/ask-carrier';
+import { checkForScans } from '../tracking/ask-carrier';
 import { checkLegOrder, lockLegs, requireIdleOtherLeg } from '../trips/legs';
 import { subjectOf } from '../trips/money';
 import { currentPickup, liveParcels, ownedTrip, updateTrip, type StoredTrip } from '../trips/queries';
@@ -133,13 +133,13 @@ async function prepare(
   { userId, tripId, input, wanted }: ChangeRequest,
   attemptId: string,
 ): Promise<Opening<ChangePlan> | null> {
-  refuseUnlessChangeable(await changeable(services, userId, tripId));
+  const stored = await changeable(services, userId, tripId);
+  refuseUnlessChangeable(stored);
   // Stored tracking can be two hours old, so the carrier decides.
-  const answered = await askCarrier(services, [tripId]);
-  const trip = await changeable(services, userId, tripId);
+  const { trip, answered } = await checkForScans(services, stored);
   if (trip.activity) throw new Raced();
   const change = await planChange(services, trip, wanted);
-  if (!answered.has(tripId)) throw carrierUnavailable();
+  if (!answered) throw carrierUnavailable();
   checkDifference(change, input.expectedDifferenceCents);
   if (changesNothing(change)) return null;
   const collectionOnly = Object.keys(wanted).join() === 'collection';

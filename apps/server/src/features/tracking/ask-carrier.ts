@@ -11,7 +11,14 @@ import { sql } from 'drizzle-orm';
 import { rowUpdater, statement, type Given } from '../../db/statement';
 import { queueMail } from '../../mail/outbox';
 import type { Services } from '../../services';
-import { liveParcels, lockTrips, storedTrips, updateTrip, type StoredTrip } from '../trips/queries';
+import {
+  liveParcels,
+  lockTrips,
+  ownedTrip,
+  storedTrips,
+  updateTrip,
+  type StoredTrip,
+} from '../trips/queries';
 import { isActive, parcels, trips, type TripRow } from '../trips/tables';
 import { eventsOf, storeEvents } from './events';
 import { followUp, isOffCourse } from './follow-up';
@@ -59,12 +66,18 @@ async function applyEvents(
   else if (troubled.length > 0) await queueMail(services, exceptionMail, { ...about, data: troubled });
 }
 
-/** Tracks these trips' live parcels and records what is new. Returns the trips whose every parcel got an answer. */
-export async function askCarrier(services: Services, tripIds: readonly string[]): Promise<Set<string>> {
-  const { carrier, clock, db } = services;
+interface Report {
+  tripIds: string[];
+  /** The trips whose every parcel got an answer. */
+  answered: Set<string>;
+  reported: (TrackingEvent & { parcelId: string; labelId: string })[];
+}
+
+async function trackParcels({ carrier }: Services, asked: StoredTrip[]): Promise<Report> {
+  const tripIds = asked.map(({ id }) => id);
   const answered = new Set(tripIds);
-  const reported: (TrackingEvent & { parcelId: string; labelId: string })[] = [];
-  const live = (await storedTrips(services, tripIds))
+  const reported: Report['reported'] = [];
+  const live = asked
     .flatMap((trip) => trip.parcels)
     .filter(({ status }) => status !== 'voided' && status !== 'delivered');
   await Promise.all(
@@ -77,7 +90,11 @@ export async function askCarrier(services: Services, tripIds: readonly string[])
       else answered.delete(tripId);
     }),
   );
+  return { tripIds, answered, reported };
+}
 
+async function record(services: Services, { tripIds, answered, reported }: Report): Promise<void> {
+  const { clock, db } = services;
   const unsettled = await db.transaction(async () => {
     const locked = await lockTrips(services, tripIds);
     // A label may have been replaced, or an account erased, while the carrier was being asked.
@@ -100,5 +117,23 @@ export async function askCarrier(services: Services, tripIds: readonly string[])
     await services.background.run(`Following up trip ${trip.id}`, () =>
       followUp(services, trip, answered.has(trip.id)),
     );
-  return answered;
+}
+
+/** Tracks these trips' live parcels and records what is new. Returns the trips whose every parcel got an answer. */
+export async function askCarrier(services: Services, tripIds: readonly string[]): Promise<Set<string>> {
+  const report = await trackParcels(services, await storedTrips(services, tripIds));
+  await record(services, report);
+  return report.answered;
+}
+
+/** The trip with any scans that the carrier has. Without one there is nothing to record, which spares a transaction. */
+export async function checkForScans(
+  services: Services,
+  trip: StoredTrip,
+): Promise<{ trip: StoredTrip; answered: boolean }> {
+  const report = await trackParcels(services, [trip]);
+  const answered = report.answered.has(trip.id);
+  if (!report.reported.some(isScan)) return { trip, answered };
+  await record(services, report);
+  return { trip: await ownedTrip(services, trip.userId, trip.id), answered };
 }
