@@ -63,10 +63,10 @@ export function PickupFields({ draft, onChange, options, from, check }: Collecti
         </Stack>
       </FieldFrame>
       <Field
+        {...check.field('note')}
         label="Note for the driver (optional)"
         placeholder="Gate code, buzzer or floor"
         hint={`Up to ${LIMITS.driverNoteLength} characters. We remember it for this address.`}
-        maxLength={LIMITS.driverNoteLength}
         autoComplete="off"
         enterKeyHint="done"
         value={draft.note}

@@ -3,13 +3,14 @@ import {
   collectionProblems,
   type DropoffBag,
   formatDay,
+  pickupChoice,
   refusalAt,
 } from '@luggage/core';
 import { type RefCallback, useRef } from 'react';
 import { type CollectionDraft, toCollectionInput } from '../../data/collection-draft';
 import type { Focusable } from '../../kit/reveal';
 
-const FIELDS = ['date', 'readyTime', 'closeTime', 'location'] as const;
+const FIELDS = ['date', 'readyTime', 'closeTime', 'location', 'note'] as const;
 type FieldName = (typeof FIELDS)[number];
 type Problems = Partial<Record<FieldName, string>>;
 
@@ -49,6 +50,10 @@ function problemsOf(
     readyTime,
     closeTime,
     location: refusal ? `${refusal}. Choose another location` : undefined,
+    note:
+      method === 'pickup'
+        ? pickupChoice.shape.driverNote.safeParse(draft.note).error?.issues[0]?.message
+        : undefined,
   };
 }
 
@@ -69,7 +74,7 @@ export function useCollectionCheck(
         inputs.current[name] = input;
       },
     }),
-    offered: !!problems && (!atFault || atFault === 'location'),
+    offered: !!problems && (!atFault || atFault === 'location' || atFault === 'note'),
     passes(): boolean {
       if (atFault) inputs.current[atFault]?.focus();
       return !!problems && !atFault;
