@@ -66,6 +66,8 @@ test('a pickup is booked for the day that the screen, the server and the e-mail 
   await expect(page.getByTestId('close-time-error')).toHaveText('Give the driver at least 2 hours');
   await chooseTime(page, 'close-time', '11:00');
   await page.getByTestId('pickup-spot-side_door').click();
+  await page.getByTestId('driver-note').fill('Ring twice. '.repeat(6));
+  await expect(page.getByTestId('driver-note-error')).toContainText('at most 60 characters');
   await page.getByTestId('driver-note').fill('Gate code 4417#');
   await checkView(page, 'collection-pickup');
 

@@ -63,6 +63,7 @@ ALTER TABLE "trips" ADD COLUMN "schedule_due_at" timestamp with time zone;--> st
 ALTER TABLE "trips" ADD COLUMN "cancel_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "purge_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "parcels" ADD COLUMN "first_scan_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "parcels" ADD COLUMN "following" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "parcels" ADD COLUMN "late" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "closures" ADD CONSTRAINT "closures_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "known_networks" ADD CONSTRAINT "known_networks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -311,6 +311,21 @@ describe('a bag left behind', () => {
     expect((await books()).keptCents).toBe(trip.totalCents);
   });
 
+  test('at a drop-off can be given a new day more than once', async () => {
+    const { traveller, trip, params, scan, now } = await booked({ parcels: boxes(2) });
+    await server.sandbox.call('missPickup', { body: { confirmation: trip.pickupConfirmation } });
+    await server.setClock('2027-03-12T15:00:00Z');
+    await scan(trip.parcels[0].trackingNumber);
+    await skipMinutes(server, 180);
+    await server.setClock('2027-03-13T15:00:00Z');
+    expect(await now()).toMatchObject({ pickupOutcome: 'missed', parcels: [{}, { leftBehind: true }] });
+    for (const shipDate of ['2027-03-15', '2027-03-16'])
+      expect(await traveller.call('reschedule', { params, body: { ...DROPOFF, shipDate } })).toMatchObject({
+        shipDate,
+        parcels: [{}, { leftBehind: false }],
+      });
+  });
+
   test('can be removed and refunded, but not edited', async () => {
     const { trip, kept, change, tryChange, books } = await leftBehind();
     expect((await tryChange({ parcels: [kept[0], { ...kept[1], weightLb: 41 }] }, 0)).body.code).toBe(

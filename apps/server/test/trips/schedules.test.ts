@@ -1,6 +1,14 @@
 import { afterEach, describe, expect, test } from 'vitest';
 import { NOTHING_LIVE, oneBooking, skipMinutes, subjectsOf, watchBooks } from '../support/books';
-import { agreement, BOOKING_MORNING, dropSchedules, LATER, newPromo, schedule, setShippingTax } from '../support/plans';
+import {
+  agreement,
+  BOOKING_MORNING,
+  dropSchedules,
+  LATER,
+  newPromo,
+  schedule,
+  setShippingTax,
+} from '../support/plans';
 import { useServer } from '../support/server';
 import { BOX, PICKUP } from '../support/travellers';
 
@@ -20,7 +28,13 @@ async function scheduled(payment?) {
 describe('a scheduled trip', () => {
   test('buys nothing, is announced three days ahead, and books itself on its day for the agreed total', async () => {
     const { traveller, books, trip } = await scheduled();
-    expect(trip).toMatchObject({ status: 'scheduled', booksOn: '2027-04-27', paymentMethodRef: 'test_card', payments: [], refund: null });
+    expect(trip).toMatchObject({
+      status: 'scheduled',
+      booksOn: '2027-04-27',
+      paymentMethodRef: 'test_card',
+      payments: [],
+      refund: null,
+    });
     expect((await traveller.call('listTrips', { query: { scope: 'active' } })).items).toHaveLength(1);
 
     await server.setClock('2027-04-24T03:00:00Z');
@@ -30,7 +44,12 @@ describe('a scheduled trip', () => {
     expect(await books()).toEqual(UNTOUCHED);
 
     await server.setClock(BOOKING_MORNING);
-    expect(await traveller.trip(trip.id)).toMatchObject({ status: 'labeled', booksOn: null, reference: trip.reference, totalCents: trip.totalCents });
+    expect(await traveller.trip(trip.id)).toMatchObject({
+      status: 'labeled',
+      booksOn: null,
+      reference: trip.reference,
+      totalCents: trip.totalCents,
+    });
     await skipMinutes(server, 24 * 60);
     expect(await books()).toEqual(oneBooking(trip.totalCents));
     expect((await subjectsOf(server, traveller)).slice(1)).toEqual([
@@ -73,7 +92,10 @@ describe('a scheduled trip', () => {
     const { traveller, books, trip } = await scheduled();
     await setShippingTax(server, 100);
     await server.setClock(BOOKING_MORNING);
-    expect(await traveller.trip(trip.id)).toMatchObject({ status: 'scheduled', failure: { code: 'total_changed' } });
+    expect(await traveller.trip(trip.id)).toMatchObject({
+      status: 'scheduled',
+      failure: { code: 'total_changed' },
+    });
 
     // The old price coming back changes nothing: the traveller was told that we wait for them.
     await setShippingTax(server, 0);
@@ -98,7 +120,10 @@ describe('a scheduled trip', () => {
     const { asOf, ...waiting } = await traveller.trip(trip.id);
     expect(waiting).toMatchObject({ status: 'scheduled', failure: { code: 'payment_declined' } });
 
-    const decision = await agreement(traveller, { out: { ...LATER, tripId: trip.id, parcels: [BOX] }, promoCode });
+    const decision = await agreement(traveller, {
+      out: { ...LATER, tripId: trip.id, parcels: [BOX] },
+      promoCode,
+    });
     expect(await traveller.trip(trip.id)).toMatchObject(waiting);
     const booked = await traveller.call('payForTrip', decision);
     expect(booked).toMatchObject({ status: 'labeled', failure: null, reference: trip.reference, promoCode });
@@ -110,12 +135,16 @@ describe('a scheduled trip', () => {
   test('stays as it was when paying for an earlier day fails', async () => {
     const { traveller, books, trip } = await scheduled();
     const sooner = await traveller.quote({ tripId: trip.id });
-    const declined = await traveller.try('payForTrip', traveller.payment(sooner, { paymentMethodRef: 'test_card_low_limit' }));
+    const declined = await traveller.try(
+      'payForTrip',
+      traveller.payment(sooner, { paymentMethodRef: 'test_card_low_limit' }),
+    );
     expect(declined.body.code).toBe('payment_declined');
     expect(await traveller.trip(trip.id)).toEqual({ ...trip, asOf: expect.any(String) });
 
     await server.setClock(BOOKING_MORNING);
-    expect((await traveller.call('payForTrip', traveller.payment(sooner))).shipDate).toBe(LATER.pickupDate);
+    expect((await traveller.try('payForTrip', traveller.payment(sooner))).body.code).toBe('already_booked');
+    expect(await traveller.trip(trip.id)).toMatchObject({ status: 'labeled', shipDate: LATER.pickupDate });
     expect(await books()).toEqual(oneBooking(trip.totalCents));
   });
 
@@ -131,13 +160,25 @@ describe('a scheduled trip', () => {
 
   test('is changed for nothing, and books for the changed total', async () => {
     const { traveller, books, trip } = await scheduled();
-    const body = { parcels: [{ id: trip.parcels[2].id, weightLb: 70 }, BOX], collection: { ...PICKUP, pickupDate: '2027-05-12' } };
+    const body = {
+      parcels: [{ id: trip.parcels[2].id, weightLb: 70 }, BOX],
+      collection: { ...PICKUP, pickupDate: '2027-05-12' },
+    };
     const preview = await traveller.call('previewChange', { ...about(trip), body });
     expect(preview).toMatchObject({ refundCents: 0, labels: { replaced: [], added: [], removed: [] } });
-    const changed = await traveller.call('changeTrip', { ...about(trip), body: { ...body, expectedDifferenceCents: preview.differenceCents } });
-    expect(changed).toMatchObject({ status: 'scheduled', booksOn: '2027-04-28', totalCents: preview.totalCents });
+    const changed = await traveller.call('changeTrip', {
+      ...about(trip),
+      body: { ...body, expectedDifferenceCents: preview.differenceCents },
+    });
+    expect(changed).toMatchObject({
+      status: 'scheduled',
+      booksOn: '2027-04-28',
+      totalCents: preview.totalCents,
+    });
     expect(changed.parcels.map(({ position }) => position)).toEqual([3, 4]);
-    expect((await traveller.try('reschedule', { ...about(trip), body: PICKUP })).body.code).toBe('payment_needed');
+    expect((await traveller.try('reschedule', { ...about(trip), body: PICKUP })).body.code).toBe(
+      'payment_needed',
+    );
 
     await server.setClock(BOOKING_MORNING);
     expect(await books()).toEqual(UNTOUCHED);
@@ -149,7 +190,10 @@ describe('a scheduled trip', () => {
     const { traveller, books, trip } = await scheduled();
     const address = { params: { id: traveller.toAddressId } };
     expect((await traveller.try('removeAddress', address)).status).toBe(409);
-    expect(await traveller.call('cancelTrip', about(trip))).toMatchObject({ status: 'cancelled', refund: null });
+    expect(await traveller.call('cancelTrip', about(trip))).toMatchObject({
+      status: 'cancelled',
+      refund: null,
+    });
 
     const { code: promoCode, uses } = await newPromo(server, { percentOff: 5 });
     await traveller.call('scheduleTrip', await agreement(traveller, { out: LATER, promoCode }));

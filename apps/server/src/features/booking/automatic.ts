@@ -35,7 +35,8 @@ async function askForDecision(services: Services, trip: StoredTrip, failure: Pro
   const { id, userId } = trip;
   await ifStillWaiting(services, trip, async (schedule) => {
     const scheduleDueAt = reminderMoment(trip, services.clock.now());
-    await updateTrip(services, id, { failure, schedule: { ...schedule, told: 'failure' }, scheduleDueAt });
+    const waiting: Schedule = { ...schedule, told: 'failure', remindAt: scheduleDueAt.toISOString() };
+    await updateTrip(services, id, { failure, schedule: waiting, scheduleDueAt });
     await queueMail(services, decisionMail, { userId, subjectId: id, data: { reminder: false } });
   });
 }

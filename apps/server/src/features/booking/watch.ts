@@ -23,7 +23,9 @@ async function sendNotices(services: Services, trip: StoredTrip): Promise<Due> {
   const now = services.clock.now();
   if (now >= endOfShipDay(trip)) return 'cancelling';
 
-  if (trip.failure) {
+  if (trip.failure && schedule.remindAt && now < new Date(schedule.remindAt)) {
+    await updateTrip(services, id, { scheduleDueAt: new Date(schedule.remindAt) });
+  } else if (trip.failure) {
     if (schedule.told === 'failure')
       await queueMail(services, decisionMail, { userId, subjectId: id, data: { reminder: true } });
     await updateTrip(services, id, {

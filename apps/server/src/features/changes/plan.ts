@@ -53,11 +53,7 @@ export function refuseUnlessChangeable(trip: StoredTrip): void {
     throw conflict('trip_cancelled', 'This trip was cancelled. Book a new one');
   if (trip.status === 'scheduled') return;
   const live = liveParcels(trip);
-  // A bag that has been given a second pickup loses its mark, but can still be moved or removed.
-  const driverHasBeen = trip.pickups.some(({ outcome }) => outcome === 'made');
-  const hasLeftBag = live.some(
-    ({ leftBehind, status }) => (leftBehind || driverHasBeen) && status === 'labeled',
-  );
+  const hasLeftBag = live.some((bag) => (bag.leftBehind || bag.following) && bag.status === 'labeled');
   if (!isActiveTrip(trip.status) || !(isUnscanned(live) || hasLeftBag)) throw tooLate(trip);
 }
 

@@ -1,7 +1,7 @@
 // Stores a change once the carrier and the processor have done their parts.
 import { isDeepStrictEqual } from 'node:util';
 import { shipDateOf, tripStatusOf } from '@luggage/core';
-import { eq, inArray } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { Procedure } from '../../checkout/procedure';
 import { purchaseProcedure, type Bought, type Purchase, type PurchasePlan } from '../../checkout/purchase';
 import { queueReversals, type PlannedUndo } from '../../checkout/reversals';
@@ -143,7 +143,10 @@ const succeed: Purchase<ChangeDetail>['succeed'] = async (services, { subjectId,
 
   await storeParcels(services, before, plan.detail, labels);
   if (moved)
-    await services.db.orm.update(parcels).set({ leftBehind: false }).where(eq(parcels.tripId, subjectId));
+    await services.db.orm
+      .update(parcels)
+      .set({ leftBehind: false, following: waitingIds.length < after.parcels.length })
+      .where(inArray(parcels.id, waitingIds));
   const undos = [
     ...(await giveUpLabels(services, outdated)),
     ...(await storePickup(services, before, plan, bought)),

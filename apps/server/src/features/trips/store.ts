@@ -64,6 +64,7 @@ export function parcelRowOf(
     lastEvent: null,
     firstScanAt: null,
     leftBehind: false,
+    following: false,
     late: false,
     removed: false,
   };

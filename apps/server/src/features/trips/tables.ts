@@ -125,6 +125,8 @@ export interface Schedule {
   paymentMethodRef: string;
   /** The latest of its e-mails that has been queued. */
   told: 'plan' | 'coming_charge' | 'failure' | 'reminder';
+  /** After a failure: when its one reminder is due. */
+  remindAt?: string;
   /** A lower total that we may charge once this e-mail has been sent. */
   lowerPrice?: { totalCents: number; mailId: string };
 }
@@ -227,6 +229,8 @@ export const parcels = pgTable(
     firstScanAt: moment(),
     /** The others were handed over without it. */
     leftBehind: boolean().notNull().default(false),
+    /** It was left behind and has a new day, which can still be changed. */
+    following: boolean().notNull().default(false),
     /** Under way, and a business day past its estimate. */
     late: boolean().notNull().default(false),
     /** Taken off the trip by a change. It no longer shows, and is no part of the price. */
