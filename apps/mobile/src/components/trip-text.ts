@@ -64,7 +64,7 @@ export function whyFixed({ status, activity }: Trip): string {
 }
 
 /** "Boston, MA → Miami, FL" */
-export function tripRoute(trip: Trip): string {
+export function tripTowns(trip: Trip): string {
   return `${formatTown(trip.from)} → ${formatTown(trip.to)}`;
 }
 

@@ -3,7 +3,6 @@ import {
   pickupSpot,
   type Address,
   type CollectionInput,
-  type CollectionOptions,
   type Trip,
 } from '@luggage/core';
 import { z } from 'zod';
@@ -87,11 +86,4 @@ export function collectionOfTrip(trip: Trip): CollectionDraft {
     noPrinter: trip.noPrinter,
     addressId: trip.fromAddressId,
   };
-}
-
-export function offeredDays(
-  method: CollectionDraft['method'],
-  options: CollectionOptions,
-): CollectionOptions['days'] {
-  return method === 'pickup' ? options.days : options.dropoffDays;
 }

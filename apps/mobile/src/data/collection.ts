@@ -9,10 +9,8 @@ const collectionApi = api.injectEndpoints({
       providesTags: ['Addresses'],
     }),
     listLocations: build.query({ queryFn: request('listLocations') }),
-    previewReschedule: build.query({ queryFn: request('previewReschedule') }),
   }),
 });
 
 export const useCollectionOptions = queryHook(collectionApi.useGetCollectionOptionsQuery);
 export const useLocations = queryHook(collectionApi.useListLocationsQuery);
-export const useReschedulePreview = queryHook(collectionApi.usePreviewRescheduleQuery);

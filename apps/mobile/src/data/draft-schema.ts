@@ -25,7 +25,6 @@ const returnLegSchema = legChoicesSchema.extend({
   /** null: the same as on the way out. */
   bags: legChoicesSchema.shape.bags.nullable(),
 });
-export type ReturnLeg = z.infer<typeof returnLegSchema>;
 
 const door = z.object({ line1: z.string(), line2: z.string().nullable(), zip: z.string() }).nullable();
 export type Door = z.infer<typeof door>;

@@ -1,5 +1,5 @@
 import { bagName, type Order, type Parcel, type Trip } from '@luggage/core';
-import { tripRoute } from '../../components/trip-text';
+import { tripTowns } from '../../components/trip-text';
 import type { SupportTopic } from '../../data/account-support';
 import { useOrder, useOrders } from '../../data/orders';
 import { useTrip, useTrips } from '../../data/trips';
@@ -22,7 +22,7 @@ interface Topics {
 }
 
 function tripOption(trip: Trip): TopicOption {
-  const label = [trip.reference, tripRoute(trip)].filter(Boolean).join(' · ');
+  const label = [trip.reference, tripTowns(trip)].filter(Boolean).join(' · ');
   return { value: trip.id, label, topic: { tripId: trip.id } };
 }
 

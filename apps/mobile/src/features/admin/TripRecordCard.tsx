@@ -11,7 +11,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
 import { PaymentNote } from '../../components/PaymentNote';
-import { tripChip, tripRoute } from '../../components/trip-text';
+import { tripChip, tripTowns } from '../../components/trip-text';
 import { useOnline } from '../../data/connection';
 import { AmountLine } from '../../kit/AmountLine';
 import { Button } from '../../kit/Button';
@@ -90,7 +90,7 @@ export function TripRecordCard({ record, alone, onAct }: Props): ReactElement {
       testID="admin-trip"
     >
       <Stack gap="xs">
-        <Text variant="strong">{tripRoute(trip)}</Text>
+        <Text variant="strong">{tripTowns(trip)}</Text>
         <Text variant="note">{summaryLine(trip)}</Text>
         <Money trip={trip} />
       </Stack>

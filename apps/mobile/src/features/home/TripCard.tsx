@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tripChip, tripRoute } from '../../components/trip-text';
+import { tripChip, tripTowns } from '../../components/trip-text';
 import { useAppNavigation } from '../../data/navigation';
 import { outlined } from '../../kit/shapes';
 import { Stack } from '../../kit/Stack';
@@ -57,7 +57,7 @@ export function TripCard({ journey: { id, legs } }: { journey: Journey }): React
       <Stack row gap="sm" style={styles.route}>
         <Icon size={14} color={color.red} />
         <Text variant="note" style={styles.shrinks}>
-          {`${legs.map(tripRoute)[0]}${legs.length > 1 ? ' and back' : ''}`}
+          {`${legs.map(tripTowns)[0]}${legs.length > 1 ? ' and back' : ''}`}
         </Text>
       </Stack>
     </View>

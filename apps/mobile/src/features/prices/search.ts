@@ -30,7 +30,6 @@ export const searchSchema = z
     const message = bag && readBag(bag).problems.weightLb;
     if (message) context.addIssue({ code: 'custom', path: ['weight'], message });
   });
-export type SearchValues = z.input<typeof searchSchema>;
 export type Search = z.output<typeof searchSchema>;
 
 export function bagsOf({ bag, weight, count }: { bag: string; weight?: string; count: string }): BagDraft[] {

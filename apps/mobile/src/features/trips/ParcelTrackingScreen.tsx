@@ -12,7 +12,7 @@ import { Text } from '../../kit/Text';
 import { Loaded } from '../../components/Loaded';
 import { RefreshButton } from '../../components/RefreshButton';
 import { Screen } from '../../components/Screen';
-import { tripRoute } from '../../components/trip-text';
+import { tripTowns } from '../../components/trip-text';
 import { CheckedAt } from './CheckedAt';
 import { ParcelFacts } from './ParcelFacts';
 import { ParcelHeading } from './ParcelHeading';
@@ -47,7 +47,7 @@ export function ParcelTrackingScreen(): ReactElement {
   return (
     <Screen
       title="Tracking"
-      subtitle={trip && tripRoute(trip)}
+      subtitle={trip && tripTowns(trip)}
       right={<RefreshButton onRefresh={tracking.refetch} />}
       onRefresh={tracking.refetch}
       testID="tracking-screen"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CopiesEditor } from '../../components/copies/CopiesEditor';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { tripRoute } from '../../components/trip-text';
+import { tripTowns } from '../../components/trip-text';
 import { useOnline } from '../../data/connection';
 import { useParams } from '../../data/navigation';
 import { useSetCopies } from '../../data/sharing';
@@ -35,7 +35,7 @@ function Copies({ trip }: { trip: Trip }): ReactElement {
 export function ShareTripScreen(): ReactElement {
   const query = useTrip(useParams('ShareTrip').tripId);
   return (
-    <Screen title="Share trip" subtitle={query.data && tripRoute(query.data)} testID="share-screen">
+    <Screen title="Share trip" subtitle={query.data && tripTowns(query.data)} testID="share-screen">
       <Loaded query={query} what="this trip">
         {(trip) => (
           <>
