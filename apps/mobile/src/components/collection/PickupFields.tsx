@@ -2,6 +2,7 @@ import { counted, formatTown, LIMITS, PICKUP_SPOT_NAMES, pickupSpot, type Pickup
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TimeField } from '../../pickers/TimeField';
+import { BelowTheFold } from '../../kit/BelowTheFold';
 import { Field } from '../../kit/Field';
 import { FieldFrame } from '../../kit/FieldFrame';
 import { OptionPill } from '../../kit/OptionPill';
@@ -49,30 +50,32 @@ export function PickupFields({ draft, onChange, options, from, check }: Collecti
           {counted(options.window.minMinutes / 60, 'hour')}.
         </Text>
       </Stack>
-      <FieldFrame label={SPOT_QUESTION} testID="pickup-spot">
-        <Stack row wrap gap="sm" role="radiogroup" aria-label={SPOT_QUESTION} testID="pickup-spot">
-          {SPOTS.map((option) => (
-            <OptionPill
-              key={option.value}
-              group={spots}
-              option={option}
-              variant="label"
-              style={styles.spot}
-            />
-          ))}
-        </Stack>
-      </FieldFrame>
-      <Field
-        {...check.field('note')}
-        label="Note for the driver (optional)"
-        placeholder="Gate code, buzzer or floor"
-        hint={`Up to ${LIMITS.driverNoteLength} characters. We remember it for this address.`}
-        autoComplete="off"
-        enterKeyHint="done"
-        value={draft.note}
-        onChangeText={(note) => onChange({ ...draft, note })}
-        testID="driver-note"
-      />
+      <BelowTheFold>
+        <FieldFrame label={SPOT_QUESTION} testID="pickup-spot">
+          <Stack row wrap gap="sm" role="radiogroup" aria-label={SPOT_QUESTION} testID="pickup-spot">
+            {SPOTS.map((option) => (
+              <OptionPill
+                key={option.value}
+                group={spots}
+                option={option}
+                variant="label"
+                style={styles.spot}
+              />
+            ))}
+          </Stack>
+        </FieldFrame>
+        <Field
+          {...check.field('note')}
+          label="Note for the driver (optional)"
+          placeholder="Gate code, buzzer or floor"
+          hint={`Up to ${LIMITS.driverNoteLength} characters. We remember it for this address.`}
+          autoComplete="off"
+          enterKeyHint="done"
+          value={draft.note}
+          onChangeText={(note) => onChange({ ...draft, note })}
+          testID="driver-note"
+        />
+      </BelowTheFold>
     </>
   );
 }

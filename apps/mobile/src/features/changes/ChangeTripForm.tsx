@@ -10,6 +10,7 @@ import type { BagDraft } from '../../data/bag-draft';
 import { useOnline } from '../../data/connection';
 import { useAppNavigation } from '../../data/navigation';
 import { AmountLine } from '../../kit/AmountLine';
+import { BelowTheFold } from '../../kit/BelowTheFold';
 import { Button } from '../../kit/Button';
 import { ErrorText } from '../../kit/ErrorText';
 import { Stack } from '../../kit/Stack';
@@ -118,7 +119,9 @@ export function ChangeTripForm({
           numberOf={(key) => bagNumber(trip, wanted.bags, key)}
         />
       </Stack>
-      <TripParts trip={trip} wanted={wanted} preview={preview.data} onOpen={open} />
+      <BelowTheFold>
+        <TripParts trip={trip} wanted={wanted} preview={preview.data} onOpen={open} />
+      </BelowTheFold>
       <LeaveGuard when={touched && !locked} />
     </Screen>
   );

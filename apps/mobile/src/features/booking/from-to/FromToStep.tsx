@@ -5,6 +5,7 @@ import { useAddresses } from '../../../data/addresses';
 import { useCollectionOptions } from '../../../data/collection';
 import { draftChanged } from '../../../data/draft';
 import { useAppDispatch, useAppSelector } from '../../../data/store';
+import { BelowTheFold } from '../../../kit/BelowTheFold';
 import { TextLink } from '../../../kit/TextLink';
 import { color } from '../../../kit/tokens';
 import { Loaded } from '../../../components/Loaded';
@@ -90,18 +91,20 @@ export function FromToStep(): ReactElement {
               }
             />
             {from && (
-              <TimingFields
-                value={{ holdFor, needBy }}
-                onChange={(timing) => dispatch(draftChanged(timing))}
-                clock={clock}
-                contactName={to?.name ?? from.name}
-                lodging={to && looksLikeLodging(to) ? (to.company ?? to.label) : undefined}
-                problems={shown}
-                refOf={refOf}
-              />
-            )}
-            {from && mayReturn && (
-              <ComingBack ref={refOf('headsHomeOn')} clock={clock} error={shown.headsHomeOn} />
+              <BelowTheFold>
+                <TimingFields
+                  value={{ holdFor, needBy }}
+                  onChange={(timing) => dispatch(draftChanged(timing))}
+                  clock={clock}
+                  contactName={to?.name ?? from.name}
+                  lodging={to && looksLikeLodging(to) ? (to.company ?? to.label) : undefined}
+                  problems={shown}
+                  refOf={refOf}
+                />
+                {mayReturn && (
+                  <ComingBack ref={refOf('headsHomeOn')} clock={clock} error={shown.headsHomeOn} />
+                )}
+              </BelowTheFold>
             )}
           </>
         )}
