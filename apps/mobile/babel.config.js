@@ -1,4 +1,4 @@
-// React Compiler takes a third off a keystroke in the wizard, and a fifth off its later steps.
+// React Compiler takes a fifth off a keystroke among ten bags, and nothing off the opening of a screen.
 // It stays away from the forms, since react-hook-form changes its objects in place.
 const COMPILED = /[\\/]src[\\/](features[\\/]booking|components[\\/](bags|collection|rates))[\\/]/;
 

@@ -3,7 +3,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 // Metro does not shake trees, and zod's entry exports its messages in every language, its compiler and its
-// conversions of schemas to and from JSON. Nothing calls them, and they would add 12% to the first script.
+// conversions of schemas to and from JSON. Nothing calls them, and they would add 12% to the first script
+// (61 kB gzipped), which would take it past 500 kB. Expo's own tree shaking is still marked unstable.
 const UNUSED_ZOD =
   /\/zod\/v4\/(locales\/index|core\/(compile|serialize)|classic\/(from-json-schema|deserialize))\.c?js$/;
 
