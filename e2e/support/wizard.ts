@@ -103,6 +103,7 @@ export function wizardOn(page: Page) {
     await expect(get('step-Review')).toHaveCount(0);
     const screen = get('trip-screen').filter({ visible: true });
     await expect(screen.getByTestId('booked')).toBeVisible();
+    await expect(screen.getByTestId('parcel-1')).toBeVisible();
     const [tripId] = /[\da-f-]{36}/.exec(page.url());
     return { tripId, numbers: await screen.getByTestId('tracking-number').allInnerTexts() };
   }

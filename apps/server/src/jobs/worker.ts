@@ -29,7 +29,10 @@ export class Worker {
     await this.fetching;
     this.toTakeEarly = count;
     this.wake();
-    while (this.fetching || this.running.size > 0) await Promise.all([this.fetching, ...this.running]);
+    // A busy queue is never idle, so this waits only until those jobs have been taken and have ended.
+    while (this.toTakeEarly > 0 && (this.fetching || this.running.size > 0))
+      await Promise.all([this.fetching, ...this.running]);
+    await Promise.all(this.running);
   }
 
   private pump(): void {
