@@ -3,7 +3,13 @@ import { readFileSync } from 'node:fs';
 import { findChromium } from './lib/chromium.mjs';
 import { buildServer, buildWeb, install, run } from './lib/steps.mjs';
 
-const FOR_README = ['Home', 'DropoffLocations', 'Rates', 'Review', 'TripDetail'];
+const FOR_README = [
+  'prices-need-by',
+  'home-round-trip',
+  'collection-dropoff',
+  'screen-Rates',
+  'screen-TripDetail',
+];
 
 install();
 await buildServer();
@@ -12,7 +18,7 @@ run('npx playwright test', { env: { SCREENSHOTS: '1' } });
 
 // Imported here, since a fresh clone has it only after the install.
 const { chromium } = await import('@playwright/test');
-const pictures = FOR_README.map((name) => readFileSync(`screenshots/screen-${name}.png`, 'base64'));
+const pictures = FOR_README.map((name) => readFileSync(`screenshots/${name}.png`, 'base64'));
 const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage();
 await page.setContent(`

@@ -58,6 +58,7 @@ export function ReviewStep(): ReactElement {
   const [checked, setChecked] = useState(false);
   const paying = payment.phase !== 'idle';
   const roomy = height / fontScale >= ROOMY_HEIGHT;
+  const boxGivesWay = !roomy && acceptedTerms && !!payment.refusal;
   const shown = charges.find(({ leg }) => leg === shownLeg);
 
   function onAgree(): void {
@@ -100,7 +101,7 @@ export function ReviewStep(): ReactElement {
       step="Review"
       question={(checkout.scheduling ? SCHEDULING : PAYING)[payment.phase]}
       notice={!paying && <RepricingNotice checkout={checkout} />}
-      summary={!paying && box}
+      summary={!paying && !boxGivesWay && box}
       button={button}
     >
       {paying && <PaymentProgress checkout={checkout} />}
