@@ -61,6 +61,7 @@ test('books a pickup, then shows, prints and shares the labels, then cancels', a
   });
   const numbers = trip.parcels.map((parcel) => parcel.trackingNumber);
   expect(numbers).toHaveLength(2);
+  await app.find('parcel-2');
   expect(app.screen.getAllByTestId('tracking-number').map(textOf)).toEqual(numbers);
 
   await app.tap('view-label-2');

@@ -252,7 +252,7 @@ describe('cancelling', () => {
   test('in part tells which labels are void, and a resend leaves them out', async () => {
     const { traveller, trip } = await booked();
     const [voided, standing, alsoVoided] = trip.parcels;
- const kept = [standing];
+    const kept = [standing];
     await server.fault({ call: 'voidLabel', mode: 'refuse', parcel: 2 });
     await traveller.try('cancelTrip', about(trip));
     const [before, after] = (await cancellationTo(traveller)).text.split('STILL BOOKED');

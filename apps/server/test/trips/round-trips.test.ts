@@ -22,9 +22,18 @@ describe('one tap', () => {
   test('books both legs when both days are on sale, each with its own charge and e-mail', async () => {
     const { traveller, books, outbound, back } = await roundTrip('payForTrip', { back: SOON });
     expect(back).toMatchObject({ status: 'labeled', returnOf: outbound.id, from: outbound.to });
-    expect(await books()).toEqual({ captures: 2, keptCents: outbound.totalCents + back.totalCents, holds: 0, liveLabels: 6, livePickups: 2 });
+    expect(await books()).toEqual({
+      captures: 2,
+      keptCents: outbound.totalCents + back.totalCents,
+      holds: 0,
+      liveLabels: 6,
+      livePickups: 2,
+    });
     await server.services.jobs.runWaiting();
-    expect(await subjectsOf(server, traveller)).toEqual([expect.stringContaining('labels'), expect.stringContaining('labels')]);
+    expect(await subjectsOf(server, traveller)).toEqual([
+      expect.stringContaining('labels'),
+      expect.stringContaining('labels'),
+    ]);
   });
 
   test('books the outbound and schedules a later return', async () => {
@@ -53,7 +62,10 @@ describe('one tap', () => {
     const both = await agreement(traveller, { out: { parcels: parcels.slice(1) }, back: SOON });
     await server.fault({ call: 'buyLabel', mode: 'refuse', parcel: 3 });
     const outbound = await traveller.call('payForTrip', both);
-    expect(await traveller.trip(outbound.returnTripId)).toMatchObject({ status: 'scheduled', failure: { code: 'label_failed' } });
+    expect(await traveller.trip(outbound.returnTripId)).toMatchObject({
+      status: 'scheduled',
+      failure: { code: 'label_failed' },
+    });
     expect(await books()).toEqual(oneBooking(outbound.totalCents, 2));
   });
 });
@@ -70,8 +82,11 @@ describe('a return never leaves before its outbound arrives', () => {
   });
 
   test('by a change to either leg', async () => {
-    const { traveller, outbound, back } = await roundTrip('payForTrip', { back: { pickupDate: '2027-03-17' } });
-    const moving = ({ id }, pickupDate) => traveller.try('reschedule', { ...about(id), body: { ...PICKUP, pickupDate } });
+    const { traveller, outbound, back } = await roundTrip('payForTrip', {
+      back: { pickupDate: '2027-03-17' },
+    });
+    const moving = ({ id }, pickupDate) =>
+      traveller.try('reschedule', { ...about(id), body: { ...PICKUP, pickupDate } });
     expect((await moving(outbound, '2027-03-12')).body.code).toBe('return_too_early');
     expect((await moving(back, '2027-03-16')).body.code).toBe('return_too_early');
     expect((await moving(back, '2027-03-18')).status).toBe(200);
@@ -81,8 +96,10 @@ describe('a return never leaves before its outbound arrives', () => {
   test('when it is booked afterwards, which links the two and can be done once', async () => {
     const traveller = await server.traveller();
     const outbound = await traveller.book();
-    const quoting = (pickupDate) => traveller.try('quoteTrip', { body: returnBody(traveller, outbound.id, { pickupDate }) });
-    const booking = async () => traveller.try('payForTrip', traveller.payment((await quoting('2027-03-17')).body));
+    const quoting = (pickupDate) =>
+      traveller.try('quoteTrip', { body: returnBody(traveller, outbound.id, { pickupDate }) });
+    const booking = async () =>
+      traveller.try('payForTrip', traveller.payment((await quoting('2027-03-17')).body));
     expect((await quoting('2027-03-16')).body.code).toBe('return_too_early');
     const { body: back } = await booking();
     expect([back.returnOf, (await traveller.trip(outbound.id)).returnTripId]).toEqual([outbound.id, back.id]);
@@ -95,7 +112,9 @@ describe('a return never leaves before its outbound arrives', () => {
     const [traveller, stranger] = [await server.traveller(), await server.traveller()];
     const { tripId } = await traveller.quote();
     const quoted = await traveller.call('quoteTrip', { body: returnBody(traveller, tripId, SOON) });
-    expect((await traveller.try('payForTrip', traveller.payment(quoted))).body.code).toBe('outbound_not_booked');
+    expect((await traveller.try('payForTrip', traveller.payment(quoted))).body.code).toBe(
+      'outbound_not_booked',
+    );
     expect((await stranger.try('quoteTrip', { body: returnBody(stranger, tripId, SOON) })).status).toBe(404);
   });
 });
@@ -106,7 +125,11 @@ describe('a return whose outbound awaits a decision', () => {
     await server.fault({ call: 'authorize', mode: 'refuse' });
     await server.setClock(BOOKING_MORNING);
     await server.setClock('2027-05-06T15:00:00Z');
-    expect(await trips.traveller.trip(trips.back.id)).toMatchObject({ status: 'scheduled', booksOn: '2027-05-04', failure: null });
+    expect(await trips.traveller.trip(trips.back.id)).toMatchObject({
+      status: 'scheduled',
+      booksOn: '2027-05-04',
+      failure: null,
+    });
     return trips;
   }
 
@@ -120,7 +143,10 @@ describe('a return whose outbound awaits a decision', () => {
   test('is cancelled with it', async () => {
     const { traveller, books } = await waiting();
     await server.setClock('2027-05-12T15:00:00Z');
-    expect((await traveller.call('listTrips')).items.map(({ status }) => status)).toEqual(['cancelled', 'cancelled']);
+    expect((await traveller.call('listTrips')).items.map(({ status }) => status)).toEqual([
+      'cancelled',
+      'cancelled',
+    ]);
     expect((await books()).captures).toBe(0);
   });
 });
@@ -145,7 +171,10 @@ describe('one code', () => {
 
     const body = { serviceCode: 'two_day' };
     const { differenceCents } = await traveller.call('previewChange', { ...about(outbound.id), body });
-    const faster = await traveller.call('changeTrip', { ...about(outbound.id), body: { ...body, expectedDifferenceCents: differenceCents, paymentMethodRef: 'test_card' } });
+    const faster = await traveller.call('changeTrip', {
+      ...about(outbound.id),
+      body: { ...body, expectedDifferenceCents: differenceCents, paymentMethodRef: 'test_card' },
+    });
     expect(faster.discountCents).toBe(outbound.discountCents);
     expect((await traveller.trip(back.id)).totalCents).toBe(back.totalCents);
   });

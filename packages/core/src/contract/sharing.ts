@@ -24,11 +24,9 @@ const sharedTripSchema = z.object({
   checkedAt: instant.nullable(),
   carrierNotice: tripSchema.shape.carrierNotice,
   parcels: z.array(
-    parcelSchema
-      .pick({ position: true, status: true, late: true })
-      .extend({
-        events: z.array(trackingEventSchema).describe('Oldest first, in our words rather than the carrier’s'),
-      }),
+    parcelSchema.pick({ position: true, status: true, late: true }).extend({
+      events: z.array(trackingEventSchema).describe('Oldest first, in our words rather than the carrier’s'),
+    }),
   ),
 });
 export type SharedTrip = z.infer<typeof sharedTripSchema>;

@@ -72,4 +72,3 @@ export function timeOfDay(minutes: number): string {
 export function endOfDay(date: string, timeZone: string): Date {
   return instantAt(date, '22:00', timeZone);
 }
-

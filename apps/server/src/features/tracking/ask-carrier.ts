@@ -20,7 +20,7 @@ import {
   type StoredTrip,
 } from '../trips/queries';
 import { isActive, parcels, trips, type TripRow } from '../trips/tables';
-import { eventsOf, storeEvents } from './events';
+import { storeEvents } from './events';
 import { followUp, isOffCourse } from './follow-up';
 import { deliveredMail, exceptionMail } from './mails';
 
