@@ -1,5 +1,6 @@
 import {
   addressSchema,
+  LIMITS,
   ownedBagSchema,
   pageOf,
   parcelTrackingSchema,
@@ -22,7 +23,7 @@ import { STORAGE_VERSION, upgradeAnswers, upgradeLabels } from './upgrade';
 // A record of its own: it is large, and the account's record is rewritten on every keystroke.
 const KEY = 'saved-answers';
 
-/** How many trips are kept beyond the first page of each list. */
+/** How many trips are kept beyond a page of each list. */
 const UNLISTED_TRIPS = 20;
 
 interface SavedAnswer {
@@ -53,7 +54,10 @@ const selectPastPage = (state: AppState): ReturnType<typeof selectFirstPage> =>
 const selectSavedTrips = createSelector(
   [selectTripsById, selectActivePage, selectPastPage],
   (known, active, past) => {
-    const listed = new Set([...(active?.items ?? []), ...(past?.items ?? [])]);
+    // The active list is loaded whole, and each stored trip slows the next start.
+    const shipDay = (id: string): number => Date.parse(known[id]?.trip.shipDate ?? '');
+    const soonest = [...(active?.items ?? [])].sort((one, other) => shipDay(one) - shipDay(other));
+    const listed = new Set([...soonest.slice(0, LIMITS.pageSize), ...(past?.items ?? [])]);
     let room = UNLISTED_TRIPS;
     return Object.values(known)
       .sort((one, other) => other.receivedAt - one.receivedAt)

@@ -13,11 +13,11 @@ import { Tappable } from '../../kit/Tappable';
 import { Text } from '../../kit/Text';
 import { color, space } from '../../kit/tokens';
 import type { Journey } from './journeys';
-import { newsOf } from './trip-news';
+import { nextEventOf } from './next-event';
 
 function LegRow({ trip }: { trip: Trip }): ReactElement {
   const navigation = useAppNavigation();
-  const { headline, details } = newsOf(trip);
+  const { headline, details } = nextEventOf(trip);
   const bags = trip.parcels.filter(({ status }) => status !== 'voided').length || trip.parcels.length;
   return (
     <Tappable

@@ -2,7 +2,7 @@ import { daysBetween, type Trip } from '@luggage/core';
 import { useMemo } from 'react';
 import type { PagedLoadable } from '../../data/loadable';
 import { type TripScope, useTrips } from '../../data/trips';
-import { newsOf } from './trip-news';
+import { nextEventOf } from './next-event';
 
 /** One trip, or both legs of a round trip with the outbound first. */
 export interface Journey {
@@ -13,17 +13,20 @@ export interface Journey {
 /** Those that need the traveller, then the rest by the day of their next event. */
 function byWhatIsNext(trips: Trip[]): Trip[] {
   return trips
-    .map((trip) => ({ trip, ...newsOf(trip) }))
+    .map((trip) => ({ trip, ...nextEventOf(trip) }))
     .sort((one, other) => Number(!one.urgent) - Number(!other.urgent) || daysBetween(other.day, one.day))
     .map(({ trip }) => trip);
 }
 
 /** A round trip takes the place of whichever leg comes first in the list. */
 function paired(trips: Trip[]): Journey[] {
+  const byId = new Map<string | null, Trip>(trips.map((trip) => [trip.id, trip]));
+  const byReturnId = new Map(trips.map((trip) => [trip.returnTripId, trip]));
   const journeys = new Map<string, Trip[]>();
   for (const trip of trips) {
-    const outbound = trips.find(({ returnTripId }) => returnTripId === trip.id) ?? trip;
-    journeys.set(outbound.id, [outbound, ...trips.filter(({ id }) => id === outbound.returnTripId)]);
+    const outbound = byReturnId.get(trip.id) ?? trip;
+    const back = byId.get(outbound.returnTripId);
+    journeys.set(outbound.id, back ? [outbound, back] : [outbound]);
   }
   return [...journeys].map(([id, legs]) => ({ id, legs }));
 }

@@ -87,7 +87,8 @@ export function createPickupDesk(db: Database, clock: Clock, pricing: Pricing): 
 
     async updatePickup({ reference, handle, labelReferences, spot, note }) {
       const itself = and(eq(pickups.reference, handle), accepted);
-      await orm
+      const answer = { confirmation: pickups.confirmation };
+      const updated = await orm
         .update(pickups)
         .set({
           labelReferences,
@@ -95,8 +96,9 @@ export function createPickupDesk(db: Database, clock: Clock, pricing: Pricing): 
           note,
           updates: sql`array_append(${pickups.updates}, ${reference}::text)`,
         })
-        .where(and(itself, isNull(pickups.cancelledAt), not(arrayContains(pickups.updates, [reference]))));
-      const [found] = await orm.select({ confirmation: pickups.confirmation }).from(pickups).where(itself);
+        .where(and(itself, isNull(pickups.cancelledAt), not(arrayContains(pickups.updates, [reference]))))
+        .returning(answer);
+      const [found] = updated.length > 0 ? updated : await orm.select(answer).from(pickups).where(itself);
       return found ? done({ handle, ...found }) : NO_SUCH_PICKUP;
     },
 

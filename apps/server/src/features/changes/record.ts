@@ -21,6 +21,7 @@ import {
   endActivity,
   liveParcels,
   lockTrip,
+  ownedTrip,
   updateTrip,
   type StoredTrip,
 } from '../trips/queries';
@@ -152,7 +153,7 @@ const succeed: Purchase<ChangeDetail>['succeed'] = async (services, { subjectId,
     ...(await storePickup(services, before, plan, bought)),
   ];
 
-  const trip = { ...(await lockTrip(services, subjectId)), ...tripColumnsOf(after) };
+  const trip = { ...(await ownedTrip(services, userId, subjectId)), ...tripColumnsOf(after) };
   const live = liveParcels(trip);
   if (trip.dropoff && (moved || labels.length > 0)) {
     const references = live.flatMap(({ id, label }) =>

@@ -37,7 +37,8 @@ export interface DayPrices {
   unavailable: QuotedTrip['unavailable'];
 }
 
-export interface PricedTrip extends DayPrices, DayAdvice {
+export interface PricedTrip extends DayPrices {
+  advice: DayAdvice;
   /** Filled out as the trip will store it. */
   collection: TripCollection;
   options: CollectionOptions;
@@ -92,5 +93,6 @@ export async function priceTrip(
     ? dayAdvice(estimateDays(rates, trip).filter(counterTakes), { shipDate, deadline }, options)
     : NO_DAY_ADVICE;
   const booksOn = booksOnFor(shipDate, options);
-  return { ...pricesOnShipDay(rates, trip), ...advice, collection, options, deadline, booksOn };
+  const { prices, unavailable } = pricesOnShipDay(rates, trip);
+  return { prices, unavailable, advice, collection, options, deadline, booksOn };
 }

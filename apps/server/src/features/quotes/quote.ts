@@ -62,7 +62,7 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
   if (returnOf) await checkOutbound(services, userId, { id, returnOf, shipDate: shipDateOf(input) });
 
   const taxRatePpm = from.taxRatePpm ?? 0;
-  const { prices, collection, options, ...details } = await priceTrip(
+  const { prices, unavailable, advice, collection, options, deadline, booksOn } = await priceTrip(
     services,
     { from: from.postal, to: to.postal, bags, collection: input, needBy, holdFor, taxRatePpm },
     { planAhead: input.planAhead ?? false, remembered: from },
@@ -80,8 +80,12 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
     tripId: id,
     quotedAt: quotedAt.toISOString(),
     quotes,
-    recommendedQuoteId: (details.deadline && recommend(quotes)?.id) ?? null,
-    ...details,
+    recommendedQuoteId: (deadline && recommend(quotes)?.id) ?? null,
+    unavailable,
+    earlierShipping: advice.earlierShipping,
+    laterShipping: advice.laterShipping,
+    deadline,
+    booksOn,
   });
 
   const row = {
@@ -98,7 +102,7 @@ export async function quoteTrip(services: Services, userId: string, input: Quote
     fromVersion: from.version,
     toVersion: to.version,
     timeZone: options.timeZone,
-    bags,
+    bags: bags.map((bag) => ({ id: newId(), ...bag })),
     collection,
     needBy,
     holdFor,

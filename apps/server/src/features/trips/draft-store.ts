@@ -1,4 +1,4 @@
-import type { Bag, Problem } from '@luggage/core';
+import type { Problem } from '@luggage/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { stillWorking } from '../../checkout/attempts';
 import { batchedWrite } from '../../db/batched';
@@ -31,7 +31,6 @@ const QUOTED = [
 const ON_INSERT = [...QUOTED, 'id', 'userId', 'createdAt', 'revision', 'reference'] as const;
 
 type Stored = Pick<DraftRow, (typeof ON_INSERT)[number]>;
-export type QuotedDraft = Omit<Stored, 'bags'> & { bags: Bag[] };
 
 const insertRows = rowsStatement((orm, rows: Given<Stored>[]) =>
   orm
@@ -66,10 +65,6 @@ const insert = batchedWrite('id', insertRows);
 const endQuotes = batchedWrite('id', endQuotesOfRows);
 const update = batchedWrite('id', updateRows);
 
-function toStored({ bags, ...draft }: QuotedDraft): Stored {
-  return { ...draft, bags: bags.map((bag) => ({ ...bag, id: newId() })) };
-}
-
 /** Which draft a quote is for, and which of its quotes it is. */
 export interface QuoteTarget extends Pick<DraftRow, 'id' | 'revision' | 'reference'> {
   isNew: boolean;
@@ -85,8 +80,8 @@ export async function beginRequote(services: Services, userId: string, id: strin
   return { id, revision: revision + 1, reference, isNew: true };
 }
 
-export async function storeQuotes(db: Database, draft: QuotedDraft & QuoteTarget): Promise<void> {
-  if (!(await (draft.isNew ? insert : update)(db, toStored(draft))))
+export async function storeQuotes(db: Database, draft: Stored & QuoteTarget): Promise<void> {
+  if (!(await (draft.isNew ? insert : update)(db, draft)))
     throw conflict('quote_superseded', 'A newer quote for this trip has replaced this one');
 }
 

@@ -1,7 +1,7 @@
 import { counted, dateIn, formatCents, formatDay, formatWindow, hasEnded, type Trip } from '@luggage/core';
 
 /** What a trip's card says of it. */
-export interface TripNews {
+export interface NextEvent {
   /** What happens next, or how the trip ended. */
   headline: string;
   details: (string | null | false)[];
@@ -11,7 +11,7 @@ export interface TripNews {
   urgent?: boolean;
 }
 
-function endingOf({ status, shipDate: day, refund }: Trip): TripNews {
+function endingOf({ status, shipDate: day, refund }: Trip): NextEvent {
   const refunded =
     refund &&
     `${formatCents(refund.amountCents)} ${refund.state === 'refunded' ? 'refunded' : 'to be refunded'}`;
@@ -19,7 +19,7 @@ function endingOf({ status, shipDate: day, refund }: Trip): TripNews {
   return { headline: status === 'closed' ? 'Closed by support' : headline, details: [refunded], day };
 }
 
-function beforeHandover(trip: Trip): TripNews {
+function beforeHandover(trip: Trip): NextEvent {
   const { shipDate: day, readyTime, closeTime, estDeliveryDate, booksOn, cancelsOn } = trip;
   if (trip.status === 'scheduled' && trip.failure)
     return {
@@ -51,7 +51,7 @@ function beforeHandover(trip: Trip): TripNews {
   };
 }
 
-function onTheWay({ parcels, status, estDeliveryDate: due, shipDate, asOf, timeZone }: Trip): TripNews {
+function onTheWay({ parcels, status, estDeliveryDate: due, shipDate, asOf, timeZone }: Trip): NextEvent {
   const bags = parcels.filter((bag) => bag.status !== 'voided');
   const delivered = bags.filter((bag) => bag.status === 'delivered').length;
   const left = bags.filter((bag) => bag.leftBehind).length;
@@ -80,7 +80,7 @@ function onTheWay({ parcels, status, estDeliveryDate: due, shipDate, asOf, timeZ
   };
 }
 
-export function newsOf(trip: Trip): TripNews {
+export function nextEventOf(trip: Trip): NextEvent {
   if (hasEnded(trip.status)) return endingOf(trip);
   if (trip.activity === 'cancelling') return endingOf({ ...trip, status: 'cancelled' });
   return trip.status === 'in_transit' || trip.status === 'exception' ? onTheWay(trip) : beforeHandover(trip);
