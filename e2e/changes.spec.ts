@@ -1,17 +1,26 @@
 import { readFile } from 'node:fs/promises';
 import { formatCents, netPaidCents } from '@luggage/core';
 import type { Page } from '@playwright/test';
-import { boxes, DROPOFF, PASSWORD } from '../apps/server/test/support/travellers';
+import { boxes, DROPOFF, PASSWORD, PICKUP } from '../apps/server/test/support/travellers';
 import { expect, test } from './support/fixtures';
 import { savedFiles } from './support/saved-files';
 import { checkSizes, checkView } from './support/views';
-import { centsIn } from './support/wizard';
+import { centsIn, wizardOn } from './support/wizard';
 
 function on(page: Page) {
   const get = (testId: string) => page.getByTestId(testId).filter({ visible: true });
   const sumOf = async (testId: string) =>
     (await get(testId).allInnerTexts()).map(centsIn).reduce((sum, cents) => sum + cents);
   return { get, sumOf, tap: (testId: string) => get(testId).click() };
+}
+
+async function bookBothWays(traveller, outbound, pickupDate: string) {
+  const { fromAddressId: toAddressId, toAddressId: fromAddressId } = traveller;
+  const there = await traveller.quote(outbound);
+  const home = { fromAddressId, toAddressId, returnOf: there.tripId, pickupDate, planAhead: true };
+  const [back] = (await traveller.quote(home)).quotes;
+  const returnLeg = { quoteId: back.id, expectedTotalCents: back.totalCents };
+  return traveller.call('payForTrip', traveller.payment(there, { returnLeg }));
 }
 
 test('a bag is re-weighed in five taps, and a typo and a spare bag are put right', async ({
@@ -135,18 +144,7 @@ test('the legs of a round trip keep their order, link to each other, and are can
   traveller,
 }) => {
   const { get, tap } = on(page);
-  const { fromAddressId: toAddressId, toAddressId: fromAddressId } = traveller;
-  const there = await traveller.quote();
-  const home = {
-    fromAddressId,
-    toAddressId,
-    returnOf: there.tripId,
-    pickupDate: '2027-03-25',
-    planAhead: true,
-  };
-  const [back] = (await traveller.quote(home)).quotes;
-  const returnLeg = { quoteId: back.id, expectedTotalCents: back.totalCents };
-  const out = await traveller.call('payForTrip', traveller.payment(there, { returnLeg }));
+  const out = await bookBothWays(traveller, {}, '2027-03-25');
   await page.goto(`/trips/${out.id}?justBooked=true`);
   await expect(get('booked')).toContainText('Your return on Thu, Mar 25 is scheduled');
   await tap('move-pickup');
@@ -255,4 +253,102 @@ test('an e-mail’s link survives signing in, and a trip is shared and withdrawn
   await tap('withdraw-dialog-confirm');
   await expect(get('share-url')).toHaveCount(0);
   expect(await status()).toBe(404);
+});
+
+test('a speed, guest and address are changed on a schedule, and a moved price needs a new tap', async ({
+  page,
+  traveller,
+}) => {
+  const { get, tap, sumOf } = on(page);
+  const later = await traveller.quote({ pickupDate: '2027-04-06', planAhead: true, parcels: boxes(1) });
+  const { id } = await traveller.call('scheduleTrip', traveller.payment(later));
+  await page.goto(`/address?addressId=${traveller.toAddressId}`);
+  await expect(get('address-in-use')).toBeVisible();
+  await get('address-line2').fill('Suite 9');
+  for (const control of [
+    'address-save',
+    'outdated-trip-change',
+    'confirm-change',
+    'change-trip',
+    'edit-speed',
+    'speed-two_day',
+    'edit-timing',
+    'hold-for',
+  ])
+    await tap(control);
+  await get('guest-name').fill('Sam Whitlock');
+  await wizardOn(page).pickDate('arrival-date', '2027-04-09');
+  await checkView(page, 'changes-guest');
+  await tap('part-done');
+  await checkView(page, 'changes-overview');
+  await tap('review-change');
+  await expect(get('change-arrival')).toContainText('In time for Thu, Apr 8');
+  expect(await sumOf('change-line')).toBe(await sumOf('change-total'));
+  await checkView(page, 'changes-review-schedule');
+  await tap('confirm-change');
+  await expect(get('trip-to')).toContainText(/Suite 9.*Hold for Sam Whitlock/);
+  const changed = await traveller.trip(id);
+  expect(changed).toMatchObject({ status: 'scheduled', serviceCode: 'two_day', payments: [] });
+  await expect(get('schedule-card')).toContainText(formatCents(changed.totalCents));
+
+  const booked = await traveller.book({ parcels: boxes(1) });
+  await page.goto(`/trips/${booked.id}/change`);
+  for (const control of ['edit-speed', 'speed-three_day', 'review-change']) await tap(control);
+  await expect(get('confirm-change')).toContainText('Pay $');
+  // Another device lightens the bag.
+  const body = { parcels: [{ id: booked.parcels[0].id, weightLb: 30 }] };
+  const lighter = await traveller.call('previewChange', { params: booked, body });
+  await traveller.call('changeTrip', {
+    params: booked,
+    body: { ...body, expectedDifferenceCents: lighter.differenceCents },
+  });
+  await tap('confirm-change');
+  await expect(get('refusal')).toContainText('Nothing has changed');
+  expect((await traveller.trip(booked.id)).serviceCode).toBe('ground');
+  const { differenceCents } = await traveller.call('previewChange', {
+    params: booked,
+    body: { serviceCode: 'three_day' },
+  });
+  await expect(get('confirm-change')).toHaveText(`Pay ${formatCents(differenceCents)}`);
+  await tap('confirm-change');
+  await expect(get('trip-delivery')).toContainText('3-Day Express');
+});
+
+test('a return that alone fails, a pickup still to be called off and an unused trip each say so', async ({
+  page,
+  server,
+  traveller,
+}) => {
+  const { get, tap } = on(page);
+  await server.fault({ call: 'buyLabel', mode: 'refuse', parcel: 2 });
+  const out = await bookBothWays(traveller, { parcels: boxes(1) }, '2027-03-19');
+  await page.goto(`/trips/${out.id}?justBooked=true`);
+  await expect(get('booked')).toContainText('Your outbound trip is booked');
+  await expect(get('other-leg-notice')).toContainText('Your return isn’t booked');
+  await checkView(page, 'changes-return-failed');
+
+  const { id } = await traveller.book({ parcels: boxes(1) });
+  await server.fault({ call: 'cancelPickup', mode: 'fail', times: 100 });
+  const moved = await traveller.call('reschedule', {
+    params: { id },
+    body: { ...PICKUP, pickupDate: '2027-03-12' },
+  });
+  await page.goto(`/trips/${id}`);
+  await expect(get('old-pickup-notice')).toContainText('a driver may still come');
+  await server.sandbox.call('clearFaults');
+  await server.sandbox.call('missPickup', { body: { confirmation: moved.pickupConfirmation } });
+  await server.setClock('2027-03-09T16:00:00Z');
+  await server.setClock('2027-04-05T16:00:00Z');
+  await tap('refresh');
+  await expect(get('cancels-on')).toContainText('we cancel this trip on Mon, Apr 12');
+  await expect(get('old-pickup-notice')).toHaveCount(0);
+  await checkView(page, 'changes-unused');
+
+  await server.sandbox.call('grantStaff', { body: { email: traveller.email } });
+  await traveller.call('closeTrip', { params: { id }, body: { reason: 'Not needed', refundCents: 1_000 } });
+  await tap('refresh');
+  await expect(get('closed-notice')).toContainText(
+    `${formatCents(1_000 + moved.pickupCents)} has been refunded`,
+  );
+  await checkView(page, 'changes-closed');
 });

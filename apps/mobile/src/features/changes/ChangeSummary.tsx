@@ -57,6 +57,7 @@ function Difference({
   const total = formatCents(totalCents);
   return (
     <Card testID="change-price">
+      {booksOn && <SignedLine label="Agreed so far" cents={totalCents - cents} testID="change-line" />}
       {lines.map((line) => (
         <SignedLine key={line.label} {...line} testID="change-line" />
       ))}

@@ -45,8 +45,8 @@ function whenOf(collection: TripCollection): string {
 const TRIP_FACTS: Record<string, (trip: Agreement) => string> = {
   'Speed:': ({ serviceName }) => serviceName,
   'Hold for:': ({ holdFor }) =>
-    holdFor ? `${holdFor.guestName}, arriving ${formatDay(holdFor.arrivalDate)}` : 'nobody',
-  'Needed by:': ({ needBy }) => (needBy ? formatDay(needBy) : 'no day'),
+    holdFor ? `${holdFor.guestName}, arriving ${formatDay(holdFor.arrivalDate)}` : 'not set',
+  'Needed by:': ({ needBy }) => (needBy ? formatDay(needBy) : 'not set'),
   'Collection:': ({ collection }) => whenOf(collection),
 };
 
