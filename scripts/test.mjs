@@ -22,10 +22,19 @@ function ensureChromium() {
 const WITHOUT_DATABASE =
   '**/{http/web,labels/{mailer,printing,typeface},providers/{calendar,installed,locations,tariff}}.test.ts';
 
+/** Long runs of our own logic. When the `postgres` suite follows, the `api` suite leaves them to it. */
+const LONG_RUNS =
+  '**/{admin/admin,labels/booking-mail,sharing/copies,shop/orders,trips/{every-trip-ends,faults-in-plans,model/model,schedule-properties}}.test.ts';
+
 let postgresUrl = process.env.TEST_DATABASE_URL;
 
 const SUITES = {
-  api: () => run('npx vitest run', { env: { TEST_DATABASE_URL: '' } }),
+  api() {
+    const postgresFollows = chosen.includes('postgres') && (postgresUrl || findPostgres());
+    run(`npx vitest run ${postgresFollows ? `--exclude "${LONG_RUNS}"` : ''}`, {
+      env: { TEST_DATABASE_URL: '' },
+    });
+  },
 
   async postgres() {
     if (!postgresUrl && findPostgres()) postgresUrl = (await startPostgres({ fsync: false })).url;
