@@ -158,6 +158,7 @@ test('double-tapping Schedule, Change trip and a staff refund moves only what wa
   await tap('to-orders-admin');
   await get('admin-search').fill(trip.reference);
   await get('admin-search').press('Enter');
+  await expect(get('admin-trip')).toHaveText([new RegExp(trip.reference)]);
   await tap('admin-trip-close');
   await get('admin-close-reason').fill('The box was lost');
   await get('admin-close-refund').fill('2');
