@@ -5,7 +5,6 @@ import { batchedWrite } from '../../db/batched';
 import type { Database } from '../../db/database';
 import { asTable, rowsStatement, statement, type Given } from '../../db/statement';
 import { conflict } from '../../errors';
-import { newId } from '../../ids';
 import type { Services } from '../../services';
 import { findDraft, findTrip, ownedTrip, type StoredTrip } from './queries';
 import { drafts, type DraftRow } from './tables';
